@@ -1,0 +1,47 @@
+import type { Columns } from './format';
+
+/** Builds a table from `items`, with one function for each column. */
+export function toColumns<Item, Row>(
+  items: readonly Item[],
+  fields: { [Field in keyof Row]: (item: Item) => Row[Field] },
+): Columns<Row> {
+  const table = {} as Columns<Row>;
+  for (const field in fields) table[field] = items.map((item) => fields[field](item));
+  return table;
+}
+
+export function rowAt<Row>(table: Columns<Row>, index: number): Row {
+  const row = {} as Row;
+  for (const field in table) row[field] = table[field][index];
+  return row;
+}
+
+/** The first position in an ascending column whose value is at least `value`. */
+export function lowerBound(column: readonly number[], value: number): number {
+  let low = 0;
+  let high = column.length;
+  while (low < high) {
+    const middle = (low + high) >>> 1;
+    if (column[middle] < value) low = middle + 1;
+    else high = middle;
+  }
+  return low;
+}
+
+/** The positions in an ascending column that hold `value`. */
+export function positionsOf(column: readonly number[], value: number): number[] {
+  const positions: number[] = [];
+  for (let at = lowerBound(column, value); column[at] === value; at++) positions.push(at);
+  return positions;
+}
+
+export function toDifferences(values: readonly number[]): number[] {
+  return values.map((value, index) => (index === 0 ? value : value - values[index - 1]));
+}
+
+/** Undoes `toDifferences`, in place. */
+export function accumulate(values: number[]): void {
+  for (let index = 0, sum = 0, count = values.length; index < count; index++) {
+    values[index] = sum += values[index];
+  }
+}

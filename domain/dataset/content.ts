@@ -1,0 +1,70 @@
+import type { Continent } from '../continents';
+import type { Plant } from '../plant';
+
+/** A publication that the dataset draws on, with what its licence asks us to show. */
+export interface Source {
+  id: string;
+  publisher: string;
+  title: string;
+  /** As the publisher names it, such as "January 2026". */
+  release: string;
+  licence: string;
+  licenceUrl: string | null;
+  url: string;
+  /** What we take from it, and any further credit or restriction. */
+  note: string;
+}
+
+/** Ember's fuel groups. */
+export const GENERATION_FUELS = [
+  'coal',
+  'other_fossil',
+  'gas',
+  'nuclear',
+  'hydro',
+  'wind',
+  'solar',
+  'bioenergy',
+  'other_renewables',
+] as const;
+
+export type GenerationFuel = (typeof GENERATION_FUELS)[number];
+
+/** Ember's figures for a whole country, rooftop solar and small plants included. */
+export interface NationalStatistics {
+  capacityYear: number | null;
+  capacityMw: Partial<Record<GenerationFuel, number>>;
+  /** Ascending. Each series in `generationTwh` has one value a year, null where it is missing. */
+  years: number[];
+  generationTwh: Partial<Record<GenerationFuel, (number | null)[]>>;
+}
+
+/** What the sources say about a country or area, beyond its plants. */
+export interface CountryFacts {
+  code: string;
+  name: string;
+  continent: Continent;
+  /** The national target as GEM lists it. */
+  coalPhaseOutYear: number | null;
+  national: NationalStatistics | null;
+  /** The annual CO₂ that national generation implies, set only where ours is over 2× away from it. */
+  conflictingCo2T: number | null;
+}
+
+/** What a dataset says about itself. */
+export interface DatasetHeader {
+  /** The date of the newest source release, as YYYY-MM-DD. */
+  publishedDate: string;
+  /** A line that the app shows above every screen while it uses this dataset. */
+  notice: string | null;
+  sources: Source[];
+  /** In alphabetical order of name. */
+  countries: CountryFacts[];
+  /** Ids of earlier releases, each with the id that the plant has now. */
+  renamedIds: Record<string, string>;
+}
+
+/** A dataset as plain objects: what the build produces and `encodeDataset` packs. */
+export interface DatasetContent extends DatasetHeader {
+  plants: Plant[];
+}

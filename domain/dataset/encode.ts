@@ -1,0 +1,155 @@
+import { CONTINENTS } from '../continents';
+import type { Factors } from '../factors';
+import { FUELS } from '../fuels';
+import { mapOrderKey } from '../map/order';
+import { STATUSES, type Plant, type Stake, type Unit } from '../plant';
+import { toColumns, toDifferences } from './columns';
+import type { DatasetContent } from './content';
+import {
+  DATASET_FORMAT,
+  NO_YEAR,
+  STEPS_PER_DEGREE,
+  type DatasetFile,
+  type PlantExtras,
+} from './format';
+import { impliedUnit, impliedUrl } from './implied';
+import { packText } from './textColumn';
+
+type Ownership = [owners: Stake[], parents: Stake[]];
+
+/** Packs plants into the file's columns. The order of `content.plants` makes no difference. */
+export function encodeDataset(content: DatasetContent): Omit<DatasetFile, 'version'> {
+  const { plants: unordered, ...header } = content;
+  const plants = inMapOrder(unordered);
+  const countryOf = positionIn(header.countries.map(({ code }) => code));
+  const sourceOf = positionIn(header.sources.map(({ id }) => id));
+  const urlPrefixes = header.sources.map(({ id }) => urlPrefixOf(plants, id));
+  const factors = new Dictionary<Factors>();
+  const ownerships = new Dictionary<Ownership>();
+
+  const columns = toColumns(plants, {
+    capacityMw: (plant) => plant.capacityMw,
+    fuel: (plant) => FUELS.indexOf(plant.fuel),
+    status: (plant) => STATUSES.indexOf(plant.status),
+    country: (plant) => countryOf(plant.countryCode),
+    continent: (plant) => CONTINENTS.indexOf(plant.continent),
+    commissionYear: (plant) => plant.commissionYear ?? NO_YEAR,
+    factors: (plant) => factors.add(plant.factors),
+    source: (plant) => sourceOf(plant.sourceId),
+    ownership: (plant) => ownerships.add([plant.owners, plant.parents]),
+  });
+
+  return {
+    format: DATASET_FORMAT,
+    ...header,
+    plants: {
+      latSteps: toDifferences(plants.map((plant) => toSteps(plant.lat))),
+      lonSteps: toDifferences(plants.map((plant) => toSteps(plant.lon))),
+      ...columns,
+    },
+    ids: packText(plants.map((plant) => plant.id)),
+    names: packText(plants.map((plant) => plant.name)),
+    otherNames: packText(plants.map((plant) => plant.otherNames.join('\t'))),
+    extras: packText(plants.map((plant) => extrasOf(plant, urlPrefixes[sourceOf(plant.sourceId)]))),
+    urlPrefixes,
+    borderShares: plants.flatMap(({ sharedWith: side }, row) =>
+      side ? [{ row, country: countryOf(side.countryCode), capacityMw: side.capacityMw }] : [],
+    ),
+    factors: toColumns(factors.values, {
+      capacityFactor: (entry) => entry.capacityFactor,
+      capacityFactorBasis: (entry) => entry.capacityFactorBasis,
+      emissionFactor: (entry) => entry.emissionFactor,
+      emissionFactorBasis: (entry) => entry.emissionFactorBasis,
+      likelyRange: (entry) => entry.likelyRange,
+    }),
+    ...encodeUnits(plants),
+    ...encodeStakes(ownerships.values),
+  };
+}
+
+function toSteps(degrees: number): number {
+  return Math.round(degrees * STEPS_PER_DEGREE);
+}
+
+function inMapOrder(plants: readonly Plant[]): Plant[] {
+  const stored = (degrees: number): number => toSteps(degrees) / STEPS_PER_DEGREE;
+  return plants
+    .map((plant) => ({ plant, key: mapOrderKey(stored(plant.lat), stored(plant.lon)) }))
+    .sort((a, b) => a.key - b.key || (a.plant.id < b.plant.id ? -1 : 1))
+    .map(({ plant }) => plant);
+}
+
+function encodeUnits(plants: readonly Plant[]): Pick<DatasetFile, 'units' | 'unitNames'> {
+  const units = plants.flatMap((plant, row) =>
+    hasOnlyImpliedUnit(plant) ? [] : plant.units.map((unit) => ({ ...unit, row })),
+  );
+  return {
+    units: toColumns(units, {
+      row: (unit) => unit.row,
+      capacityMw: (unit) => unit.capacityMw,
+      status: (unit) => STATUSES.indexOf(unit.status),
+      startYear: (unit) => unit.startYear ?? NO_YEAR,
+      retiredYear: (unit) => unit.retiredYear ?? NO_YEAR,
+      announcedYear: (unit) => unit.announcedYear ?? NO_YEAR,
+    }),
+    unitNames: packText(units.map((unit) => unit.name ?? '')),
+  };
+}
+
+function hasOnlyImpliedUnit(plant: Plant): boolean {
+  const implied = impliedUnit(plant);
+  const fields = Object.keys(implied) as (keyof Unit)[];
+  return plant.units.length === 1 && fields.every((key) => plant.units[0][key] === implied[key]);
+}
+
+function encodeStakes(ownerships: Ownership[]): Pick<DatasetFile, 'stakes' | 'companies'> {
+  const companies = new Dictionary<string>();
+  const stakes = ownerships.flatMap(([owners, parents], ownership) => [
+    ...owners.map((stake) => ({ ...stake, ownership, isParent: 0 as const })),
+    ...parents.map((stake) => ({ ...stake, ownership, isParent: 1 as const })),
+  ]);
+  return {
+    stakes: toColumns(stakes, {
+      ownership: (stake) => stake.ownership,
+      company: (stake) => companies.add(stake.name),
+      isParent: (stake) => stake.isParent,
+      sharePct: (stake) => stake.sharePct,
+    }),
+    companies: packText(companies.values),
+  };
+}
+
+function urlPrefixOf(plants: readonly Plant[], sourceId: string): string | null {
+  const url = plants.find((plant) => plant.sourceId === sourceId && plant.url !== null)?.url;
+  return url ? url.slice(0, url.indexOf('/', 'https://'.length) + 1) : null;
+}
+
+function extrasOf(plant: Plant, urlPrefix: string | null): string {
+  const extras: PlantExtras = {};
+  if (plant.technology !== null) extras.technology = plant.technology;
+  if (plant.siblingIds.length > 0) extras.siblingIds = plant.siblingIds;
+  if (plant.url !== impliedUrl(urlPrefix, plant.name)) extras.url = plant.url;
+  return Object.keys(extras).length > 0 ? JSON.stringify(extras) : '';
+}
+
+function positionIn(keys: readonly string[]): (key: string) => number {
+  const positions = new Map(keys.map((key, position) => [key, position]));
+  return (key) => {
+    const position = positions.get(key);
+    if (position === undefined) throw new Error(`A plant refers to "${key}", which is not listed`);
+    return position;
+  };
+}
+
+/** Numbers distinct values in the order in which they first appear. */
+class Dictionary<Value> {
+  readonly values: Value[] = [];
+  private readonly positions = new Map<string, number>();
+
+  add(value: Value): number {
+    const key = JSON.stringify(value);
+    const position = this.positions.get(key) ?? this.values.push(value) - 1;
+    this.positions.set(key, position);
+    return position;
+  }
+}

@@ -1,0 +1,101 @@
+import { z } from 'zod';
+import type { Factors } from '../factors';
+import type { DatasetHeader } from './content';
+import type { TextColumn } from './textColumn';
+
+/** Raised whenever an older app could misread the file. docs/stored-formats.md describes it. */
+export const DATASET_FORMAT = 1;
+
+/** Coordinates are whole numbers of this fraction of a degree, about 11 m. */
+export const STEPS_PER_DEGREE = 10_000;
+
+/** Stands for an unknown year in a column of years. */
+export const NO_YEAR = 0;
+
+/** The reply of `GET /dataset/meta`. Size and MD5 are those of the uncompressed file. */
+export const datasetMetaSchema = z.object({
+  // The version becomes part of a file name and an address.
+  version: z.string().regex(/^[\w-]{1,64}$/),
+  publishedDate: z.iso.date(),
+  plantCount: z.int().nonnegative(),
+  format: z.int().positive(),
+  sizeBytes: z.int().positive(),
+  md5: z.string().regex(/^[0-9a-f]{32}$/),
+});
+
+export type DatasetMeta = z.infer<typeof datasetMetaSchema>;
+
+/** A table stored as one array for each field. */
+export type Columns<Row> = { [Field in keyof Row]: Row[Field][] };
+
+/** A plant's numbers. Fields without a unit are positions in the list or table of that name. */
+export interface PlantRow {
+  latSteps: number;
+  lonSteps: number;
+  capacityMw: number;
+  fuel: number;
+  status: number;
+  country: number;
+  continent: number;
+  commissionYear: number;
+  factors: number;
+  source: number;
+  ownership: number;
+}
+
+/** A unit of the plant in `row`. A plant that is one unnamed unit with no closing year has none. */
+export interface UnitRow {
+  row: number;
+  capacityMw: number;
+  status: number;
+  startYear: number;
+  retiredYear: number;
+  announcedYear: number;
+}
+
+/** A company's part in every plant that has this `ownership`. */
+export interface StakeRow {
+  ownership: number;
+  company: number;
+  isParent: 0 | 1;
+  sharePct: number | null;
+}
+
+/** The part of a binational plant that belongs to its second country. */
+export interface BorderShare {
+  row: number;
+  country: number;
+  capacityMw: number;
+}
+
+/** Text that few plants have. */
+export interface PlantExtras {
+  technology?: string;
+  siblingIds?: string[];
+  /** Absent where the address follows from the source's prefix and the plant's name. */
+  url?: string | null;
+}
+
+/** The plant file. A plant's position in every plant column is its row; rows are in map order. */
+export interface DatasetFile extends DatasetHeader {
+  format: number;
+  version: string;
+  /** `latSteps` and `lonSteps` hold differences from the row before. */
+  plants: Columns<PlantRow>;
+  ids: TextColumn;
+  names: TextColumn;
+  /** Tab-separated. */
+  otherNames: TextColumn;
+  /** `PlantExtras` as JSON, or empty. */
+  extras: TextColumn;
+  /** For each source, what comes before a plant's name in the address of its page. */
+  urlPrefixes: (string | null)[];
+  borderShares: BorderShare[];
+  factors: Columns<Factors>;
+  /** Ordered by `row`. */
+  units: Columns<UnitRow>;
+  unitNames: TextColumn;
+  /** Ordered by `ownership`. */
+  stakes: Columns<StakeRow>;
+  companies: TextColumn;
+}

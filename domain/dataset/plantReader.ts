@@ -1,0 +1,80 @@
+import { CONTINENTS } from '../continents';
+import { FUELS } from '../fuels';
+import { STATUSES, retiredYearOf, type Plant, type Stake, type Unit } from '../plant';
+import { positionsOf, rowAt } from './columns';
+import { NO_YEAR, STEPS_PER_DEGREE, type DatasetFile, type PlantExtras } from './format';
+import { impliedUnit, impliedUrl } from './implied';
+import { textReader } from './textColumn';
+
+/** Gathers a row's values from every column into a `Plant`. Coordinates must be absolute. */
+export function plantReader(file: DatasetFile): (row: number) => Plant {
+  const { plants, units, stakes, countries } = file;
+  const idAt = textReader(file.ids);
+  const nameAt = textReader(file.names);
+  const otherNamesAt = textReader(file.otherNames);
+  const extrasAt = textReader(file.extras);
+  const unitNameAt = textReader(file.unitNames);
+  const companyAt = textReader(file.companies);
+
+  const unitsOf = (row: number): Unit[] =>
+    positionsOf(units.row, row).map((at) => ({
+      name: unitNameAt(at) || null,
+      capacityMw: units.capacityMw[at],
+      status: STATUSES[units.status[at]],
+      startYear: yearOrNull(units.startYear[at]),
+      retiredYear: yearOrNull(units.retiredYear[at]),
+      announcedYear: yearOrNull(units.announcedYear[at]),
+    }));
+
+  const stakesAt = (positions: number[], isParent: 0 | 1): Stake[] =>
+    positions
+      .filter((at) => stakes.isParent[at] === isParent)
+      .map((at) => ({ name: companyAt(stakes.company[at]), sharePct: stakes.sharePct[at] }));
+
+  return (row) => {
+    const name = nameAt(row);
+    const otherNames = otherNamesAt(row);
+    const extras = JSON.parse(extrasAt(row) || '{}') as PlantExtras;
+    const country = countries[plants.country[row]];
+    const share = file.borderShares.find((entry) => entry.row === row);
+    const stakePositions = positionsOf(stakes.ownership, plants.ownership[row]);
+    const capacityMw = plants.capacityMw[row];
+    const status = STATUSES[plants.status[row]];
+    const commissionYear = yearOrNull(plants.commissionYear[row]);
+    const plantUnits = unitsOf(row);
+    if (plantUnits.length === 0)
+      plantUnits.push(impliedUnit({ capacityMw, status, commissionYear }));
+    const { url = impliedUrl(file.urlPrefixes[plants.source[row]], name) } = extras;
+
+    return {
+      id: idAt(row),
+      name,
+      otherNames: otherNames ? otherNames.split('\t') : [],
+      countryCode: country.code,
+      countryName: country.name,
+      continent: CONTINENTS[plants.continent[row]],
+      sharedWith: share
+        ? { countryCode: countries[share.country].code, capacityMw: share.capacityMw }
+        : null,
+      lat: plants.latSteps[row] / STEPS_PER_DEGREE,
+      lon: plants.lonSteps[row] / STEPS_PER_DEGREE,
+      capacityMw,
+      fuel: FUELS[plants.fuel[row]],
+      technology: extras.technology ?? null,
+      status,
+      commissionYear,
+      retiredYear: retiredYearOf(plantUnits),
+      owners: stakesAt(stakePositions, 0),
+      parents: stakesAt(stakePositions, 1),
+      units: plantUnits,
+      factors: rowAt(file.factors, plants.factors[row]),
+      siblingIds: extras.siblingIds ?? [],
+      sourceId: file.sources[plants.source[row]].id,
+      url,
+    };
+  };
+}
+
+function yearOrNull(year: number): number | null {
+  return year === NO_YEAR ? null : year;
+}

@@ -1,0 +1,82 @@
+import type { Factors } from './factors';
+import type { Plant } from './plant';
+
+export const HOURS_PER_YEAR = 8760;
+
+/** Tonnes of CO₂ that one car or home emits, or one tree absorbs, in a year. */
+export const T_PER_YEAR = { cars: 4.6, homes: 7.5, trees: 0.022 } as const;
+
+export type FactorValues = Pick<Factors, 'capacityFactor' | 'emissionFactor'>;
+
+export type Equivalents = Record<keyof typeof T_PER_YEAR, number>;
+
+export function annualCo2T(capacityMw: number, factors: FactorValues): number {
+  return capacityMw * factors.capacityFactor * HOURS_PER_YEAR * factors.emissionFactor;
+}
+
+/** What the plant emits in a year now: null unless it is operating. */
+export function currentAnnualCo2T(plant: Plant): number | null {
+  return plant.status === 'operating' ? annualCo2T(plant.capacityMw, plant.factors) : null;
+}
+
+/** The range in which the plant's true annual CO₂ is likely to lie, where one was measured. */
+export function likelyAnnualCo2T(plant: Plant): [lowT: number, highT: number] | null {
+  const estimateT = currentAnnualCo2T(plant);
+  const range = plant.factors.likelyRange;
+  return estimateT && range ? [estimateT * range[0], estimateT * range[1]] : null;
+}
+
+function yearsRun(startYear: number, retiredYear: number | null, currentYear: number): number {
+  return Math.max(0, Math.min(currentYear, retiredYear ?? currentYear) - startYear);
+}
+
+/**
+ * Years from commissioning to now, or to retirement. Null where either end is unknown: a plant
+ * that closed in an unknown year did not run until today.
+ */
+export function yearsInService(plant: Plant, currentYear: number): number | null {
+  if (plant.commissionYear === null) return null;
+  if (plant.status === 'retired' && plant.retiredYear === null) return null;
+  return yearsRun(plant.commissionYear, plant.retiredYear, currentYear);
+}
+
+/** CO₂ to date, as if the plant had always had today's size. */
+export function lifetimeCo2T(
+  plant: Plant,
+  currentYear: number,
+  factors: FactorValues = plant.factors,
+): number | null {
+  const years = yearsInService(plant, currentYear);
+  return years === null ? null : annualCo2T(plant.capacityMw, factors) * years;
+}
+
+/**
+ * CO₂ to date with each of the units that make up the plant's capacity counted from its own start.
+ * Null where they are all of one age, since `lifetimeCo2T` then says the same.
+ */
+export function lifetimeCo2ByUnitT(
+  plant: Plant,
+  currentYear: number,
+  factors: FactorValues = plant.factors,
+): number | null {
+  const { commissionYear } = plant;
+  const plantYears = yearsInService(plant, currentYear);
+  if (commissionYear === null || plantYears === null) return null;
+
+  const runs = plant.units
+    .filter((unit) => unit.status === plant.status)
+    .map(({ capacityMw, startYear, retiredYear }) => ({
+      capacityMw,
+      years: yearsRun(startYear ?? commissionYear, retiredYear ?? plant.retiredYear, currentYear),
+    }));
+  if (runs.every((run) => run.years === plantYears)) return null;
+  return runs.reduce((sum, run) => sum + annualCo2T(run.capacityMw, factors) * run.years, 0);
+}
+
+export function equivalentsOf(annualT: number): Equivalents {
+  return {
+    cars: Math.round(annualT / T_PER_YEAR.cars),
+    homes: Math.round(annualT / T_PER_YEAR.homes),
+    trees: Math.round(annualT / T_PER_YEAR.trees),
+  };
+}
