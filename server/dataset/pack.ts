@@ -1,0 +1,32 @@
+import { createHash } from 'node:crypto';
+import type { DatasetContent } from '../../domain/dataset/content';
+import { encodeDataset } from '../../domain/dataset/encode';
+import type { DatasetFile, DatasetMeta } from '../../domain/dataset/format';
+
+/** A plant file's text, with the meta that describes it. */
+export interface PackedDataset {
+  meta: DatasetMeta;
+  text: string;
+}
+
+export function md5Of(data: string | Buffer): string {
+  return createHash('md5').update(data).digest('hex');
+}
+
+/** Encodes the content and names it by its hash, so the same content has the same version. */
+export function packDataset(content: DatasetContent): PackedDataset {
+  const encoded = encodeDataset(content);
+  const version = createHash('sha256').update(JSON.stringify(encoded)).digest('hex').slice(0, 12);
+  const text = JSON.stringify({ version, ...encoded } satisfies DatasetFile);
+  return {
+    text,
+    meta: {
+      version,
+      publishedDate: content.publishedDate,
+      plantCount: content.plants.length,
+      format: encoded.format,
+      sizeBytes: Buffer.byteLength(text),
+      md5: md5Of(text),
+    },
+  };
+}
