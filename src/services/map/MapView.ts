@@ -1,0 +1,25 @@
+import type { ComponentType } from 'react';
+import type { ClusterMarker, Marker, PlantMarker, Viewport } from '../../../domain/map/markers';
+import type { CameraTarget, Insets, MapPalette } from '../../../map-page/protocol';
+
+export interface MapViewProps {
+  markers: readonly Marker[];
+  palette: MapPalette;
+  /** Where the map starts. It moves again whenever this is a new object. */
+  target: CameraTarget;
+  /** A plant that is drawn on its own and highlighted, whether or not it is among `markers`. */
+  selection: PlantMarker | null;
+  /** A target is centred or fitted clear of these. */
+  insets?: Insets;
+  /** What a screen reader calls the map. */
+  label: string;
+  onMarkerPress?(marker: PlantMarker): void;
+  onClusterPress?(cluster: ClusterMarker): void;
+  onBackgroundPress?(): void;
+  onViewportChange?(viewport: Viewport): void;
+  onReady?(): void;
+  onError?(cause: string): void;
+}
+
+/** A map that fills its parent. */
+export type MapView = ComponentType<MapViewProps>;

@@ -1,0 +1,56 @@
+import { useEffect, useRef } from 'react';
+import type { Camera } from '../../../domain/map/markers';
+import type { Insets, PageEvent, Scene } from '../../../map-page/protocol';
+import type { MapViewProps } from './MapView';
+
+const NO_INSETS: Insets = { top: 0, bottom: 0 };
+
+/**
+ * Keeps the map page in step with the props, whatever hosts it. `post` sends the page a message,
+ * and the result takes the page's messages. A page that loads again is given its scene again.
+ */
+export function usePageBridge(
+  props: MapViewProps,
+  post: (message: string) => void,
+): (message: string) => void {
+  const { palette, insets = NO_INSETS, markers, selection, target } = props;
+  const scene: Scene = { palette, insets, markers, selection, target };
+  const sent = useRef<Scene | null>(null);
+  /** Where the user has taken the map since its last target. */
+  const camera = useRef<Camera | null>(null);
+
+  useEffect(() => {
+    const before = sent.current;
+    if (!before) return;
+    const changes = Object.entries(scene).filter(
+      ([part, value]) => value !== before[part as keyof Scene],
+    );
+    if (changes.length === 0) return;
+    if (target !== before.target) camera.current = null;
+    sent.current = scene;
+    post(JSON.stringify(Object.fromEntries(changes)));
+  });
+
+  return (message) => {
+    const event = JSON.parse(message) as PageEvent;
+    switch (event.type) {
+      case 'listening':
+        sent.current = scene;
+        return post(JSON.stringify({ ...scene, target: camera.current ?? target }));
+      case 'ready':
+        return props.onReady?.();
+      case 'viewport': {
+        const { lat, lon, zoom } = event.viewport;
+        camera.current = { lat, lon, zoom };
+        return props.onViewportChange?.(event.viewport);
+      }
+      case 'press':
+        if (event.marker === null) return props.onBackgroundPress?.();
+        return event.marker.kind === 'plant'
+          ? props.onMarkerPress?.(event.marker)
+          : props.onClusterPress?.(event.marker);
+      case 'error':
+        return props.onError?.(event.message);
+    }
+  };
+}
