@@ -2,6 +2,7 @@ import { CONTINENTS, type Continent } from './continents';
 import type { Dataset } from './dataset/dataset';
 import { NO_YEAR } from './dataset/format';
 import { FUELS, type Fuel } from './fuels';
+import { oncePer } from './memo';
 import { STATUSES, type Status } from './plant';
 
 /** Inclusive. Null leaves that end open. */
@@ -33,8 +34,19 @@ export const DEFAULT_FILTER: Filter = {
   scope: null,
 };
 
-/** The rows that pass the filter, ascending. A binational plant is in both of its countries. */
+/**
+ * The rows that pass the filter, ascending. A binational plant is in both of its countries.
+ * The same filter object gives the same array, so the map, the count and the table share one pass.
+ */
 export function selectRows(dataset: Dataset, filter: Filter): readonly number[] {
+  return selectorOf(dataset)(filter);
+}
+
+const selectorOf = oncePer((dataset: Dataset) =>
+  oncePer((filter: Filter) => passingRows(dataset, filter)),
+);
+
+function passingRows(dataset: Dataset, filter: Filter): number[] {
   const { plants, countries, borderShares } = dataset;
   const fuels = allowed(FUELS, filter.fuels);
   const statuses = allowed(STATUSES, filter.statuses);

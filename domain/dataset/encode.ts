@@ -72,9 +72,8 @@ function toSteps(degrees: number): number {
 }
 
 function inMapOrder(plants: readonly Plant[]): Plant[] {
-  const stored = (degrees: number): number => toSteps(degrees) / STEPS_PER_DEGREE;
   return plants
-    .map((plant) => ({ plant, key: mapOrderKey(stored(plant.lat), stored(plant.lon)) }))
+    .map((plant) => ({ plant, key: mapOrderKey(toSteps(plant.lat), toSteps(plant.lon)) }))
     .sort((a, b) => a.key - b.key || (a.plant.id < b.plant.id ? -1 : 1))
     .map(({ plant }) => plant);
 }

@@ -1,15 +1,31 @@
-const BITS = 26;
-const MAX_LAT = 85.051129;
+import { STEPS_PER_DEGREE } from '../dataset/format';
+import { latOf, lonOf } from './projection';
 
-/** A point's place on a Z-order curve over the Web Mercator square. */
-export function mapOrderKey(lat: number, lon: number): number {
-  const sin = Math.sin((Math.max(-MAX_LAT, Math.min(MAX_LAT, lat)) * Math.PI) / 180);
-  const cell = (unit: number): number =>
-    Math.max(0, Math.min(2 ** BITS - 1, Math.floor(unit * 2 ** BITS)));
-  const x = cell(lon / 360 + 0.5);
-  const y = cell(0.5 - Math.log((1 + sin) / (1 - sin)) / (4 * Math.PI));
+// Map order is a Z-order curve: the map is cut into quarters again and again, and the quarters of
+// each cell come north-west, north-east, south-west, south-east. So a cell is one run of rows.
 
+/** The levels of cutting that the order follows. Cells of the last are about 40 m wide. */
+const LEVELS = 20;
+
+/** Plants above this latitude are in the northern half of the cells in row `y` of a level. */
+export function middleLatSteps(level: number, y: number): number {
+  return Math.round(latOf((y + 0.5) / (1 << level)) * STEPS_PER_DEGREE);
+}
+
+/** Plants below this longitude are in the western half of the cells in column `x` of a level. */
+export function middleLonSteps(level: number, x: number): number {
+  return lonOf((x + 0.5) / (1 << level)) * STEPS_PER_DEGREE;
+}
+
+/** A point's place in map order. */
+export function mapOrderKey(latSteps: number, lonSteps: number): number {
   let key = 0;
-  for (let bit = BITS - 1; bit >= 0; bit--) key = key * 4 + ((y >> bit) & 1) * 2 + ((x >> bit) & 1);
+  for (let level = 0, x = 0, y = 0; level < LEVELS; level++) {
+    const south = latSteps > middleLatSteps(level, y) ? 0 : 1;
+    const east = lonSteps < middleLonSteps(level, x) ? 0 : 1;
+    key = key * 4 + south * 2 + east;
+    y = y * 2 + south;
+    x = x * 2 + east;
+  }
   return key;
 }

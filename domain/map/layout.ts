@@ -1,0 +1,138 @@
+import type { Dataset } from '../dataset/dataset';
+import { STEPS_PER_DEGREE } from '../dataset/format';
+import type { Bounds } from './markers';
+import { CLUSTER_SPACING } from './markerSize';
+import { WORLD_POINTS, xOf, yOf } from './projection';
+import type { Cell, Quadtree } from './quadtree';
+
+/** The plants of one cell, and the point at which a marker for them would stand. */
+export interface Group {
+  cell: Cell;
+  /** Orders groups by their number of plants, with no ties. */
+  weight: number;
+  latSteps: number;
+  lonSteps: number;
+  x: number;
+  y: number;
+  /** The groups that stand too close for both to have a marker. */
+  rivals: Group[] | null;
+  /** The group whose marker counts these plants, which may be this one. */
+  leader: Group | null;
+}
+
+/** Where markers stand at one zoom. */
+export interface Layout {
+  leadersIn(bounds: Bounds): Group[];
+  leaderHolding(position: number): Group;
+  /** The cells whose plants the leader's marker counts. */
+  cellsOf(leader: Group): Cell[];
+}
+
+/** A group stands at the mean of at most this many of its plants. */
+const SAMPLE_SIZE = 4;
+
+/**
+ * Each cell of a grid offers a marker, and gives way to a heavier one that stands too close. The
+ * outcome depends on a cell's surroundings and never on the view, so markers keep still while the
+ * map pans, yet only the cells near a view are ever worked out.
+ */
+export function layoutOf(
+  dataset: Dataset,
+  rows: readonly number[],
+  tree: Quadtree,
+  zoom: number,
+): Layout {
+  const { plants } = dataset;
+  const spacing = CLUSTER_SPACING / (WORLD_POINTS * 2 ** zoom);
+  // The finest grid in which a group's rivals can only be in the eight cells around it.
+  const level = Math.floor(-Math.log2(spacing));
+  const side = 1 << level;
+  const groups = new Map<number, Group | null>();
+
+  function groupAt(column: number, y: number): Group | null {
+    if (y < 0 || y >= side) return null;
+    const x = column & (side - 1);
+    let group = groups.get(y * side + x);
+    if (group === undefined) {
+      const cell = tree.cellAt(level, x, y);
+      groups.set(y * side + x, (group = cell && groupOf(cell)));
+    }
+    return group;
+  }
+
+  function groupOf(cell: Cell): Group {
+    // The centres of full cells would line up as a grid. Their fullest quarters do not.
+    const { start, end } = tree
+      .quartersOf(cell)
+      .reduce((a, b) => (b.end - b.start > a.end - a.start ? b : a));
+    const size = Math.min(SAMPLE_SIZE, end - start);
+    let latSum = 0;
+    let lonSum = 0;
+    for (let taken = 0.5; taken < size; taken++) {
+      const row = rows[(start + (taken * (end - start)) / size) | 0];
+      latSum += plants.latSteps[row];
+      lonSum += plants.lonSteps[row];
+    }
+    const latSteps = (latSum / size) | 0;
+    const lonSteps = (lonSum / size) | 0;
+    return {
+      cell,
+      weight: cell.end - cell.start + cell.start / rows.length,
+      latSteps,
+      lonSteps,
+      x: xOf(lonSteps / STEPS_PER_DEGREE),
+      y: yOf(latSteps / STEPS_PER_DEGREE),
+      rivals: null,
+      leader: null,
+    };
+  }
+
+  function rivalsOf(group: Group): Group[] {
+    if (group.rivals) return group.rivals;
+    const rivals: Group[] = [];
+    for (let y = group.cell.y - 1; y <= group.cell.y + 1; y++) {
+      for (let x = group.cell.x - 1; x <= group.cell.x + 1; x++) {
+        const other = groupAt(x, y);
+        if (other === null || other === group) continue;
+        // `x >> level` is the number of turns round the world to a cell across the antimeridian.
+        const dx = other.x + (x >> level) - group.x;
+        const dy = other.y - group.y;
+        if (dx * dx + dy * dy < spacing * spacing) rivals.push(other);
+      }
+    }
+    return (group.rivals = rivals);
+  }
+
+  function leaderOf(group: Group): Group {
+    return (group.leader ??=
+      rivalsOf(group).find((rival) => rival.weight > group.weight && leaderOf(rival) === rival) ??
+      group);
+  }
+
+  function leadersIn({ west, south, east, north }: Bounds): Group[] {
+    const margin = spacing / 2;
+    const left = Math.floor((xOf(west) - margin) * side);
+    const right = Math.min(left + side - 1, Math.floor((xOf(east) + margin) * side));
+    const bottom = Math.floor((yOf(south) + margin) * side);
+    const leaders: Group[] = [];
+    for (let y = Math.floor((yOf(north) - margin) * side); y <= bottom; y++) {
+      for (let x = left; x <= right; x++) {
+        const group = groupAt(x, y);
+        if (group && leaderOf(group) === group) leaders.push(group);
+      }
+    }
+    return leaders;
+  }
+
+  function leaderHolding(position: number): Group {
+    const { x, y } = tree.cellHolding(level, position);
+    return leaderOf(groupAt(x, y) as Group);
+  }
+
+  function cellsOf(leader: Group): Cell[] {
+    const followers = rivalsOf(leader).filter((rival) => leaderOf(rival) === leader);
+    return [leader, ...followers].map(({ cell }) => cell);
+  }
+
+  return { leadersIn, leaderHolding, cellsOf };
+}

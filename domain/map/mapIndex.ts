@@ -1,0 +1,47 @@
+import type { Dataset } from '../dataset/dataset';
+import { selectRows, type Filter } from '../filter';
+import { oncePer } from '../memo';
+import { fuelSummer } from './fuelSums';
+import { layoutOf, type Layout } from './layout';
+import { MAX_ZOOM, MIN_ZOOM } from './markerSize';
+import { quadtreeOf, type Run } from './quadtree';
+
+/** Clusters change at every half of a zoom level. Steps count those changes from `MIN_ZOOM`. */
+export const STEPS_PER_ZOOM = 2;
+
+export const STEP_COUNT = (MAX_ZOOM - MIN_ZOOM) * STEPS_PER_ZOOM + 1;
+
+export function stepOf(zoom: number): number {
+  // A camera that was sent to a step may report a hair less.
+  const step = Math.floor((zoom - MIN_ZOOM) * STEPS_PER_ZOOM + 1e-3);
+  return Math.max(0, Math.min(STEP_COUNT - 1, step));
+}
+
+export function zoomOf(step: number): number {
+  return MIN_ZOOM + step / STEPS_PER_ZOOM;
+}
+
+/** What the map keeps about one filter's plants between views. Runs are positions in `rows`. */
+export interface MapIndex {
+  rows: readonly number[];
+  layoutAt(step: number): Layout;
+  mwByFuelIn(runs: readonly Run[]): number[];
+  rowsIn(runs: readonly Run[]): number[];
+}
+
+export function mapIndexOf(dataset: Dataset, filter: Filter): MapIndex {
+  return indexerOf(dataset)(selectRows(dataset, filter));
+}
+
+const indexerOf = oncePer((dataset: Dataset) =>
+  oncePer((rows: readonly number[]): MapIndex => {
+    const tree = quadtreeOf(dataset, rows);
+    const layouts: Layout[] = [];
+    return {
+      rows,
+      layoutAt: (step) => (layouts[step] ??= layoutOf(dataset, rows, tree, zoomOf(step))),
+      mwByFuelIn: fuelSummer(dataset, rows),
+      rowsIn: (runs) => runs.flatMap(({ start, end }) => rows.slice(start, end)),
+    };
+  }),
+);
