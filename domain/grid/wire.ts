@@ -26,7 +26,7 @@ const country = {
 const notice = z.string().nullable();
 
 /** The latest complete hour. */
-const gridHeadlineSchema = z.object({
+export const gridHeadlineSchema = z.object({
   /** When the server last got data from the source. */
   fetchedAt: instant,
   headlineHour: instant,

@@ -1,0 +1,29 @@
+import { fuelsOf } from './fuels';
+import { latestComplete, toMix, type GridHour } from './hours';
+import { HOUR_MS } from './time';
+
+const MAX_LAG_MS = 6 * HOUR_MS;
+
+/** The regions worth waiting for: those at most six hours behind the most recent one. */
+export function timelyRegions<Region extends { hours: GridHour[] }>(
+  regions: readonly Region[],
+): Region[] {
+  const latestMs = regions.map(({ hours }) => latestComplete(hours)?.startMs ?? -Infinity);
+  const oldestAllowedMs = Math.max(0, ...latestMs) - MAX_LAG_MS;
+  return regions.filter((_, index) => latestMs[index] >= oldestAllowedMs);
+}
+
+/** Adds regions up, for the hours that all of them report. */
+export function addRegions(regions: readonly { hours: GridHour[] }[]): GridHour[] {
+  return (regions[0]?.hours ?? []).flatMap(({ startMs }) => {
+    const parts = regions.flatMap(
+      ({ hours }) => hours.find((hour) => hour.startMs === startMs) ?? [],
+    );
+    if (parts.length < regions.length) return [];
+    return {
+      startMs,
+      mix: toMix(parts.flatMap(({ mix }) => fuelsOf(mix))),
+      isComplete: parts.every(({ isComplete }) => isComplete),
+    };
+  });
+}
