@@ -1,4 +1,5 @@
 import type { Fuel } from '../domain/fuels';
+import { decodeMarkers, encodeMarkers, type EncodedMarkers } from '../domain/map/markerCodec';
 import type { Bounds, Camera, Marker, PlantMarker, Viewport } from '../domain/map/markers';
 
 export interface MapColors {
@@ -35,6 +36,18 @@ export interface Scene {
   markers: readonly Marker[];
   selection: PlantMarker | null;
   target: CameraTarget;
+}
+
+type SceneMessage = Partial<Omit<Scene, 'markers'> & { markers: EncodedMarkers }>;
+
+export function encodeScene({ markers, ...rest }: Partial<Scene>): string {
+  const message: SceneMessage = { ...rest, markers: markers && encodeMarkers(markers) };
+  return JSON.stringify(message);
+}
+
+export function decodeScene(message: string): Partial<Scene> {
+  const { markers, ...rest } = JSON.parse(message) as SceneMessage;
+  return markers ? { ...rest, markers: decodeMarkers(markers) } : rest;
 }
 
 /** What the page tells the app. */

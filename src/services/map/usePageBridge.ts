@@ -1,6 +1,6 @@
 import { useEffect, useRef } from 'react';
 import type { Camera } from '../../../domain/map/markers';
-import type { Insets, PageEvent, Scene } from '../../../map-page/protocol';
+import { encodeScene, type Insets, type PageEvent, type Scene } from '../../../map-page/protocol';
 import type { MapViewProps } from './MapView';
 
 const NO_INSETS: Insets = { top: 0, bottom: 0 };
@@ -28,7 +28,7 @@ export function usePageBridge(
     if (changes.length === 0) return;
     if (target !== before.target) camera.current = null;
     sent.current = scene;
-    post(JSON.stringify(Object.fromEntries(changes)));
+    post(encodeScene(Object.fromEntries(changes)));
   });
 
   return (message) => {
@@ -36,7 +36,7 @@ export function usePageBridge(
     switch (event.type) {
       case 'listening':
         sent.current = scene;
-        return post(JSON.stringify({ ...scene, target: camera.current ?? target }));
+        return post(encodeScene({ ...scene, target: camera.current ?? target }));
       case 'ready':
         return props.onReady?.();
       case 'viewport': {

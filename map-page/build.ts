@@ -1,0 +1,31 @@
+import { createHash } from 'node:crypto';
+import { existsSync, readdirSync, readFileSync } from 'node:fs';
+import path from 'node:path';
+import writeFileAtomic from 'write-file-atomic';
+import { readAtlas } from './basemap/atlas';
+import { cutTiles } from './basemap/tiles';
+import { pageTemplate } from './template';
+
+const OUTPUT = path.join(__dirname, 'html.js');
+
+/** Changes with the page, the code that cuts its tiles, or any package. */
+function fingerprint(pageWithoutTiles: string): string {
+  const basemap = readdirSync(path.join(__dirname, 'basemap')).map((name) => `basemap/${name}`);
+  const hash = createHash('sha256').update(pageWithoutTiles);
+  for (const file of [...basemap, '../package-lock.json']) {
+    hash.update(readFileSync(path.join(__dirname, file)));
+  }
+  return hash.digest('hex');
+}
+
+async function buildPage(): Promise<void> {
+  const pageWith = await pageTemplate();
+  const heading = `// Written by \`npm run map:build\` from sources ${fingerprint(pageWith({}))}\n`;
+  if (existsSync(OUTPUT) && readFileSync(OUTPUT, 'utf8').startsWith(heading)) return;
+
+  const html = pageWith(cutTiles(readAtlas()));
+  await writeFileAtomic(OUTPUT, `${heading}export const mapPageHtml = ${JSON.stringify(html)};\n`);
+  console.log(`Built the map page: ${(html.length / 1e6).toFixed(1)} MB`);
+}
+
+void buildPage();

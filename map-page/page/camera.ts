@@ -1,0 +1,40 @@
+import type { Map } from 'maplibre-gl';
+import type { Viewport } from '../../domain/map/markers';
+import type { CameraTarget, Insets } from '../protocol';
+import type { Point, Shape } from './shapes';
+
+/** Room for the markers at the edge of a fitted area. */
+const FIT_MARGIN = 32;
+/** A lone plant is shown with its surroundings. */
+const CLOSEST_FIT_ZOOM = 8;
+const FLIGHT_MS = 600;
+
+export function moveCamera(map: Map, target: CameraTarget, insets: Insets, animate: boolean): void {
+  const { clientWidth, clientHeight } = map.getContainer();
+  const clearHeight = clientHeight - insets.top - insets.bottom - 2 * FIT_MARGIN;
+  const across = Math.min(FIT_MARGIN, clientWidth / 4);
+  const down = (clientHeight - Math.max(clearHeight, clientHeight / 4)) / 2;
+
+  const camera =
+    'zoom' in target
+      ? { center: { lon: target.lon, lat: target.lat }, zoom: target.zoom }
+      : map.cameraForBounds([target.west, target.south, target.east, target.north], {
+          padding: { top: down, bottom: down, left: across, right: across },
+          maxZoom: CLOSEST_FIT_ZOOM,
+        });
+  const offset: [number, number] = [0, (insets.top - insets.bottom) / 2];
+  map.easeTo({ ...camera, offset, animate, duration: FLIGHT_MS });
+}
+
+export function viewportOf(map: Map): Viewport {
+  const { lat, lng } = map.getCenter();
+  const [[west, south], [east, north]] = map.getBounds().toArray();
+  return { lat, lon: lng, zoom: map.getZoom(), bounds: { west, south, east, north } };
+}
+
+/** Where a shape is on the screen, on the copy of the world that is in view. */
+export function centreOf(map: Map, { marker, lift }: Shape): Point {
+  const turns = Math.round((map.getCenter().lng - marker.lon) / 360);
+  const { x, y } = map.project([marker.lon + 360 * turns, marker.lat]);
+  return { x, y: y - lift };
+}

@@ -1,0 +1,42 @@
+@font-face {
+  font-family: JakartaText;
+  src: url('@expo-google-fonts/plus-jakarta-sans/500Medium/PlusJakartaSans_500Medium.ttf');
+}
+
+@font-face {
+  font-family: JakartaStrong;
+  src: url('@expo-google-fonts/plus-jakarta-sans/700Bold/PlusJakartaSans_700Bold.ttf');
+}
+
+body {
+  margin: 0;
+  touch-action: none;
+  user-select: none;
+  -webkit-tap-highlight-color: transparent;
+}
+
+#map,
+#marker-buttons {
+  position: fixed;
+  inset: 0;
+  overflow: clip;
+}
+
+canvas {
+  position: absolute;
+  touch-action: none;
+  outline-offset: -2px;
+}
+
+#marker-buttons {
+  pointer-events: none;
+}
+
+#marker-buttons button {
+  position: absolute;
+  padding: 0;
+  border: 0;
+  border-radius: 50%;
+  background: none;
+  transform: translate(-50%, -50%);
+}

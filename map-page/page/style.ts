@@ -1,0 +1,158 @@
+import type {
+  ExpressionSpecification,
+  GeoJSONSourceSpecification,
+  LayerSpecification,
+  StyleSpecification,
+  SymbolLayerSpecification,
+} from 'maplibre-gl';
+import { MAX_TILE_ZOOM, type BasemapLayer } from '../basemap/schema';
+import type { MapColors } from '../protocol';
+import { STRONG_FONT, TEXT_FONT } from './fonts';
+
+export const TILE_PROTOCOL = 'basemap';
+export const MARKER_SOURCE = 'markers';
+export const PLANT_NAME_SIZE = 11;
+
+const PLANT_NAMES_ZOOM = 5;
+
+/** A value that follows the zoom: zoom, value, zoom, value… */
+const byZoom = (...stops: number[]): ExpressionSpecification =>
+  ['interpolate', ['linear'], ['zoom'], ...stops] as ExpressionSpecification;
+
+const from = (layer: BasemapLayer) => ({ source: 'basemap', 'source-layer': layer });
+
+function fill(layer: BasemapLayer, color: string): LayerSpecification {
+  return { id: layer, type: 'fill', ...from(layer), paint: { 'fill-color': color } };
+}
+
+function line(
+  layer: BasemapLayer,
+  color: string,
+  width: ExpressionSpecification,
+  opacity: ExpressionSpecification | number = 1,
+): LayerSpecification {
+  return {
+    id: `${layer}-line`,
+    type: 'line',
+    ...from(layer),
+    layout: { 'line-join': 'round' },
+    paint: { 'line-color': color, 'line-width': width, 'line-opacity': opacity },
+  };
+}
+
+function lettering(color: string, halo: string): SymbolLayerSpecification['paint'] {
+  return { 'text-color': color, 'text-halo-color': halo, 'text-halo-width': 1.25 };
+}
+
+function placeNames(
+  layer: BasemapLayer,
+  paint: SymbolLayerSpecification['paint'],
+  layout: SymbolLayerSpecification['layout'],
+): SymbolLayerSpecification {
+  return {
+    id: layer,
+    type: 'symbol',
+    ...from(layer),
+    filter: ['<=', ['get', 'zoom'], ['zoom']],
+    layout: { 'text-field': ['get', 'name'], 'symbol-sort-key': ['get', 'zoom'], ...layout },
+    paint,
+  };
+}
+
+function basemapLayers(colors: MapColors): LayerSpecification[] {
+  const countries = placeNames('countries', lettering(colors.countryLabel, colors.land), {
+    'text-font': [STRONG_FONT],
+    'text-size': byZoom(1, 9, 6, 13),
+    'text-transform': 'uppercase',
+    'text-letter-spacing': 0.1,
+    'text-max-width': 8,
+    'text-padding': 1,
+    'text-variable-anchor': ['center', 'top', 'bottom'],
+    'text-radial-offset': 1,
+  });
+
+  return [
+    { id: 'sea', type: 'background', paint: { 'background-color': colors.water } },
+    fill('land', colors.land),
+    // Rivers and states are true to a few kilometres, so they fade out before that shows.
+    line('rivers', colors.water, byZoom(2, 0.5, 8, 2), byZoom(1.5, 0, 3, 1, 8, 1, 9.5, 0)),
+    fill('lakes', colors.water),
+    line('land', colors.coast, byZoom(1, 0.4, 8, 1)),
+    line('states', colors.border, byZoom(2, 0.4, 8, 1), byZoom(1.5, 0, 3, 0.6, 8, 0.6, 9.5, 0)),
+    line('borders', colors.border, byZoom(1, 0.5, 4, 0.9, 9, 1.6)),
+    placeNames('cities', lettering(colors.cityLabel, colors.land), {
+      'text-font': [TEXT_FONT],
+      'text-size': ['step', ['get', 'zoom'], 12, 5, 11.5, 7, 11],
+      'text-padding': 4,
+      'text-variable-anchor': ['center', 'top', 'bottom', 'left', 'right'],
+      'text-radial-offset': 0.6,
+    }),
+    { ...countries, maxzoom: 8 },
+  ];
+}
+
+/** Later layers claim their room first, so names give way to markers, and places to plants. */
+function markerLayers(colors: MapColors): LayerSpecification[] {
+  const symbols = { type: 'symbol', source: MARKER_SOURCE } as const;
+  const paint = lettering(colors.markerText, colors.land);
+  const sprite: SymbolLayerSpecification['layout'] = {
+    'icon-image': ['get', 'sprite'],
+    'icon-allow-overlap': true,
+    'icon-padding': 0,
+  };
+  const name: SymbolLayerSpecification['layout'] = {
+    'text-field': ['get', 'name'],
+    'text-font': [STRONG_FONT],
+    'text-max-width': 9,
+    'text-line-height': 1.15,
+  };
+
+  return [
+    {
+      ...symbols,
+      id: 'plant-names',
+      minzoom: PLANT_NAMES_ZOOM,
+      filter: ['==', ['get', 'role'], 'plant'],
+      layout: {
+        ...name,
+        'text-size': PLANT_NAME_SIZE,
+        'text-variable-anchor': ['top', 'left', 'right', 'bottom'],
+        'text-radial-offset': ['get', 'nameOffsetEm'],
+        'text-justify': 'auto',
+        'symbol-sort-key': ['get', 'rank'],
+      },
+      paint,
+    },
+    {
+      ...symbols,
+      id: 'markers',
+      filter: ['!=', ['get', 'role'], 'selection'],
+      layout: { ...sprite, 'symbol-z-order': 'source' },
+    },
+    {
+      ...symbols,
+      id: 'selection',
+      filter: ['==', ['get', 'role'], 'selection'],
+      layout: { ...sprite, 'icon-anchor': 'bottom' },
+    },
+  ];
+}
+
+export function mapStyle(
+  colors: MapColors,
+  markers: GeoJSONSourceSpecification['data'],
+): StyleSpecification {
+  return {
+    version: 8,
+    transition: { duration: 0 },
+    sources: {
+      basemap: {
+        type: 'vector',
+        tiles: [`${TILE_PROTOCOL}://{z}/{x}/{y}`],
+        maxzoom: MAX_TILE_ZOOM,
+      },
+      [MARKER_SOURCE]: { type: 'geojson', data: markers, buffer: 0 },
+    },
+    layers: [...basemapLayers(colors), ...markerLayers(colors)],
+  };
+}
