@@ -1,0 +1,28 @@
+import Fastify, { type FastifyBaseLogger, type FastifyInstance } from 'fastify';
+import type { DatasetHolder } from './dataset/served';
+import { datasetRoutes } from './routes/dataset';
+
+export interface AppParts {
+  dataset: DatasetHolder;
+  log?: FastifyBaseLogger;
+}
+
+/** Builds the server without listening. Closing it closes its parts. */
+export function buildApp({ dataset, log }: AppParts): FastifyInstance {
+  const app = Fastify({ loggerInstance: log });
+
+  // Everything here is public and read-only, so any page may fetch it.
+  app.addHook('onRequest', (_request, reply, done) => {
+    reply.header('access-control-allow-origin', '*');
+    done();
+  });
+  app.addHook('onClose', async () => dataset.close());
+
+  app.register(datasetRoutes, { dataset });
+  app.get('/health', (_request, reply) => {
+    reply
+      .header('cache-control', 'no-store')
+      .send({ status: 'ok', dataset: dataset.current().meta });
+  });
+  return app;
+}
