@@ -10,5 +10,5 @@ export function parseDecimal(text: string): number | null {
 /** As `parseDecimal`, for fields where thousands are usual: `1,000`, `1.000` and `1 000` are 1000. */
 export function parseAmount(text: string): number | null {
   const grouped = GROUPED.exec(text.trim());
-  return parseDecimal(grouped ? grouped[1].replace(/\D/g, '') + grouped[3] : text);
+  return parseDecimal(grouped ? grouped[1].replace(/\D/g, '') + (grouped[3] ?? '') : text);
 }

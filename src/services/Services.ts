@@ -1,0 +1,39 @@
+import type { AsyncStorageStatic } from '@react-native-async-storage/async-storage';
+import { createContext, useContext } from 'react';
+import { oncePer } from '../../domain/memo';
+import type { Api } from './api/Api';
+import type { FileStore } from './files/FileStore';
+import type { MapView } from './map/MapView';
+import type { Sharing } from './sharing/Sharing';
+
+/** Small texts by key. Each write lands whole or not at all. */
+export type RecordStore = Pick<
+  AsyncStorageStatic,
+  'getAllKeys' | 'getItem' | 'setItem' | 'removeItem'
+>;
+
+/** All that the app needs from the world outside it. An entry point builds these and hands them in. */
+export interface Services {
+  api: Api;
+  files: FileStore;
+  records: RecordStore;
+  sharing: Sharing;
+  MapView: MapView;
+  now(): Date;
+}
+
+export const ServicesContext = createContext<Services | null>(null);
+
+export function useServices(): Services {
+  const services = useContext(ServicesContext);
+  if (!services) throw new Error('Services are only available inside <App>');
+  return services;
+}
+
+/** Makes a hook for something that each running app has one of, such as a store. */
+export function perApp<Value>(create: (services: Services) => Value): () => Value {
+  const valueFor = oncePer(create);
+  return function usePerApp() {
+    return valueFor(useServices());
+  };
+}

@@ -1,0 +1,34 @@
+import { Directory, File, Paths } from 'expo-file-system';
+import type { FileStore } from './FileStore';
+
+/** Files in the documents folder, which the system never clears, so the app stays usable offline. */
+export function createPhoneFiles(): FileStore {
+  const folder = new Directory(Paths.document, 'data');
+  const fileNamed = (name: string): File => new File(folder, name);
+
+  function existing(name: string): File | null {
+    const file = fileNamed(name);
+    return file.exists ? file : null;
+  }
+
+  function writable(name: string): File {
+    folder.create({ idempotent: true });
+    return fileNamed(name);
+  }
+
+  return {
+    list: async () => (folder.exists ? folder.list().map((entry) => entry.name) : []),
+    readText: async (name) => existing(name)?.text() ?? null,
+    writeText: async (name, text) => writable(name).write(text),
+    md5: async (name) => existing(name)?.md5 ?? null,
+    remove: async (name) => existing(name)?.delete(),
+    async download(url, name, { signal, onBytes }) {
+      await File.downloadFileAsync(url, writable(name), {
+        idempotent: true,
+        signal,
+        onProgress: ({ bytesWritten }) => onBytes(bytesWritten),
+      });
+    },
+    freeBytes: async () => Paths.availableDiskSpace,
+  };
+}

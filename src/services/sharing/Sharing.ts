@@ -1,0 +1,7 @@
+import type { View } from 'react-native';
+
+/** Hands a file to the system's share sheet. Both reject if the file could not be made or offered. */
+export interface Sharing {
+  shareImage(view: View, fileName: string): Promise<void>;
+  shareCsv(text: string, fileName: string): Promise<void>;
+}
