@@ -1,6 +1,6 @@
 export type { Scheme } from './colors';
 export { fuelIcons, type IconName } from './fuels';
 export { inkOn } from './ink';
-export { column, hairline, radius, space, TOUCH_TARGET } from './metrics';
+export { column, hairline, radius, space, TAB_BAR_HEIGHT, TOUCH_TARGET } from './metrics';
 export { makeStyles, navigationThemeOf, themes, useAppTheme, type AppTheme } from './themes';
 export { faces, fontAssets, tabular } from './type';

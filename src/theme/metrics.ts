@@ -12,3 +12,6 @@ export const TOUCH_TARGET = 44;
 
 /** On a tablet, content keeps to a readable column. */
 export const column = { width: '100%', maxWidth: 720, alignSelf: 'center' } as const;
+
+/** Without the home bar's inset. */
+export const TAB_BAR_HEIGHT = 58;

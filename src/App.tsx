@@ -1,0 +1,43 @@
+import { useFonts } from 'expo-font';
+import { StatusBar } from 'expo-status-bar';
+import type { ComponentProps, ReactElement } from 'react';
+import { useColorScheme } from 'react-native';
+import { GestureHandlerRootView } from 'react-native-gesture-handler';
+import { PaperProvider, Portal } from 'react-native-paper';
+import { SafeAreaProvider } from 'react-native-safe-area-context';
+import { Navigator } from './screens/navigation/Navigator';
+import { DatasetGate } from './screens/setup/DatasetGate';
+import { Icon } from './screens/shared/Icon';
+import { ToastHost } from './screens/shared/Toast';
+import { ServicesContext, type Services } from './services/Services';
+import { fontAssets, themes, type IconName } from './theme';
+
+const paperSettings: ComponentProps<typeof PaperProvider>['settings'] = {
+  icon: ({ name, size, color }) => <Icon name={name as IconName} size={size} color={color} />,
+};
+
+export function App({ services }: { services: Services }): ReactElement {
+  const theme = themes[useColorScheme() === 'dark' ? 'dark' : 'light'];
+  const [fontsLoaded, fontError] = useFonts(fontAssets);
+
+  return (
+    <ServicesContext value={services}>
+      <GestureHandlerRootView style={{ flex: 1, backgroundColor: theme.colors.background }}>
+        <SafeAreaProvider>
+          <PaperProvider theme={theme} settings={paperSettings}>
+            <StatusBar style="auto" />
+            {/* A host of their own keeps dialogs and sheets under the toasts. */}
+            <Portal.Host>
+              {(fontsLoaded || fontError !== null) && (
+                <DatasetGate>
+                  <Navigator />
+                </DatasetGate>
+              )}
+            </Portal.Host>
+            <ToastHost />
+          </PaperProvider>
+        </SafeAreaProvider>
+      </GestureHandlerRootView>
+    </ServicesContext>
+  );
+}

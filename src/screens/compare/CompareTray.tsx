@@ -1,0 +1,3 @@
+export function CompareTray(): null {
+  return null;
+}

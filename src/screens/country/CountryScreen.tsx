@@ -1,0 +1,3 @@
+export function CountryScreen(): null {
+  return null;
+}

@@ -1,0 +1,3 @@
+export function CountryGridScreen(): null {
+  return null;
+}

@@ -1,0 +1,3 @@
+export function LiveGridScreen(): null {
+  return null;
+}

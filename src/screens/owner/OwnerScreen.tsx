@@ -1,0 +1,3 @@
+export function OwnerScreen(): null {
+  return null;
+}

@@ -1,0 +1,3 @@
+export function PlantScreen(): null {
+  return null;
+}

@@ -1,0 +1,3 @@
+export function PlantListScreen(): null {
+  return null;
+}

@@ -1,0 +1,3 @@
+export function RetiringSoonScreen(): null {
+  return null;
+}

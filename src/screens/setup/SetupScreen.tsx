@@ -1,0 +1,72 @@
+import type { ReactElement } from 'react';
+import { ScrollView, StyleSheet, View } from 'react-native';
+import { Text } from 'react-native-paper';
+import { SafeAreaView } from 'react-native-safe-area-context';
+import type { DatasetActivity } from '../../services/dataset/datasetStore';
+import { useDatasetState } from '../../services/dataset/useDataset';
+import { space, tabular } from '../../theme';
+import { EmptyState } from '../shared/EmptyState';
+import { Logo } from '../shared/Logo';
+import { Muted } from '../shared/Muted';
+import { Note } from '../shared/Note';
+import { DownloadProgress } from './DownloadProgress';
+import { UPDATE_MESSAGES } from './updateMessages';
+
+/** What the app shows until it has a dataset. */
+export function SetupScreen(): ReactElement {
+  const { activity, wasDamaged, checkNow } = useDatasetState((state) => state);
+  return (
+    <SafeAreaView style={styles.screen}>
+      <ScrollView contentContainerStyle={styles.page}>
+        {activity.kind === 'failed' ? (
+          <EmptyState
+            {...UPDATE_MESSAGES[activity.failure]}
+            action={{ label: 'Retry', onPress: checkNow }}
+          />
+        ) : (
+          <Welcome activity={activity} />
+        )}
+        {wasDamaged && (
+          <Note tone="caution">
+            The plant data on this device was damaged and has to be downloaded again. Your saved
+            items are safe.
+          </Note>
+        )}
+      </ScrollView>
+    </SafeAreaView>
+  );
+}
+
+function Welcome({ activity }: { activity: DatasetActivity }): ReactElement {
+  const fraction = activity.kind === 'downloading' ? activity.fraction : 0;
+  return (
+    <View style={styles.welcome}>
+      <Logo size={96} />
+      {activity.kind !== 'opening' && (
+        <>
+          <Text variant="headlineLarge" role="heading">
+            Wattglobe
+          </Text>
+          <Muted variant="bodyMedium" style={styles.pitch}>
+            The world’s power plants, in one download. After that the map works offline.
+          </Muted>
+          <DownloadProgress fraction={fraction} />
+          <Muted style={tabular}>Downloading plant data · {Math.floor(fraction * 100)}%</Muted>
+        </>
+      )}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  screen: { flex: 1 },
+  page: { flexGrow: 1, width: '100%', maxWidth: 420, alignSelf: 'center', padding: space.lg },
+  welcome: {
+    flexGrow: 1,
+    alignItems: 'center',
+    justifyContent: 'center',
+    gap: space.md,
+    padding: space.xl,
+  },
+  pitch: { marginBottom: space.xl, textAlign: 'center' },
+});

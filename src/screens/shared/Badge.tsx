@@ -1,0 +1,35 @@
+import type { ReactElement } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { Text } from 'react-native-paper';
+import { STATUS_LABELS, type Status } from '../../../domain/plant';
+import { radius, space } from '../../theme';
+import { useTone, type Tone } from './tone';
+
+export function Badge({ label, tone = 'neutral' }: { label: string; tone?: Tone }): ReactElement {
+  const { color, backgroundColor } = useTone(tone);
+  return (
+    <View style={[styles.badge, { backgroundColor }]}>
+      <Text variant="labelSmall" style={{ color }}>
+        {label}
+      </Text>
+    </View>
+  );
+}
+
+/** Marks a plant or unit that is not operating. */
+export function StatusBadge({ status }: { status: Status }): ReactElement | null {
+  if (status === 'operating') return null;
+  return (
+    <Badge label={STATUS_LABELS[status]} tone={status === 'mothballed' ? 'caution' : 'neutral'} />
+  );
+}
+
+const styles = StyleSheet.create({
+  badge: {
+    alignSelf: 'flex-start',
+    maxWidth: '100%',
+    borderRadius: radius.sm,
+    paddingHorizontal: space.sm,
+    paddingVertical: 2,
+  },
+});

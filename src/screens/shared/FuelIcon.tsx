@@ -1,0 +1,19 @@
+import type { ReactElement } from 'react';
+import { StyleSheet, View } from 'react-native';
+import type { Fuel } from '../../../domain/fuels';
+import { fuelIcons, inkOn, radius, useAppTheme } from '../../theme';
+import { Icon } from './Icon';
+
+/** The fuel's icon on a disc of its colour. */
+export function FuelIcon({ fuel, size = 32 }: { fuel: Fuel; size?: number }): ReactElement {
+  const color = useAppTheme().colors.fuel[fuel];
+  return (
+    <View style={[styles.disc, { width: size, height: size, backgroundColor: color }]}>
+      <Icon name={fuelIcons[fuel]} size={Math.round(size * 0.58)} color={inkOn(color)} />
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  disc: { alignItems: 'center', justifyContent: 'center', borderRadius: radius.pill },
+});

@@ -1,0 +1,83 @@
+import type { ReactElement, ReactNode } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { Text } from 'react-native-paper';
+import { space, tabular, TOUCH_TARGET } from '../../theme';
+import { Muted } from './Muted';
+import { Tappable } from './Tappable';
+
+export interface ListRowProps {
+  title: string;
+  subtitle?: string;
+  /** The figure at the right, and what it measures. */
+  value?: string;
+  valueCaption?: string;
+  rank?: number;
+  leading?: ReactNode;
+  /** A control with an action of its own, such as a remove button. */
+  trailing?: ReactNode;
+  /** Goes under the text: a bar or a badge. */
+  children?: ReactNode;
+  onPress?(): void;
+  testID?: string;
+}
+
+export function ListRow(props: ListRowProps): ReactElement {
+  const { title, subtitle, value, valueCaption, rank, leading, trailing, children } = props;
+  return (
+    <View style={styles.row}>
+      <Tappable
+        style={[styles.main, trailing ? styles.beforeControl : null]}
+        onPress={props.onPress}
+        testID={props.testID}
+      >
+        {rank !== undefined && (
+          <Muted variant="labelMedium" style={styles.rank}>
+            {rank}
+          </Muted>
+        )}
+        {leading}
+        <View style={styles.body}>
+          <View style={styles.line}>
+            <View style={styles.titles}>
+              <Text variant="titleSmall" numberOfLines={2}>
+                {title}
+              </Text>
+              {subtitle ? <Muted numberOfLines={2}>{subtitle}</Muted> : null}
+            </View>
+            {value !== undefined && (
+              <View style={styles.values}>
+                <Text variant="titleSmall" style={styles.value}>
+                  {value}
+                </Text>
+                {valueCaption ? <Muted style={styles.caption}>{valueCaption}</Muted> : null}
+              </View>
+            )}
+          </View>
+          {children}
+        </View>
+      </Tappable>
+      {trailing}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  row: { flexDirection: 'row', alignItems: 'center' },
+  main: {
+    flex: 1,
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: space.md,
+    minHeight: TOUCH_TARGET,
+    paddingHorizontal: space.lg,
+    paddingVertical: space.md,
+  },
+  beforeControl: { paddingRight: 0 },
+  rank: { ...tabular, minWidth: 18, textAlign: 'right' },
+  body: { flex: 1, gap: space.sm },
+  line: { flexDirection: 'row', gap: space.md },
+  titles: { flex: 1 },
+  values: { maxWidth: '45%' },
+  value: { ...tabular, textAlign: 'right' },
+  caption: { textAlign: 'right' },
+});

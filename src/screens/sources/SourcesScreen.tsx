@@ -1,0 +1,3 @@
+export function SourcesScreen(): null {
+  return null;
+}

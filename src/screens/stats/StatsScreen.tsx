@@ -1,0 +1,3 @@
+export function StatsScreen(): null {
+  return null;
+}

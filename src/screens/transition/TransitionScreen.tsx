@@ -1,0 +1,3 @@
+export function TransitionScreen(): null {
+  return null;
+}
