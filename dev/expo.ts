@@ -1,0 +1,50 @@
+import { spawn, type ChildProcess } from 'node:child_process';
+import { once } from 'node:events';
+import path from 'node:path';
+import { setTimeout as sleep } from 'node:timers/promises';
+import { PROJECT_DIR } from '../server/settings';
+
+const PREVIEW_DIR = path.join(PROJECT_DIR, 'dev');
+
+/** Left to itself, the CLI calls Expo's API, advertises itself and probes for a gateway. */
+const LOOPBACK_ONLY = {
+  EXPO_OFFLINE: '1',
+  EXPO_UNSTABLE_BONJOUR: '0',
+  EXPO_UNSTABLE_HEADLESS: '1',
+};
+
+function runExpo(args: string[], cwd: string, env: Record<string, string>): ChildProcess {
+  const expo = spawn(process.execPath, [require.resolve('expo/bin/cli'), ...args], {
+    cwd,
+    env: { ...process.env, EXPO_NO_TELEMETRY: '1', ...env },
+    stdio: 'inherit',
+  });
+  process.on('exit', () => expo.kill());
+  return expo;
+}
+
+function startExpo(...[args, cwd, env]: Parameters<typeof runExpo>): void {
+  runExpo(['start', ...args], cwd, env).on('exit', (code) => process.exit(code ?? 0));
+}
+
+/** Serves the browser preview with fast refresh, and gives its address once it answers. */
+export async function servePreview(port: number, apiUrl: string): Promise<string> {
+  const env = { ...LOOPBACK_ONLY, EXPO_PUBLIC_PREVIEW_API_URL: apiUrl };
+  startExpo(['--localhost', '--port', String(port)], PREVIEW_DIR, env);
+  const address = `http://localhost:${port}`;
+  while (!(await fetch(address).catch(() => null))?.ok) await sleep(250);
+  return address;
+}
+
+/** Builds the browser preview as for a release, and gives the folder that holds it. */
+export async function buildPreview(): Promise<string> {
+  const args = ['export', '--platform', 'web'];
+  const [code] = await once(runExpo(args, PREVIEW_DIR, LOOPBACK_ONLY), 'exit');
+  if (code !== 0) throw new Error('The preview could not be built');
+  return path.join(PREVIEW_DIR, 'dist');
+}
+
+/** Serves the phone app itself to Expo Go. */
+export function servePhoneApp(apiUrl: string): void {
+  startExpo(['--lan'], PROJECT_DIR, { EXPO_PUBLIC_API_URL: apiUrl });
+}

@@ -1,0 +1,27 @@
+import '@expo/metro-runtime';
+import AsyncStorage from '@react-native-async-storage/async-storage';
+import { registerRootComponent } from 'expo';
+import { mapPageHtml } from '../../map-page/html';
+import { App } from '../../src/App';
+import { createHttpApi } from '../../src/services/api/httpApi';
+import type { Services } from '../../src/services/Services';
+import { createBrowserFiles } from './browserFiles';
+import { downloadSharing } from './downloadSharing';
+import { createIframeMap } from './IframeMapView';
+import './phoneFrame.css';
+
+const files = createBrowserFiles();
+
+const services: Services = {
+  // A built preview comes from the server itself.
+  api: createHttpApi(process.env.EXPO_PUBLIC_PREVIEW_API_URL ?? location.origin, files),
+  files,
+  records: AsyncStorage,
+  sharing: downloadSharing,
+  MapView: createIframeMap(mapPageHtml),
+  now: () => new Date(),
+};
+
+document.body.classList.toggle('phone', !new URLSearchParams(location.search).has('tablet'));
+
+registerRootComponent(() => <App services={services} />);
