@@ -1,0 +1,33 @@
+import path from 'node:path';
+import type { PlaywrightTestConfig } from '@playwright/test';
+import { chromiumOptions } from '../../dev/chromium';
+import { PROJECT_DIR } from '../../server/settings';
+
+/**
+ * Runs browser tests on a phone-sized page served by `command`, with a data folder of their own.
+ * Set PREVIEW_URL to use a preview that is already running.
+ */
+export function browserTests(name: string, port: number, command: string): PlaywrightTestConfig {
+  const url = process.env.PREVIEW_URL ?? `http://127.0.0.1:${port}`;
+  const env = {
+    PORT: String(port),
+    HOST: '127.0.0.1',
+    DATA_DIR: path.join(PROJECT_DIR, '.data', `test-${name}`),
+  };
+  return {
+    outputDir: path.join(PROJECT_DIR, 'test-results', name),
+    forbidOnly: !!process.env.CI,
+    reporter: 'list',
+    timeout: 120_000,
+    expect: { timeout: 20_000 },
+    use: {
+      baseURL: url,
+      viewport: { width: 390, height: 844 },
+      screenshot: 'only-on-failure',
+      launchOptions: chromiumOptions(),
+    },
+    webServer: process.env.PREVIEW_URL
+      ? undefined
+      : { command, cwd: PROJECT_DIR, env, url, timeout: 600_000 },
+  };
+}

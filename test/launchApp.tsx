@@ -1,0 +1,33 @@
+import { act, fireEvent, render, screen } from '@testing-library/react-native';
+import { AppState, type AppStateStatus } from 'react-native';
+import { App } from '../src/App';
+import type { Services } from '../src/services/Services';
+
+const appStateListeners = new Set<(state: AppStateStatus) => void>();
+
+/** Starts the app. Started again with the same services, it finds only what it stored. */
+export function startApp(services: Services) {
+  jest.spyOn(AppState, 'addEventListener').mockImplementation((_event, listener) => {
+    appStateListeners.add(listener);
+    return { remove: () => appStateListeners.delete(listener) };
+  });
+  return render(<App services={{ ...services }} />);
+}
+
+/** Starts the app and waits for its tabs. */
+export async function launchApp(services: Services) {
+  const app = startApp(services);
+  await screen.findByLabelText('Stats');
+  await act(async () => {});
+  return app;
+}
+
+/** Presses the control with this text or label, and lets what it started settle. */
+export async function press(name: string | RegExp) {
+  const control = await screen.findByRole(/^(button|tab|radio|checkbox|link|menuitem)$/, { name });
+  await act(async () => fireEvent.press(control));
+}
+
+export async function returnToForeground() {
+  await act(async () => appStateListeners.forEach((listener) => listener('active')));
+}

@@ -1,0 +1,32 @@
+// Libraries with native code, replaced by the test doubles that they ship or document.
+import 'react-native-gesture-handler/jestSetup';
+import { configure } from '@testing-library/react-native';
+
+configure({ asyncUtilTimeout: 15_000 });
+
+jest.mock('react-native-worklets', () => jest.requireActual('react-native-worklets/src/mock'));
+jest.mock('react-native-reanimated', () => jest.requireActual('react-native-reanimated/mock'));
+jest.mock('@gorhom/bottom-sheet', () => ({
+  __esModule: true,
+  ...jest.requireActual('@gorhom/bottom-sheet/mock'),
+}));
+jest.mock(
+  'react-native-safe-area-context',
+  () => jest.requireActual('react-native-safe-area-context/jest/mock').default,
+);
+
+// FlashList's own jestSetup names an export that its release lacks. This is the half that works:
+// a tall window, so that a list of 50 rows renders whole.
+jest.mock('@shopify/flash-list/dist/recyclerview/utils/measureLayout', () => {
+  const box = (height: number) => () => ({ x: 0, y: 0, width: 390, height });
+  return {
+    ...jest.requireActual('@shopify/flash-list/dist/recyclerview/utils/measureLayout'),
+    measureParentSize: box(4000),
+    measureFirstChildLayout: box(4000),
+    measureItemLayout: box(60),
+  };
+});
+
+// The stack navigator reads a deprecated API on import, which is not ours to fix.
+const { warn } = console;
+console.warn = (...parts) => String(parts[0]).startsWith('InteractionManager') || warn(...parts);

@@ -1,0 +1,64 @@
+import type { DatasetContent } from '../../domain/dataset/content';
+import { gridListSchema, type GridSnapshot } from '../../domain/grid/wire';
+import { packDataset, type PackedDataset } from '../../server/dataset/pack';
+import { ApiError, type Api, type ApiFailure } from '../../src/services/api/Api';
+import type { FileStore } from '../../src/services/files/FileStore';
+
+/** Answers from fixtures. A test changes its fields to delay it, break it or publish something new. */
+export class StandInApi implements Api {
+  packed!: PackedDataset;
+  snapshots: GridSnapshot[] = [];
+  /** Makes every call fail: 'unreachable' is airplane mode and 'server_error' an HTTP 500. */
+  failure: ApiFailure | null = null;
+  /** A grid call, and a download at its half-way point, wait for this. */
+  delay: Promise<unknown> = Promise.resolve();
+
+  constructor(
+    private readonly files: FileStore,
+    content: DatasetContent,
+  ) {
+    this.publish(content);
+  }
+
+  publish(content: DatasetContent) {
+    this.packed = packDataset(content);
+  }
+
+  async getMeta() {
+    this.failIfBroken();
+    return this.packed.meta;
+  }
+
+  async getPlants(version: string, fileName: string, onBytes: (savedBytes: number) => void) {
+    this.failIfBroken();
+    const { meta, text } = this.packed;
+    if (version !== meta.version) throw new ApiError('not_found');
+    await this.files.writeText(fileName, text.slice(0, text.length / 2));
+    onBytes(meta.sizeBytes / 2);
+    await this.pause();
+    await this.files.writeText(fileName, text);
+    onBytes(meta.sizeBytes);
+  }
+
+  async getGridList() {
+    await this.pause();
+    const countries = this.snapshots.map((snapshot) => ({ ...snapshot, headline: snapshot }));
+    return gridListSchema.parse({ countries, notice: this.snapshots[0]?.notice ?? null });
+  }
+
+  async getGrid(code: string) {
+    await this.pause();
+    const snapshot = this.snapshots.find(({ countryCode }) => countryCode === code);
+    if (!snapshot) throw new ApiError('not_ready');
+    return snapshot;
+  }
+
+  private async pause() {
+    await this.delay;
+    this.failIfBroken();
+  }
+
+  private failIfBroken() {
+    if (this.failure) throw new ApiError(this.failure);
+  }
+}
