@@ -1,0 +1,71 @@
+import type { GenerationFuel, NationalStatistics } from '../../../domain/dataset/content';
+import { HOURS_PER_YEAR } from '../../../domain/emissions';
+import type { Factors } from '../../../domain/factors';
+import { FUEL_PROFILES, type Fuel } from '../../../domain/fuels';
+import { sumOf } from '../collections';
+
+/** Ember's group for each fuel that makes up most of one. */
+const GROUPS: Partial<Record<Fuel, GenerationFuel>> = {
+  coal: 'coal',
+  gas: 'gas',
+  oil: 'other_fossil',
+  nuclear: 'nuclear',
+  hydro: 'hydro',
+  wind: 'wind',
+  solar: 'solar',
+  biomass: 'bioenergy',
+  geothermal: 'other_renewables',
+};
+
+export const FOSSIL_FUELS: Fuel[] = ['coal', 'gas', 'oil'];
+
+// Ember gives capacity in steps of 10 MW and writes 0 for a missing figure.
+const MIN_FLEET_MW = 50;
+const MIN_CAPACITY_FACTOR = 0.01;
+export const MAX_CAPACITY_FACTOR = 0.95;
+
+/** Our CO₂ for a country is marked when it is this many times above or below Ember's. */
+const CONFLICT_RATIO = 2;
+
+function fleetMw(national: NationalStatistics, fuel: Fuel): number {
+  const group = GROUPS[fuel];
+  return (group && national.capacityMw[group]) ?? 0;
+}
+
+/** In the year of the capacity figures, since only figures of one year may be divided. */
+function generationMwh(national: NationalStatistics, fuel: Fuel): number {
+  const group = GROUPS[fuel];
+  const position = national.years.findIndex((year) => year === national.capacityYear);
+  return ((group && national.generationTwh[group]?.[position]) ?? 0) * 1e6;
+}
+
+function fleetFactor(national: NationalStatistics, fuels: Fuel[]): number | undefined {
+  const capacityMw = sumOf(fuels, (fuel) => fleetMw(national, fuel));
+  if (capacityMw < MIN_FLEET_MW) return undefined;
+  const factor =
+    sumOf(fuels, (fuel) => generationMwh(national, fuel)) / capacityMw / HOURS_PER_YEAR;
+  return factor >= MIN_CAPACITY_FACTOR && factor <= MAX_CAPACITY_FACTOR ? factor : undefined;
+}
+
+/** How hard a country runs its plants of this fuel, where Ember's figures are good enough to tell. */
+export function nationalCapacityFactor(
+  national: NationalStatistics | undefined,
+  fuel: Fuel,
+): Pick<Factors, 'capacityFactor' | 'capacityFactorBasis'> | undefined {
+  if (!national) return undefined;
+  const own = fleetFactor(national, [fuel]);
+  if (own) return { capacityFactor: own, capacityFactorBasis: 'national' };
+  const fossil = FOSSIL_FUELS.includes(fuel) && fleetFactor(national, FOSSIL_FUELS);
+  return fossil ? { capacityFactor: fossil, capacityFactorBasis: 'national_fossil' } : undefined;
+}
+
+/** The CO₂ that a country's fossil generation implies, if our estimate is far from it. */
+export function conflictingCo2T(national: NationalStatistics, estimateT: number): number | null {
+  if (!national.years.some((year) => year === national.capacityYear)) return null;
+  const impliedT = sumOf(
+    FOSSIL_FUELS,
+    (fuel) => generationMwh(national, fuel) * FUEL_PROFILES[fuel].emissionFactorTPerMwh,
+  );
+  const isFar = Math.max(impliedT, estimateT) > CONFLICT_RATIO * Math.min(impliedT, estimateT);
+  return isFar ? Math.round(impliedT) : null;
+}

@@ -1,0 +1,83 @@
+import type { DatasetContent } from '../../domain/dataset/content';
+import { FUELS } from '../../domain/fuels';
+import type { Plant } from '../../domain/plant';
+import { groupBy } from './collections';
+import { totalCo2T } from './compose';
+import { capacityMwOf } from './plants/assemble';
+import { CORRECTIONS, type Correction } from './plants/corrections';
+import { unitsIn, type Selection } from './plants/select';
+import type { RowResult, UnitRecord } from './read/record';
+
+/** What the build did, and what an operator should look over before serving it. */
+export function reportOf(content: DatasetContent, selection: Selection): string[] {
+  const operating = content.plants.filter(({ status }) => status === 'operating');
+  const byFuel = groupBy(operating, (plant) => plant.fuel);
+  const byCountry = groupBy(operating, (plant) => plant.countryCode);
+  const unused = CORRECTIONS.filter((correction) => !selection.corrections.has(correction));
+  const conflicts = content.countries.flatMap(({ code, name, conflictingCo2T }) =>
+    conflictingCo2T === null
+      ? []
+      : `${name}: ${megatonnes(totalCo2T(byCountry.get(code) ?? []))} against ${megatonnes(conflictingCo2T)}`,
+  );
+
+  const sections: Record<string, string[]> = {
+    'WRI plants over 300 MW with no match in GEM, left out': largestFirst(selection.unmatched),
+    'Far outside their country, left out': largestFirst(selection.misplaced),
+    Corrections: [...selection.corrections].map(correctionLine),
+    'Corrections that match no row': unused.map(correctionLine),
+    "Countries whose CO₂ is over 2× from what Ember's generation implies, marked in the app":
+      conflicts,
+    Rows: [...selection.rows].map(([source, results]) => rowsLine(source, results)),
+    'Operating plants': [
+      ...FUELS.map((fuel) => fleetLine(fuel, byFuel.get(fuel) ?? [])),
+      fleetLine('total', operating),
+    ],
+  };
+  return Object.entries(sections).flatMap(([title, lines]) =>
+    lines.length > 0 ? [title, ...lines.map((line) => `  ${line}`)] : [],
+  );
+}
+
+export function figure(value: number, decimals = 0): string {
+  return value.toLocaleString('en', {
+    minimumFractionDigits: decimals,
+    maximumFractionDigits: decimals,
+  });
+}
+
+function megatonnes(co2T: number): string {
+  return `${figure(co2T / 1e6, 2)} Mt`;
+}
+
+function largestFirst(units: readonly UnitRecord[]): string[] {
+  return [...units]
+    .sort((a, b) => b.capacityMw - a.capacityMw)
+    .map(
+      ({ plantName, countryCode, fuel, capacityMw, lat, lon }) =>
+        `${plantName} (${countryCode}, ${fuel}, ${figure(capacityMw)} MW) at ${lat}, ${lon}`,
+    );
+}
+
+function correctionLine({ where, reason }: Correction): string {
+  return `${where.plantName}: ${reason}`;
+}
+
+function rowsLine(source: string, results: readonly RowResult[]): string {
+  const reasons = results.flatMap((result) => ('reason' in result ? result.reason : []));
+  return [
+    `${source}: ${figure(results.length)} read`,
+    `${figure(unitsIn(results).length)} kept`,
+    ...[...groupBy(reasons, String)].map(
+      ([why, { length }]) => `${figure(length)} dropped (${why})`,
+    ),
+  ].join(', ');
+}
+
+function fleetLine(label: string, plants: readonly Plant[]): string {
+  const cells = [
+    `${figure(plants.length)} plants`,
+    `${figure(capacityMwOf(plants) / 1000, 1)} GW`,
+    `${megatonnes(totalCo2T(plants))} CO₂`,
+  ];
+  return label.padEnd(15) + cells.map((cell) => cell.padStart(18)).join('');
+}
