@@ -18,6 +18,7 @@ export function chromiumOptions(): LaunchOptions {
     args: [
       '--use-angle=swiftshader',
       '--enable-unsafe-swiftshader',
+      '--font-render-hinting=none',
       '--host-resolver-rules=MAP * ~NOTFOUND, EXCLUDE localhost, EXCLUDE 127.0.0.1',
     ],
   };
