@@ -1,8 +1,7 @@
 import type { Dataset } from './dataset/dataset';
 import { NO_YEAR } from './dataset/format';
-import { unpackText } from './dataset/textColumn';
 import { OPERATING } from './plant';
-import { fold } from './search/fold';
+import { foldedTextReader } from './search/textIndex';
 import { co2TPerMw } from './totals';
 
 export type SortKey = 'capacity' | 'co2' | 'age' | 'name';
@@ -13,22 +12,71 @@ export interface Sort {
   descending: boolean;
 }
 
-/** The rows in order. Plants with no year, or no current CO₂, come last in either direction. */
-export function sortRows(dataset: Dataset, rows: readonly number[], sort: Sort): readonly number[] {
+/**
+ * The rows in order. Plants with no year, or no current CO₂, come last in either direction, and of
+ * plants with the same year or CO₂ the largest comes first.
+ */
+export function sortRows(
+  dataset: Dataset,
+  rows: readonly number[],
+  { key, descending }: Sort,
+): readonly number[] {
   const { capacityMw, commissionYear, status, factors } = dataset.plants;
-  const names = sort.key === 'name' ? unpackText(dataset.names) : [];
-  const valueOf = {
-    capacity: (row: number) => capacityMw[row],
-    co2: (row: number) =>
-      status[row] === OPERATING ? capacityMw[row] * co2TPerMw(dataset)[factors[row]] : null,
-    age: (row: number) => (commissionYear[row] === NO_YEAR ? null : -commissionYear[row]),
-    name: (row: number) => fold(names[row]),
-  }[sort.key];
-  return rows
-    .map((row) => ({ row, value: valueOf(row) }))
-    .sort(({ value: a }, { value: b }) => {
-      if (a === null || b === null) return Number(a === null) - Number(b === null);
-      return a === b ? 0 : a < b === sort.descending ? 1 : -1;
-    })
-    .map(({ row }) => row);
+  const sign = descending ? -1 : 1;
+  const largestFirst = (): number[] => sortBy(rows, (row) => -capacityMw[row], ascending);
+
+  switch (key) {
+    case 'capacity':
+      return sortBy(rows, (row) => sign * capacityMw[row], ascending);
+    case 'co2': {
+      const ratesT = co2TPerMw(dataset);
+      const co2Of = (row: number): number =>
+        status[row] === OPERATING ? sign * capacityMw[row] * ratesT[factors[row]] : Infinity;
+      return sortBy(largestFirst(), co2Of, ascending);
+    }
+    case 'age': {
+      const ageOf = (row: number): number =>
+        commissionYear[row] === NO_YEAR ? Infinity : -sign * commissionYear[row];
+      return sortBy(largestFirst(), ageOf, ascending);
+    }
+    case 'name':
+      return sortBy(rows, foldedTextReader(dataset.names), (names) =>
+        descending ? names.sort().reverse() : names.sort(),
+      );
+  }
+}
+
+function ascending(values: number[]): number[] {
+  return values.sort((a, b) => a - b);
+}
+
+/** A stable counting sort. Plants share few distinct values, and only those are compared. */
+function sortBy<Value>(
+  rows: readonly number[],
+  valueOf: (row: number) => Value,
+  inOrder: (values: Value[]) => Value[],
+): number[] {
+  const count = rows.length;
+  const buckets = new Map<Value, number>();
+  const bucketAt = new Uint32Array(count);
+  const sizes = new Uint32Array(count);
+  for (let at = 0; at < count; at++) {
+    const value = valueOf(rows[at]);
+    let bucket = buckets.get(value);
+    if (bucket === undefined) buckets.set(value, (bucket = buckets.size));
+    bucketAt[at] = bucket;
+    sizes[bucket]++;
+  }
+
+  const nextPlace = new Uint32Array(buckets.size);
+  let place = 0;
+  inOrder(Array.from(buckets.keys())).forEach((value) => {
+    const bucket = buckets.get(value) as number;
+    nextPlace[bucket] = place;
+    place += sizes[bucket];
+  });
+
+  const sorted = new Array<number>(count);
+  for (let at = 0; at < count; at++) sorted[nextPlace[bucketAt[at]]++] = rows[at];
+  return sorted;
 }

@@ -1,4 +1,4 @@
-import { lowerBound } from './dataset/columns';
+import { holds } from './dataset/columns';
 import type { Dataset } from './dataset/dataset';
 import { annualCo2T } from './emissions';
 import { FUELS, toMwByFuel, type MwByFuel } from './fuels';
@@ -46,7 +46,7 @@ export function totalsOf(
   const isLeftOut = (side: number): boolean =>
     countryCodes.length > 0 && !countryCodes.includes(dataset.countries[side].code);
   for (const { row, ...share } of dataset.borderShares) {
-    if (status[row] !== OPERATING || rows[lowerBound(rows, row)] !== row) continue;
+    if (status[row] !== OPERATING || !holds(rows, row)) continue;
     const foreignMw =
       (isLeftOut(share.country) ? share.capacityMw : 0) +
       (isLeftOut(country[row]) ? capacityMw[row] - share.capacityMw : 0);

@@ -28,6 +28,11 @@ export function lowerBound(column: readonly number[], value: number): number {
   return low;
 }
 
+/** Whether an ascending column has `value`. */
+export function holds(column: readonly number[], value: number): boolean {
+  return column[lowerBound(column, value)] === value;
+}
+
 /** The positions in an ascending column that hold `value`. */
 export function positionsOf(column: readonly number[], value: number): number[] {
   const positions: number[] = [];

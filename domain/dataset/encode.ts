@@ -13,7 +13,7 @@ import {
   type PlantExtras,
 } from './format';
 import { impliedUnit, impliedUrl } from './implied';
-import { packText } from './textColumn';
+import { joinCells, packText } from './textColumn';
 
 type Ownership = [owners: Stake[], parents: Stake[]];
 
@@ -49,7 +49,7 @@ export function encodeDataset(content: DatasetContent): Omit<DatasetFile, 'versi
     },
     ids: packText(plants.map((plant) => plant.id)),
     names: packText(plants.map((plant) => plant.name)),
-    otherNames: packText(plants.map((plant) => plant.otherNames.join('\t'))),
+    otherNames: packText(plants.map((plant) => joinCells(plant.otherNames))),
     extras: packText(plants.map((plant) => extrasOf(plant, urlPrefixes[sourceOf(plant.sourceId)]))),
     urlPrefixes,
     borderShares: plants.flatMap(({ sharedWith: side }, row) =>

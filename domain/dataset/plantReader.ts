@@ -4,7 +4,7 @@ import { STATUSES, retiredYearOf, type Plant, type Stake, type Unit } from '../p
 import { positionsOf, rowAt } from './columns';
 import { NO_YEAR, STEPS_PER_DEGREE, type DatasetFile, type PlantExtras } from './format';
 import { impliedUnit, impliedUrl } from './implied';
-import { textReader } from './textColumn';
+import { splitCells, textReader } from './textColumn';
 
 /** Gathers a row's values from every column into a `Plant`. Coordinates must be absolute. */
 export function plantReader(file: DatasetFile): (row: number) => Plant {
@@ -33,7 +33,6 @@ export function plantReader(file: DatasetFile): (row: number) => Plant {
 
   return (row) => {
     const name = nameAt(row);
-    const otherNames = otherNamesAt(row);
     const extras = JSON.parse(extrasAt(row) || '{}') as PlantExtras;
     const country = countries[plants.country[row]];
     const share = file.borderShares.find((entry) => entry.row === row);
@@ -49,7 +48,7 @@ export function plantReader(file: DatasetFile): (row: number) => Plant {
     return {
       id: idAt(row),
       name,
-      otherNames: otherNames ? otherNames.split('\t') : [],
+      otherNames: splitCells(otherNamesAt(row)),
       countryCode: country.code,
       countryName: country.name,
       continent: CONTINENTS[plants.continent[row]],

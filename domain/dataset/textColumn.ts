@@ -17,18 +17,33 @@ export function packText(texts: readonly string[]): TextColumn {
   return pages;
 }
 
+/** Puts several texts on one line. */
+export function joinCells(texts: readonly string[]): string {
+  const broken = texts.find((text) => text.includes('\t'));
+  if (broken !== undefined) throw new Error(`${JSON.stringify(broken)} holds a tab`);
+  return texts.join('\t');
+}
+
+export function splitCells(line: string): string[] {
+  return line === '' ? [] : line.split('\t');
+}
+
 export function unpackText(column: TextColumn): string[] {
   return column.flatMap((page) => page.split('\n'));
 }
 
-/** Reads rows of a column. It keeps the last page open, so that reading in order is cheap. */
 export function textReader(column: TextColumn): (row: number) => string {
+  return lineReader((page) => column[page].split('\n'));
+}
+
+/** Reads rows from pages. It keeps the last page open, so that reading in order is cheap. */
+export function lineReader(linesOf: (page: number) => string[]): (row: number) => string {
   let openPage = -1;
   let lines: string[] = [];
   return (row) => {
     const page = Math.floor(row / ROWS_PER_PAGE);
     if (page !== openPage) {
-      lines = column[page].split('\n');
+      lines = linesOf(page);
       openPage = page;
     }
     return lines[row % ROWS_PER_PAGE];

@@ -1,13 +1,16 @@
 import { lowerBound } from '../dataset/columns';
 import type { Dataset } from '../dataset/dataset';
 import { STEPS_PER_DEGREE } from '../dataset/format';
+import { textReader } from '../dataset/textColumn';
 import type { Filter } from '../filter';
 import { FUELS } from '../fuels';
+import { STATUSES } from '../plant';
 import { sortRows } from '../sort';
 import { boundsOf } from './bounds';
-import { mapIndexOf, STEP_COUNT, stepOf, STEPS_PER_ZOOM, zoomOf } from './mapIndex';
-import type { Camera, ClusterMarker, Marker, PlantMarker, Viewport } from './markers';
-import { latOf, yOf } from './projection';
+import { mapIndexOf, STEP_COUNT, stepOf, zoomOf } from './mapIndex';
+import type { Bounds, Camera, ClusterMarker, Marker, PlantMarker, Viewport } from './markers';
+import { latOf, WORLD_POINTS, xOf, yOf } from './projection';
+import { countIn, without, type Run } from './runs';
 
 /**
  * The markers in and just around the view, each once and at its true longitude. The selected plant
@@ -19,42 +22,52 @@ export function markersFor(
   viewport: Viewport,
   selectedRow: number | null = null,
 ): Marker[] {
-  const index = mapIndexOf(dataset, filter);
+  const { rows, layoutAt, mwByFuelIn } = mapIndexOf(dataset, filter);
   const step = stepOf(viewport.zoom);
-  const layout = index.layoutAt(step);
-  const selectedAt = lowerBound(index.rows, selectedRow ?? 0);
-  const selectedLeader = index.rows[selectedAt] === selectedRow && layout.leaderHolding(selectedAt);
+  const layout = layoutAt(step);
+  const selected = runOf(rows, selectedRow);
+  const selectedLeader = selected && layout.leaderHolding(selected.start);
 
   const markers: Marker[] = [];
   for (const leader of layout.leadersIn(viewport.bounds)) {
-    let runs = layout.cellsOf(leader).map(({ start, end }) => ({ start, end }));
-    if (leader === selectedLeader) {
-      runs = runs
-        .flatMap(({ start, end }) => [
-          { start, end: Math.min(end, selectedAt) },
-          { start: Math.max(start, selectedAt + 1), end },
-        ])
-        .filter(({ start, end }) => start < end);
+    const cells = layout.cellsOf(leader);
+    const runs = selected && leader === selectedLeader ? without(cells, selected) : cells;
+    const count = countIn(runs);
+    if (count === 1) {
+      markers.push(plantMarker(dataset, rows[runs[0].start]));
+    } else if (count > 1) {
+      markers.push({
+        kind: 'cluster',
+        id: leader.cell.start * STEP_COUNT + step,
+        lat: leader.latSteps / STEPS_PER_DEGREE,
+        lon: leader.lonSteps / STEPS_PER_DEGREE,
+        count,
+        mix: mixOf(mwByFuelIn(runs)),
+      });
     }
-    const count = runs.reduce((sum, { start, end }) => sum + end - start, 0);
-    if (count === 1) markers.push(plantMarker(dataset, index.rows[runs[0].start]));
-    if (count < 2) continue;
-    markers.push({
-      kind: 'cluster',
-      id: leader.cell.start * STEP_COUNT + step,
-      lat: leader.latSteps / STEPS_PER_DEGREE,
-      lon: leader.lonSteps / STEPS_PER_DEGREE,
-      count,
-      mix: mixOf(index.mwByFuelIn(runs)),
-    });
   }
   if (selectedRow !== null) markers.push(plantMarker(dataset, selectedRow));
   return markers;
 }
 
-export function plantMarker(dataset: Dataset, row: number): PlantMarker {
-  const { name, lat, lon, fuel, status, capacityMw } = dataset.plantAt(row);
-  return { kind: 'plant', row, name, lat, lon, fuel, status, capacityMw };
+export function plantMarker({ plants, names }: Dataset, row: number): PlantMarker {
+  return {
+    kind: 'plant',
+    row,
+    name: textReader(names)(row),
+    lat: plants.latSteps[row] / STEPS_PER_DEGREE,
+    lon: plants.lonSteps[row] / STEPS_PER_DEGREE,
+    fuel: FUELS[plants.fuel[row]],
+    status: STATUSES[plants.status[row]],
+    capacityMw: plants.capacityMw[row],
+  };
+}
+
+/** The run that is just this row, if `rows` has it. */
+function runOf(rows: readonly number[], row: number | null): Run | null {
+  if (row === null) return null;
+  const start = lowerBound(rows, row);
+  return rows[start] === row ? { start, end: start + 1 } : null;
 }
 
 /** Rounds the running total, so that the whole percentages add up to 100. */
@@ -81,24 +94,41 @@ export function tapCluster(
   clusterId: number,
   selectedRow: number | null = null,
 ): ClusterTap {
-  const index = mapIndexOf(dataset, filter);
+  const { rows, layoutAt } = mapIndexOf(dataset, filter);
+  const clusterHolding = (position: number, step: number): Run[] =>
+    layoutAt(step).cellsOf(layoutAt(step).leaderHolding(position));
+
   const tappedStep = clusterId % STEP_COUNT;
-  const tapped = index.layoutAt(tappedStep);
-  const all = index.rowsIn(
-    tapped.cellsOf(tapped.leaderHolding(Math.floor(clusterId / STEP_COUNT))),
-  );
-  const rows = all.filter((row) => row !== selectedRow);
-  const bounds = boundsOf(dataset, rows);
-  const firstStep = Math.min(STEP_COUNT - 1, tappedStep + 1.5 * STEPS_PER_ZOOM);
-  for (let step = firstStep; bounds && step < STEP_COUNT; step++) {
-    const leaderOf = (row: number): unknown =>
-      index.layoutAt(step).leaderHolding(lowerBound(index.rows, row));
-    if (leaderOf(rows[0]) === leaderOf(rows[rows.length - 1])) continue;
-    const lat = latOf((yOf(bounds.north) + yOf(bounds.south)) / 2);
-    return {
-      kind: 'zoom',
-      camera: { lat, lon: (bounds.west + bounds.east) / 2, zoom: zoomOf(step) },
-    };
+  const position = Math.floor(clusterId / STEP_COUNT);
+  // A tap can arrive just after the filter has changed.
+  if (position >= rows.length) return { kind: 'list', rows: [] };
+  const cells = clusterHolding(position, tappedStep);
+  const selected = runOf(rows, selectedRow);
+  const runs = selected ? without(cells, selected) : cells;
+  const members = runs.flatMap(({ start, end }) => rows.slice(start, end));
+
+  const bounds = boundsOf(dataset, members);
+  if (bounds) {
+    const camera = closerLookAt(bounds, zoomOf(tappedStep));
+    for (let step = stepOf(camera.zoom); step < STEP_COUNT; step++) {
+      const elsewhere = clusterHolding(runs[0].start, step).reduce(without, runs);
+      if (elsewhere.length > 0) return { kind: 'zoom', camera: { ...camera, zoom: zoomOf(step) } };
+    }
   }
-  return { kind: 'list', rows: sortRows(dataset, all, { key: 'capacity', descending: true }) };
+  return { kind: 'list', rows: sortRows(dataset, members, { key: 'capacity', descending: true }) };
+}
+
+/** What a tapped cluster may spread over and still be in view on a small phone. */
+const SPREAD_POINTS = 260;
+
+/** Centred on the bounds, and as near to fitting them as one or two levels beyond `zoom` allow. */
+function closerLookAt({ west, south, east, north }: Bounds, zoom: number): Camera {
+  const span = Math.max(xOf(east) - xOf(west), yOf(south) - yOf(north));
+  const fittingZoom = Math.log2(SPREAD_POINTS / (span * WORLD_POINTS));
+  const lon = (west + east) / 2;
+  return {
+    lat: latOf((yOf(north) + yOf(south)) / 2),
+    lon: lon > 180 ? lon - 360 : lon,
+    zoom: Math.max(zoom + 1, Math.min(zoom + 2, fittingZoom)),
+  };
 }

@@ -1,6 +1,6 @@
 import type { Dataset } from '../dataset/dataset';
 import { FUELS } from '../fuels';
-import type { Run } from './quadtree';
+import type { Run } from './runs';
 
 const BLOCK = 32;
 

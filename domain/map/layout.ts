@@ -113,15 +113,15 @@ export function layoutOf(
     const margin = spacing / 2;
     const left = Math.floor((xOf(west) - margin) * side);
     const right = Math.min(left + side - 1, Math.floor((xOf(east) + margin) * side));
-    const bottom = Math.floor((yOf(south) + margin) * side);
-    const leaders: Group[] = [];
-    for (let y = Math.floor((yOf(north) - margin) * side); y <= bottom; y++) {
-      for (let x = left; x <= right; x++) {
-        const group = groupAt(x, y);
-        if (group && leaderOf(group) === group) leaders.push(group);
-      }
-    }
-    return leaders;
+    const cells = tree.cellsIn(level, {
+      left: left & (side - 1),
+      right: right & (side - 1),
+      top: Math.floor((yOf(north) - margin) * side),
+      bottom: Math.floor((yOf(south) + margin) * side),
+    });
+    return cells
+      .map(({ x, y }) => groupAt(x, y) as Group)
+      .filter((group) => leaderOf(group) === group);
   }
 
   function leaderHolding(position: number): Group {

@@ -4,7 +4,8 @@ import { oncePer } from '../memo';
 import { fuelSummer } from './fuelSums';
 import { layoutOf, type Layout } from './layout';
 import { MAX_ZOOM, MIN_ZOOM } from './markerSize';
-import { quadtreeOf, type Run } from './quadtree';
+import { quadtreeOf } from './quadtree';
+import type { Run } from './runs';
 
 /** Clusters change at every half of a zoom level. Steps count those changes from `MIN_ZOOM`. */
 export const STEPS_PER_ZOOM = 2;
@@ -26,7 +27,6 @@ export interface MapIndex {
   rows: readonly number[];
   layoutAt(step: number): Layout;
   mwByFuelIn(runs: readonly Run[]): number[];
-  rowsIn(runs: readonly Run[]): number[];
 }
 
 export function mapIndexOf(dataset: Dataset, filter: Filter): MapIndex {
@@ -41,7 +41,6 @@ const indexerOf = oncePer((dataset: Dataset) =>
       rows,
       layoutAt: (step) => (layouts[step] ??= layoutOf(dataset, rows, tree, zoomOf(step))),
       mwByFuelIn: fuelSummer(dataset, rows),
-      rowsIn: (runs) => runs.flatMap(({ start, end }) => rows.slice(start, end)),
     };
   }),
 );

@@ -1,11 +1,6 @@
 import type { Dataset } from '../dataset/dataset';
 import { middleLatSteps, middleLonSteps } from './order';
-
-/** Positions in a list of rows, from `start` up to but not including `end`. */
-export interface Run {
-  start: number;
-  end: number;
-}
+import type { Run } from './runs';
 
 /** One of the 2^level × 2^level squares of the map, and the run of rows that lie in it. */
 export interface Cell extends Run {
@@ -15,10 +10,20 @@ export interface Cell extends Run {
   quarters: Cell[] | null;
 }
 
+/** Inclusive columns and rows of cells. Where `left` is past `right`, it crosses the antimeridian. */
+interface CellBox {
+  left: number;
+  right: number;
+  top: number;
+  bottom: number;
+}
+
 export interface Quadtree {
   /** Null where the cell holds no plant. */
   cellAt(level: number, x: number, y: number): Cell | null;
   cellHolding(level: number, position: number): Cell;
+  /** The cells of a level that hold plants and lie in the box. */
+  cellsIn(level: number, box: CellBox): Cell[];
   quartersOf(cell: Cell): Cell[];
 }
 
@@ -72,5 +77,20 @@ export function quadtreeOf(dataset: Dataset, rows: readonly number[]): Quadtree 
     return cell;
   }
 
-  return { cellAt, cellHolding, quartersOf };
+  function cellsIn(level: number, { left, right, top, bottom }: CellBox): Cell[] {
+    const cells: Cell[] = [];
+    function visit(cell: Cell): void {
+      const size = 1 << (level - cell.level);
+      if (cell.start === cell.end || cell.y * size > bottom || (cell.y + 1) * size <= top) return;
+      const tooFarWest = (cell.x + 1) * size <= left;
+      const tooFarEast = cell.x * size > right;
+      if (left <= right ? tooFarWest || tooFarEast : tooFarWest && tooFarEast) return;
+      if (size === 1) cells.push(cell);
+      else quartersOf(cell).forEach(visit);
+    }
+    visit(world);
+    return cells;
+  }
+
+  return { cellAt, cellHolding, cellsIn, quartersOf };
 }

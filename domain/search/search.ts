@@ -1,8 +1,11 @@
 import type { CountryFacts } from '../dataset/content';
 import type { Dataset } from '../dataset/dataset';
-import { unpackText } from '../dataset/textColumn';
+import { packText, ROWS_PER_PAGE, splitCells, textReader } from '../dataset/textColumn';
 import { oncePer } from '../memo';
+import { OPERATING } from '../plant';
 import { companyKey, fold } from './fold';
+import { bestMatches } from './ranking';
+import { foldedPagesOf, forLinesHolding, indexText } from './textIndex';
 
 export interface PlantMatch {
   row: number;
@@ -10,43 +13,109 @@ export interface PlantMatch {
   otherName: string | null;
 }
 
-const foldedOf = oncePer((column: string[]) => unpackText(column).map((text) => ` ${fold(text)}`));
+/** Operating MW for each value of a plant column. */
+function operatingMwBy({ plants }: Dataset, column: readonly number[]): number[] {
+  const { status, capacityMw } = plants;
+  const sums: number[] = [];
+  for (let row = 0, count = column.length; row < count; row++) {
+    const value = column[row];
+    sums[value] = (sums[value] ?? 0) + (status[row] === OPERATING ? capacityMw[row] : 0);
+  }
+  return sums;
+}
 
-function matcherOf(query: string): (folded: string) => boolean {
-  const words = fold(query).split(' ');
-  return (folded) => words[0] !== '' && words.every((word) => folded.includes(` ${word}`));
+const plantIndexesOf = oncePer(({ names, otherNames, plants }: Dataset) =>
+  [names, otherNames].map((column) => indexText(column, plants.capacityMw)),
+);
+
+const companyIndexOf = oncePer((dataset: Dataset) => {
+  const { company, ownership } = dataset.stakes;
+  const mwByOwnership = operatingMwBy(dataset, dataset.plants.ownership);
+  const mwByCompany: number[] = [];
+  for (let at = 0; at < company.length; at++) {
+    mwByCompany[company[at]] = (mwByCompany[company[at]] ?? 0) + mwByOwnership[ownership[at]];
+  }
+  return indexText(dataset.companies, mwByCompany);
+});
+
+const countryIndexOf = oncePer((dataset: Dataset) => {
+  const mwByCountry = operatingMwBy(dataset, dataset.plants.country);
+  return indexText(
+    packText(dataset.countries.map(searchableNameOf)),
+    dataset.countries.map((_, country) => mwByCountry[country] ?? 0),
+  );
+});
+
+/** What people type for a country besides its name and code. */
+const COUNTRY_ALIASES: Record<string, string> = {
+  ARE: 'UAE',
+  CIV: "Ivory Coast, Côte d'Ivoire",
+  COD: 'DRC, Democratic Republic of the Congo',
+  CZE: 'Czech Republic, Czechia',
+  GBR: 'UK, Great Britain',
+  MMR: 'Burma',
+  NLD: 'Holland',
+  TUR: 'Turkey',
+  USA: 'US, United States of America',
+};
+
+function searchableNameOf({ name, code }: CountryFacts): string {
+  return `${name} ${code} ${COUNTRY_ALIASES[code] ?? ''}`;
+}
+
+/** Does now what the first keystroke would have to. Call it when a search field takes focus. */
+export function prepareSearch(dataset: Dataset): void {
+  plantIndexesOf(dataset);
+  companyIndexOf(dataset);
+  countryIndexOf(dataset);
 }
 
 /** Plants of any status: the best match first, then the largest. */
 export function searchPlants(dataset: Dataset, query: string, limit: number): PlantMatch[] {
-  const matches = matcherOf(query);
-  const { capacityMw } = dataset.plants;
-  return foldedOf(dataset.names)
-    .flatMap((name, row) => (matches(name) ? { row, otherName: null } : []))
-    .sort((a, b) => capacityMw[b.row] - capacityMw[a.row])
-    .slice(0, limit);
+  if (query === '') return [];
+  const indexes = plantIndexesOf(dataset);
+  const otherNamesAt = textReader(dataset.otherNames);
+  return bestMatches(indexes, query, limit).map(({ row, index }) => ({
+    row,
+    otherName: index === indexes[0] ? null : closestTo(query, splitCells(otherNamesAt(row))),
+  }));
 }
 
-/** Names of owners and parent companies, one spelling of each. */
+function closestTo(query: string, names: readonly string[]): string {
+  const words = fold(query).split(' ');
+  const scores = names.map(fold).map((name) => words.filter((word) => name.includes(word)).length);
+  return names[scores.indexOf(Math.max(...scores))];
+}
+
+/** Enough matches for each company that is asked for to leave room for its other spellings. */
+const MATCHES_PER_COMPANY = 4;
+
+/** Owners and parent companies, in one spelling each: the best match first, then the largest. */
 export function searchCompanies(dataset: Dataset, query: string, limit: number): string[] {
-  const matches = matcherOf(query);
-  const folded = foldedOf(dataset.companies);
-  const names = unpackText(dataset.companies).filter((_, at) => matches(folded[at]));
-  return [...new Map(names.map((name) => [companyKey(name), name])).values()].slice(0, limit);
+  if (query === '') return [];
+  const nameAt = textReader(dataset.companies);
+  const matches = bestMatches([companyIndexOf(dataset)], query, limit * MATCHES_PER_COMPANY);
+  const names = matches.map(({ row }) => nameAt(row));
+  const keys = names.map(companyKey);
+  return names.filter((_, at) => keys.indexOf(keys[at]) === at).slice(0, limit);
 }
 
-/** Countries by name or code, the best match first. */
+/** Countries by name or code: the best match first, then the largest. */
 export function searchCountries(dataset: Dataset, query: string, limit: number): CountryFacts[] {
-  const matches = matcherOf(query);
-  return dataset.countries
-    .filter(({ name, code }) => matches(` ${fold(`${name} ${code}`)}`))
-    .slice(0, limit);
+  const matches = bestMatches([countryIndexOf(dataset)], query, limit);
+  return matches.map(({ row }) => dataset.countries[row]);
 }
+
+const companyKeyPagesOf = oncePer(({ companies }: Dataset) =>
+  foldedPagesOf(companies).map((page) => page.split(' ').join('')),
+);
 
 /** The positions in `dataset.companies` of every spelling of this company. */
 export function spellingsOf(dataset: Dataset, name: string): number[] {
-  const key = companyKey(name);
-  return foldedOf(dataset.companies).flatMap((folded, at) =>
-    folded.replace(/ /g, '') === key ? at : [],
+  const needles = [`\n${companyKey(name)}\n`];
+  const positions: number[] = [];
+  companyKeyPagesOf(dataset).forEach((keys, page) =>
+    forLinesHolding(keys, needles, (line) => positions.push(page * ROWS_PER_PAGE + line)),
   );
+  return positions;
 }

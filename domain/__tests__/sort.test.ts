@@ -1,0 +1,47 @@
+import * as fc from 'fast-check';
+import { anyFilter, anyPlants } from '../../test/fixtures/anyPlants';
+import { aPlant, datasetOf } from '../../test/fixtures/plants';
+import { selectRows } from '../filter';
+import { fold } from '../search/fold';
+import { sortRows, type SortKey } from '../sort';
+
+describe('sorting plants', () => {
+  const dataset = datasetOf([
+    aPlant({ name: 'Zolling', capacityMw: 470, commissionYear: 1986 }),
+    aPlant({ name: 'Łagisza', capacityMw: 460, commissionYear: null }),
+    aPlant({ name: 'alpha', capacityMw: 600, commissionYear: 1986, fuel: 'wind' }),
+    aPlant({ name: '(Moorburg)', capacityMw: 1600, commissionYear: 2015, status: 'retired' }),
+  ]);
+
+  it.each<[SortKey, boolean, string]>([
+    ['capacity', true, '(Moorburg) alpha Zolling Łagisza'],
+    ['capacity', false, 'Łagisza Zolling alpha (Moorburg)'],
+    ['co2', true, 'Zolling Łagisza alpha (Moorburg)'],
+    ['co2', false, 'alpha Łagisza Zolling (Moorburg)'],
+    ['age', true, 'alpha Zolling (Moorburg) Łagisza'],
+    ['age', false, '(Moorburg) alpha Zolling Łagisza'],
+    ['name', false, 'alpha Łagisza (Moorburg) Zolling'],
+    ['name', true, 'Zolling (Moorburg) Łagisza alpha'],
+  ])('by %s, descending %s, gives %s', (key, descending, names) => {
+    const rows = sortRows(dataset, [0, 1, 2, 3], { key, descending });
+    expect(rows.map((row) => dataset.plantAt(row).name).join(' ')).toBe(names);
+  });
+
+  it('agrees with a plain sort of any selection', () => {
+    fc.assert(
+      fc.property(anyPlants, anyFilter, (plants, filter) => {
+        const any = datasetOf(plants);
+        const rows = selectRows(any, filter);
+        const { capacityMw } = any.plants;
+        const nameOf = (row: number) => fold(any.plantAt(row).name);
+        expect(sortRows(any, rows, { key: 'capacity', descending: true })).toEqual(
+          [...rows].sort((a, b) => capacityMw[b] - capacityMw[a]),
+        );
+        expect(sortRows(any, rows, { key: 'name', descending: false }).map(nameOf)).toEqual(
+          rows.map(nameOf).sort(),
+        );
+      }),
+      { numRuns: 40 },
+    );
+  });
+});
