@@ -1,0 +1,47 @@
+import { once } from 'node:events';
+import { createServer, type IncomingHttpHeaders, type ServerResponse } from 'node:http';
+import type { AddressInfo } from 'node:net';
+import { text } from 'node:stream/consumers';
+import { setTimeout } from 'node:timers/promises';
+import type { Fetch } from '../../server/grid/http';
+import type { LiveGrid } from '../../server/grid/liveGrid';
+
+export interface FeedRequest {
+  /** The publisher's address that the poller asked for. */
+  url: string;
+  headers: IncomingHttpHeaders;
+  body: string;
+}
+
+/** A loopback server in place of every publisher. Its `fetch` sends all requests to it. */
+export async function startFeedServer(
+  respond: (request: FeedRequest, response: ServerResponse) => unknown,
+) {
+  const requests: FeedRequest[] = [];
+  const server = createServer(async (incoming, response) => {
+    const url = decodeURIComponent(incoming.url!.slice(1));
+    const request = { url, headers: incoming.headers, body: await text(incoming) };
+    requests.push(request);
+    respond(request, response);
+  });
+  await once(server.listen(0, '127.0.0.1'), 'listening');
+  const origin = `http://127.0.0.1:${(server.address() as AddressInfo).port}`;
+  const toLoopback: Fetch = (url, init) => fetch(`${origin}/${encodeURIComponent(url)}`, init);
+
+  return {
+    fetch: toLoopback,
+    requests,
+    async close() {
+      server.closeAllConnections();
+      await once(server.close(), 'close');
+    },
+  };
+}
+
+/** Runs the poller until each feed has succeeded or failed once. */
+export async function pollOnce(grid: LiveGrid) {
+  grid.start();
+  while (!grid.health().feeds.every((feed) => feed.lastSuccessAt || feed.error))
+    await setTimeout(10);
+  await grid.stop();
+}
