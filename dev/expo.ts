@@ -36,12 +36,28 @@ export async function servePreview(port: number, apiUrl: string): Promise<string
   return address;
 }
 
+async function exportTo(
+  dist: string,
+  args: string[],
+  env: Record<string, string>,
+): Promise<string> {
+  const expo = runExpo(['export', ...args], path.dirname(dist), { ...LOOPBACK_ONLY, ...env });
+  const [code] = await once(expo, 'exit');
+  if (code !== 0) throw new Error('Expo could not build the bundle');
+  return dist;
+}
+
 /** Builds the browser preview as for a release, and gives the folder that holds it. */
-export async function buildPreview(): Promise<string> {
-  const args = ['export', '--platform', 'web'];
-  const [code] = await once(runExpo(args, PREVIEW_DIR, LOOPBACK_ONLY), 'exit');
-  if (code !== 0) throw new Error('The preview could not be built');
-  return path.join(PREVIEW_DIR, 'dist');
+export function buildPreview(): Promise<string> {
+  return exportTo(path.join(PREVIEW_DIR, 'dist'), ['--platform', 'web'], {});
+}
+
+/** Builds the Android and iOS bundles with their source maps, and gives the folder that holds them. */
+export function buildPhoneBundles(apiUrl: string): Promise<string> {
+  const args = ['--platform', 'android', '--platform', 'ios', '--source-maps'];
+  // Hermes has no compiler for Linux on Arm.
+  if (process.platform === 'linux' && process.arch === 'arm64') args.push('--no-bytecode');
+  return exportTo(path.join(PROJECT_DIR, 'dist'), args, { EXPO_PUBLIC_API_URL: apiUrl });
 }
 
 /** Serves the phone app itself to Expo Go. */

@@ -3,7 +3,6 @@ export interface LogoPath {
   fill: string;
   stroke?: string;
   strokeWidth?: number;
-  strokeLinejoin?: 'round';
   opacity?: number;
 }
 
@@ -15,7 +14,7 @@ export function logoPaths(globe: string, ink: string): LogoPath[] {
   return [
     { d: 'M50 2a48 48 0 0 0 0 96a48 48 0 0 0 0-96', fill: globe },
     { d: graticule, fill: 'none', stroke: ink, strokeWidth: 1.6, opacity: 0.4 },
-    { d: bolt, fill: globe, stroke: globe, strokeWidth: 9, strokeLinejoin: 'round' },
-    { d: bolt, fill: ink, stroke: ink, strokeWidth: 2, strokeLinejoin: 'round' },
+    { d: bolt, fill: globe, stroke: globe, strokeWidth: 9 },
+    { d: bolt, fill: ink, stroke: ink, strokeWidth: 2 },
   ];
 }

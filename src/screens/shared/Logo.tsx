@@ -8,7 +8,7 @@ export function Logo({ size }: { size: number }): ReactElement {
   return (
     <Svg aria-hidden width={size} height={size} viewBox="0 0 100 100">
       {logoPaths(colors.primary, colors.onPrimary).map((path, layer) => (
-        <Path key={layer} {...path} />
+        <Path key={layer} strokeLinejoin="round" {...path} />
       ))}
     </Svg>
   );
