@@ -23,8 +23,10 @@ export function createIframeMap(html: string): MapView {
       <iframe
         ref={frame}
         title={props.label}
+        inert={props.still}
         srcDoc={html}
-        style={{ flex: 1, width: '100%', minHeight: 0, border: 0 }}
+        // A frame whose colour scheme differs from its page's is opaque until the map is drawn.
+        style={{ flex: 1, width: '100%', minHeight: 0, border: 0, colorScheme: 'light' }}
       />
     );
   };

@@ -59,7 +59,7 @@ export function countryLabels(countries: readonly Country[]): Label[] {
         if (!largest) return [];
         const { name } = country.properties;
         const [lon, lat] = polylabel(largest as [number, number][][], 0.05);
-        const zoom = Math.min(6, 5.4 - Math.log2(areaOf(largest[0])) / 2);
+        const zoom = Math.min(6, 4.7 - Math.log2(areaOf(largest[0])) / 2);
         return label(COUNTRY_NAMES[name] ?? name, [lon, lat], zoom);
       })
   );

@@ -10,6 +10,8 @@ const CLOSEST_FIT_ZOOM = 8;
 const FLIGHT_MS = 600;
 
 export function moveCamera(map: Map, target: CameraTarget, insets: Insets, animate: boolean): void {
+  // A map that was hidden until now has not yet been told its size.
+  map.resize();
   const { clientWidth, clientHeight } = map.getContainer();
   const clearHeight = clientHeight - insets.top - insets.bottom - 2 * FIT_MARGIN;
   const across = Math.min(FIT_MARGIN, clientWidth / 4);
@@ -24,6 +26,13 @@ export function moveCamera(map: Map, target: CameraTarget, insets: Insets, anima
         });
   const offset: [number, number] = [0, (insets.top - insets.bottom) / 2];
   map.easeTo({ ...camera, offset, animate, duration: FLIGHT_MS });
+}
+
+/** Slides the map just far enough to bring a shape out from under the app's card. */
+export function reveal(map: Map, shape: Shape, insets: Insets): void {
+  const lowestY = map.getContainer().clientHeight - insets.bottom - FIT_MARGIN;
+  const overlap = centreOf(map, shape).y + shape.lift - lowestY;
+  if (overlap > 0 && !map.isMoving()) map.panBy([0, overlap]);
 }
 
 export function viewportOf(map: Map): Viewport {

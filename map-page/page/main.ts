@@ -5,7 +5,7 @@ import { openStage } from './stage';
 
 window.addEventListener('error', ({ message }) => tellError(message));
 
-let stage: ReturnType<typeof openStage> | undefined;
+let stage: Promise<ReturnType<typeof openStage>> | undefined;
 
 listenToApp((change) => {
   // The first message is a whole scene. Later ones wait their turn while the map starts.

@@ -40,3 +40,17 @@ canvas {
   background: none;
   transform: translate(-50%, -50%);
 }
+
+.maplibregl-ctrl-scale {
+  position: absolute;
+  bottom: calc(var(--bottom-inset) + 10px);
+  left: 16px;
+  border-bottom: 1.5px solid;
+  font: 10px/16px JakartaText;
+  white-space: nowrap;
+  pointer-events: none;
+}
+
+body:not(.close-up) .maplibregl-ctrl-scale {
+  display: none;
+}

@@ -1,9 +1,9 @@
-import { addProtocol, Map, type GeoJSONSource } from 'maplibre-gl';
+import { addProtocol, Map, ScaleControl, type GeoJSONSource } from 'maplibre-gl';
 import type { Marker } from '../../domain/map/markers';
 import { MAX_ZOOM, MIN_ZOOM } from '../../domain/map/markerSize';
 import type { Tiles } from '../basemap/schema';
 import type { Scene } from '../protocol';
-import { centreOf, moveCamera, viewportOf } from './camera';
+import { centreOf, moveCamera, reveal, viewportOf } from './camera';
 import { tellApp, tellError } from './host';
 import { placeButtons } from './markerButtons';
 import { addSprites, featuresOf, removeSpritesExcept } from './markerLayer';
@@ -12,6 +12,9 @@ import { mapStyle, MARKER_SOURCE, TILE_PROTOCOL } from './style';
 
 /** How often a moving map asks for markers. */
 const REPORT_EVERY_MS = 200;
+
+/** Farther out, the scale differs too much from one edge of the map to the other. */
+const SCALE_ZOOM = 4;
 
 function serveTiles(): void {
   const tiles = JSON.parse(document.getElementById('tiles')?.textContent ?? '') as Tiles;
@@ -25,7 +28,7 @@ function createMap({ palette }: Scene): Map {
   serveTiles();
   const map = new Map({
     container: 'map',
-    style: mapStyle(palette, featuresOf([])),
+    style: mapStyle(palette),
     minZoom: MIN_ZOOM,
     maxZoom: MAX_ZOOM,
     maxPitch: 0,
@@ -37,6 +40,8 @@ function createMap({ palette }: Scene): Map {
   });
   map.touchZoomRotate.disableRotation();
   map.keyboard.disableRotation();
+  map.addControl(new ScaleControl({ maxWidth: 72 }));
+  map.on('zoom', () => document.body.classList.toggle('close-up', map.getZoom() >= SCALE_ZOOM));
   map.on('error', ({ error }) => tellError(error));
   return map;
 }
@@ -51,25 +56,44 @@ function reportViewports(map: Map): void {
   map.on('move', () => performance.now() - reportedAt > REPORT_EVERY_MS && report());
 }
 
-/** Starts the map on a scene. The result shows each later one. */
-export async function openStage(first: Scene): Promise<(change: Partial<Scene>) => void> {
+/** Starts the map on a scene. The result shows each change to it. */
+export function openStage(first: Scene): (change: Partial<Scene>) => void {
   const map = createMap(first);
   let scene = first;
   let shapes: Shape[] = [];
+  /** Changes wait here while the map cannot draw: as it starts, and while it has lost the GPU. */
+  let waiting: Partial<Scene> | null = first;
   const locate = (shape: Shape): Point => centreOf(map, shape);
   const press = (marker: Marker | null): void => tellApp({ type: 'press', marker });
 
-  function drawMarkers(): void {
-    shapes = shapesOf(scene.markers, scene.selection);
-    addSprites(map, shapes, scene.palette);
-    map.getSource<GeoJSONSource>(MARKER_SOURCE)?.setData(featuresOf(shapes));
+  function draw(change: Partial<Scene>, animate: boolean): void {
+    const { palette, insets, markers, selection, target } = scene;
+    const isReselected = 'selection' in change;
+    document.body.style.color = palette.cityLabel;
+    document.body.style.setProperty('--bottom-inset', `${insets.bottom}px`);
+    if (change.palette) {
+      removeSpritesExcept(map, []);
+      map.setStyle(mapStyle(palette));
+    }
+    if (change.palette || change.markers || isReselected) {
+      shapes = shapesOf(markers, selection);
+      addSprites(map, shapes, palette);
+      map.getSource<GeoJSONSource>(MARKER_SOURCE)?.setData(featuresOf(shapes));
+    }
+    if (change.target) moveCamera(map, target, insets, animate);
+    else if (selection && (isReselected || change.insets))
+      reveal(map, shapes[shapes.length - 1], insets);
   }
 
-  await map.once('style.load');
   reportViewports(map);
-  moveCamera(map, scene.target, scene.insets, false);
-  drawMarkers();
-  map.once('load', () => tellApp({ type: 'ready' }));
+  map.on('style.load', () => {
+    if (!waiting) return;
+    const change = waiting;
+    waiting = null;
+    draw(change, false);
+  });
+  map.on('webglcontextlost', () => (waiting = { ...waiting, palette: scene.palette }));
+  map.on('load', () => tellApp({ type: 'ready' }));
   map.on('click', ({ point }) => press(markerAt(point, shapes, locate)));
   map.on('idle', () => {
     removeSpritesExcept(map, shapes);
@@ -78,11 +102,7 @@ export async function openStage(first: Scene): Promise<(change: Partial<Scene>) 
 
   return (change) => {
     scene = { ...scene, ...change };
-    if (change.palette) {
-      removeSpritesExcept(map, []);
-      map.setStyle(mapStyle(scene.palette, featuresOf(shapes)));
-    }
-    if (change.palette || change.markers || 'selection' in change) drawMarkers();
-    if (change.target) moveCamera(map, scene.target, scene.insets, true);
+    if (waiting) waiting = { ...waiting, ...change };
+    else draw(change, true);
   };
 }

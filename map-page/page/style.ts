@@ -1,6 +1,5 @@
 import type {
   ExpressionSpecification,
-  GeoJSONSourceSpecification,
   LayerSpecification,
   StyleSpecification,
   SymbolLayerSpecification,
@@ -73,17 +72,18 @@ function basemapLayers(colors: MapColors): LayerSpecification[] {
 
   return [
     { id: 'sea', type: 'background', paint: { 'background-color': colors.water } },
+    // Under the land, the coast's line does not show where the atlas is cut at the antimeridian.
+    line('land', colors.coast, byZoom(1, 1, 8, 2.5)),
     fill('land', colors.land),
     // Rivers and states are true to a few kilometres, so they fade out before that shows.
     line('rivers', colors.water, byZoom(2, 0.5, 8, 2), byZoom(1.5, 0, 3, 1, 8, 1, 9.5, 0)),
     fill('lakes', colors.water),
-    line('land', colors.coast, byZoom(1, 0.4, 8, 1)),
     line('states', colors.border, byZoom(2, 0.4, 8, 1), byZoom(1.5, 0, 3, 0.6, 8, 0.6, 9.5, 0)),
     line('borders', colors.border, byZoom(1, 0.5, 4, 0.9, 9, 1.6)),
     placeNames('cities', lettering(colors.cityLabel, colors.land), {
       'text-font': [TEXT_FONT],
       'text-size': ['step', ['get', 'zoom'], 12, 5, 11.5, 7, 11],
-      'text-padding': 4,
+      'text-padding': 8,
       'text-variable-anchor': ['center', 'top', 'bottom', 'left', 'right'],
       'text-radial-offset': 0.6,
     }),
@@ -94,17 +94,10 @@ function basemapLayers(colors: MapColors): LayerSpecification[] {
 /** Later layers claim their room first, so names give way to markers, and places to plants. */
 function markerLayers(colors: MapColors): LayerSpecification[] {
   const symbols = { type: 'symbol', source: MARKER_SOURCE } as const;
-  const paint = lettering(colors.markerText, colors.land);
   const sprite: SymbolLayerSpecification['layout'] = {
     'icon-image': ['get', 'sprite'],
     'icon-allow-overlap': true,
     'icon-padding': 0,
-  };
-  const name: SymbolLayerSpecification['layout'] = {
-    'text-field': ['get', 'name'],
-    'text-font': [STRONG_FONT],
-    'text-max-width': 9,
-    'text-line-height': 1.15,
   };
 
   return [
@@ -114,14 +107,17 @@ function markerLayers(colors: MapColors): LayerSpecification[] {
       minzoom: PLANT_NAMES_ZOOM,
       filter: ['==', ['get', 'role'], 'plant'],
       layout: {
-        ...name,
+        'text-field': ['get', 'name'],
+        'text-font': [STRONG_FONT],
+        'text-max-width': 9,
+        'text-line-height': 1.15,
         'text-size': PLANT_NAME_SIZE,
         'text-variable-anchor': ['top', 'left', 'right', 'bottom'],
         'text-radial-offset': ['get', 'nameOffsetEm'],
         'text-justify': 'auto',
         'symbol-sort-key': ['get', 'rank'],
       },
-      paint,
+      paint: lettering(colors.markerText, colors.land),
     },
     {
       ...symbols,
@@ -138,10 +134,7 @@ function markerLayers(colors: MapColors): LayerSpecification[] {
   ];
 }
 
-export function mapStyle(
-  colors: MapColors,
-  markers: GeoJSONSourceSpecification['data'],
-): StyleSpecification {
+export function mapStyle(colors: MapColors): StyleSpecification {
   return {
     version: 8,
     transition: { duration: 0 },
@@ -151,7 +144,11 @@ export function mapStyle(
         tiles: [`${TILE_PROTOCOL}://{z}/{x}/{y}`],
         maxzoom: MAX_TILE_ZOOM,
       },
-      [MARKER_SOURCE]: { type: 'geojson', data: markers, buffer: 0 },
+      [MARKER_SOURCE]: {
+        type: 'geojson',
+        data: { type: 'FeatureCollection', features: [] },
+        buffer: 0,
+      },
     },
     layers: [...basemapLayers(colors), ...markerLayers(colors)],
   };

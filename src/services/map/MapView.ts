@@ -13,6 +13,8 @@ export interface MapViewProps {
   insets?: Insets;
   /** What a screen reader calls the map. */
   label: string;
+  /** A still map takes no touches and no focus. */
+  still?: boolean;
   onMarkerPress?(marker: PlantMarker): void;
   onClusterPress?(cluster: ClusterMarker): void;
   onBackgroundPress?(): void;

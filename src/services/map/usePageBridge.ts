@@ -1,9 +1,12 @@
-import { useEffect, useRef } from 'react';
+import { useEffect, useEffectEvent, useRef } from 'react';
 import type { Camera } from '../../../domain/map/markers';
 import { encodeScene, type Insets, type PageEvent, type Scene } from '../../../map-page/protocol';
 import type { MapViewProps } from './MapView';
 
 const NO_INSETS: Insets = { top: 0, bottom: 0 };
+
+/** A page whose script does not run cannot say so. */
+const LOAD_TIMEOUT_MS = 30_000;
 
 /**
  * Keeps the map page in step with the props, whatever hosts it. `post` sends the page a message,
@@ -18,6 +21,14 @@ export function usePageBridge(
   const sent = useRef<Scene | null>(null);
   /** Where the user has taken the map since its last target. */
   const camera = useRef<Camera | null>(null);
+
+  const checkLoaded = useEffectEvent(() => {
+    if (!sent.current) props.onError?.('The map page did not load');
+  });
+  useEffect(() => {
+    const timer = setTimeout(() => checkLoaded(), LOAD_TIMEOUT_MS);
+    return () => clearTimeout(timer);
+  }, []);
 
   useEffect(() => {
     const before = sent.current;

@@ -1,0 +1,60 @@
+import { arc, pie, type PieArcDatum } from 'd3-shape';
+import type { ReactElement, ReactNode } from 'react';
+import Svg, { Circle, Path, Text } from 'react-native-svg';
+import type { ClusterMarker } from '../../../domain/map/markers';
+import type { Status } from '../../../domain/plant';
+import { faces, useAppTheme } from '../../theme';
+
+type Share = ClusterMarker['mix'][number];
+
+const SLICES = pie<Share>().value(([, sharePct]) => sharePct)([
+  ['gas', 45],
+  ['hydro', 35],
+  ['solar', 20],
+]);
+const slicePath = arc<PieArcDatum<Share>>().innerRadius(11).outerRadius(14.5);
+
+export function RingSymbol(): ReactElement {
+  const { fuel, map } = useAppTheme().colors;
+  return (
+    <Plate radius={15.5}>
+      {SLICES.map((slice) => (
+        <Path key={slice.index} d={slicePath(slice) ?? ''} fill={fuel[slice.data[0]]} />
+      ))}
+      <Text
+        y={4}
+        fill={map.markerText}
+        fontFamily={faces.bold.fontFamily}
+        fontSize={11}
+        textAnchor="middle"
+      >
+        24
+      </Text>
+    </Plate>
+  );
+}
+
+export function DotSymbol({ status }: { status: Status }): ReactElement {
+  const color = useAppTheme().colors.fuel.gas;
+  return (
+    <Plate radius={10}>
+      <Circle
+        r={7.75}
+        stroke={color}
+        strokeWidth={2}
+        fill={status === 'operating' ? color : 'none'}
+      />
+      {status === 'retired' && <Path d="M-5.5 -5.5L5.5 5.5" stroke={color} strokeWidth={2} />}
+    </Plate>
+  );
+}
+
+function Plate({ radius, children }: { radius: number; children: ReactNode }): ReactElement {
+  const { markerSurface, markerOutline } = useAppTheme().colors.map;
+  return (
+    <Svg aria-hidden width={34} height={34} viewBox="-17 -17 34 34">
+      <Circle r={radius} fill={markerSurface} stroke={markerOutline} strokeWidth={0.75} />
+      {children}
+    </Svg>
+  );
+}

@@ -1,0 +1,67 @@
+import type { ReactElement } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { Text } from 'react-native-paper';
+import { DEFAULT_FILTER } from '../../../domain/filter';
+import { formatCount, formatPower } from '../../../domain/format';
+import { useSession } from '../../services/session';
+import { space } from '../../theme';
+import { FuelMixBar } from '../shared/Bars';
+import { Button } from '../shared/Button';
+import { Muted } from '../shared/Muted';
+import { Floating } from './Floating';
+import { useFilteredRows, useFilteredTotals } from './useFiltered';
+
+/** What the filter comes to, and the way to its table. */
+export function MapSummary({ onShowTable }: { onShowTable(): void }): ReactElement {
+  const changeFilter = useSession((session) => session.changeFilter);
+  const count = useFilteredRows().length;
+  const { capacityMw, mwByFuel } = useFilteredTotals();
+
+  if (count === 0) {
+    return (
+      <Floating style={styles.card}>
+        <Text variant="titleSmall" style={styles.figures}>
+          No plants match these filters
+        </Text>
+        <Button mode="contained-tonal" onPress={() => changeFilter(DEFAULT_FILTER)}>
+          Reset filters
+        </Button>
+      </Floating>
+    );
+  }
+
+  return (
+    <Floating style={styles.card}>
+      <View accessible aria-live="polite" testID="map-summary" style={styles.figures}>
+        <View style={styles.line}>
+          <Text variant="titleSmall">{formatCount(count, 'plant')}</Text>
+          <Muted>
+            {capacityMw > 0 ? `${formatPower(capacityMw)} operating` : 'None operating'}
+          </Muted>
+        </View>
+        {capacityMw > 0 && <FuelMixBar mwByFuel={mwByFuel} height={6} />}
+      </View>
+      <Button mode="contained-tonal" icon="table" onPress={onShowTable}>
+        Table
+      </Button>
+    </Floating>
+  );
+}
+
+const styles = StyleSheet.create({
+  card: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: space.md,
+    padding: space.sm,
+    paddingLeft: space.lg,
+  },
+  figures: { flex: 1, gap: 6, paddingBottom: 2 },
+  line: {
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    alignItems: 'baseline',
+    justifyContent: 'space-between',
+    columnGap: space.sm,
+  },
+});

@@ -1,0 +1,78 @@
+import type { ReactElement } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { Text } from 'react-native-paper';
+import { currentAnnualCo2T } from '../../../domain/emissions';
+import { formatCo2, formatMw } from '../../../domain/format';
+import { FUEL_PROFILES } from '../../../domain/fuels';
+import type { Plant } from '../../../domain/plant';
+import { useDataset } from '../../services/dataset/useDataset';
+import { space, TOUCH_TARGET, useAppTheme } from '../../theme';
+import { useGoTo } from '../navigation/useGoTo';
+import { StatusBadge } from '../shared/Badge';
+import { IconButton } from '../shared/Button';
+import { FuelIcon } from '../shared/FuelIcon';
+import { Icon } from '../shared/Icon';
+import { Muted } from '../shared/Muted';
+import { Tappable } from '../shared/Tappable';
+import { Floating } from './Floating';
+
+/** The selected plant in brief. The whole card leads to its profile. */
+export function PreviewCard({ row, onClose }: { row: number; onClose(): void }): ReactElement {
+  const plant = useDataset().plantAt(row);
+  const goTo = useGoTo();
+  const { colors } = useAppTheme();
+
+  return (
+    <Floating aria-live="polite">
+      <Tappable
+        testID="preview-card"
+        accessibilityHint="Opens the plant's profile"
+        style={styles.card}
+        onPress={() => goTo.plant(plant.id)}
+      >
+        <View style={styles.head}>
+          <FuelIcon fuel={plant.fuel} size={40} />
+          <View style={styles.titles}>
+            <Text variant="titleMedium" numberOfLines={2}>
+              {plant.name}
+            </Text>
+            <Muted numberOfLines={1}>
+              {FUEL_PROFILES[plant.fuel].label} · {plant.countryName}
+            </Muted>
+            <StatusBadge status={plant.status} />
+          </View>
+        </View>
+        <View style={styles.foot}>
+          <View style={styles.figures}>
+            {figuresOf(plant).map(([label, value]) => (
+              <View key={label}>
+                <Text variant="titleMedium">{value}</Text>
+                <Muted>{label}</Muted>
+              </View>
+            ))}
+          </View>
+          <Icon name="chevron-right" size={24} color={colors.primary} />
+        </View>
+      </Tappable>
+      <IconButton icon="close" label="Close preview" style={styles.close} onPress={onClose} />
+    </Floating>
+  );
+}
+
+function figuresOf(plant: Plant): [label: string, value: string][] {
+  const co2T = currentAnnualCo2T(plant);
+  const figures: [string, string][] = [['Capacity', formatMw(plant.capacityMw)]];
+  if (plant.commissionYear) figures.push(['Opened', String(plant.commissionYear)]);
+  if (plant.retiredYear) figures.push(['Closed', String(plant.retiredYear)]);
+  if (co2T) figures.push(['Est. CO₂/year', formatCo2(co2T)]);
+  return figures;
+}
+
+const styles = StyleSheet.create({
+  card: { gap: space.md, padding: space.lg, paddingRight: space.md },
+  head: { flexDirection: 'row', gap: space.md, paddingRight: TOUCH_TARGET - space.md },
+  titles: { flex: 1, gap: 2 },
+  foot: { flexDirection: 'row', alignItems: 'center' },
+  figures: { flex: 1, flexDirection: 'row', flexWrap: 'wrap', columnGap: '7%', rowGap: space.sm },
+  close: { position: 'absolute', top: space.xs, right: 2 },
+});

@@ -1,0 +1,37 @@
+import type { ReactElement } from 'react';
+import { View } from 'react-native';
+import { Badge } from 'react-native-paper';
+import { useDataset } from '../../../services/dataset/useDataset';
+import { useSession } from '../../../services/session';
+import { faces, makeStyles } from '../../../theme';
+import { FloatingButton } from '../Floating';
+import { criteriaOf } from './criteria';
+
+export function FilterButton({ onPress }: { onPress(): void }): ReactElement {
+  const styles = useStyles();
+  const filter = useSession((session) => session.filter);
+  const count = criteriaOf(useDataset(), filter).length;
+  return (
+    <View>
+      <FloatingButton icon="tune-variant" label="Filters" onPress={onPress} />
+      {count > 0 && (
+        <Badge aria-hidden size={18} style={styles.count}>
+          {count}
+        </Badge>
+      )}
+    </View>
+  );
+}
+
+const useStyles = makeStyles(({ colors }) => ({
+  count: {
+    ...faces.bold,
+    position: 'absolute',
+    top: -2,
+    right: -2,
+    backgroundColor: colors.primary,
+    color: colors.onPrimary,
+    fontSize: 11,
+    pointerEvents: 'none',
+  },
+}));

@@ -1,0 +1,35 @@
+import type { Range } from '../../../../domain/filter';
+import { parseAmount } from '../../../../domain/typedNumber';
+
+/** How the two ends of a range are typed and read. */
+export interface RangeRule {
+  labels: Record<keyof Range, string>;
+  inputMode: 'decimal' | 'numeric';
+  /** Null for text that is not a value. */
+  read(text: string): number | null;
+  /** Matches text that more typing could make a value. */
+  unfinished: RegExp;
+  unreadable: string;
+  reversed: string;
+}
+
+export const CAPACITY_RULE: RangeRule = {
+  labels: { min: 'Minimum MW', max: 'Maximum MW' },
+  inputMode: 'decimal',
+  read(text) {
+    const mw = parseAmount(text);
+    return mw !== null && mw >= 0 ? mw : null;
+  },
+  unfinished: /^[.,]$/,
+  unreadable: 'Enter a number, such as 500',
+  reversed: 'The minimum is above the maximum',
+};
+
+export const YEAR_RULE: RangeRule = {
+  labels: { min: 'From year', max: 'To year' },
+  inputMode: 'numeric',
+  read: (text) => (/^[12]\d{3}$/.test(text.trim()) ? Number(text) : null),
+  unfinished: /^\d{1,3}$/,
+  unreadable: 'Enter a year, such as 1990',
+  reversed: 'The first year is after the last',
+};

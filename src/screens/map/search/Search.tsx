@@ -1,0 +1,71 @@
+import { useDeferredValue, useRef, useState, type ReactElement, type ReactNode } from 'react';
+import { View, type TextInput, type ViewProps } from 'react-native';
+import { column, makeStyles, space } from '../../../theme';
+import { Button } from '../../shared/Button';
+import { SearchField } from '../../shared/SearchField';
+import { Floating } from '../Floating';
+import { useBackButton } from '../useBackButton';
+import { SearchResults } from './SearchResults';
+
+interface SearchProps {
+  open: boolean;
+  paddingTop: number;
+  /** Controls around the field, which make way while it is in use. */
+  beside: ReactNode;
+  below: ReactNode;
+  onLayout: ViewProps['onLayout'];
+  onOpenChange(open: boolean): void;
+  onChoosePlant(row: number): void;
+}
+
+/** The field that floats over the map, and opens into a page of results. */
+export function Search(props: SearchProps): ReactElement {
+  const { open, paddingTop, onOpenChange } = props;
+  const styles = useStyles();
+  const field = useRef<TextInput>(null);
+  const [query, setQuery] = useState('');
+  const settledQuery = useDeferredValue(query);
+  if (!open && query !== '') setQuery('');
+
+  function close(): void {
+    field.current?.blur();
+    onOpenChange(false);
+  }
+  useBackButton(open, close);
+
+  return (
+    <View style={[styles.overlay, open && styles.page]}>
+      <View style={[styles.controls, { paddingTop }]} onLayout={open ? undefined : props.onLayout}>
+        <View style={styles.row}>
+          <Floating round style={[styles.pill, open && styles.flat]}>
+            <SearchField
+              ref={field}
+              aria-label="Search plants, owners and countries"
+              placeholder="Plant, owner or country"
+              value={query}
+              onChangeText={(text) => {
+                onOpenChange(true);
+                setQuery(text);
+              }}
+              onFocus={() => onOpenChange(true)}
+              style={styles.field}
+            />
+          </Floating>
+          {open ? <Button onPress={close}>Cancel</Button> : props.beside}
+        </View>
+        {!open && props.below}
+      </View>
+      {open && <SearchResults query={settledQuery.trim()} onChoosePlant={props.onChoosePlant} />}
+    </View>
+  );
+}
+
+const useStyles = makeStyles(({ colors }) => ({
+  overlay: { position: 'absolute', top: 0, right: 0, left: 0, pointerEvents: 'box-none' },
+  page: { bottom: 0, backgroundColor: colors.background, pointerEvents: 'auto' },
+  controls: { ...column, gap: space.xs, pointerEvents: 'box-none' },
+  row: { flexDirection: 'row', alignItems: 'center', gap: space.sm, paddingHorizontal: space.md },
+  pill: { flex: 1 },
+  flat: { borderColor: colors.primary, boxShadow: 'none' },
+  field: { backgroundColor: 'transparent' },
+}));

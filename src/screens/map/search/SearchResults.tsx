@@ -1,0 +1,122 @@
+import { useMemo, type ReactElement } from 'react';
+import { Keyboard, View } from 'react-native';
+import { useDataset } from '../../../services/dataset/useDataset';
+import { makeStyles, radius, space, type IconName } from '../../../theme';
+import { useGoTo } from '../../navigation/useGoTo';
+import { IconButton } from '../../shared/Button';
+import { EmptyState } from '../../shared/EmptyState';
+import { Icon } from '../../shared/Icon';
+import { ListRow } from '../../shared/ListRow';
+import { Muted } from '../../shared/Muted';
+import { PlantRow } from '../../shared/PlantRow';
+import { ListScreen } from '../../shared/Screen';
+import { resultsFor, type Result } from './results';
+
+interface SearchResultsProps {
+  query: string;
+  onChoosePlant(row: number): void;
+}
+
+export function SearchResults({ query, onChoosePlant }: SearchResultsProps): ReactElement {
+  const styles = useStyles();
+  const dataset = useDataset();
+  const goTo = useGoTo();
+  const results = useMemo(() => resultsFor(dataset, query), [dataset, query]);
+
+  function renderResult({ item }: { item: Result }): ReactElement {
+    switch (item.kind) {
+      case 'heading':
+        return (
+          <Muted variant="labelMedium" role="heading" aria-level={2} style={styles.heading}>
+            {item.title}
+          </Muted>
+        );
+      case 'plant':
+        return (
+          <PlantRow
+            plant={dataset.plantAt(item.row)}
+            onPress={choosing(() => onChoosePlant(item.row))}
+          >
+            {item.otherName !== null && (
+              <Muted numberOfLines={1}>Also called {item.otherName}</Muted>
+            )}
+          </PlantRow>
+        );
+      case 'owner':
+        return (
+          <ListRow
+            testID="owner-result"
+            leading={<Emblem icon="domain" />}
+            title={item.name}
+            onPress={choosing(() => goTo.owner(item.name))}
+          />
+        );
+      case 'country': {
+        const { code, name, continent } = item.country;
+        return (
+          <ListRow
+            testID="country-result"
+            leading={<Emblem icon="flag-outline" />}
+            title={name}
+            subtitle={continent}
+            onPress={choosing(() => goTo.country(code))}
+            trailing={
+              <IconButton
+                icon="map-outline"
+                label={`Show ${name} on the map`}
+                style={styles.trailing}
+                onPress={choosing(() => goTo.filterOnMap({ countryCodes: [code] }))}
+              />
+            }
+          />
+        );
+      }
+    }
+  }
+
+  return (
+    <ListScreen
+      testID="search-results"
+      data={results}
+      getItemType={({ kind }) => kind}
+      renderItem={renderResult}
+      keyboardDismissMode="on-drag"
+      ListEmptyComponent={<NoResults query={query} />}
+    />
+  );
+}
+
+const choosing = (go: () => void) => (): void => {
+  Keyboard.dismiss();
+  go();
+};
+
+function NoResults({ query }: { query: string }): ReactElement {
+  return query === '' ? (
+    <EmptyState
+      icon="magnify"
+      title="Search the whole world"
+      text="Find a plant by its English or local name, a company that owns plants, or a country."
+    />
+  ) : (
+    <EmptyState
+      icon="magnify-close"
+      title="Nothing found"
+      text="Check the spelling, or try fewer words."
+    />
+  );
+}
+
+function Emblem({ icon }: { icon: IconName }): ReactElement {
+  return (
+    <View style={useStyles().emblem}>
+      <Icon name={icon} />
+    </View>
+  );
+}
+
+const useStyles = makeStyles(({ colors }) => ({
+  heading: { paddingHorizontal: space.lg, paddingTop: space.lg },
+  emblem: { padding: 6, borderRadius: radius.pill, backgroundColor: colors.surfaceVariant },
+  trailing: { marginRight: space.sm },
+}));

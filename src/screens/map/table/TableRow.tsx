@@ -1,0 +1,58 @@
+import type { ReactElement } from 'react';
+import { View } from 'react-native';
+import { Text } from 'react-native-paper';
+import type { Plant } from '../../../../domain/plant';
+import { hairline, makeStyles, space, tabular } from '../../../theme';
+import { useGoTo } from '../../navigation/useGoTo';
+import { StatusBadge } from '../../shared/Badge';
+import { FuelIcon } from '../../shared/FuelIcon';
+import { Muted } from '../../shared/Muted';
+import { Tappable } from '../../shared/Tappable';
+import { FIGURE_COLUMNS, NAME_COLUMN } from './columns';
+
+/** The name has a line to itself, so that three columns of figures fit the narrowest phone. */
+export function TableRow({
+  plant,
+  currentYear,
+}: {
+  plant: Plant;
+  currentYear: number;
+}): ReactElement {
+  const styles = useStyles();
+  const goTo = useGoTo();
+  return (
+    <Tappable testID="table-row" style={styles.row} onPress={() => goTo.plant(plant.id)}>
+      <View style={styles.title}>
+        <FuelIcon fuel={plant.fuel} size={20} />
+        <Text variant="titleSmall" numberOfLines={1} style={styles.name}>
+          {plant.name}
+        </Text>
+        <StatusBadge status={plant.status} />
+      </View>
+      <View style={styles.cells}>
+        <Muted numberOfLines={1} style={{ flex: NAME_COLUMN.flex }}>
+          {plant.countryName}
+        </Muted>
+        {FIGURE_COLUMNS.map(({ key, flex, textOf }) => (
+          <Text key={key} variant="bodyMedium" style={[styles.figure, { flex }]}>
+            {textOf(plant, currentYear) ?? '–'}
+          </Text>
+        ))}
+      </View>
+    </Tappable>
+  );
+}
+
+const useStyles = makeStyles(({ colors }) => ({
+  row: {
+    gap: 2,
+    paddingHorizontal: space.lg,
+    paddingVertical: 10,
+    borderBottomColor: colors.outlineVariant,
+    borderBottomWidth: hairline,
+  },
+  title: { flexDirection: 'row', alignItems: 'center', gap: space.sm },
+  name: { flexShrink: 1 },
+  cells: { flexDirection: 'row', alignItems: 'baseline' },
+  figure: { ...tabular, textAlign: 'right' },
+}));

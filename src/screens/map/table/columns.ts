@@ -1,0 +1,47 @@
+import { currentAnnualCo2T } from '../../../../domain/emissions';
+import { formatCo2, formatMw } from '../../../../domain/format';
+import type { Plant } from '../../../../domain/plant';
+import type { SortKey } from '../../../../domain/sort';
+
+export interface Column {
+  key: SortKey;
+  title: string;
+  spokenTitle: string;
+  /** Its part of the table's width. */
+  flex: number;
+}
+
+interface FigureColumn extends Column {
+  /** Null where the plant has no such figure. */
+  textOf(plant: Plant, currentYear: number): string | null;
+}
+
+export const NAME_COLUMN: Column = { key: 'name', title: 'Name', spokenTitle: 'name', flex: 9 };
+
+export const FIGURE_COLUMNS: FigureColumn[] = [
+  {
+    key: 'capacity',
+    title: 'Capacity',
+    spokenTitle: 'capacity',
+    flex: 8.5,
+    textOf: (plant) => formatMw(plant.capacityMw),
+  },
+  {
+    key: 'co2',
+    title: 'CO₂/yr',
+    spokenTitle: 'CO₂',
+    flex: 7,
+    textOf(plant: Plant): string | null {
+      const co2T = currentAnnualCo2T(plant);
+      return co2T === null ? null : formatCo2(co2T);
+    },
+  },
+  {
+    key: 'age',
+    title: 'Age',
+    spokenTitle: 'age',
+    flex: 5,
+    textOf: ({ commissionYear }, currentYear) =>
+      commissionYear === null ? null : `${Math.max(0, currentYear - commissionYear)} yr`,
+  },
+];
