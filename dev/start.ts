@@ -4,11 +4,15 @@ import fastifyStatic from '@fastify/static';
 import closeWithGrace from 'close-with-grace';
 import getPort from 'get-port';
 import { pino } from 'pino';
+import { openDataset } from '../domain/dataset/dataset';
 import { buildApp } from '../server/app';
 import { runCommand } from '../server/command';
 import { watchDataset } from '../server/dataset/served';
+import { openLiveGrid } from '../server/grid/liveGrid';
+import { realSources } from '../server/grid/sources';
 import { readSettings } from '../server/settings';
 import { buildPreview, servePhoneApp, servePreview } from './expo';
+import { simulatedSources } from './grid/simulatedSources';
 
 const LOOPBACK = '127.0.0.1';
 
@@ -29,7 +33,17 @@ runCommand(async () => {
   const log = pino({ level: 'warn' });
 
   const dataset = await watchDataset(settings.dataDir, log);
-  const app = buildApp({ dataset, log });
+  const grid = await openLiveGrid({
+    dataDir: settings.dataDir,
+    sources: flags.live
+      ? realSources(settings)
+      : simulatedSources(openDataset(dataset.current().plain.toString())),
+    countries: () => dataset.current().countries,
+    log,
+  });
+  if (settings.pollGrid || !flags.live) grid.start();
+
+  const app = buildApp({ dataset, grid, log });
   if (flags.built) app.register(fastifyStatic, { root: await buildPreview() });
   closeWithGrace(async ({ err }) => {
     if (err) console.error(err);

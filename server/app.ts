@@ -1,14 +1,17 @@
 import Fastify, { type FastifyBaseLogger, type FastifyInstance } from 'fastify';
 import type { DatasetHolder } from './dataset/served';
+import type { LiveGrid } from './grid/liveGrid';
 import { datasetRoutes } from './routes/dataset';
+import { gridRoutes } from './routes/grid';
 
 export interface AppParts {
   dataset: DatasetHolder;
+  grid: LiveGrid;
   log?: FastifyBaseLogger;
 }
 
 /** Builds the server without listening. Closing it closes its parts. */
-export function buildApp({ dataset, log }: AppParts): FastifyInstance {
+export function buildApp({ dataset, grid, log }: AppParts): FastifyInstance {
   const app = Fastify({ loggerInstance: log });
 
   // Everything here is public and read-only, so any page may fetch it.
@@ -16,13 +19,17 @@ export function buildApp({ dataset, log }: AppParts): FastifyInstance {
     reply.header('access-control-allow-origin', '*');
     done();
   });
-  app.addHook('onClose', async () => dataset.close());
+  app.addHook('onClose', async () => {
+    dataset.close();
+    await grid.stop();
+  });
 
   app.register(datasetRoutes, { dataset });
+  app.register(gridRoutes, { grid });
   app.get('/health', (_request, reply) => {
     reply
       .header('cache-control', 'no-store')
-      .send({ status: 'ok', dataset: dataset.current().meta });
+      .send({ status: 'ok', dataset: dataset.current().meta, grid: grid.health() });
   });
   return app;
 }

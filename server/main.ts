@@ -3,17 +3,26 @@ import { pino } from 'pino';
 import { buildApp } from './app';
 import { runCommand } from './command';
 import { watchDataset } from './dataset/served';
+import { openLiveGrid } from './grid/liveGrid';
+import { realSources } from './grid/sources';
 import { readSettings } from './settings';
 
 runCommand(async () => {
   const settings = readSettings(process.env);
   const log = pino();
   const dataset = await watchDataset(settings.dataDir, log);
-  const app = buildApp({ dataset, log });
+  const grid = await openLiveGrid({
+    dataDir: settings.dataDir,
+    sources: realSources(settings),
+    countries: () => dataset.current().countries,
+    log,
+  });
+  const app = buildApp({ dataset, grid, log });
 
   closeWithGrace({ logger: log }, async ({ err, signal }) => {
     log[err ? 'fatal' : 'info']({ err, signal }, 'Shutting down');
     await app.close();
   });
   await app.listen({ port: settings.port, host: settings.host });
+  if (settings.pollGrid) grid.start();
 });
