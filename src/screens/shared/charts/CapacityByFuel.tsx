@@ -1,0 +1,71 @@
+import type { ReactElement } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { Text } from 'react-native-paper';
+import { formatPct, formatPower } from '../../../../domain/format';
+import { FUEL_PROFILES, rankFuels, type Fuel, type MwByFuel } from '../../../../domain/fuels';
+import { space, tabular, TOUCH_TARGET, useAppTheme } from '../../../theme';
+import { RowsCard } from '../Card';
+import { FuelIcon } from '../FuelIcon';
+import { Muted } from '../Muted';
+import { Tappable } from '../Tappable';
+import { RingChart } from './RingChart';
+
+interface CapacityByFuelProps {
+  mwByFuel: MwByFuel;
+  onPressFuel?(fuel: Fuel): void;
+}
+
+/** A card with a fleet's fuel mix as a ring, and a row for each fuel. Nothing for an empty fleet. */
+export function CapacityByFuel({
+  mwByFuel,
+  onPressFuel,
+}: CapacityByFuelProps): ReactElement | null {
+  const { colors } = useAppTheme();
+  const slices = rankFuels(mwByFuel).map(({ fuel, mw }) => ({
+    key: fuel,
+    label: FUEL_PROFILES[fuel].label,
+    color: colors.fuel[fuel],
+    value: mw,
+  }));
+  if (slices.length === 0) return null;
+  const totalMw = slices.reduce((sum, { value }) => sum + value, 0);
+
+  return (
+    <RowsCard>
+      <View style={styles.ring}>
+        <RingChart label="Capacity by fuel" slices={slices} format={formatPower} />
+      </View>
+      {slices.map(({ key: fuel, label, value: mw }) => (
+        <Tappable
+          key={fuel}
+          testID={`fuel:${fuel}`}
+          style={styles.row}
+          onPress={onPressFuel && (() => onPressFuel(fuel))}
+        >
+          <FuelIcon fuel={fuel} size={24} />
+          <Text variant="bodyMedium" style={styles.label}>
+            {label}
+          </Text>
+          <Text variant="labelLarge" style={tabular}>
+            {formatPower(mw)}
+          </Text>
+          <Muted style={styles.share}>{formatPct((100 * mw) / totalMw)}</Muted>
+        </Tappable>
+      ))}
+    </RowsCard>
+  );
+}
+
+const styles = StyleSheet.create({
+  ring: { padding: space.lg },
+  row: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: space.md,
+    minHeight: TOUCH_TARGET,
+    paddingHorizontal: space.lg,
+    paddingVertical: space.sm,
+  },
+  label: { flex: 1 },
+  share: { ...tabular, minWidth: 36, textAlign: 'right' },
+});

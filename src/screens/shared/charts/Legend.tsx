@@ -1,0 +1,44 @@
+import type { ReactElement } from 'react';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
+import { Text } from 'react-native-paper';
+import { space, tabular } from '../../../theme';
+import { Muted } from '../Muted';
+
+const MIN_COLUMN_WIDTH = 150;
+
+interface LegendProps {
+  entries: readonly { key: string; label: string; color: string; value: string }[];
+  width: number;
+}
+
+/** Names each colour and gives its value, in as many columns as fit. */
+export function Legend({ entries, width }: LegendProps): ReactElement {
+  const { fontScale } = useWindowDimensions();
+  const fitting = Math.floor((width + space.lg) / (MIN_COLUMN_WIDTH * fontScale + space.lg));
+  const columns = Math.max(1, fitting);
+  return (
+    <View style={styles.legend}>
+      {entries.map(({ key, label, color, value }) => (
+        <View
+          key={key}
+          accessible
+          testID={`legend:${label}`}
+          style={[styles.entry, { width: `${100 / columns}%` }]}
+        >
+          <View style={[styles.swatch, { backgroundColor: color }]} />
+          <Muted style={styles.label}>{label}</Muted>
+          <Text variant="labelMedium" style={tabular}>
+            {value}
+          </Text>
+        </View>
+      ))}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  legend: { flexDirection: 'row', flexWrap: 'wrap', rowGap: space.xs, marginHorizontal: -space.sm },
+  entry: { flexDirection: 'row', alignItems: 'center', gap: space.xs, paddingHorizontal: space.sm },
+  swatch: { width: 10, height: 10, marginRight: 2, borderRadius: 3 },
+  label: { flex: 1 },
+});
