@@ -1,0 +1,49 @@
+import { formatCount } from './format';
+import { FUEL_PROFILES } from './fuels';
+import type { Plant, Unit } from './plant';
+
+/** When a plant reaches the typical life of its fuel. Nobody has promised that it closes then. */
+export interface RetirementEstimate {
+  year: number;
+  /** Negative once the plant has outlived it. */
+  yearsRemaining: number;
+}
+
+/** The units of one plant that are announced to close in one year. */
+export interface AnnouncedClosure {
+  year: number;
+  units: Unit[];
+  capacityMw: number;
+  /** The year is over, and the source does not list these units as retired. */
+  hasPassed: boolean;
+}
+
+/** Null for a plant that has no commission year or has already retired. */
+export function estimatedRetirementOf(
+  plant: Plant,
+  currentYear: number,
+): RetirementEstimate | null {
+  if (plant.commissionYear === null || plant.status === 'retired') return null;
+  const year = plant.commissionYear + FUEL_PROFILES[plant.fuel].typicalLifetimeYears;
+  return { year, yearsRemaining: year - currentYear };
+}
+
+/** Earliest first. */
+export function announcedClosuresOf(plant: Plant, currentYear: number): AnnouncedClosure[] {
+  const standing = plant.units.filter((unit) => unit.status !== 'retired');
+  const years = new Set(standing.flatMap((unit) => unit.announcedYear ?? []));
+  return [...years]
+    .sort((a, b) => a - b)
+    .map((year) => {
+      const units = standing.filter((unit) => unit.announcedYear === year);
+      const capacityMw = units.reduce((sum, unit) => sum + unit.capacityMw, 0);
+      return { year, units, capacityMw, hasPassed: year < currentYear };
+    });
+}
+
+/** Such as "in 3 years", "this year" or "1 year ago". */
+export function formatYearsRemaining(yearsRemaining: number): string {
+  if (yearsRemaining === 0) return 'this year';
+  const years = formatCount(Math.abs(yearsRemaining), 'year');
+  return yearsRemaining > 0 ? `in ${years}` : `${years} ago`;
+}
