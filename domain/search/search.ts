@@ -1,8 +1,9 @@
 import type { CountryFacts } from '../dataset/content';
 import type { Dataset } from '../dataset/dataset';
-import { packText, ROWS_PER_PAGE, splitCells, textReader } from '../dataset/textColumn';
+import { ROWS_PER_PAGE, splitCells, textReader } from '../dataset/textColumn';
 import { oncePer } from '../memo';
 import { OPERATING } from '../plant';
+import { matchCountries } from './countries';
 import { companyKey, fold } from './fold';
 import { bestMatches } from './ranking';
 import { foldedPagesOf, forLinesHolding, indexText } from './textIndex';
@@ -38,41 +39,24 @@ const companyIndexOf = oncePer((dataset: Dataset) => {
   return indexText(dataset.companies, mwByCompany);
 });
 
-const countryIndexOf = oncePer((dataset: Dataset) => {
+const largestCountriesOf = oncePer((dataset: Dataset) => {
   const mwByCountry = operatingMwBy(dataset, dataset.plants.country);
-  return indexText(
-    packText(dataset.countries.map(searchableNameOf)),
-    dataset.countries.map((_, country) => mwByCountry[country] ?? 0),
-  );
+  return dataset.countries
+    .map((country, at) => ({ country, mw: mwByCountry[at] ?? 0 }))
+    .sort((a, b) => b.mw - a.mw)
+    .map(({ country }) => country);
 });
-
-/** What people type for a country besides its name and code. */
-const COUNTRY_ALIASES: Record<string, string> = {
-  ARE: 'UAE',
-  CIV: "Ivory Coast, Côte d'Ivoire",
-  COD: 'DRC, Democratic Republic of the Congo',
-  CZE: 'Czech Republic, Czechia',
-  GBR: 'UK, Great Britain',
-  MMR: 'Burma',
-  NLD: 'Holland',
-  TUR: 'Turkey',
-  USA: 'US, United States of America',
-};
-
-function searchableNameOf({ name, code }: CountryFacts): string {
-  return `${name} ${code} ${COUNTRY_ALIASES[code] ?? ''}`;
-}
 
 /** Does now what the first keystroke would have to. Call it when a search field takes focus. */
 export function prepareSearch(dataset: Dataset): void {
   plantIndexesOf(dataset);
   companyIndexOf(dataset);
-  countryIndexOf(dataset);
+  largestCountriesOf(dataset);
 }
 
 /** Plants of any status: the best match first, then the largest. */
 export function searchPlants(dataset: Dataset, query: string, limit: number): PlantMatch[] {
-  if (query === '') return [];
+  if (query.trim() === '') return [];
   const indexes = plantIndexesOf(dataset);
   const otherNamesAt = textReader(dataset.otherNames);
   return bestMatches(indexes, query, limit).map(({ row, index }) => ({
@@ -92,7 +76,7 @@ const MATCHES_PER_COMPANY = 4;
 
 /** Owners and parent companies, in one spelling each: the best match first, then the largest. */
 export function searchCompanies(dataset: Dataset, query: string, limit: number): string[] {
-  if (query === '') return [];
+  if (query.trim() === '') return [];
   const nameAt = textReader(dataset.companies);
   const matches = bestMatches([companyIndexOf(dataset)], query, limit * MATCHES_PER_COMPANY);
   const names = matches.map(({ row }) => nameAt(row));
@@ -102,8 +86,8 @@ export function searchCompanies(dataset: Dataset, query: string, limit: number):
 
 /** Countries by name or code: the best match first, then the largest. */
 export function searchCountries(dataset: Dataset, query: string, limit: number): CountryFacts[] {
-  const matches = bestMatches([countryIndexOf(dataset)], query, limit);
-  return matches.map(({ row }) => dataset.countries[row]);
+  if (query.trim() === '') return [];
+  return matchCountries(largestCountriesOf(dataset), query).slice(0, limit);
 }
 
 const companyKeyPagesOf = oncePer(({ companies }: Dataset) =>

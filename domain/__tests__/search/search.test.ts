@@ -2,6 +2,7 @@ import * as fc from 'fast-check';
 import { anyPlants } from '../../../test/fixtures/anyPlants';
 import { aPlant, datasetOf, IN } from '../../../test/fixtures/plants';
 import { unpackText } from '../../dataset/textColumn';
+import { matchCountries } from '../../search/countries';
 import { fold } from '../../search/fold';
 import { searchCompanies, searchCountries, searchPlants, spellingsOf } from '../../search/search';
 
@@ -94,5 +95,16 @@ describe('searching countries', () => {
     ['in', ['IND', 'CHN']],
   ])('for %j finds %j', (query, codes) => {
     expect(searchCountries(dataset, query, 5).map(({ code }) => code)).toEqual(codes);
+  });
+
+  it('knows everyday names in any list, and keeps all of it for a blank query', () => {
+    const list = [
+      { code: 'UKR', name: 'Ukraine' },
+      { code: 'GBR', name: 'United Kingdom' },
+      { code: 'TUR', name: 'Türkiye' },
+    ];
+    expect(matchCountries(list, 'uk')).toEqual([list[1], list[0]]);
+    expect(matchCountries(list, 'Turkey')).toEqual([list[2]]);
+    expect(matchCountries(list, ' ')).toEqual(list);
   });
 });

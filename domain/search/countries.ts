@@ -1,0 +1,45 @@
+import { packText } from '../dataset/textColumn';
+import { oncePer } from '../memo';
+import { bestMatches } from './ranking';
+import { indexText } from './textIndex';
+
+interface NamedCountry {
+  code: string;
+  name: string;
+}
+
+/** What people type for a country besides its name and code. */
+const EVERYDAY_NAMES: Record<string, string> = {
+  ARE: 'UAE',
+  CIV: "Ivory Coast, Côte d'Ivoire",
+  COD: 'DRC, Democratic Republic of the Congo',
+  CPV: 'Cape Verde, Cabo Verde',
+  CZE: 'Czech Republic, Czechia',
+  GBR: 'UK, Great Britain, England, Scotland, Wales',
+  KOR: 'Republic of Korea',
+  MMR: 'Burma',
+  NLD: 'Holland',
+  RUS: 'Russian Federation',
+  SWZ: 'Swaziland',
+  TLS: 'East Timor',
+  TUR: 'Turkey',
+  USA: 'US, United States of America',
+  VNM: 'Viet Nam',
+};
+
+const indexOf = oncePer((countries: readonly NamedCountry[]) =>
+  indexText(
+    packText(countries.map(({ name, code }) => `${name} ${code} ${EVERYDAY_NAMES[code] ?? ''}`)),
+    countries.map((_, position) => -position),
+  ),
+);
+
+/** By name, everyday name or code: the best match first, then as listed. Blank matches all. */
+export function matchCountries<Country extends NamedCountry>(
+  countries: readonly Country[],
+  query: string,
+): readonly Country[] {
+  if (query.trim() === '') return countries;
+  const matches = bestMatches([indexOf(countries)], query, countries.length);
+  return matches.map(({ row }) => countries[row]);
+}
