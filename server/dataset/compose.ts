@@ -12,13 +12,16 @@ import { linkSiblings } from './plants/siblings';
 import type { SourceData } from './read/sources';
 
 /** The selected rows as plants, which still have their fuel's default factors. */
-export function draftPlants({ rows }: Selection): Draft[] {
+export function draftPlants({ rows }: Pick<Selection, 'rows'>): Draft[] {
   const drafts = [...rows].flatMap(([source, results]) => assemble(source, unitsIn(results)));
   linkSiblings(drafts);
   return drafts;
 }
 
-export function composeContent(data: SourceData, selection: Selection): DatasetContent {
+export function composeContent(
+  data: Omit<SourceData, 'rows'>,
+  selection: Pick<Selection, 'rows'>,
+): DatasetContent {
   const drafts = draftPlants(selection);
   assignFactors(drafts, data);
   const plants = drafts.map(({ plant }) => plant);
@@ -46,7 +49,7 @@ function releaseDateOf({ id, release }: Source): string {
 }
 
 /** The facts of every country that has a plant, or a side of one. */
-export function countriesOf(
+function countriesOf(
   plants: readonly Plant[],
   { statistics, coalPhaseOutYears }: Pick<SourceData, 'statistics' | 'coalPhaseOutYears'>,
 ): CountryFacts[] {

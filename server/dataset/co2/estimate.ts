@@ -3,7 +3,10 @@ import { capacityMwOf, type Draft } from '../plants/assemble';
 import type { SourceData } from '../read/sources';
 import { nationalCapacityFactor } from './national';
 
-export function assignFactors(drafts: readonly Draft[], { statistics }: SourceData): void {
+export function assignFactors(
+  drafts: readonly Draft[],
+  { statistics }: Pick<SourceData, 'statistics'>,
+): void {
   for (const { plant, counted } of drafts) {
     const national = nationalCapacityFactor(statistics.get(plant.countryCode), plant.fuel);
     const factors = { ...plant.factors, ...national };

@@ -80,7 +80,6 @@ export function gemLayout(required: GemColumn[], optional: GemColumn[] = []): La
   };
 }
 
-const WIKI = 'https://www.gem.wiki/';
 const NEVER_BUILT =
   /^(announced|pre-permit|permitted|(pre-)?construction|(shelved|cancelled)( - inferred \d y)?)$/;
 
@@ -104,6 +103,10 @@ export function siteIdIn(row: GemRow): string {
 /** The title of the plant's page on GEM's wiki, which is also its name. */
 function pageTitleIn(row: GemRow): string | null {
   return row.text('url')?.replace(/^(https?:\/\/)?[^/]+\//, '') ?? null;
+}
+
+export function wikiUrlOf(pageTitle: string): string {
+  return `https://www.gem.wiki/${pageTitle.replace(/ /g, '_')}`;
 }
 
 export function plantNameIn(row: GemRow): string {
@@ -180,7 +183,7 @@ export function readGemRow(
   const unit = { ...point, plantName, status, capacityMw };
   return {
     ...unit,
-    url: WIKI + (pageTitleIn(row) ?? plantName).replace(/ /g, '_'),
+    url: wikiUrlOf(pageTitleIn(row) ?? plantName),
     name: row.text('unitName'),
     retiredYear: status === 'retired' ? row.year('retiredYear') : null,
     announcedYear: status === 'retired' ? null : row.year('announcedYear'),

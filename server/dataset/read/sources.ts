@@ -26,7 +26,8 @@ export interface SourceData {
   credits: Source[];
 }
 
-export async function readSources({ sources }: Manifest, folder: string): Promise<SourceData> {
+export async function readSources(manifest: Manifest, folder: string): Promise<SourceData> {
+  const { sources } = manifest;
   const used = new Set<string>();
   const pathOf = (id: SourceId): string => path.resolve(folder, sources[id].file);
   const from =
@@ -52,10 +53,14 @@ export async function readSources({ sources }: Manifest, folder: string): Promis
     coalPhaseOutYears: coal.phaseOutYears,
     statistics: existsSync(pathOf('ember')) ? await readEmber(from('ember')) : new Map(),
     reports: existsSync(pathOf('egrid')) ? await readEgrid(from('egrid')) : new Map(),
-    credits: Object.entries(sources)
-      .filter(([id]) => used.has(id))
-      .map(([id, { publisher, title, release, licence, licenceUrl, url, note }]) => {
-        return { id, publisher, title, release, licence, licenceUrl, url, note };
-      }),
+    credits: creditsOf(manifest, used),
   };
+}
+
+export function creditsOf({ sources }: Manifest, ids: ReadonlySet<string>): Source[] {
+  return Object.entries(sources)
+    .filter(([id]) => ids.has(id))
+    .map(([id, { publisher, title, release, licence, licenceUrl, url, note }]) => {
+      return { id, publisher, title, release, licence, licenceUrl, url, note };
+    });
 }
