@@ -1,0 +1,20 @@
+import { countGraphemes, splitGraphemes } from 'unicode-segmenter/grapheme';
+
+/** In characters as a reader counts them: a flag or a family emoji is one. */
+const MAX_NAME_LENGTH = 60;
+
+/** Why this text cannot name a saved item, or null if it can. Space around it does not count. */
+export function nameProblem(text: string): string | null {
+  const length = countGraphemes(text.trim());
+  if (length === 0) return 'Enter a name';
+  return length > MAX_NAME_LENGTH
+    ? `Use at most ${MAX_NAME_LENGTH} characters. This has ${length}.`
+    : null;
+}
+
+/** Shortens a suggested name until it is allowed. */
+export function fitName(text: string): string {
+  const characters = [...splitGraphemes(text)];
+  if (characters.length <= MAX_NAME_LENGTH) return text;
+  return `${characters.slice(0, MAX_NAME_LENGTH - 1).join('')}…`;
+}
