@@ -1,0 +1,71 @@
+import { currentAnnualCo2T, lifetimeCo2T, yearsInService } from './emissions';
+import { co2, formatNumber, megawatts, type Quantity } from './format';
+import type { Plant } from './plant';
+import { MAX_COMPARED, type PlantRef } from './saved/items';
+
+/** Why no plant can join these, or null if one can. */
+export function compareSetProblem(plants: readonly PlantRef[]): string | null {
+  return plants.length < MAX_COMPARED ? null : 'Remove a plant first';
+}
+
+interface Measure {
+  label: string;
+  /** What the figures rest on. */
+  caption?: string;
+  amountOf(plant: Plant, currentYear: number): number | null;
+  quantityOf(amount: number): Quantity;
+  /** Said in place of a figure that a plant does not have. */
+  absent: string;
+}
+
+const MEASURES: Measure[] = [
+  {
+    label: 'Capacity',
+    amountOf: (plant) => plant.capacityMw,
+    quantityOf: megawatts,
+    absent: 'Unknown',
+  },
+  {
+    label: 'Age',
+    amountOf: yearsInService,
+    quantityOf: (years) => ({ value: formatNumber(years), unit: years === 1 ? 'year' : 'years' }),
+    absent: 'Unknown',
+  },
+  {
+    label: 'Annual CO₂',
+    caption: 'estimated',
+    amountOf: currentAnnualCo2T,
+    quantityOf: co2,
+    absent: 'Not running',
+  },
+  {
+    label: 'Lifetime CO₂',
+    caption: 'estimated, to date',
+    amountOf: lifetimeCo2T,
+    quantityOf: co2,
+    absent: 'Unknown',
+  },
+];
+
+/** One plant's figure, and its size beside the largest in the row, from 0 to 1. */
+export interface ComparedCell {
+  quantity: Quantity | null;
+  fraction: number;
+}
+
+export interface ComparedRow extends Pick<Measure, 'label' | 'caption' | 'absent'> {
+  cells: ComparedCell[];
+}
+
+/** A row for each measure, with a cell for each plant. */
+export function comparePlants(plants: readonly Plant[], currentYear: number): ComparedRow[] {
+  return MEASURES.map(({ amountOf, quantityOf, ...words }) => {
+    const amounts = plants.map((plant) => amountOf(plant, currentYear));
+    const largest = Math.max(...amounts.map((amount) => amount ?? 0));
+    const cells = amounts.map((amount) => ({
+      quantity: amount === null ? null : quantityOf(amount),
+      fraction: amount ? amount / largest : 0,
+    }));
+    return { ...words, cells };
+  });
+}
