@@ -1,5 +1,6 @@
 // Libraries with native code, replaced by the test doubles that they ship or document.
 import 'react-native-gesture-handler/jestSetup';
+import { runInThisContext } from 'node:vm';
 import { configure } from '@testing-library/react-native';
 
 configure({ asyncUtilTimeout: 15_000 });
@@ -30,3 +31,6 @@ jest.mock('@shopify/flash-list/dist/recyclerview/utils/measureLayout', () => {
 // The stack navigator reads a deprecated API on import, which is not ours to fix.
 const { warn } = console;
 console.warn = (...parts) => String(parts[0]).startsWith('InteractionManager') || warn(...parts);
+
+// Expo's fetch is native code. Node's own lets a test reach a loopback server.
+Object.assign(globalThis, runInThisContext('({ fetch, Response, TransformStream })'));

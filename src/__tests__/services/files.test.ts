@@ -1,0 +1,108 @@
+import 'fake-indexeddb/auto';
+import type { RequestListener } from 'node:http';
+import { gzipSync } from 'node:zlib';
+import { File } from 'expo-file-system';
+import { createBrowserFiles } from '../../../dev/preview/browserFiles';
+import { md5Of } from '../../../server/dataset/pack';
+import { serveOnLoopback } from '../../../test/loopback';
+import { createHttpApi, STALL_TIMEOUT_MS } from '../../services/api/httpApi';
+import type { FileStore } from '../../services/files/FileStore';
+import { createPhoneFiles } from '../../services/files/phoneFiles';
+
+const TEXT = 'Bełchatów 三峡 🔌 '.repeat(5000);
+const SIZE = Buffer.byteLength(TEXT);
+
+let respond: RequestListener;
+let server: Awaited<ReturnType<typeof serveOnLoopback>>;
+
+beforeAll(async () => {
+  server = await serveOnLoopback((request, response) => respond(request, response));
+  Object.assign(globalThis, {
+    navigator: { storage: { estimate: async () => ({ quota: 1e9, usage: 1 }) } },
+  });
+
+  // Expo's test double keeps files in memory but only pretends to hash and download them.
+  jest.spyOn(File.prototype, 'md5', 'get').mockImplementation(function (this: File) {
+    return md5Of(Buffer.from(this.bytesSync()));
+  });
+  jest.spyOn(File, 'downloadFileAsync').mockImplementation(async (url, file, options) => {
+    const response = await fetch(url, { signal: options.signal });
+    if (!response.ok) throw new Error(`response has status: ${response.status}`);
+    if (file.exists && !options.idempotent) throw new Error('Destination already exists');
+    let saved = Buffer.alloc(0);
+    for await (const chunk of response.body) {
+      file.write((saved = Buffer.concat([saved, chunk])));
+      options.onProgress({ bytesWritten: saved.length, totalBytes: -1 });
+    }
+    return file;
+  });
+});
+afterAll(() => server.close());
+afterEach(() => jest.useRealTimers());
+
+describe.each([
+  ['the phone', createPhoneFiles],
+  ['the preview', createBrowserFiles],
+])('files on %s', (_where, createFiles) => {
+  let files: FileStore;
+  const download = (onBytes = (_bytes: number) => {}) =>
+    createHttpApi(`${server.origin}/`, files).getPlants('v1', 'a', onBytes);
+
+  beforeEach(async () => {
+    files = createFiles();
+    for (const name of await files.list()) await files.remove(name);
+  });
+
+  test('are written, replaced, hashed, listed and removed', async () => {
+    await files.writeText('a', TEXT + TEXT);
+    await files.writeText('a', TEXT);
+    expect(await files.readText('a')).toBe(TEXT);
+    expect(await files.md5('a')).toBe(md5Of(TEXT));
+    expect(await files.list()).toEqual(['a']);
+    expect(await files.freeBytes()).toBeGreaterThan(SIZE);
+    await files.remove('a');
+    expect(await files.list()).toEqual([]);
+  });
+
+  test('may be missing without that being an error', async () => {
+    await files.remove('none');
+    expect([await files.readText('none'), await files.md5('none')]).toEqual([null, null]);
+  });
+
+  test('are downloaded over an old one, decompressed, with progress in plain bytes', async () => {
+    await files.writeText('a', 'old');
+    respond = ({ url }, response) =>
+      response
+        .writeHead(url === '/dataset/plants?version=v1' ? 200 : 404, { 'content-encoding': 'gzip' })
+        .end(gzipSync(TEXT));
+    const onBytes = jest.fn();
+    await download(onBytes);
+    expect(await files.readText('a')).toBe(TEXT);
+    expect(onBytes.mock.calls.length).toBeGreaterThan(1);
+    expect(onBytes).toHaveBeenLastCalledWith(SIZE);
+  });
+
+  test.each<[string, RequestListener]>([
+    ['an error status', (_request, response) => response.writeHead(500).end('{}')],
+    [
+      'a cut connection',
+      (_request, response) =>
+        response.writeHead(200, { 'content-length': SIZE }).write('Be', () => response.destroy()),
+    ],
+  ])('fail to download on %s', async (_fault, fault) => {
+    respond = fault;
+    await expect(download()).rejects.toMatchObject({ failure: 'unreachable' });
+  });
+
+  test('may download slowly, but not stand still', async () => {
+    jest.useFakeTimers({ doNotFake: ['nextTick', 'setImmediate', 'queueMicrotask'] });
+    let sendByte = () => true;
+    respond = (_request, response) => (sendByte = () => response.write('x'))();
+    const onBytes = jest.fn((savedBytes) => {
+      jest.advanceTimersByTime(savedBytes < 4 ? STALL_TIMEOUT_MS - 1 : STALL_TIMEOUT_MS);
+      if (savedBytes < 4) sendByte();
+    });
+    await expect(download(onBytes)).rejects.toMatchObject({ failure: 'timeout' });
+    expect(onBytes).toHaveBeenLastCalledWith(4);
+  });
+});
