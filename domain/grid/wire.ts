@@ -34,6 +34,8 @@ export const gridHeadlineSchema = z.object({
   /** The share whose fuel the source does not name. */
   unknownPct: percent,
   mwByFuel: z.partialRecord(fuel, mw),
+  /** Regions that run too late to be added to the others. */
+  regionsLeftOut: z.array(z.string()),
   /** As of the reply. A reader that keeps the reply works it out again with `staleReason`. */
   stale: z.boolean(),
 });
@@ -48,8 +50,6 @@ export const gridSnapshotSchema = z.object({
   hours: z.array(z.object({ period: instant, ...figures })),
   /** The factor given to the "thermal" series, or null if there is none. */
   thermalGPerKwh: z.number().nonnegative().nullable(),
-  /** Regions of `area` that run too late to be added to the others. */
-  regionsLeftOut: z.array(z.string()),
   /** The publisher's short name. */
   source: z.string(),
   /** The line that the publisher's terms ask for. */
