@@ -8,6 +8,8 @@ const FIT_MARGIN = 32;
 /** A lone plant is shown with its surroundings. */
 const CLOSEST_FIT_ZOOM = 8;
 const FLIGHT_MS = 600;
+/** The viewport reaches this far past the screen, so that a pan finds its markers already there. */
+const LOOK_AHEAD = 80;
 
 export function moveCamera(map: Map, target: CameraTarget, insets: Insets, animate: boolean): void {
   // A map that was hidden until now has not yet been told its size.
@@ -37,7 +39,12 @@ export function reveal(map: Map, shape: Shape, insets: Insets): void {
 
 export function viewportOf(map: Map): Viewport {
   const { lat, lng } = map.getCenter();
-  const [[west, south], [east, north]] = map.getBounds().toArray();
+  const { clientWidth, clientHeight } = map.getContainer();
+  const { lng: west, lat: north } = map.unproject([-LOOK_AHEAD, -LOOK_AHEAD]);
+  const { lng: east, lat: south } = map.unproject([
+    clientWidth + LOOK_AHEAD,
+    clientHeight + LOOK_AHEAD,
+  ]);
   return { lat, lon: lng, zoom: map.getZoom(), bounds: { west, south, east, north } };
 }
 

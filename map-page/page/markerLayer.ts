@@ -7,6 +7,12 @@ import { PLANT_NAME_SIZE } from './style';
 import { shortName } from './wording';
 
 const NAME_GAP = 3;
+/** With so few markers in view, there is room for every name. */
+const FEW_MARKERS = 12;
+
+/** The zoom from which a plant is named: 10 for 1 MW, and 4 for 1,000 MW. */
+const nameZoomOf = (capacityMw: number): number =>
+  Math.max(4, 10 - 2 * Math.log10(Math.max(1, capacityMw)));
 
 export function featuresOf(shapes: readonly Shape[]): FeatureCollection {
   const features = shapes.map((shape): Feature => {
@@ -14,6 +20,7 @@ export function featuresOf(shapes: readonly Shape[]): FeatureCollection {
     const name = marker.kind === 'plant' && {
       name: shortName(marker.name),
       nameOffsetEm: (radius + NAME_GAP) / PLANT_NAME_SIZE,
+      nameZoom: shapes.length <= FEW_MARKERS ? 0 : nameZoomOf(marker.capacityMw),
       rank: -marker.capacityMw,
     };
     return {

@@ -12,8 +12,6 @@ export const TILE_PROTOCOL = 'basemap';
 export const MARKER_SOURCE = 'markers';
 export const PLANT_NAME_SIZE = 11;
 
-const PLANT_NAMES_ZOOM = 5;
-
 /** A value that follows the zoom: zoom, value, zoom, value… */
 const byZoom = (...stops: number[]): ExpressionSpecification =>
   ['interpolate', ['linear'], ['zoom'], ...stops] as ExpressionSpecification;
@@ -76,7 +74,7 @@ function basemapLayers(colors: MapColors): LayerSpecification[] {
     line('land', colors.coast, byZoom(1, 1, 8, 2.5)),
     fill('land', colors.land),
     // Rivers and states are true to a few kilometres, so they fade out before that shows.
-    line('rivers', colors.water, byZoom(2, 0.5, 8, 2), byZoom(1.5, 0, 3, 1, 8, 1, 9.5, 0)),
+    line('rivers', colors.coast, byZoom(2, 0.5, 8, 1.6), byZoom(1.5, 0, 3, 1, 8, 1, 9.5, 0)),
     fill('lakes', colors.water),
     line('states', colors.border, byZoom(2, 0.4, 8, 1), byZoom(1.5, 0, 3, 0.6, 8, 0.6, 9.5, 0)),
     line('borders', colors.border, byZoom(1, 0.5, 4, 0.9, 9, 1.6)),
@@ -104,12 +102,11 @@ function markerLayers(colors: MapColors): LayerSpecification[] {
     {
       ...symbols,
       id: 'plant-names',
-      minzoom: PLANT_NAMES_ZOOM,
-      filter: ['==', ['get', 'role'], 'plant'],
+      filter: ['all', ['==', ['get', 'role'], 'plant'], ['<=', ['get', 'nameZoom'], ['zoom']]],
       layout: {
         'text-field': ['get', 'name'],
         'text-font': [STRONG_FONT],
-        'text-max-width': 9,
+        'text-max-width': 10,
         'text-line-height': 1.15,
         'text-size': PLANT_NAME_SIZE,
         'text-variable-anchor': ['top', 'left', 'right', 'bottom'],

@@ -17,8 +17,10 @@ export function LegendSheet({ onClose }: { onClose(): void }): ReactElement {
           <View style={styles.fuels}>
             {FUELS.map((fuel) => (
               <View key={fuel} style={[styles.entry, styles.fuel]}>
-                <FuelIcon fuel={fuel} size={26} />
-                <Text variant="bodyMedium">{FUEL_PROFILES[fuel].label}</Text>
+                <FuelIcon fuel={fuel} size={24} />
+                <Text variant="bodyMedium" style={styles.words}>
+                  {FUEL_PROFILES[fuel].label}
+                </Text>
               </View>
             ))}
           </View>
@@ -61,7 +63,7 @@ function Entry(props: { symbol: ReactNode; title: string; children: string }): R
 const styles = StyleSheet.create({
   content: { gap: space.lg, padding: space.lg, paddingTop: 0 },
   fuels: { flexDirection: 'row', flexWrap: 'wrap' },
-  fuel: { minWidth: '50%' },
+  fuel: { width: '50%' },
   entry: { flexDirection: 'row', alignItems: 'center', gap: space.sm, paddingVertical: 6 },
   words: { flex: 1 },
 });

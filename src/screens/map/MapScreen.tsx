@@ -46,7 +46,7 @@ export function MapScreen(): ReactElement {
               onPress={() => focus.fit(filter)}
             />
             <FloatingButton
-              icon="information-variant"
+              icon="information-outline"
               label="Legend"
               onPress={() => setSheet('legend')}
             />

@@ -1,6 +1,5 @@
 import { useMemo, useState, type ReactElement } from 'react';
-import { View } from 'react-native';
-import { ActivityIndicator } from 'react-native-paper';
+import { ActivityIndicator, View } from 'react-native';
 import { markersFor } from '../../../domain/map/cluster';
 import type { Viewport } from '../../../domain/map/markers';
 import type { Insets } from '../../../map-page/protocol';
@@ -57,7 +56,11 @@ export function PlantMap({ focus, insets }: { focus: MapFocus; insets: Insets })
         onError={() => setPhase('failed')}
       />
       {phase === 'loading' && (
-        <ActivityIndicator aria-label="Drawing the map" style={styles.spinner} />
+        <ActivityIndicator
+          aria-label="Drawing the map"
+          color={palette.selection}
+          style={styles.spinner}
+        />
       )}
     </View>
   );

@@ -1,6 +1,6 @@
-import { BottomSheetScrollView, type BottomSheetScrollViewMethods } from '@gorhom/bottom-sheet';
-import { useEffect, useRef, type ReactElement } from 'react';
-import { Keyboard, StyleSheet } from 'react-native';
+import { BottomSheetScrollView } from '@gorhom/bottom-sheet';
+import type { ReactElement } from 'react';
+import { StyleSheet } from 'react-native';
 import { CONTINENTS } from '../../../../domain/continents';
 import type { Filter } from '../../../../domain/filter';
 import { STATUS_LABELS, STATUSES } from '../../../../domain/plant';
@@ -16,6 +16,7 @@ import { criteriaOf } from './criteria';
 import { CriterionChips } from './CriterionChips';
 import { RangeFields } from './RangeFields';
 import { CAPACITY_RULE, YEAR_RULE } from './rangeRules';
+import { useKeyboardRoom } from './useKeyboardRoom';
 
 interface FilterFormProps {
   filter: Filter;
@@ -24,22 +25,18 @@ interface FilterFormProps {
 }
 
 export function FilterForm({ filter, onChange, onPickCountries }: FilterFormProps): ReactElement {
-  const { continents, statuses, commissionYear } = filter;
+  const { continents, statuses } = filter;
   const criteria = criteriaOf(useDataset(), filter);
   const chipsOf = (group: keyof Filter): ReactElement => (
     <CriterionChips criteria={criteria.filter((one) => one.group === group)} onChange={onChange} />
   );
 
-  // The typed fields come last, so this keeps them above the keyboard.
-  const form = useRef<BottomSheetScrollViewMethods>(null);
-  useEffect(() => {
-    const subscription = Keyboard.addListener('keyboardDidShow', () => form.current?.scrollToEnd());
-    return () => subscription.remove();
-  }, []);
+  const { form, keyboardHeight, revealField, onFieldFocus } = useKeyboardRoom();
 
   return (
     <BottomSheetScrollView
       ref={form}
+      onContentSizeChange={revealField}
       keyboardShouldPersistTaps="handled"
       contentContainerStyle={styles.form}
     >
@@ -86,21 +83,21 @@ export function FilterForm({ filter, onChange, onPickCountries }: FilterFormProp
           ))}
         </Chips>
       </Group>
-      <Group title="Capacity">
-        <RangeFields
-          rule={CAPACITY_RULE}
-          range={filter.capacityMw}
-          onChange={(capacityMw) => onChange({ capacityMw })}
-        />
-      </Group>
-      <Group title="Commissioned">
-        <RangeFields
-          rule={YEAR_RULE}
-          range={commissionYear}
-          onChange={(years) => onChange({ commissionYear: years })}
-        />
-        <Muted>Setting a year leaves out plants with no known year.</Muted>
-      </Group>
+      <RangeFields
+        rule={CAPACITY_RULE}
+        range={filter.capacityMw}
+        onChange={(capacityMw) => onChange({ capacityMw })}
+        onFocus={onFieldFocus}
+      />
+      <RangeFields
+        rule={YEAR_RULE}
+        range={filter.commissionYear}
+        onChange={(commissionYear) => onChange({ commissionYear })}
+        onFocus={onFieldFocus}
+      />
+      <Muted style={{ marginBottom: keyboardHeight }}>
+        Ranges include both ends. Setting a year leaves out plants with no known year.
+      </Muted>
     </BottomSheetScrollView>
   );
 }

@@ -1,39 +1,42 @@
-import { BottomSheetTextInput } from '@gorhom/bottom-sheet';
-import { useState, type ReactElement } from 'react';
-import { View } from 'react-native';
+import { useRef, useState, type ReactElement } from 'react';
+import { TextInput, View } from 'react-native';
 import { Text } from 'react-native-paper';
 import type { Range } from '../../../../domain/filter';
 import { faces, makeStyles, radius, space, TOUCH_TARGET, useAppTheme } from '../../../theme';
 import { Muted } from '../../shared/Muted';
+import { Group } from '../Group';
 import type { RangeRule } from './rangeRules';
 
-interface RangeFieldsProps {
+interface RangeProps {
   rule: RangeRule;
   range: Range;
   onChange(range: Range): void;
 }
 
 /** Two fields for an inclusive range. One that is empty or cannot be read leaves its end open. */
-export function RangeFields(props: RangeFieldsProps): ReactElement {
+export function RangeFields({
+  onFocus,
+  ...props
+}: RangeProps & { onFocus(y: number): void }): ReactElement {
   const styles = useStyles();
+  const y = useRef(0);
   const { min, max } = props.range;
   return (
-    <>
+    <Group
+      title={props.rule.title}
+      onLayout={({ nativeEvent }) => (y.current = nativeEvent.layout.y)}
+    >
       <View style={styles.ends}>
-        <EndField {...props} end="min" />
-        <EndField {...props} end="max" />
+        <EndField {...props} end="min" onFocus={() => onFocus(y.current)} />
+        <EndField {...props} end="max" onFocus={() => onFocus(y.current)} />
       </View>
       {min !== null && max !== null && min > max && <Problem text={props.rule.reversed} />}
-    </>
+    </Group>
   );
 }
 
-function EndField({
-  rule,
-  range,
-  onChange,
-  end,
-}: RangeFieldsProps & { end: keyof Range }): ReactElement {
+function EndField(props: RangeProps & { end: keyof Range; onFocus(): void }): ReactElement {
+  const { rule, range, end, onChange, onFocus } = props;
   const styles = useStyles();
   const { colors } = useAppTheme();
   const [text, setText] = useState(String(range[end] ?? ''));
@@ -50,7 +53,7 @@ function EndField({
   return (
     <View style={styles.end}>
       <Muted aria-hidden>{rule.labels[end]}</Muted>
-      <BottomSheetTextInput
+      <TextInput
         aria-label={rule.labels[end]}
         inputMode={rule.inputMode}
         enterKeyHint="done"
@@ -60,7 +63,10 @@ function EndField({
         selectionColor={colors.primary}
         value={text}
         onChangeText={type}
-        onFocus={() => setFocused(true)}
+        onFocus={() => {
+          setFocused(true);
+          onFocus();
+        }}
         onBlur={() => setFocused(false)}
         style={[styles.input, focused && styles.focused, isWrong && styles.wrong]}
       />

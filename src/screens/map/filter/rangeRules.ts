@@ -3,6 +3,7 @@ import { parseAmount } from '../../../../domain/typedNumber';
 
 /** How the two ends of a range are typed and read. */
 export interface RangeRule {
+  title: string;
   labels: Record<keyof Range, string>;
   inputMode: 'decimal' | 'numeric';
   /** Null for text that is not a value. */
@@ -14,6 +15,7 @@ export interface RangeRule {
 }
 
 export const CAPACITY_RULE: RangeRule = {
+  title: 'Capacity',
   labels: { min: 'Minimum MW', max: 'Maximum MW' },
   inputMode: 'decimal',
   read(text) {
@@ -26,6 +28,7 @@ export const CAPACITY_RULE: RangeRule = {
 };
 
 export const YEAR_RULE: RangeRule = {
+  title: 'Commissioned',
   labels: { min: 'From year', max: 'To year' },
   inputMode: 'numeric',
   read: (text) => (/^[12]\d{3}$/.test(text.trim()) ? Number(text) : null),

@@ -1,10 +1,15 @@
 import type { ReactElement } from 'react';
 import { View } from 'react-native';
 import { Text } from 'react-native-paper';
+import { plantTable } from '../../../../domain/export/plantTable';
 import { formatCo2, formatCount, formatNumber, formatPower } from '../../../../domain/format';
+import { useDataset } from '../../../services/dataset/useDataset';
+import { useSession } from '../../../services/session';
 import { column, hairline, makeStyles, space } from '../../../theme';
 import { Button } from '../../shared/Button';
 import { Muted } from '../../shared/Muted';
+import { useCsvExport } from '../../shared/useCsvExport';
+import { titleOf } from '../filter/criteria';
 import { useFilteredTotals } from '../useFiltered';
 
 interface TableFooterProps {
@@ -16,6 +21,10 @@ interface TableFooterProps {
 /** The table's totals, and what can be done with it. */
 export function TableFooter({ rows, onShowMap }: TableFooterProps): ReactElement {
   const styles = useStyles();
+  const dataset = useDataset();
+  const filter = useSession((session) => session.filter);
+  const title = titleOf(dataset, filter);
+  const { exportCsv, isExporting } = useCsvExport();
   const { operatingCount, capacityMw, annualCo2T } = useFilteredTotals();
   const totals = [
     [
@@ -40,6 +49,14 @@ export function TableFooter({ rows, onShowMap }: TableFooterProps): ReactElement
           ))}
         </View>
         <View style={styles.line}>
+          <Button
+            compact
+            loading={isExporting}
+            disabled={rows.length === 0}
+            onPress={() => exportCsv(title, plantTable(dataset, rows))}
+          >
+            Export CSV
+          </Button>
           <Button
             mode="contained-tonal"
             icon="map-outline"
