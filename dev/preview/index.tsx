@@ -8,7 +8,6 @@ import type { Services } from '../../src/services/Services';
 import { createBrowserFiles } from './browserFiles';
 import { downloadSharing } from './downloadSharing';
 import { createIframeMap } from './IframeMapView';
-import './focusedInput';
 import './phoneFrame.css';
 
 const files = createBrowserFiles();
