@@ -7,10 +7,10 @@ import { pino } from 'pino';
 import { openDataset } from '../domain/dataset/dataset';
 import { buildApp } from '../server/app';
 import { runCommand } from '../server/command';
-import { watchDataset } from '../server/dataset/served';
 import { openLiveGrid } from '../server/grid/liveGrid';
 import { realSources } from '../server/grid/sources';
 import { readSettings } from '../server/settings';
+import { bestDataset, sampleDataset } from './datasets';
 import { buildPreview, servePhoneApp, servePreview } from './expo';
 import { simulatedSources } from './grid/simulatedSources';
 
@@ -32,7 +32,7 @@ runCommand(async () => {
   const settings = readSettings(process.env);
   const log = pino({ level: 'warn' });
 
-  const dataset = await watchDataset(settings.dataDir, log);
+  const dataset = flags.sample ? sampleDataset() : await bestDataset(settings, log);
   const grid = await openLiveGrid({
     dataDir: settings.dataDir,
     sources: flags.live
