@@ -2,7 +2,7 @@ import { FlashList } from '@shopify/flash-list';
 import { useMemo, useState, type ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { Text } from 'react-native-paper';
-import { fold } from '../../../domain/search/fold';
+import { matchCountries } from '../../../domain/search/countries';
 import { toggled } from '../../../domain/toggled';
 import { space, TOUCH_TARGET, useAppTheme } from '../../theme';
 import { Button } from './Button';
@@ -31,11 +31,7 @@ export function CountryPicker({
   // Those chosen before come first. A row must not move while it is being ticked.
   const [pinned] = useState(chosen);
   const shown = useMemo(() => {
-    const words = fold(query).split(' ');
-    const matches = countries.filter(({ code, name }) => {
-      const text = fold(`${name} ${code}`);
-      return words.every((word) => text.includes(word));
-    });
+    const matches = matchCountries(countries, query);
     return [true, false].flatMap((isPinned) =>
       matches.filter(({ code }) => pinned.includes(code) === isPinned),
     );

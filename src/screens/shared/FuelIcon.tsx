@@ -4,9 +4,17 @@ import type { Fuel } from '../../../domain/fuels';
 import { fuelIcons, inkOn, radius, useAppTheme } from '../../theme';
 import { Icon } from './Icon';
 
+interface FuelIconProps {
+  fuel: Fuel;
+  size?: number;
+  /** For a series that borrows the fuel's icon but has a colour of its own. */
+  color?: string;
+}
+
 /** The fuel's icon on a disc of its colour. */
-export function FuelIcon({ fuel, size = 32 }: { fuel: Fuel; size?: number }): ReactElement {
-  const color = useAppTheme().colors.fuel[fuel];
+export function FuelIcon({ fuel, size = 32, ...props }: FuelIconProps): ReactElement {
+  const { colors } = useAppTheme();
+  const color = props.color ?? colors.fuel[fuel];
   return (
     <View style={[styles.disc, { width: size, height: size, backgroundColor: color }]}>
       <Icon name={fuelIcons[fuel]} size={Math.round(size * 0.58)} color={inkOn(color)} />

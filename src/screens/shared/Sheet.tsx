@@ -1,4 +1,5 @@
-import type { ReactElement, ReactNode } from 'react';
+import { NavigationContext } from '@react-navigation/native';
+import { useContext, type ReactElement, type ReactNode } from 'react';
 import { KeyboardAvoidingView, View } from 'react-native';
 import { Modal, Portal, Text } from 'react-native-paper';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
@@ -17,29 +18,33 @@ interface SheetProps {
 export function Sheet({ title, tall = false, onClose, children }: SheetProps): ReactElement {
   const styles = useStyles();
   const { bottom } = useSafeAreaInsets();
+  // A portal renders outside the screen, but its rows still lead on from there.
+  const navigation = useContext(NavigationContext);
   return (
     <Portal>
-      <KeyboardAvoidingView behavior="padding" style={styles.fill}>
-        <View style={styles.fill}>
-          <Modal
-            visible
-            onDismiss={onClose}
-            overlayAccessibilityLabel="Dismiss"
-            style={styles.wrapper}
-            contentContainerStyle={[styles.sheet, tall && styles.fill, { paddingBottom: bottom }]}
-          >
-            <View role="dialog" aria-label={title} style={tall ? styles.fill : styles.shrink}>
-              <View style={styles.head}>
-                <Text variant="titleLarge" role="heading" aria-level={2} style={styles.fill}>
-                  {title}
-                </Text>
-                <IconButton icon="close" label="Close" onPress={() => onClose()} />
+      <NavigationContext value={navigation}>
+        <KeyboardAvoidingView behavior="padding" style={styles.fill}>
+          <View style={styles.fill}>
+            <Modal
+              visible
+              onDismiss={onClose}
+              overlayAccessibilityLabel="Dismiss"
+              style={styles.wrapper}
+              contentContainerStyle={[styles.sheet, tall && styles.fill, { paddingBottom: bottom }]}
+            >
+              <View role="dialog" aria-label={title} style={tall ? styles.fill : styles.shrink}>
+                <View style={styles.head}>
+                  <Text variant="titleLarge" role="heading" aria-level={2} style={styles.fill}>
+                    {title}
+                  </Text>
+                  <IconButton icon="close" label="Close" onPress={() => onClose()} />
+                </View>
+                {children}
               </View>
-              {children}
-            </View>
-          </Modal>
-        </View>
-      </KeyboardAvoidingView>
+            </Modal>
+          </View>
+        </KeyboardAvoidingView>
+      </NavigationContext>
     </Portal>
   );
 }
