@@ -1,3 +1,44 @@
-export function PlantScreen(): null {
-  return null;
+import type { ReactElement } from 'react';
+import { usePlant } from '../../services/dataset/useDataset';
+import type { ScreenProps } from '../navigation/routes';
+import { useGoTo } from '../navigation/useGoTo';
+import { EmptyState } from '../shared/EmptyState';
+import { MiniMap } from '../shared/MiniMap';
+import { Screen } from '../shared/Screen';
+import { PlantActions } from './PlantActions';
+import { PlantEmissions } from './PlantEmissions';
+import { PlantFacts } from './PlantFacts';
+import { PlantHeadline } from './PlantHeadline';
+import { PlantRetirement } from './PlantRetirement';
+import { PlantSiblings } from './PlantSiblings';
+import { PlantSource } from './PlantSource';
+import { PlantUnits } from './PlantUnits';
+
+export function PlantScreen({ route }: ScreenProps<'Plant'>): ReactElement {
+  const goTo = useGoTo();
+  const plant = usePlant(route.params.plantId);
+  if (!plant) {
+    return (
+      <EmptyState
+        icon="map-marker-question-outline"
+        title="Plant no longer in dataset"
+        text="The latest release does not list it. It may have been merged with another plant."
+        action={{ label: 'Search the map', onPress: () => goTo.tab('Map') }}
+      />
+    );
+  }
+
+  return (
+    <Screen>
+      <PlantHeadline plant={plant} />
+      <PlantActions plant={plant} />
+      <MiniMap plant={plant} onPress={() => goTo.plantOnMap(plant.id)} />
+      <PlantFacts plant={plant} />
+      <PlantEmissions plant={plant} />
+      <PlantRetirement plant={plant} />
+      <PlantUnits plant={plant} />
+      <PlantSiblings plant={plant} />
+      <PlantSource plant={plant} />
+    </Screen>
+  );
 }

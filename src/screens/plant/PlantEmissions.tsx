@@ -1,0 +1,91 @@
+import type { ReactElement } from 'react';
+import { findCountry } from '../../../domain/dataset/dataset';
+import {
+  currentAnnualCo2T,
+  lifetimeCo2ByUnitT,
+  lifetimeCo2T,
+  likelyAnnualCo2T,
+} from '../../../domain/emissions';
+import { CAPACITY_FACTOR_BASES, EMISSION_FACTOR_BASES } from '../../../domain/factors';
+import { formatCo2, formatNumber } from '../../../domain/format';
+import type { Plant } from '../../../domain/plant';
+import { useCurrentYear } from '../../services/clock';
+import { useDataset } from '../../services/dataset/useDataset';
+import { RowsCard } from '../shared/Card';
+import { Fact } from '../shared/Fact';
+import { Note } from '../shared/Note';
+import { Section } from '../shared/Section';
+
+export function PlantEmissions({ plant }: { plant: Plant }): ReactElement {
+  const currentYear = useCurrentYear();
+  const country = findCountry(useDataset(), plant.countryCode);
+  const { factors } = plant;
+  const annualT = currentAnnualCo2T(plant);
+  const likelyT = likelyAnnualCo2T(plant);
+  const lifetimeT = lifetimeCo2T(plant, currentYear);
+  const byUnitT = lifetimeCo2ByUnitT(plant, currentYear);
+  const emits = factors.emissionFactor > 0;
+
+  return (
+    <Section
+      title="Estimated CO₂"
+      caption={
+        emits
+          ? 'Capacity × capacity factor × 8,760 h × emission factor'
+          : 'Only direct fossil CO₂ is counted'
+      }
+    >
+      <RowsCard>
+        <Fact label="Annual" value={annualT === null ? 'Not operating' : formatCo2(annualT)} />
+        {likelyT && (
+          <Fact
+            label="Likely range"
+            value={likelyT.map((tonnes) => formatCo2(Number(tonnes.toPrecision(2)))).join(' to ')}
+            basis="From this method’s errors, measured on US plants"
+          />
+        )}
+        {emits && lifetimeT === null && (
+          <Fact
+            label="Lifetime"
+            value="Lifetime unavailable"
+            basis={`The ${plant.commissionYear === null ? 'commission' : 'closing'} year is unknown`}
+          />
+        )}
+        {emits && lifetimeT !== null && (
+          <Fact
+            label="Lifetime"
+            value={formatCo2(lifetimeT)}
+            basis={
+              plant.status === 'retired'
+                ? 'To its closure, at its full size'
+                : 'To date, at today’s size'
+            }
+          />
+        )}
+        {emits && byUnitT !== null && (
+          <Fact
+            label="Lifetime, unit by unit"
+            value={formatCo2(byUnitT)}
+            basis="Each unit over its own years"
+          />
+        )}
+        <Fact
+          label="Capacity factor"
+          value={formatNumber(factors.capacityFactor, 3)}
+          basis={CAPACITY_FACTOR_BASES[factors.capacityFactorBasis]}
+        />
+        <Fact
+          label="Emission factor"
+          value={`${formatNumber(factors.emissionFactor, 3)} t/MWh`}
+          basis={EMISSION_FACTOR_BASES[factors.emissionFactorBasis]}
+        />
+      </RowsCard>
+      {emits && country && country.conflictingCo2T !== null && (
+        <Note tone="caution">
+          Our total for {country.name} is more than 2× away from what its national generation
+          implies, so treat this figure with care.
+        </Note>
+      )}
+    </Section>
+  );
+}

@@ -1,0 +1,53 @@
+import type { ReactElement } from 'react';
+import { findCountry } from '../../../domain/dataset/dataset';
+import { formatCoordinates, formatMw, formatPct } from '../../../domain/format';
+import type { Plant, Stake } from '../../../domain/plant';
+import { useDataset } from '../../services/dataset/useDataset';
+import { useGoTo } from '../navigation/useGoTo';
+import { RowsCard } from '../shared/Card';
+import { Fact } from '../shared/Fact';
+import { Section } from '../shared/Section';
+
+export function PlantFacts({ plant }: { plant: Plant }): ReactElement {
+  const goTo = useGoTo();
+  const dataset = useDataset();
+  const { sharedWith, owners } = plant;
+  const home = {
+    countryCode: plant.countryCode,
+    capacityMw: plant.capacityMw - (sharedWith?.capacityMw ?? 0),
+  };
+  const parents = plant.parents.filter(({ name }) => !owners.some((owner) => owner.name === name));
+
+  const stakeFacts = (label: string, stakes: Stake[]): ReactElement[] =>
+    stakes.map(({ name, sharePct }) => (
+      <Fact
+        key={name}
+        label={sharePct === null ? label : `${label}, ${formatPct(sharePct, 1)}`}
+        value={name}
+        onPress={() => goTo.owner(name)}
+      />
+    ));
+
+  return (
+    <Section title="Facts">
+      <RowsCard>
+        {(sharedWith ? [home, sharedWith] : [home]).map(({ countryCode, capacityMw }) => (
+          <Fact
+            key={countryCode}
+            label={sharedWith ? `Country, ${formatMw(capacityMw)}` : 'Country'}
+            value={findCountry(dataset, countryCode)?.name ?? countryCode}
+            onPress={() => goTo.country(countryCode)}
+          />
+        ))}
+        {owners.length > 0 ? stakeFacts('Owner', owners) : <Fact label="Owner" value="Unknown" />}
+        {stakeFacts('Parent', parents)}
+        <Fact label="Commissioned" value={String(plant.commissionYear ?? 'Unknown')} />
+        {plant.technology !== null && <Fact label="Technology" value={plant.technology} />}
+        <Fact label="Coordinates" value={formatCoordinates(plant.lat, plant.lon)} />
+        {plant.otherNames.length > 0 && (
+          <Fact label="Also known as" value={plant.otherNames.join(', ')} />
+        )}
+      </RowsCard>
+    </Section>
+  );
+}

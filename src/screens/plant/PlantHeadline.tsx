@@ -1,0 +1,52 @@
+import type { ReactElement } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { Text } from 'react-native-paper';
+import { currentAnnualCo2T, yearsInService } from '../../../domain/emissions';
+import { co2, megawatts } from '../../../domain/format';
+import { FUEL_PROFILES } from '../../../domain/fuels';
+import type { Plant } from '../../../domain/plant';
+import { useCurrentYear } from '../../services/clock';
+import { space } from '../../theme';
+import { StatusBadge } from '../shared/Badge';
+import { Figures, type Figure } from '../shared/Figures';
+import { FuelIcon } from '../shared/FuelIcon';
+import { Muted } from '../shared/Muted';
+
+function figuresOf(plant: Plant, currentYear: number): Figure[] {
+  const annualT = currentAnnualCo2T(plant);
+  const years = yearsInService(plant, currentYear);
+  const figures: Figure[] = [{ label: 'Capacity', ...megawatts(plant.capacityMw) }];
+  if (annualT !== null) figures.push({ label: 'Estimated CO₂/yr', ...co2(annualT) });
+  if (years !== null) {
+    const label = plant.status === 'retired' ? 'Age at closure' : 'Age';
+    figures.push({ label, value: String(years), unit: 'yr' });
+  }
+  return figures;
+}
+
+export function PlantHeadline({ plant }: { plant: Plant }): ReactElement {
+  const currentYear = useCurrentYear();
+  return (
+    <View style={styles.headline}>
+      <View style={styles.identity}>
+        <FuelIcon fuel={plant.fuel} size={48} />
+        <View style={styles.names}>
+          <Text variant="headlineSmall" role="heading" aria-level={2} selectable>
+            {plant.name}
+          </Text>
+          <Muted variant="bodyMedium">
+            {FUEL_PROFILES[plant.fuel].label} · {plant.countryName}
+          </Muted>
+          <StatusBadge status={plant.status} />
+        </View>
+      </View>
+      <Figures figures={figuresOf(plant, currentYear)} />
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  headline: { gap: space.lg },
+  identity: { flexDirection: 'row', alignItems: 'center', gap: space.md },
+  names: { flex: 1, gap: space.xs },
+});

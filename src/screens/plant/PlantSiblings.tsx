@@ -1,0 +1,22 @@
+import type { ReactElement } from 'react';
+import { findPlant } from '../../../domain/dataset/dataset';
+import type { Plant } from '../../../domain/plant';
+import { useDataset } from '../../services/dataset/useDataset';
+import { RowsCard } from '../shared/Card';
+import { PlantRow } from '../shared/PlantRow';
+import { Section } from '../shared/Section';
+
+export function PlantSiblings({ plant }: { plant: Plant }): ReactElement | null {
+  const dataset = useDataset();
+  const siblings = plant.siblingIds.flatMap((id) => findPlant(dataset, id) ?? []);
+  if (siblings.length === 0) return null;
+  return (
+    <Section title="On the same site">
+      <RowsCard>
+        {siblings.map((sibling) => (
+          <PlantRow key={sibling.id} plant={sibling} />
+        ))}
+      </RowsCard>
+    </Section>
+  );
+}

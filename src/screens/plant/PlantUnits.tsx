@@ -1,0 +1,48 @@
+import { useState, type ReactElement } from 'react';
+import { formatMw } from '../../../domain/format';
+import { STATUS_LABELS, STATUSES, type Plant, type Unit } from '../../../domain/plant';
+import { Button } from '../shared/Button';
+import { RowsCard } from '../shared/Card';
+import { ListRow } from '../shared/ListRow';
+import { Section } from '../shared/Section';
+
+const SHOWN_AT_FIRST = 6;
+
+function yearsOf({ startYear, retiredYear, announcedYear, status }: Unit): string {
+  return [
+    startYear === null ? 'Start unknown' : `Started ${startYear}`,
+    retiredYear !== null && `closed ${retiredYear}`,
+    announcedYear !== null && status !== 'retired' && `to close in ${announcedYear}`,
+  ]
+    .filter(Boolean)
+    .join(', ');
+}
+
+export function PlantUnits({ plant }: { plant: Plant }): ReactElement {
+  const [showsAll, setShowsAll] = useState(plant.units.length <= SHOWN_AT_FIRST + 1);
+  const units = STATUSES.flatMap((status) => plant.units.filter((unit) => unit.status === status));
+  const isMixed = units.some((unit) => unit.status !== plant.status);
+
+  return (
+    <Section
+      title="Units"
+      caption={isMixed ? `Capacity counts the ${plant.status} units only` : undefined}
+    >
+      <RowsCard>
+        {(showsAll ? units : units.slice(0, SHOWN_AT_FIRST)).map((unit, position) => (
+          <ListRow
+            key={position}
+            testID="unit-row"
+            title={unit.name ?? (units.length === 1 ? 'Whole plant' : 'Unnamed unit')}
+            subtitle={yearsOf(unit)}
+            value={formatMw(unit.capacityMw)}
+            valueCaption={STATUS_LABELS[unit.status]}
+          />
+        ))}
+        {!showsAll && (
+          <Button onPress={() => setShowsAll(true)}>Show all {units.length} units</Button>
+        )}
+      </RowsCard>
+    </Section>
+  );
+}
