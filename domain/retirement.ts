@@ -1,6 +1,13 @@
 import { formatCount } from './format';
-import { FUEL_PROFILES } from './fuels';
+import { FUEL_PROFILES, type Fuel } from './fuels';
 import type { Plant, Unit } from './plant';
+import { sumOf } from './sum';
+
+/** An estimate that was missed by more years than this no longer says that a plant retires soon. */
+export const MAX_YEARS_PAST = 5;
+
+/** Where a year lies: before this one, from this one to the horizon, or beyond. */
+type Timing = 'past' | 'upcoming' | 'later';
 
 /** When a plant reaches the typical life of its fuel. Nobody has promised that it closes then. */
 export interface RetirementEstimate {
@@ -18,13 +25,27 @@ export interface AnnouncedClosure {
   hasPassed: boolean;
 }
 
+export function retirementYearOf(fuel: Fuel, startYear: number): number {
+  return startYear + FUEL_PROFILES[fuel].typicalLifetimeYears;
+}
+
+export function announcementTiming(yearsRemaining: number, horizonYears: number): Timing {
+  if (yearsRemaining < 0) return 'past';
+  return yearsRemaining <= horizonYears ? 'upcoming' : 'later';
+}
+
+export function estimateTiming(yearsRemaining: number, horizonYears: number): Timing | 'longPast' {
+  if (yearsRemaining < -MAX_YEARS_PAST) return 'longPast';
+  return announcementTiming(yearsRemaining, horizonYears);
+}
+
 /** Null for a plant that has no commission year or has already retired. */
 export function estimatedRetirementOf(
   plant: Plant,
   currentYear: number,
 ): RetirementEstimate | null {
   if (plant.commissionYear === null || plant.status === 'retired') return null;
-  const year = plant.commissionYear + FUEL_PROFILES[plant.fuel].typicalLifetimeYears;
+  const year = retirementYearOf(plant.fuel, plant.commissionYear);
   return { year, yearsRemaining: year - currentYear };
 }
 
@@ -36,7 +57,7 @@ export function announcedClosuresOf(plant: Plant, currentYear: number): Announce
     .sort((a, b) => a - b)
     .map((year) => {
       const units = standing.filter((unit) => unit.announcedYear === year);
-      const capacityMw = units.reduce((sum, unit) => sum + unit.capacityMw, 0);
+      const capacityMw = sumOf(units, (unit) => unit.capacityMw);
       return { year, units, capacityMw, hasPassed: year < currentYear };
     });
 }

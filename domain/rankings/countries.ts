@@ -1,0 +1,94 @@
+import type { CountryFacts } from '../dataset/content';
+import type { Dataset } from '../dataset/dataset';
+import { HOURS_PER_YEAR } from '../emissions';
+import { FUEL_PROFILES, FUELS, toMwByFuel, type Fuel, type MwByFuel } from '../fuels';
+import { oncePer } from '../memo';
+import { sharePct, sumOf } from '../sum';
+import { co2TPerMw } from '../totals';
+import { forEachSide, operatingRows } from './walk';
+
+/** A smaller country is in no ranking: one solar farm would put it at the top. */
+export const MIN_RANKED_MW = 100;
+
+export const RENEWABLE_FUELS = FUELS.filter((fuel) => FUEL_PROFILES[fuel].isRenewable);
+
+/** A country's operating plants added up, with its own side of any binational one. */
+export interface Country extends CountryFacts {
+  /** Its position in the dataset's countries. */
+  index: number;
+  operatingCount: number;
+  totalMw: number;
+  mwByFuel: MwByFuel;
+  coalMw: number;
+  /** Of capacity, not of generation. */
+  renewableSharePct: number;
+  annualCo2T: number;
+  /** Estimated tonnes over estimated generation. Null where nothing generates. */
+  co2PerMwh: number | null;
+}
+
+export function mwOf(mwByFuel: MwByFuel, fuels: readonly Fuel[] = FUELS): number {
+  return sumOf(fuels, (fuel) => mwByFuel[fuel]);
+}
+
+/** In the order of the dataset's countries. */
+export const countriesOf = oncePer((dataset: Dataset): Country[] => {
+  const { capacityMw, fuel, factors } = dataset.plants;
+  const { capacityFactor } = dataset.factors;
+  const ratesT = co2TPerMw(dataset);
+  const generates = FUELS.map((id) => !FUEL_PROFILES[id].isStorage);
+  const sums = dataset.countries.map(() => ({
+    count: 0,
+    mw: FUELS.map(() => 0),
+    co2T: 0,
+    meanOutputMw: 0,
+  }));
+
+  forEachSide(dataset, operatingRows(dataset), (row, country, fraction) => {
+    const sum = sums[country];
+    const mw = capacityMw[row] * fraction;
+    sum.count++;
+    sum.mw[fuel[row]] += mw;
+    sum.co2T += mw * ratesT[factors[row]];
+    if (generates[fuel[row]]) sum.meanOutputMw += mw * capacityFactor[factors[row]];
+  });
+
+  return sums.map(({ count, mw, co2T, meanOutputMw }, index) => {
+    const mwByFuel = toMwByFuel(mw);
+    const totalMw = mwOf(mwByFuel);
+    return {
+      ...dataset.countries[index],
+      index,
+      operatingCount: count,
+      totalMw,
+      mwByFuel,
+      coalMw: mwByFuel.coal,
+      renewableSharePct: sharePct(mwOf(mwByFuel, RENEWABLE_FUELS), totalMw),
+      annualCo2T: co2T,
+      co2PerMwh: meanOutputMw > 0 ? co2T / (meanOutputMw * HOURS_PER_YEAR) : null,
+    };
+  });
+});
+
+export function countryOf(dataset: Dataset, code: string): Country | undefined {
+  return countriesOf(dataset).find((country) => country.code === code);
+}
+
+/** Sums of decimals come out a hair off, which must decide neither a tie nor the cut. */
+const withoutNoise = (value: number): number => Math.round(value * 1e6) / 1e6;
+
+/** The countries that are large enough and have a value, highest first, then by capacity and code. */
+export function rankCountries(
+  dataset: Dataset,
+  valueOf: (country: Country) => number | null,
+): Country[] {
+  return countriesOf(dataset)
+    .flatMap((country) => {
+      const [value, mw] = [valueOf(country), withoutNoise(country.totalMw)];
+      return value === null || mw < MIN_RANKED_MW
+        ? []
+        : { country, mw, value: withoutNoise(value) };
+    })
+    .sort((a, b) => b.value - a.value || b.mw - a.mw || (a.country.code < b.country.code ? -1 : 1))
+    .map(({ country }) => country);
+}

@@ -1,0 +1,72 @@
+import type { Dataset } from '../dataset/dataset';
+import { NO_YEAR, type UnitRow } from '../dataset/format';
+import { DEFAULT_FILTER, selectRows } from '../filter';
+
+// Both walks take rows that ascend.
+
+/** A unit, with only the part of its capacity that belongs to `country`. */
+export interface CountedUnit extends UnitRow {
+  country: number;
+}
+
+export function operatingRows(dataset: Dataset): readonly number[] {
+  return selectRows(dataset, DEFAULT_FILTER);
+}
+
+/** Visits each plant with its country, and a binational one twice, with each side's fraction of it. */
+export function forEachSide(
+  { plants, borderShares }: Dataset,
+  rows: readonly number[],
+  visit: (row: number, country: number, fraction: number) => void,
+): void {
+  const { country, capacityMw } = plants;
+  const shares = [...borderShares].sort((a, b) => a.row - b.row);
+  let at = 0;
+  const visitWholeBefore = (end: number): void => {
+    for (; rows[at] < end; at++) visit(rows[at], country[rows[at]], 1);
+  };
+  for (const share of shares) {
+    visitWholeBefore(share.row);
+    if (rows[at] !== share.row) continue;
+    const fraction = share.capacityMw / capacityMw[share.row];
+    visit(share.row, country[share.row], 1 - fraction);
+    visit(share.row, share.country, fraction);
+    at++;
+  }
+  visitWholeBefore(Infinity);
+}
+
+/** Visits the units, of any status, of each side of each plant. */
+export function forEachUnit(
+  dataset: Dataset,
+  rows: readonly number[],
+  visit: (unit: CountedUnit) => void,
+): void {
+  const { plants, units } = dataset;
+  let first = 0;
+  forEachSide(dataset, rows, (row, country, fraction) => {
+    while (units.row[first] < row) first++;
+    if (units.row[first] !== row) {
+      visit({
+        row,
+        country,
+        capacityMw: plants.capacityMw[row] * fraction,
+        status: plants.status[row],
+        startYear: plants.commissionYear[row],
+        retiredYear: NO_YEAR,
+        announcedYear: NO_YEAR,
+      });
+    }
+    for (let at = first; units.row[at] === row; at++) {
+      visit({
+        row,
+        country,
+        capacityMw: units.capacityMw[at] * fraction,
+        status: units.status[at],
+        startYear: units.startYear[at],
+        retiredYear: units.retiredYear[at],
+        announcedYear: units.announcedYear[at],
+      });
+    }
+  });
+}

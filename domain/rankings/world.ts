@@ -1,0 +1,42 @@
+import { CONTINENTS, type Continent } from '../continents';
+import type { Dataset } from '../dataset/dataset';
+import { FUELS, rankFuels, toMwByFuel } from '../fuels';
+import { oncePer } from '../memo';
+import { sumOf } from '../sum';
+import { totalsOf, type Totals } from '../totals';
+import { countriesOf } from './countries';
+import { operatingRows } from './walk';
+
+export interface ContinentTotals extends Totals {
+  continent: Continent;
+}
+
+/** Every count is of what has operating capacity. */
+export interface World extends Totals {
+  countryCount: number;
+  fuelCount: number;
+  /** Largest first. */
+  continents: ContinentTotals[];
+}
+
+export const worldOf = oncePer((dataset: Dataset): World => {
+  const { continent } = dataset.plants;
+  const rows = operatingRows(dataset);
+  const rowsByContinent = CONTINENTS.map((): number[] => []);
+  for (let at = 0; at < rows.length; at++) rowsByContinent[continent[rows[at]]].push(rows[at]);
+
+  const continents = rowsByContinent
+    .map((own, at) => ({ continent: CONTINENTS[at], ...totalsOf(dataset, own) }))
+    .filter(({ operatingCount }) => operatingCount > 0)
+    .sort((a, b) => b.capacityMw - a.capacityMw);
+  const mwByFuel = toMwByFuel(FUELS.map((fuel) => sumOf(continents, (own) => own.mwByFuel[fuel])));
+  return {
+    operatingCount: rows.length,
+    capacityMw: sumOf(continents, ({ capacityMw }) => capacityMw),
+    annualCo2T: sumOf(continents, ({ annualCo2T }) => annualCo2T),
+    mwByFuel,
+    countryCount: countriesOf(dataset).filter(({ operatingCount }) => operatingCount > 0).length,
+    fuelCount: rankFuels(mwByFuel).length,
+    continents,
+  };
+});
