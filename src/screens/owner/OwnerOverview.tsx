@@ -1,0 +1,68 @@
+import { useMemo, type ReactElement } from 'react';
+import { formatCo2, formatCount, formatPower } from '../../../domain/format';
+import { namesakesOf } from '../../../domain/owners/namesakes';
+import { filterOf, type Portfolio } from '../../../domain/owners/portfolio';
+import { useDataset } from '../../services/dataset/useDataset';
+import { useGoTo } from '../navigation/useGoTo';
+import { FuelMixBar } from '../shared/Bars';
+import { RowsCard } from '../shared/Card';
+import { CapacityByFuel } from '../shared/charts/CapacityByFuel';
+import { Chip, Chips } from '../shared/Chip';
+import { ListRow } from '../shared/ListRow';
+import { Muted } from '../shared/Muted';
+import { Section } from '../shared/Section';
+
+export function OwnerOverview({ portfolio }: { portfolio: Portfolio }): ReactElement {
+  const { name, whole, countries } = portfolio;
+  const dataset = useDataset();
+  const goTo = useGoTo();
+  const namesakes = useMemo(() => namesakesOf(dataset, name), [dataset, name]);
+  const otherSpellings = portfolio.spellings.filter((spelling) => spelling !== name);
+  return (
+    <>
+      {whole.operatingCount > 0 && (
+        <>
+          <Section title="Fuel mix" caption="Operating capacity of whole plants">
+            <CapacityByFuel
+              mwByFuel={whole.mwByFuel}
+              onPressFuel={(fuel) =>
+                goTo.filterOnMap({ ...filterOf(dataset, portfolio), fuels: [fuel] })
+              }
+            />
+          </Section>
+          <Section title="Countries" caption="Whole plants, with their estimated CO₂">
+            <RowsCard>
+              {countries.map(({ country, totals }) => (
+                <ListRow
+                  key={country.code}
+                  testID="owner-country"
+                  title={country.name}
+                  subtitle={formatCount(totals.operatingCount, 'plant')}
+                  value={formatPower(totals.capacityMw)}
+                  valueCaption={`${formatCo2(totals.annualCo2T)} a year`}
+                  onPress={() => goTo.country(country.code)}
+                >
+                  <FuelMixBar mwByFuel={totals.mwByFuel} height={6} />
+                </ListRow>
+              ))}
+            </RowsCard>
+          </Section>
+        </>
+      )}
+      {namesakes.length > 0 && (
+        <Section title="Similar names" caption="The sources list these as other companies">
+          <Chips>
+            {namesakes.map((other) => (
+              <Chip key={other} role="button" label={other} onPress={() => goTo.owner(other)} />
+            ))}
+          </Chips>
+        </Section>
+      )}
+      <Muted>
+        Counts the plants whose source names this company as an owner or a parent
+        {otherSpellings.length > 0 && `, also spelled “${otherSpellings.join('” or “')}”`}. Many
+        wind, solar and hydro plants name only a project company, so it may hold more.
+      </Muted>
+    </>
+  );
+}
