@@ -1,3 +1,86 @@
-export function LiveGridScreen(): null {
-  return null;
+import { useMemo, useState, type ReactElement } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { Divider } from 'react-native-paper';
+import { listGrids, type GridOrder } from '../../../domain/grid/list';
+import { useNowMs } from '../../services/clock';
+import { useGridList } from '../../services/grid/useGrid';
+import { space } from '../../theme';
+import { EmptyState } from '../shared/EmptyState';
+import { Muted } from '../shared/Muted';
+import { ListScreen, Screen } from '../shared/Screen';
+import { SearchField } from '../shared/SearchField';
+import { Segments } from '../shared/Segments';
+import { GridRow } from './GridRow';
+import { IntensityScale } from './Intensity';
+import { LiveNotes, NoLiveData } from './LiveStatus';
+import { useRefreshControls } from './useRefreshControls';
+
+const ORDERS: { value: GridOrder; label: string }[] = [
+  { value: 'name', label: 'A–Z' },
+  { value: 'cleanest', label: 'Cleanest' },
+  { value: 'dirtiest', label: 'Dirtiest' },
+  { value: 'renewable', label: 'Renewable' },
+];
+
+export function LiveGridScreen(): ReactElement {
+  const live = useGridList();
+  const refreshControl = useRefreshControls(live);
+  const nowMs = useNowMs();
+  const [query, setQuery] = useState('');
+  const [order, setOrder] = useState<GridOrder>('name');
+
+  const countries = live.reply?.countries;
+  const shown = useMemo(() => listGrids(countries ?? [], query, order), [countries, order, query]);
+
+  if (!countries) {
+    return (
+      <Screen refreshControl={refreshControl}>
+        <NoLiveData live={live} />
+      </Screen>
+    );
+  }
+  return (
+    <ListScreen
+      testID="grid-list"
+      data={shown}
+      keyExtractor={({ countryCode }) => countryCode}
+      renderItem={({ item }) => (
+        <GridRow entry={item} nowMs={nowMs} lastRefreshFailed={live.lastRefreshFailed} />
+      )}
+      refreshControl={refreshControl}
+      ItemSeparatorComponent={Separator}
+      ListHeaderComponent={
+        <View style={styles.header}>
+          <LiveNotes live={live} />
+          <SearchField placeholder="Search countries" value={query} onChangeText={setQuery} />
+          <Segments label="Sort by" options={ORDERS} value={order} onChange={setOrder} />
+          <IntensityScale />
+        </View>
+      }
+      ListEmptyComponent={
+        <EmptyState
+          icon="earth-off"
+          title="No live grid matches"
+          text={`Only ${countries.length} countries have a live feed. Try another name.`}
+        />
+      }
+      ListFooterComponent={
+        shown.length === 0 ? null : (
+          <Muted style={styles.footer}>
+            Direct CO₂ of domestic generation in each grid’s latest complete hour.
+          </Muted>
+        )
+      }
+    />
+  );
 }
+
+function Separator(): ReactElement {
+  return <Divider style={styles.separator} />;
+}
+
+const styles = StyleSheet.create({
+  header: { gap: space.md, paddingHorizontal: space.lg, paddingVertical: space.xs },
+  separator: { marginHorizontal: space.lg },
+  footer: { paddingHorizontal: space.lg, paddingTop: space.md },
+});

@@ -1,0 +1,48 @@
+import { formatCount, formatDate } from '../format';
+import { fuelsOf, totalMwOf, type GridFuel } from './fuels';
+import { staleReason, type StaleReason } from './staleness';
+import { DAY_MS, HOUR_MS, MINUTE_MS, toInstant } from './time';
+import type { GridHeadline } from './wire';
+
+/** From this share on, fuel that the source does not name can move the intensity noticeably. */
+const LARGE_UNKNOWN_PCT = 10;
+
+/** A device may be this far behind the server without its clock being wrong. */
+const CLOCK_DRIFT_MS = 5 * MINUTE_MS;
+
+export function hasMuchUnknownFuel({ unknownPct }: GridHeadline): boolean {
+  return unknownPct >= LARGE_UNKNOWN_PCT;
+}
+
+/** What the server already found stale stays so, whatever the device's clock says. */
+export function staleReasonOnDevice(
+  headline: GridHeadline,
+  nowMs: number,
+  lastRefreshFailed: boolean,
+): StaleReason | null {
+  const reason = staleReason(headline.headlineHour, nowMs, lastRefreshFailed);
+  return reason ?? (headline.stale ? 'late' : null);
+}
+
+/** When the headline hour ended, such as "25 min ago". A clock that is set back gets the date. */
+export function formatAge({ headlineHour, fetchedAt }: GridHeadline, nowMs: number): string {
+  const endMs = Date.parse(headlineHour) + HOUR_MS;
+  if (nowMs < Date.parse(fetchedAt) - CLOCK_DRIFT_MS) return formatDate(toInstant(endMs));
+
+  const ageMs = nowMs - endMs;
+  if (ageMs < MINUTE_MS) return 'just now';
+  if (ageMs < HOUR_MS) return `${Math.floor(ageMs / MINUTE_MS)} min ago`;
+  if (ageMs < 2 * DAY_MS) return `${Math.floor(ageMs / HOUR_MS)} h ago`;
+  return `${formatCount(Math.floor(ageMs / DAY_MS), 'day')} ago`;
+}
+
+/** The fuels that are generating, largest first. */
+export function sharesOf({
+  mwByFuel,
+}: GridHeadline): { fuel: GridFuel; mw: number; pct: number }[] {
+  const totalMw = totalMwOf(mwByFuel);
+  return fuelsOf(mwByFuel)
+    .filter(({ mw }) => mw > 0)
+    .map(({ fuel, mw }) => ({ fuel, mw, pct: (100 * mw) / totalMw }))
+    .sort((a, b) => b.mw - a.mw);
+}

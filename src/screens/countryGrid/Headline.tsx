@@ -1,0 +1,65 @@
+import type { ReactElement } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { Text } from 'react-native-paper';
+import { formatNumber, formatPct, power } from '../../../domain/format';
+import { totalMwOf } from '../../../domain/grid/fuels';
+import { formatAge, staleReasonOnDevice } from '../../../domain/grid/headline';
+import type { WallClock } from '../../../domain/grid/wallClock';
+import type { GridSnapshot } from '../../../domain/grid/wire';
+import { useNowMs } from '../../services/clock';
+import type { Live } from '../../services/grid/useGrid';
+import { space } from '../../theme';
+import { Cautions } from '../liveGrid/Cautions';
+import { LiveNotes } from '../liveGrid/LiveStatus';
+import { Card } from '../shared/Card';
+import { Figures } from '../shared/Figures';
+import { Muted } from '../shared/Muted';
+import { Note } from '../shared/Note';
+
+interface HeadlineProps {
+  snapshot: GridSnapshot;
+  live: Live<GridSnapshot>;
+  clock: WallClock;
+}
+
+/** The figures of the latest complete hour, with when and where they hold. */
+export function Headline({ snapshot, live, clock }: HeadlineProps): ReactElement {
+  const { area, regionsLeftOut } = snapshot;
+  const nowMs = useNowMs();
+  return (
+    <View style={styles.headline}>
+      <LiveNotes live={live} />
+      <Card testID="grid-headline">
+        <View accessible>
+          <Text variant="titleSmall">{clock.hour(Date.parse(snapshot.headlineHour))}</Text>
+          <Muted>
+            {clock.name} · ended {formatAge(snapshot, nowMs)}
+          </Muted>
+          {area ? <Muted>{area} only</Muted> : null}
+        </View>
+        <Figures
+          figures={[
+            {
+              label: 'Carbon intensity',
+              value: formatNumber(snapshot.carbonIntensityGPerKwh),
+              unit: 'g/kWh',
+            },
+            { label: 'Renewable', value: formatPct(snapshot.renewablePct) },
+            { label: 'Generation', ...power(totalMwOf(snapshot.mwByFuel)) },
+          ]}
+        />
+        <Cautions
+          headline={snapshot}
+          staleReason={staleReasonOnDevice(snapshot, nowMs, live.lastRefreshFailed)}
+        />
+      </Card>
+      {regionsLeftOut.length > 0 && (
+        <Note tone="caution">Left out for reporting too late: {regionsLeftOut.join(', ')}.</Note>
+      )}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  headline: { gap: space.md },
+});

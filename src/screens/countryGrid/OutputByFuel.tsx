@@ -1,0 +1,46 @@
+import type { ReactElement } from 'react';
+import { formatMw, formatPct } from '../../../domain/format';
+import { GRID_FUEL_PROFILES } from '../../../domain/grid/fuels';
+import { sharesOf } from '../../../domain/grid/headline';
+import type { WallClock } from '../../../domain/grid/wallClock';
+import type { GridSnapshot } from '../../../domain/grid/wire';
+import { useAppTheme } from '../../theme';
+import { gridFuelColor } from '../../theme/gridColors';
+import { ProportionBar } from '../shared/Bars';
+import { RowsCard } from '../shared/Card';
+import { FuelIcon } from '../shared/FuelIcon';
+import { ListRow } from '../shared/ListRow';
+import { Section } from '../shared/Section';
+
+interface OutputByFuelProps {
+  snapshot: GridSnapshot;
+  clock: WallClock;
+}
+
+export function OutputByFuel({ snapshot, clock }: OutputByFuelProps): ReactElement {
+  const { scheme } = useAppTheme();
+  return (
+    <Section
+      title="Output by fuel"
+      caption={`Mean of ${clock.hour(Date.parse(snapshot.headlineHour))}`}
+    >
+      <RowsCard>
+        {sharesOf(snapshot).map(({ fuel, mw, pct }) => {
+          const { label, plantFuel } = GRID_FUEL_PROFILES[fuel];
+          const color = gridFuelColor(fuel, scheme);
+          return (
+            <ListRow
+              key={fuel}
+              testID={`output:${fuel}`}
+              leading={<FuelIcon fuel={plantFuel} color={color} />}
+              title={label}
+              value={`${formatMw(mw)} · ${formatPct(pct)}`}
+            >
+              <ProportionBar fraction={pct / 100} color={color} />
+            </ListRow>
+          );
+        })}
+      </RowsCard>
+    </Section>
+  );
+}

@@ -1,0 +1,99 @@
+import { useIsFocused } from '@react-navigation/native';
+import { QueryClient, useQuery } from '@tanstack/react-query';
+import { useCallback, useEffect } from 'react';
+import type { z } from 'zod';
+import { MINUTE_MS } from '../../../domain/grid/time';
+import {
+  gridListSchema,
+  gridSnapshotSchema,
+  type GridList,
+  type GridSnapshot,
+} from '../../../domain/grid/wire';
+import type { Api, ApiError, ApiFailure } from '../api/Api';
+import { onForeground } from '../clock';
+import { perApp, useServices } from '../Services';
+import { readCached, writeCached } from './gridCache';
+
+const REFRESH_EVERY_MS = 5 * MINUTE_MS;
+
+/** The newest reply that the device has, and how the attempts to get a newer one are going. */
+export interface Live<Reply> {
+  reply: Reply | null;
+  /** There is nothing to show yet, but there may be soon. */
+  isLoading: boolean;
+  isRefreshing: boolean;
+  /** Stays true during a retry, until one succeeds. */
+  lastRefreshFailed: boolean;
+  failure: ApiFailure | null;
+  /** The reply is shown, but will be gone once the app closes. */
+  couldNotKeep: boolean;
+  refresh(): Promise<unknown>;
+}
+
+const useQueryClient = perApp(
+  () =>
+    new QueryClient({
+      // Retries would keep the reader waiting past the 10-second timeout.
+      defaultOptions: { queries: { retry: false, networkMode: 'always', gcTime: Infinity } },
+    }),
+);
+
+export function useGridList(): Live<GridList> {
+  return useLive('list', gridListSchema, (api) => api.getGridList());
+}
+
+export function useGridSnapshot(countryCode: string): Live<GridSnapshot> {
+  return useLive(countryCode, gridSnapshotSchema, (api) => api.getGrid(countryCode));
+}
+
+/**
+ * Gives the cached reply at once, and asks the server whenever the screen comes into view. Nothing
+ * here compares times, so a wrong clock can neither hold back a refresh nor outrank its reply.
+ */
+function useLive<Reply>(
+  key: string,
+  schema: z.ZodType<Reply>,
+  request: (api: Api) => Promise<Reply>,
+): Live<Reply> {
+  const { api, files } = useServices();
+  const client = useQueryClient();
+  const isFocused = useIsFocused();
+
+  const cached = useQuery(
+    {
+      queryKey: ['cached', key],
+      queryFn: () => readCached(files, key, schema),
+      staleTime: 'static',
+    },
+    client,
+  );
+  const fetched = useQuery<{ reply: Reply; isKept: boolean }, ApiError>(
+    {
+      queryKey: ['fetched', key],
+      async queryFn() {
+        const reply = await request(api);
+        return { reply, isKept: await writeCached(files, key, reply) };
+      },
+      subscribed: isFocused,
+      refetchOnMount: 'always',
+      refetchInterval: REFRESH_EVERY_MS,
+    },
+    client,
+  );
+
+  const { data, refetch } = fetched;
+  const refresh = useCallback(() => refetch({ cancelRefetch: false }), [refetch]);
+  useEffect(() => (isFocused ? onForeground(refresh) : undefined), [isFocused, refresh]);
+
+  const reply = data?.reply ?? cached.data ?? null;
+  return {
+    reply,
+    isLoading: reply === null && (cached.isPending || fetched.isPending),
+    isRefreshing: fetched.isFetching,
+    // A query that has never succeeded forgets its error while it tries again.
+    lastRefreshFailed: data ? fetched.isError : fetched.errorUpdateCount > 0,
+    failure: fetched.error?.failure ?? null,
+    couldNotKeep: data?.isKept === false,
+    refresh,
+  };
+}
