@@ -1,5 +1,4 @@
 import { CONTINENTS, type Continent } from './continents';
-import { holds, lowerBound } from './dataset/columns';
 import type { Dataset } from './dataset/dataset';
 import { NO_YEAR } from './dataset/format';
 import { FUELS, type Fuel } from './fuels';
@@ -47,16 +46,16 @@ const selectorOf = oncePer((dataset: Dataset) =>
   oncePer((filter: Filter) => passingRows(dataset, filter)),
 );
 
-/** Each group in use narrows what the one before left, so those that leave fewest go first. */
-function passingRows(dataset: Dataset, filter: Filter): readonly number[] {
-  const { plants } = dataset;
-  let rows = filter.scope ? rowsWithIds(dataset, filter.scope.plantIds) : allRowsOf(dataset);
-  rows = inCountries(dataset, rows, filter.countryCodes);
-  rows = among(rows, plants.fuel, FUELS, filter.fuels);
-  rows = among(rows, plants.continent, CONTINENTS, filter.continents);
-  rows = within(rows, plants.capacityMw, filter.capacityMw, 0);
-  rows = within(rows, plants.commissionYear, filter.commissionYear, NO_YEAR + 1);
-  return among(rows, plants.status, STATUSES, filter.statuses);
+// Hermes grows a long array slowly but copies one fast, so the rows are copied and then thinned.
+function passingRows(dataset: Dataset, filter: Filter): number[] {
+  const { kind, capacityMw, commissionYear } = dataset.plants;
+  const rows = filter.scope
+    ? rowsWithIds(dataset, filter.scope.plantIds)
+    : allRowsOf(dataset).concat();
+  keepKinds(rows, kind, passingKinds(dataset, filter));
+  keepRange(rows, capacityMw, filter.capacityMw, 0);
+  keepRange(rows, commissionYear, filter.commissionYear, NO_YEAR + 1);
+  return rows;
 }
 
 const allRowsOf = oncePer(({ count }: Dataset): readonly number[] => {
@@ -65,61 +64,60 @@ const allRowsOf = oncePer(({ count }: Dataset): readonly number[] => {
   return rows;
 });
 
-function rowsWithIds(dataset: Dataset, ids: readonly string[]): readonly number[] {
-  const isListed = new Uint8Array(dataset.count);
-  for (const row of dataset.rowsOf(ids)) if (row !== undefined) isListed[row] = 1;
-  return among(allRowsOf(dataset), isListed, [false, true], [true]);
+function rowsWithIds(dataset: Dataset, ids: readonly string[]): number[] {
+  return [...new Set(dataset.rowsOf(ids))].filter((row) => row !== undefined).sort((a, b) => a - b);
 }
 
-function inCountries(
-  { plants, countries, borderShares }: Dataset,
-  rows: readonly number[],
-  chosen: readonly string[],
-): readonly number[] {
-  const codes = countries.map(({ code }) => code);
-  const secondSides = borderShares.filter(
-    ({ row, country }) => chosen.includes(codes[country]) && holds(rows, row),
-  );
-  return secondSides.reduce(
-    (kept, { row }) => {
-      const at = lowerBound(kept, row);
-      return kept[at] === row ? kept : kept.slice(0, at).concat(row, kept.slice(at));
-    },
-    among(rows, plants.country, codes, chosen),
-  );
-}
+/** 1 for each kind of plant that the filter's groups allow. */
+function passingKinds({ kinds, countries }: Dataset, filter: Filter): Uint8Array {
+  const { fuel, status, continent, country, secondCountry } = kinds;
+  const allCodes = countries.map(({ code }) => code);
+  const codes = allowed(allCodes, filter.countryCodes);
+  const fuels = allowed(FUELS, filter.fuels);
+  const statuses = allowed(STATUSES, filter.statuses);
+  const continents = allowed(CONTINENTS, filter.continents);
 
-/** The rows whose value in `column`, a position in `all`, is one of those chosen. */
-function among<Value>(
-  rows: readonly number[],
-  column: ArrayLike<number>,
-  all: readonly Value[],
-  chosen: readonly Value[],
-): readonly number[] {
-  if (chosen.length === 0) return rows;
-  const isChosen = all.map((value) => chosen.includes(value));
-  const kept: number[] = [];
-  for (let at = 0, size = 0, count = rows.length; at < count; at++) {
-    const row = rows[at];
-    if (isChosen[column[row]]) kept[size++] = row;
+  const passes = new Uint8Array(fuel.length);
+  for (let kind = 0, count = passes.length; kind < count; kind++) {
+    if (
+      (codes[country[kind]] || codes[secondCountry[kind]]) &&
+      fuels[fuel[kind]] &&
+      continents[continent[kind]] &&
+      statuses[status[kind]]
+    ) {
+      passes[kind] = 1;
+    }
   }
-  return kept;
+  return passes;
 }
 
-/** The rows whose value in `column` is in the range. Values below `leastKnown` never are. */
-function within(
-  rows: readonly number[],
-  column: readonly number[],
+function allowed<Value>(all: readonly Value[], chosen: readonly Value[]): boolean[] {
+  return all.map((value) => chosen.length === 0 || chosen.includes(value));
+}
+
+function keepKinds(rows: number[], kind: ArrayLike<number>, passes: Uint8Array): void {
+  let kept = 0;
+  for (let at = 0, count = rows.length; at < count; at++) {
+    const row = rows[at];
+    if (passes[kind[row]]) rows[kept++] = row;
+  }
+  rows.length = kept;
+}
+
+/** A value below `leastKnown` stands for unknown, which is in no range that has an end. */
+function keepRange(
+  rows: number[],
+  column: ArrayLike<number>,
   { min, max }: Range,
   leastKnown: number,
-): readonly number[] {
-  if (min === null && max === null) return rows;
+): void {
+  if (min === null && max === null) return;
   const low = Math.max(min ?? leastKnown, leastKnown);
   const high = max ?? Infinity;
-  const kept: number[] = [];
-  for (let at = 0, size = 0, count = rows.length; at < count; at++) {
+  let kept = 0;
+  for (let at = 0, count = rows.length; at < count; at++) {
     const value = column[rows[at]];
-    if (value >= low && value <= high) kept[size++] = rows[at];
+    if (value >= low && value <= high) rows[kept++] = rows[at];
   }
-  return kept;
+  rows.length = kept;
 }

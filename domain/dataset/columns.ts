@@ -43,10 +43,3 @@ export function positionsOf(column: readonly number[], value: number): number[] 
 export function toDifferences(values: readonly number[]): number[] {
   return values.map((value, index) => (index === 0 ? value : value - values[index - 1]));
 }
-
-/** Undoes `toDifferences`, in place. */
-export function accumulate(values: number[]): void {
-  for (let index = 0, sum = 0, count = values.length; index < count; index++) {
-    values[index] = sum += values[index];
-  }
-}

@@ -10,6 +10,7 @@ import {
   NO_YEAR,
   STEPS_PER_DEGREE,
   type DatasetFile,
+  type KindRow,
   type PlantExtras,
 } from './format';
 import { impliedUnit, impliedUrl } from './implied';
@@ -24,18 +25,23 @@ export function encodeDataset(content: DatasetContent): Omit<DatasetFile, 'versi
   const countryOf = positionIn(header.countries.map(({ code }) => code));
   const sourceOf = positionIn(header.sources.map(({ id }) => id));
   const urlPrefixes = header.sources.map(({ id }) => urlPrefixOf(plants, id));
+  const kinds = new Dictionary<KindRow>();
   const factors = new Dictionary<Factors>();
   const ownerships = new Dictionary<Ownership>();
 
   const columns = toColumns(plants, {
     capacityMw: (plant) => plant.capacityMw,
-    fuel: (plant) => FUELS.indexOf(plant.fuel),
-    status: (plant) => STATUSES.indexOf(plant.status),
-    country: (plant) => countryOf(plant.countryCode),
-    continent: (plant) => CONTINENTS.indexOf(plant.continent),
     commissionYear: (plant) => plant.commissionYear ?? NO_YEAR,
-    factors: (plant) => factors.add(plant.factors),
-    source: (plant) => sourceOf(plant.sourceId),
+    kind: (plant) =>
+      kinds.add({
+        fuel: FUELS.indexOf(plant.fuel),
+        status: STATUSES.indexOf(plant.status),
+        country: countryOf(plant.countryCode),
+        secondCountry: countryOf((plant.sharedWith ?? plant).countryCode),
+        continent: CONTINENTS.indexOf(plant.continent),
+        factors: factors.add(plant.factors),
+        source: sourceOf(plant.sourceId),
+      }),
     ownership: (plant) => ownerships.add([plant.owners, plant.parents]),
   });
 
@@ -47,6 +53,15 @@ export function encodeDataset(content: DatasetContent): Omit<DatasetFile, 'versi
       lonSteps: toDifferences(plants.map((plant) => toSteps(plant.lon))),
       ...columns,
     },
+    kinds: toColumns(kinds.values, {
+      fuel: (kind) => kind.fuel,
+      status: (kind) => kind.status,
+      country: (kind) => kind.country,
+      secondCountry: (kind) => kind.secondCountry,
+      continent: (kind) => kind.continent,
+      factors: (kind) => kind.factors,
+      source: (kind) => kind.source,
+    }),
     ids: packText(plants.map((plant) => plant.id)),
     names: packText(plants.map((plant) => plant.name)),
     otherNames: packText(plants.map((plant) => joinCells(plant.otherNames))),

@@ -3,7 +3,7 @@ import type { Factors } from '../factors';
 import type { DatasetHeader } from './content';
 import type { TextColumn } from './textColumn';
 
-/** Raised whenever an older app could misread the file. docs/stored-formats.md describes it. */
+/** Raised whenever an older app could misread the file. docs/plant-file.md describes it. */
 export const DATASET_FORMAT = 1;
 
 /** Coordinates are whole numbers of this fraction of a degree, about 11 m. */
@@ -33,14 +33,21 @@ export interface PlantRow {
   latSteps: number;
   lonSteps: number;
   capacityMw: number;
+  commissionYear: number;
+  kind: number;
+  ownership: number;
+}
+
+/** What many plants have in common. A few thousand kinds describe them all. */
+export interface KindRow {
   fuel: number;
   status: number;
   country: number;
+  /** The same as `country`, except for a binational plant. */
+  secondCountry: number;
   continent: number;
-  commissionYear: number;
   factors: number;
   source: number;
-  ownership: number;
 }
 
 /** A unit of the plant in `row`. A plant that is one unnamed unit with no closing year has none. */
@@ -82,6 +89,7 @@ export interface DatasetFile extends DatasetHeader {
   version: string;
   /** `latSteps` and `lonSteps` hold differences from the row before. */
   plants: Columns<PlantRow>;
+  kinds: Columns<KindRow>;
   ids: TextColumn;
   names: TextColumn;
   /** Tab-separated. */

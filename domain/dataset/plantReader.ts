@@ -4,11 +4,15 @@ import { STATUSES, retiredYearOf, type Plant, type Stake, type Unit } from '../p
 import { positionsOf, rowAt } from './columns';
 import { NO_YEAR, STEPS_PER_DEGREE, type DatasetFile, type PlantExtras } from './format';
 import { impliedUnit, impliedUrl } from './implied';
+import type { PlantColumns } from './plantColumns';
 import { splitCells, textReader } from './textColumn';
 
-/** Gathers a row's values from every column into a `Plant`. Coordinates must be absolute. */
-export function plantReader(file: DatasetFile): (row: number) => Plant {
-  const { plants, units, stakes, countries } = file;
+type OpenFile = Omit<DatasetFile, 'plants'> & { plants: PlantColumns };
+
+/** Gathers a row's values from every column into a `Plant`. */
+export function plantReader(file: OpenFile): (row: number) => Plant {
+  const { plants, kinds, units, stakes, countries } = file;
+  const shares = new Map(file.borderShares.map((share) => [share.row, share]));
   const idAt = textReader(file.ids);
   const nameAt = textReader(file.names);
   const otherNamesAt = textReader(file.otherNames);
@@ -35,7 +39,8 @@ export function plantReader(file: DatasetFile): (row: number) => Plant {
     const name = nameAt(row);
     const extras = JSON.parse(extrasAt(row) || '{}') as PlantExtras;
     const country = countries[plants.country[row]];
-    const share = file.borderShares.find((entry) => entry.row === row);
+    const share = shares.get(row);
+    const source = kinds.source[plants.kind[row]];
     const stakePositions = positionsOf(stakes.ownership, plants.ownership[row]);
     const capacityMw = plants.capacityMw[row];
     const status = STATUSES[plants.status[row]];
@@ -43,7 +48,7 @@ export function plantReader(file: DatasetFile): (row: number) => Plant {
     const plantUnits = unitsOf(row);
     if (plantUnits.length === 0)
       plantUnits.push(impliedUnit({ capacityMw, status, commissionYear }));
-    const { url = impliedUrl(file.urlPrefixes[plants.source[row]], name) } = extras;
+    const { url = impliedUrl(file.urlPrefixes[source], name) } = extras;
 
     return {
       id: idAt(row),
@@ -68,7 +73,7 @@ export function plantReader(file: DatasetFile): (row: number) => Plant {
       units: plantUnits,
       factors: rowAt(file.factors, plants.factors[row]),
       siblingIds: extras.siblingIds ?? [],
-      sourceId: file.sources[plants.source[row]].id,
+      sourceId: file.sources[source].id,
       url,
     };
   };

@@ -1,3 +1,5 @@
+import { oncePer } from '../memo';
+
 /**
  * A column of one-line texts, joined into pages. A few hundred long strings parse several times
  * faster than 100,000 short ones and take half the memory, and a screen shows only a few rows.
@@ -32,23 +34,22 @@ export function unpackText(column: TextColumn): string[] {
   return column.flatMap((page) => page.split('\n'));
 }
 
-export function textReader(column: TextColumn): (row: number) => string {
-  return lineReader((page) => column[page].split('\n'));
-}
-
-/** Reads rows from pages. It keeps the last page open, so that reading in order is cheap. */
-export function lineReader(linesOf: (page: number) => string[]): (row: number) => string {
-  let openPage = -1;
-  let lines: string[] = [];
-  return (row) => {
-    const page = Math.floor(row / ROWS_PER_PAGE);
-    if (page !== openPage) {
-      lines = linesOf(page);
-      openPage = page;
+/** Reads rows in any order. It notes where a page's lines end as it first comes to them. */
+export const textReader = oncePer((column: TextColumn) => {
+  const breaksByPage = new Map<number, number[]>();
+  return (row: number): string => {
+    const line = row % ROWS_PER_PAGE;
+    const page = (row - line) / ROWS_PER_PAGE;
+    const text = column[page];
+    let breaks = breaksByPage.get(page);
+    if (!breaks) breaksByPage.set(page, (breaks = [-1]));
+    for (let known = breaks.length; known <= line + 1; known++) {
+      const next = text.indexOf('\n', breaks[known - 1] + 1);
+      breaks[known] = next < 0 ? text.length : next;
     }
-    return lines[row % ROWS_PER_PAGE];
+    return text.slice(breaks[line] + 1, breaks[line + 1]);
   };
-}
+});
 
 /** The first row that holds exactly `text`. */
 export function findText(column: TextColumn, text: string): number | undefined {

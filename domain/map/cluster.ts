@@ -71,10 +71,13 @@ function runOf(rows: readonly number[], row: number | null): Run | null {
 }
 
 /** Rounds the running total, so that the whole percentages add up to 100. */
-function mixOf(mwByFuel: readonly number[]): ClusterMarker['mix'] {
-  const totalMw = mwByFuel.reduce((sum, mw) => sum + mw);
+function mixOf(mwByFuel: ArrayLike<number>): ClusterMarker['mix'] {
+  const fuelCount = FUELS.length;
+  let totalMw = 0;
+  for (let fuel = 0; fuel < fuelCount; fuel++) totalMw += mwByFuel[fuel];
+
   const mix: ClusterMarker['mix'] = [];
-  for (let fuel = 0, mw = 0, givenPct = 0; fuel < mwByFuel.length; fuel++) {
+  for (let fuel = 0, mw = 0, givenPct = 0; fuel < fuelCount; fuel++) {
     if (mwByFuel[fuel] === 0) continue;
     mw += mwByFuel[fuel];
     const sharePct = Math.round((100 * mw) / totalMw) - givenPct;

@@ -1,4 +1,5 @@
 import type { Dataset } from '../dataset/dataset';
+import type { PlantColumns } from '../dataset/plantColumns';
 import { FUELS } from '../fuels';
 import type { Run } from './runs';
 
@@ -6,43 +7,46 @@ const BLOCK = 32;
 
 /**
  * Adds up MW by fuel over runs of `rows`, in a time that does not depend on their length. One pass
- * notes the running sums after each block, so only the ends of a run are read plant by plant.
+ * notes the running sums before each block, so only the ends of a run are read plant by plant.
  */
 export function fuelSummer(
-  dataset: Dataset,
+  { plants }: Dataset,
   rows: readonly number[],
-): (runs: readonly Run[]) => number[] {
-  const { fuel, capacityMw } = dataset.plants;
-  const zeros = FUELS.map(() => 0);
-
-  function addPlants(sums: number[], start: number, end: number): number[] {
-    for (let at = start; at < end; at++) {
-      const row = rows[at];
-      sums[fuel[row]] += capacityMw[row];
-    }
-    return sums;
-  }
-
-  const sumsBefore = [zeros];
-  for (let block = 0; (block + 1) * BLOCK <= rows.length; block++) {
-    sumsBefore.push(addPlants(sumsBefore[block].slice(), block * BLOCK, (block + 1) * BLOCK));
+): (runs: readonly Run[]) => ArrayLike<number> {
+  const fuelCount = FUELS.length;
+  const blockCount = Math.floor(rows.length / BLOCK);
+  const sumsBefore = new Float64Array((blockCount + 1) * fuelCount);
+  const running = new Float64Array(fuelCount);
+  for (let block = 1; block <= blockCount; block++) {
+    addPlants(running, plants, rows, (block - 1) * BLOCK, block * BLOCK);
+    sumsBefore.set(running, block * fuelCount);
   }
 
   return (runs) => {
-    const sums = zeros.slice();
-    for (const { start, end } of runs) {
+    const sums = new Float64Array(fuelCount);
+    runs.forEach(({ start, end }) => {
       const first = Math.ceil(start / BLOCK);
       const last = Math.floor(end / BLOCK);
-      if (first >= last) {
-        addPlants(sums, start, end);
-        continue;
+      if (first >= last) return addPlants(sums, plants, rows, start, end);
+      addPlants(sums, plants, rows, start, first * BLOCK);
+      addPlants(sums, plants, rows, last * BLOCK, end);
+      for (let fuel = 0; fuel < fuelCount; fuel++) {
+        sums[fuel] += sumsBefore[last * fuelCount + fuel] - sumsBefore[first * fuelCount + fuel];
       }
-      addPlants(sums, start, first * BLOCK);
-      addPlants(sums, last * BLOCK, end);
-      for (let at = 0; at < sums.length; at++) {
-        sums[at] += sumsBefore[last][at] - sumsBefore[first][at];
-      }
-    }
+    });
     return sums;
   };
+}
+
+function addPlants(
+  sums: Float64Array,
+  { fuel, capacityMw }: PlantColumns,
+  rows: readonly number[],
+  start: number,
+  end: number,
+): void {
+  for (let at = start; at < end; at++) {
+    const row = rows[at];
+    sums[fuel[row]] += capacityMw[row];
+  }
 }

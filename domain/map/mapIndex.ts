@@ -26,7 +26,7 @@ export function zoomOf(step: number): number {
 export interface MapIndex {
   rows: readonly number[];
   layoutAt(step: number): Layout;
-  mwByFuelIn(runs: readonly Run[]): number[];
+  mwByFuelIn(runs: readonly Run[]): ArrayLike<number>;
 }
 
 export function mapIndexOf(dataset: Dataset, filter: Filter): MapIndex {

@@ -36,7 +36,13 @@ export function quadtreeOf(dataset: Dataset, rows: readonly number[]): Quadtree 
   const world: Cell = { level: 0, x: 0, y: 0, start: 0, end: rows.length, quarters: null };
 
   /** The first position of a run at which `sign` × the column reaches `sign` × the limit. */
-  function cut(column: number[], sign: 1 | -1, limit: number, start: number, end: number): number {
+  function cut(
+    column: ArrayLike<number>,
+    sign: 1 | -1,
+    limit: number,
+    start: number,
+    end: number,
+  ): number {
     while (start < end) {
       const middle = (start + end) >> 1;
       if (sign * (column[rows[middle]] - limit) < 0) start = middle + 1;

@@ -15,7 +15,7 @@ export interface PlantMatch {
 }
 
 /** Operating MW for each value of a plant column. */
-function operatingMwBy({ plants }: Dataset, column: readonly number[]): number[] {
+function operatingMwBy({ plants }: Dataset, column: ArrayLike<number>): number[] {
   const { status, capacityMw } = plants;
   const sums: number[] = [];
   for (let row = 0, count = column.length; row < count; row++) {

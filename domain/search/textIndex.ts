@@ -1,4 +1,4 @@
-import { lineReader, ROWS_PER_PAGE, type TextColumn } from '../dataset/textColumn';
+import { ROWS_PER_PAGE, type TextColumn } from '../dataset/textColumn';
 import { oncePer } from '../memo';
 import { foldLines } from './fold';
 
@@ -16,7 +16,14 @@ export function foldedPagesOf(column: TextColumn): string[] {
 /** Reads the folded text of rows, quickest in ascending order. */
 export function foldedTextReader(column: TextColumn): (row: number) => string {
   const foldedPage = pageFolderOf(column);
-  return lineReader((page) => foldedPage(page).split('\n').slice(1));
+  let openPage = -1;
+  let lines: string[] = [];
+  return (row) => {
+    const page = Math.floor(row / ROWS_PER_PAGE);
+    if (page !== openPage) lines = foldedPage((openPage = page)).split('\n');
+    // A folded page also begins with a line break.
+    return lines[(row % ROWS_PER_PAGE) + 1];
+  };
 }
 
 interface Page {
@@ -32,13 +39,17 @@ interface Page {
 export interface TextIndex {
   /** By falling `topWeight`. */
   pages: Page[];
-  weights: readonly number[];
+  weights: ArrayLike<number>;
 }
 
-export function indexText(column: TextColumn, weights: readonly number[]): TextIndex {
+export function indexText(column: TextColumn, weights: ArrayLike<number>): TextIndex {
   const pages = foldedPagesOf(column).map((text, page) => {
     const firstRow = page * ROWS_PER_PAGE;
-    const topWeight = Math.max(...weights.slice(firstRow, firstRow + ROWS_PER_PAGE));
+    const end = Math.min(firstRow + ROWS_PER_PAGE, weights.length);
+    let topWeight = -Infinity;
+    for (let row = firstRow; row < end; row++) {
+      if (weights[row] > topWeight) topWeight = weights[row];
+    }
     return { text, firstRow, topWeight };
   });
   return { pages: pages.sort((a, b) => b.topWeight - a.topWeight), weights };

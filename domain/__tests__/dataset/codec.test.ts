@@ -31,7 +31,7 @@ describe('the plant file', () => {
       fc.property(anyPlants, (plants) => {
         const dataset = datasetOf(plants);
         const ids = plants.flatMap(({ id }) => [id, id.slice(1), `${id}0`, id]);
-        expect(dataset.rowsOf(ids)).toEqual(ids.map((id) => dataset.rowOf(id)));
+        expect(datasetOf(plants).rowsOf(ids)).toEqual(ids.map((id) => dataset.rowOf(id)));
       }),
       { numRuns: 20 },
     );
