@@ -2,12 +2,13 @@ import type { FastifyPluginAsync } from 'fastify';
 import { GRID_COUNTRIES, hasLiveGrid } from '../../domain/grid/coverage';
 import type { GridReplies } from '../grid/replies';
 
-const JSON_TYPE = 'application/json; charset=utf-8';
+/** An HTTP cache that answered on its own would hide a failed refresh from the app. */
+const HEADERS = { 'content-type': 'application/json; charset=utf-8', 'cache-control': 'no-cache' };
 
 /** Serves what the poller has gathered. No request reaches a feed. */
 export const gridRoutes: FastifyPluginAsync<{ grid: GridReplies }> = async (app, { grid }) => {
   app.get('/grid', (_request, reply) => {
-    reply.type(JSON_TYPE).send(grid.listBody());
+    reply.headers(HEADERS).send(grid.listBody());
   });
 
   app.get<{ Params: { countryCode: string } }>('/grid/:countryCode', (request, reply) => {
@@ -34,6 +35,6 @@ export const gridRoutes: FastifyPluginAsync<{ grid: GridReplies }> = async (app,
         });
       return;
     }
-    reply.type(JSON_TYPE).send(body);
+    reply.headers(HEADERS).send(body);
   });
 };

@@ -1,12 +1,11 @@
-import { once } from 'node:events';
-import { createServer, type IncomingHttpHeaders, type ServerResponse } from 'node:http';
-import type { AddressInfo } from 'node:net';
+import type { IncomingHttpHeaders, ServerResponse } from 'node:http';
 import { text } from 'node:stream/consumers';
 import { setTimeout } from 'node:timers/promises';
 import type { Fetch } from '../../server/grid/http';
 import type { LiveGrid } from '../../server/grid/liveGrid';
+import { serveOnLoopback } from '../loopback';
 
-export interface FeedRequest {
+interface FeedRequest {
   /** The publisher's address that the poller asked for. */
   url: string;
   headers: IncomingHttpHeaders;
@@ -18,24 +17,14 @@ export async function startFeedServer(
   respond: (request: FeedRequest, response: ServerResponse) => unknown,
 ) {
   const requests: FeedRequest[] = [];
-  const server = createServer(async (incoming, response) => {
+  const { origin, close } = await serveOnLoopback(async (incoming, response) => {
     const url = decodeURIComponent(incoming.url!.slice(1));
     const request = { url, headers: incoming.headers, body: await text(incoming) };
     requests.push(request);
     respond(request, response);
   });
-  await once(server.listen(0, '127.0.0.1'), 'listening');
-  const origin = `http://127.0.0.1:${(server.address() as AddressInfo).port}`;
   const toLoopback: Fetch = (url, init) => fetch(`${origin}/${encodeURIComponent(url)}`, init);
-
-  return {
-    fetch: toLoopback,
-    requests,
-    async close() {
-      server.closeAllConnections();
-      await once(server.close(), 'close');
-    },
-  };
+  return { fetch: toLoopback, requests, close };
 }
 
 /** Runs the poller until each feed has succeeded or failed once. */

@@ -2,6 +2,7 @@ import { readFileSync } from 'node:fs';
 import { mkdtemp, rm } from 'node:fs/promises';
 import { tmpdir } from 'node:os';
 import path from 'node:path';
+import type { GridCountryCode } from '../../../domain/grid/coverage';
 import { selectSources } from '../../../server/grid/check';
 import { openLiveGrid } from '../../../server/grid/liveGrid';
 import { realSources } from '../../../server/grid/sources';
@@ -10,7 +11,7 @@ import { PROJECT_DIR } from '../../../server/settings';
 import { pollOnce, startFeedServer } from '../../standIns/feedServer';
 
 export interface RecordedDay {
-  countryCode: string;
+  countryCode: GridCountryCode;
   /** The server's clock stands still at this time. */
   now: string;
   /** Each reply, under a text that its request's address or body contains. Others get a 404. */
@@ -20,6 +21,8 @@ export interface RecordedDay {
 export function recording(name: string): Buffer {
   return readFileSync(path.join(PROJECT_DIR, '../shared/grid/recordings', name));
 }
+
+const [, NOT_FOUND_TEXT] = String(recording('energy-charts/error_404_dk.txt')).split('\n');
 
 export const GERMAN_DAY: RecordedDay = {
   countryCode: 'DEU',
@@ -33,7 +36,7 @@ export async function openRecordedGrid({ countryCode, now, replies }: RecordedDa
     const key = Object.keys(replies).find((text) =>
       `${url} ${decodeURIComponent(body)}`.includes(text),
     );
-    response.writeHead(key ? 200 : 404).end(key && replies[key]);
+    response.writeHead(key ? 200 : 404).end(key ? replies[key] : NOT_FOUND_TEXT);
   });
   const dataDir = await mkdtemp(path.join(tmpdir(), 'wattglobe-'));
   const log = { warn() {} };

@@ -1,0 +1,53 @@
+import { totalMwOf } from '../../domain/grid/fuels';
+import { gridListSchema, gridSnapshotSchema } from '../../domain/grid/wire';
+import { openTestGrid } from '../../server/__tests__/grid/testGrid';
+import { realSources } from '../../server/grid/sources';
+import { aCountry, aPlant, datasetOf, IN } from '../../test/fixtures/plants';
+import { pollOnce } from '../../test/standIns/feedServer';
+import { tempFolder } from '../../test/tempFolder';
+import { simulatedSources } from '../grid/simulatedSources';
+
+let dataDir: string;
+beforeEach(() => void (dataDir = tempFolder()));
+
+const national = {
+  capacityYear: null,
+  capacityMw: {},
+  years: [2024],
+  generationTwh: { coal: [200], wind: [160], solar: [78] },
+};
+const dataset = datasetOf([aPlant({ ...IN.poland, fuel: 'gas' })], {
+  countries: [aCountry({ code: 'DEU', national })],
+});
+
+async function simulate() {
+  const now = () => Date.parse('2025-06-01T12:05:00Z');
+  const grid = await openTestGrid({ dataDir, sources: simulatedSources(dataset), now });
+  await pollOnce(grid);
+  return grid;
+}
+
+it('fills every covered country, labelled as simulated', async () => {
+  const list = gridListSchema.parse(JSON.parse(String((await simulate()).listBody())));
+  expect(list.notice).toBe('Simulated');
+  expect(list.countries.filter(({ headline }) => headline?.stale === false)).toHaveLength(55);
+});
+
+it('shapes a day from national generation, or else from the plants', async () => {
+  const grid = await simulate();
+  const [germany, poland] = (['DEU', 'POL'] as const).map((code) =>
+    gridSnapshotSchema.parse(JSON.parse(String(grid.snapshotBody(code)))),
+  );
+  expect(germany.notice).toBe('Simulated');
+  expect(germany.hours).toHaveLength(24);
+  expect(totalMwOf(germany.mwByFuel) / 50_000).toBeCloseTo(1, 0);
+  expect(germany.mwByFuel.solar).toBeGreaterThan(20_000);
+  expect(germany.points).toContainEqual({ period: '2025-06-01T00:00:00Z', fuel: 'solar', mw: 0 });
+  expect(poland.carbonIntensityGPerKwh).toBe(450);
+});
+
+it('leaves nothing that the real sources would serve', async () => {
+  await simulate();
+  const real = await openTestGrid({ dataDir, sources: realSources({}) });
+  expect(String(real.listBody())).not.toMatch(/headlineHour|Simulated/);
+});
