@@ -1,5 +1,11 @@
-import { currentAnnualCo2T, lifetimeCo2T, yearsInService } from './emissions';
-import { co2, formatNumber, megawatts, type Quantity } from './format';
+import {
+  currentAnnualCo2T,
+  lifetimeCo2ByUnitT,
+  lifetimeCo2T,
+  likelyAnnualCo2T,
+  yearsInService,
+} from './emissions';
+import { co2, formatCo2, formatNumber, megawatts, type Quantity } from './format';
 import type { Plant } from './plant';
 import { MAX_COMPARED, type PlantRef } from './saved/items';
 
@@ -16,6 +22,8 @@ interface Measure {
   quantityOf(amount: number): Quantity;
   /** Said in place of a figure that a plant does not have. */
   absent: string;
+  /** A second figure that qualifies the first. */
+  asideOf?(plant: Plant, currentYear: number): string | null;
 }
 
 const MEASURES: Measure[] = [
@@ -37,6 +45,13 @@ const MEASURES: Measure[] = [
     amountOf: currentAnnualCo2T,
     quantityOf: co2,
     absent: 'Not running',
+    asideOf(plant) {
+      const range = likelyAnnualCo2T(plant);
+      return (
+        range &&
+        `likely ${range.map((endT) => formatCo2(Number(endT.toPrecision(2)))).join(' to ')}`
+      );
+    },
   },
   {
     label: 'Lifetime CO₂',
@@ -44,6 +59,10 @@ const MEASURES: Measure[] = [
     amountOf: lifetimeCo2T,
     quantityOf: co2,
     absent: 'Unknown',
+    asideOf(plant, currentYear) {
+      const byUnitT = lifetimeCo2ByUnitT(plant, currentYear);
+      return byUnitT ? `${formatCo2(byUnitT)} by\u00a0unit` : null;
+    },
   },
 ];
 
@@ -51,6 +70,7 @@ const MEASURES: Measure[] = [
 export interface ComparedCell {
   quantity: Quantity | null;
   fraction: number;
+  aside: string | null;
 }
 
 export interface ComparedRow extends Pick<Measure, 'label' | 'caption' | 'absent'> {
@@ -59,13 +79,20 @@ export interface ComparedRow extends Pick<Measure, 'label' | 'caption' | 'absent
 
 /** A row for each measure, with a cell for each plant. */
 export function comparePlants(plants: readonly Plant[], currentYear: number): ComparedRow[] {
-  return MEASURES.map(({ amountOf, quantityOf, ...words }) => {
+  return MEASURES.map(({ amountOf, quantityOf, asideOf, ...words }) => {
     const amounts = plants.map((plant) => amountOf(plant, currentYear));
     const largest = Math.max(...amounts.map((amount) => amount ?? 0));
-    const cells = amounts.map((amount) => ({
+    const cells = amounts.map((amount, at) => ({
       quantity: amount === null ? null : quantityOf(amount),
       fraction: amount ? amount / largest : 0,
+      aside: asideOf?.(plants[at], currentYear) ?? null,
     }));
     return { ...words, cells };
   });
 }
+
+const GENERIC_ENDING =
+  / ((nuclear|geothermal|thermal) )?(power (station|plant)s?|hydroelectric plant|(solar|wind) farm)$/i;
+
+/** For a narrow column: "Drax" for "Drax power station". */
+export const shortNameOf = ({ name }: PlantRef): string => name.replace(GENERIC_ENDING, '');

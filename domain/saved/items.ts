@@ -57,3 +57,7 @@ export type ItemOf<K extends Kind> = Extract<SavedItem, { kind: K }>;
 export type Content<Item = SavedItem> = Item extends SavedItem
   ? Omit<Item, 'id' | 'name' | 'createdAt' | 'updatedAt'>
   : never;
+
+export function plantsOf(item: SavedItem): PlantRef[] {
+  return item.kind === 'calculation' ? [item.plant] : item.plants;
+}

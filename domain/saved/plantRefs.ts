@@ -1,4 +1,5 @@
 import type { Dataset } from '../dataset/dataset';
+import { totalsOf, type Totals } from '../totals';
 import type { PlantRef } from './items';
 
 type Renames = Pick<Dataset, 'renamedIds'>;
@@ -18,30 +19,61 @@ export function distinctPlants(dataset: Renames, plants: readonly PlantRef[]): P
   });
 }
 
-export function withoutPlants(
+export function isAmong(
   dataset: Renames,
   plants: readonly PlantRef[],
-  unwanted: readonly PlantRef[],
-): PlantRef[] {
-  const ids = new Set(unwanted.map((plant) => currentIdOf(dataset, plant)));
-  return plants.filter((plant) => !ids.has(currentIdOf(dataset, plant)));
+): (plant: PlantRef) => boolean {
+  const ids = new Set(plants.map((plant) => currentIdOf(dataset, plant)));
+  return (plant) => ids.has(currentIdOf(dataset, plant));
 }
 
-/** Puts those of `added` that are not there yet at the end, or at position `at`. */
+export function withoutPlant(
+  dataset: Renames,
+  plants: readonly PlantRef[],
+  unwanted: PlantRef,
+): PlantRef[] {
+  const isUnwanted = isAmong(dataset, [unwanted]);
+  return plants.filter((plant) => !isUnwanted(plant));
+}
+
+/** Appends those of `added` that are not there yet. */
 export function withPlants(
   dataset: Renames,
   plants: readonly PlantRef[],
   added: readonly PlantRef[],
-  at = plants.length,
 ): PlantRef[] {
-  const fresh = withoutPlants(dataset, distinctPlants(dataset, added), plants).map(refOf);
-  return [...plants.slice(0, at), ...fresh, ...plants.slice(at)];
+  const isThere = isAmong(dataset, plants);
+  const fresh = distinctPlants(dataset, added).filter((plant) => !isThere(plant));
+  return [...plants, ...fresh.map(refOf)];
 }
 
-export function includesAll(
-  dataset: Renames,
-  plants: readonly PlantRef[],
-  wanted: readonly PlantRef[],
-): boolean {
-  return withoutPlants(dataset, wanted, plants).length === 0;
+/** Saved plants as the open dataset sees them. */
+export interface Located {
+  /** In the order of the saved plants. */
+  rows: readonly number[];
+  missing: PlantRef[];
+}
+
+/** Looks up several sets of plants at once, since each look-up may read every id in the dataset. */
+export function locateAll(dataset: Dataset, sets: readonly (readonly PlantRef[])[]): Located[] {
+  const ids = sets.flat().map(({ id }) => id);
+  const rowById = new Map(dataset.rowsOf(ids).map((row, at) => [ids[at], row]));
+  return sets.map((set) => {
+    const plants = distinctPlants(dataset, set);
+    return {
+      rows: plants.flatMap(({ id }) => rowById.get(id) ?? []),
+      missing: plants.filter(({ id }) => rowById.get(id) === undefined),
+    };
+  });
+}
+
+export function locate(dataset: Dataset, plants: readonly PlantRef[]): Located {
+  return locateAll(dataset, [plants])[0];
+}
+
+export function totalsOfLocated(dataset: Dataset, { rows }: Located): Totals {
+  return totalsOf(
+    dataset,
+    [...rows].sort((a, b) => a - b),
+  );
 }

@@ -2,7 +2,7 @@ import { useMemo, useState, type ReactElement } from 'react';
 import { compareSetProblem } from '../../../domain/compare';
 import type { Plant } from '../../../domain/plant';
 import { MAX_COMPARED } from '../../../domain/saved/items';
-import { includesAll, withPlants } from '../../../domain/saved/plantRefs';
+import { isAmong, withPlants } from '../../../domain/saved/plantRefs';
 import { useCompareSet } from '../../services/compareSet';
 import { useDataset } from '../../services/dataset/useDataset';
 import { useGoTo } from '../navigation/useGoTo';
@@ -64,7 +64,7 @@ function CompareTile({ plant }: { plant: Plant }): ReactElement {
     });
   }
 
-  return includesAll(dataset, plants, [plant]) ? (
+  return isAmong(dataset, plants)(plant) ? (
     <ActionTile icon="check" label="Compare" spokenLabel="Open Compare" active onPress={open} />
   ) : (
     <ActionTile icon="scale-balance" label="Compare" spokenLabel="Add to Compare" onPress={add} />

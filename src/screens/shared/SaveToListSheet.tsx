@@ -4,7 +4,7 @@ import { messageOf } from '../../../domain/errors';
 import { formatCount } from '../../../domain/format';
 import type { SavedItem } from '../../../domain/saved/items';
 import { listSizeProblem } from '../../../domain/saved/limits';
-import { includesAll, refOf, withPlants } from '../../../domain/saved/plantRefs';
+import { isAmong, refOf, withPlants } from '../../../domain/saved/plantRefs';
 import { useDataset } from '../../services/dataset/useDataset';
 import { useSaved, useSavedActions, useSavedItems } from '../../services/saved/useSaved';
 import { space } from '../../theme';
@@ -90,7 +90,7 @@ function ListChoice({ rows, suggestedName, onClose }: SaveToListSheetProps): Rea
           onPress={() => setWantsNew(true)}
         />
         {lists.map((list) => {
-          const isThere = includesAll(dataset, list.plants, plants);
+          const isThere = plants.every(isAmong(dataset, list.plants));
           const size = formatCount(list.plants.length, 'plant');
           return (
             <ListRow

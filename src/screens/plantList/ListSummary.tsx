@@ -1,0 +1,105 @@
+import type { ReactElement } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { Text } from 'react-native-paper';
+import { plantTable } from '../../../domain/export/plantTable';
+import { co2, formatCount, formatPct, power } from '../../../domain/format';
+import { FUEL_PROFILES, rankFuels } from '../../../domain/fuels';
+import type { PlantList } from '../../../domain/saved/items';
+import { totalsOfLocated, type Located } from '../../../domain/saved/plantRefs';
+import type { Totals } from '../../../domain/totals';
+import { useDataset } from '../../services/dataset/useDataset';
+import { space } from '../../theme';
+import { useGoTo } from '../navigation/useGoTo';
+import { ItemHeading } from '../saved/ItemPage';
+import { ActionTile, ActionTiles } from '../shared/ActionTiles';
+import { FuelMixBar } from '../shared/Bars';
+import { Card } from '../shared/Card';
+import { Figures } from '../shared/Figures';
+import { FuelIcon } from '../shared/FuelIcon';
+import { Muted } from '../shared/Muted';
+import { useCsvExport } from '../shared/useCsvExport';
+
+interface ListSummaryProps {
+  list: PlantList;
+  located: Located;
+  onAdd(): void;
+}
+
+/** All that stands above a list's plants. */
+export function ListSummary({ list, located, onAdd }: ListSummaryProps): ReactElement {
+  const dataset = useDataset();
+  const goTo = useGoTo();
+  const { exportCsv } = useCsvExport();
+  const count = located.rows.length + located.missing.length;
+
+  function showOnMap(): void {
+    const scope = { label: list.name, plantIds: list.plants.map(({ id }) => id) };
+    goTo.filterOnMap({ scope, statuses: [] });
+  }
+
+  return (
+    <View style={styles.summary}>
+      <ItemHeading item={list} />
+      {count > 0 && (
+        <>
+          <TotalsCard totals={totalsOfLocated(dataset, located)} count={count} />
+          <ActionTiles>
+            <ActionTile icon="plus" label="Add plants" onPress={onAdd} />
+            <ActionTile icon="map-outline" label="Show on map" onPress={showOnMap} />
+            <ActionTile
+              icon="tray-arrow-down"
+              label="Export CSV"
+              onPress={() => exportCsv(list.name, plantTable(dataset, located.rows))}
+            />
+          </ActionTiles>
+          <Text variant="titleLarge" role="heading" aria-level={2} style={styles.count}>
+            {formatCount(count, 'plant')}
+          </Text>
+        </>
+      )}
+    </View>
+  );
+}
+
+function TotalsCard({ totals, count }: { totals: Totals; count: number }): ReactElement {
+  const { capacityMw, annualCo2T, mwByFuel, operatingCount } = totals;
+  return (
+    <Card>
+      <Figures
+        figures={[
+          { label: 'Total capacity', ...power(capacityMw) },
+          { label: 'CO₂ a year, estimated', ...co2(annualCo2T) },
+        ]}
+      />
+      {capacityMw > 0 && (
+        <>
+          <FuelMixBar mwByFuel={mwByFuel} />
+          <View style={styles.legend} testID="fuel-mix">
+            {rankFuels(mwByFuel).map(({ fuel, mw }) => (
+              <View key={fuel} style={styles.fuel}>
+                <FuelIcon fuel={fuel} size={18} />
+                <Muted>
+                  {FUEL_PROFILES[fuel].label}{' '}
+                  <Text variant="labelMedium">{formatPct((100 * mw) / capacityMw)}</Text>
+                </Muted>
+              </View>
+            ))}
+          </View>
+        </>
+      )}
+      {operatingCount < count && (
+        <Muted>
+          Totals count operating plants only, and leave out{' '}
+          {formatCount(count - operatingCount, 'other')}.
+        </Muted>
+      )}
+    </Card>
+  );
+}
+
+const styles = StyleSheet.create({
+  summary: { gap: space.lg, paddingHorizontal: space.lg, paddingTop: space.sm },
+  count: { marginTop: space.sm },
+  legend: { flexDirection: 'row', flexWrap: 'wrap', columnGap: space.lg, rowGap: space.sm },
+  fuel: { flexDirection: 'row', alignItems: 'center', gap: 6 },
+});
