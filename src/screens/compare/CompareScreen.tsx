@@ -1,3 +1,57 @@
-export function CompareScreen(): null {
-  return null;
+import { useState, type ReactElement } from 'react';
+import { messageOf } from '../../../domain/errors';
+import { MIN_COMPARED, type Comparison } from '../../../domain/saved/items';
+import { useCompareSet } from '../../services/compareSet';
+import { useSavedActions, useSavedItem } from '../../services/saved/useSaved';
+import type { ScreenProps } from '../navigation/routes';
+import { ItemGone, ItemHeading } from '../saved/ItemPage';
+import { Button } from '../shared/Button';
+import { Screen } from '../shared/Screen';
+import { useToast } from '../shared/Toast';
+import { SideBySide } from './SideBySide';
+
+export function CompareScreen({ route }: ScreenProps<'Compare'>): ReactElement {
+  const comparisonId = route.params?.comparisonId;
+  const comparison = useSavedItem('comparison', comparisonId);
+  const compareSet = useCompareSet();
+
+  if (comparison) return <SavedComparison comparison={comparison} />;
+  if (comparisonId !== undefined) return <ItemGone kind="comparison" />;
+  return (
+    <Screen>
+      <SideBySide {...compareSet} />
+    </Screen>
+  );
+}
+
+/** Works on a copy, so that trying other plants alters neither what is saved nor the Compare set. */
+function SavedComparison({ comparison }: { comparison: Comparison }): ReactElement {
+  const { changePlants } = useSavedActions();
+  const toast = useToast();
+  const [plants, setPlants] = useState(comparison.plants);
+  const isChanged = JSON.stringify(plants) !== JSON.stringify(comparison.plants);
+
+  function saveChanges(): void {
+    changePlants(comparison.id, () => plants).then(
+      () => toast('Changes saved'),
+      (error: unknown) => toast(messageOf(error)),
+    );
+  }
+
+  return (
+    <Screen>
+      <ItemHeading item={comparison} />
+      <SideBySide
+        plants={plants}
+        setPlants={setPlants}
+        name={isChanged ? undefined : comparison.name}
+      >
+        {isChanged && (
+          <Button mode="contained" disabled={plants.length < MIN_COMPARED} onPress={saveChanges}>
+            Save changes
+          </Button>
+        )}
+      </SideBySide>
+    </Screen>
+  );
 }

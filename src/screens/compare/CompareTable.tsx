@@ -1,0 +1,142 @@
+import type { ReactElement } from 'react';
+import { ScrollView, useWindowDimensions, View } from 'react-native';
+import { Text } from 'react-native-paper';
+import { comparePlants, shortNameOf, type ComparedRow } from '../../../domain/compare';
+import { FUEL_PROFILES } from '../../../domain/fuels';
+import { STATUS_LABELS, type Plant } from '../../../domain/plant';
+import type { PlantRef } from '../../../domain/saved/items';
+import { useCurrentYear } from '../../services/clock';
+import { hairline, makeStyles, space, useAppTheme } from '../../theme';
+import { useGoTo } from '../navigation/useGoTo';
+import { RowsCard } from '../shared/Card';
+import { FuelIcon } from '../shared/FuelIcon';
+import { Muted } from '../shared/Muted';
+import { RemoveButton } from '../shared/RemovableRows';
+import { Tappable } from '../shared/Tappable';
+
+/** Four of these fit a 320-point screen. With large text they grow, and the table scrolls sideways. */
+const MIN_COLUMN_WIDTH = 68;
+const BAR_HEIGHT = 36;
+
+interface CompareTableProps {
+  plants: Plant[];
+  onRemove(plant: PlantRef): void;
+}
+
+/** A column for each plant, and a small bar chart for each measure. */
+export function CompareTable({ plants, onRemove }: CompareTableProps): ReactElement {
+  const styles = useStyles();
+  const minWidth = plants.length * MIN_COLUMN_WIDTH * useWindowDimensions().fontScale;
+  const rows = comparePlants(plants, useCurrentYear());
+  return (
+    <RowsCard>
+      <ScrollView horizontal bounces={false} contentContainerStyle={[styles.table, { minWidth }]}>
+        <View style={styles.columns}>
+          {plants.map((plant) => (
+            <View key={plant.id} style={styles.column}>
+              <RemoveButton plant={plant} onRemove={onRemove} />
+              <ColumnHead plant={plant} isNarrow={plants.length > 2} />
+            </View>
+          ))}
+        </View>
+        {rows.map((row) => (
+          <Measure key={row.label} row={row} plants={plants} />
+        ))}
+      </ScrollView>
+    </RowsCard>
+  );
+}
+
+function ColumnHead({ plant, isNarrow }: { plant: Plant; isNarrow: boolean }): ReactElement {
+  const styles = useStyles();
+  const goTo = useGoTo();
+  const name = shortNameOf(plant);
+  // A narrow column would break a long word in two, so there each line is cut short instead.
+  const lines = isNarrow ? name.split(/ (.*)/, 2) : [name];
+  return (
+    <Tappable testID="compare-column" style={styles.head} onPress={() => goTo.plant(plant.id)}>
+      <FuelIcon fuel={plant.fuel} />
+      <View style={styles.name}>
+        {lines.map((line, at) => (
+          <Text key={at} variant="labelMedium" numberOfLines={isNarrow ? 1 : 3} style={styles.link}>
+            {line}
+          </Text>
+        ))}
+      </View>
+      <Muted style={styles.small}>{FUEL_PROFILES[plant.fuel].label}</Muted>
+      {plant.status !== 'operating' && (
+        <Muted style={[styles.small, styles.caution]}>{STATUS_LABELS[plant.status]}</Muted>
+      )}
+    </Tappable>
+  );
+}
+
+function Measure({ row, plants }: { row: ComparedRow; plants: Plant[] }): ReactElement {
+  const styles = useStyles();
+  const { colors } = useAppTheme();
+  return (
+    <View style={styles.measure}>
+      <Text variant="labelLarge" role="heading" aria-level={2} style={styles.label}>
+        {row.label}
+        {row.caption && <Muted> {row.caption}</Muted>}
+      </Text>
+      <View style={styles.columns}>
+        {row.cells.map(({ quantity, fraction, aside }, at) => {
+          const { id, name, fuel } = plants[at];
+          const figure = quantity ? `${quantity.value} ${quantity.unit}` : row.absent;
+          const height = fraction > 0 ? Math.max(2, fraction * BAR_HEIGHT) : 0;
+          return (
+            <View
+              key={id}
+              accessible
+              role="group"
+              aria-label={[name, figure, aside].filter(Boolean).join(', ')}
+              testID={`compared:${row.label}`}
+              style={styles.cell}
+            >
+              <View style={styles.plot}>
+                <View style={[styles.bar, { height, backgroundColor: colors.fuel[fuel] }]} />
+              </View>
+              <Text variant="titleSmall" style={styles.centred}>
+                {quantity?.value}
+                <Muted style={styles.unit}>{quantity ? ` ${quantity.unit}` : row.absent}</Muted>
+              </Text>
+              {aside !== null && <Muted style={styles.small}>{aside}</Muted>}
+            </View>
+          );
+        })}
+      </View>
+    </View>
+  );
+}
+
+const useStyles = makeStyles(({ colors }) => ({
+  table: { width: '100%', flexDirection: 'column' },
+  columns: { flexDirection: 'row', paddingHorizontal: space.xs },
+  column: { flex: 1, alignItems: 'center' },
+  head: { alignSelf: 'stretch', alignItems: 'center', paddingBottom: space.md },
+  name: { alignSelf: 'stretch', marginTop: space.sm, marginBottom: 2 },
+  link: { textAlign: 'center', color: colors.primary },
+  centred: { textAlign: 'center' },
+  unit: { fontSize: 11 },
+  small: { alignSelf: 'stretch', textAlign: 'center', fontSize: 11, lineHeight: 14 },
+  caution: { color: colors.caution },
+  measure: {
+    gap: space.sm,
+    paddingVertical: space.md,
+    borderTopColor: colors.outlineVariant,
+    borderTopWidth: hairline,
+  },
+  label: { paddingHorizontal: space.lg },
+  cell: { flex: 1, alignItems: 'center', paddingHorizontal: 2 },
+  plot: {
+    justifyContent: 'flex-end',
+    width: '70%',
+    maxWidth: 72,
+    height: BAR_HEIGHT + 1,
+    marginBottom: space.xs,
+    borderBottomColor: colors.outlineVariant,
+    borderBottomWidth: 1,
+  },
+  bar: { borderTopLeftRadius: space.xs, borderTopRightRadius: space.xs },
+}));

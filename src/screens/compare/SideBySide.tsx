@@ -1,0 +1,141 @@
+import { useMemo, useState, type ReactElement, type ReactNode } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { compareSetProblem, shortNameOf } from '../../../domain/compare';
+import { lifetimeCo2T, yearsInService } from '../../../domain/emissions';
+import { plantTable } from '../../../domain/export/plantTable';
+import { rounded, type ExportColumns } from '../../../domain/export/table';
+import type { Plant } from '../../../domain/plant';
+import { MAX_COMPARED, MIN_COMPARED, type PlantRef } from '../../../domain/saved/items';
+import { locate, withoutPlant, withPlants } from '../../../domain/saved/plantRefs';
+import { useCurrentYear } from '../../services/clock';
+import type { CompareSet } from '../../services/compareSet';
+import { useDataset } from '../../services/dataset/useDataset';
+import { space } from '../../theme';
+import { SaveSheet } from '../saved/SaveSheet';
+import { ActionTile, ActionTiles } from '../shared/ActionTiles';
+import { AddPlantsSheet } from '../shared/AddPlantsSheet';
+import { RowsCard } from '../shared/Card';
+import { EmptyState } from '../shared/EmptyState';
+import { Muted } from '../shared/Muted';
+import { MissingPlantRow, RemovablePlantRow } from '../shared/RemovableRows';
+import { useToast } from '../shared/Toast';
+import { useCsvExport } from '../shared/useCsvExport';
+import { ComparisonCard } from '../summaryCard/ComparisonCard';
+import { ShareSheet } from '../summaryCard/ShareSheet';
+import { CompareTable } from './CompareTable';
+
+interface SideBySideProps extends CompareSet {
+  /** The name under which exactly these plants are saved, if they are. */
+  name?: string;
+  /** Goes above the table. */
+  children?: ReactNode;
+}
+
+export function SideBySide({ plants, setPlants, name, children }: SideBySideProps): ReactElement {
+  const dataset = useDataset();
+  const year = useCurrentYear();
+  const toast = useToast();
+  const { exportCsv } = useCsvExport();
+  const [sheet, setSheet] = useState<'add' | 'save' | 'share' | null>(null);
+  const { rows, missing } = useMemo(() => locate(dataset, plants), [dataset, plants]);
+  const shown = rows.map(dataset.plantAt);
+  const title = name ?? shown.map(shortNameOf).join(' vs ');
+  const isEnough = shown.length >= MIN_COMPARED;
+  const problem = compareSetProblem(plants);
+
+  const close = (): void => setSheet(null);
+  const startAdding = (): void => (problem === null ? setSheet('add') : toast(problem));
+  const remove = (plant: PlantRef): void => setPlants(withoutPlant(dataset, plants, plant));
+
+  function add(plant: PlantRef): void {
+    if (problem !== null) throw new Error(problem);
+    setPlants(withPlants(dataset, plants, [plant]));
+  }
+
+  function exportTable(): void {
+    const after: ExportColumns<Plant> = {
+      ageYears: (plant) => yearsInService(plant, year),
+      lifetimeCo2T: (plant) => rounded(lifetimeCo2T(plant, year)),
+    };
+    void exportCsv(title, plantTable(dataset, rows, { after }));
+  }
+
+  return (
+    <View style={styles.page}>
+      {isEnough && (
+        <ActionTiles>
+          <ActionTile icon="plus" label="Add" spokenLabel="Add plants" onPress={startAdding} />
+          {name === undefined && (
+            <ActionTile
+              icon="bookmark-plus-outline"
+              label="Save"
+              onPress={() => setSheet('save')}
+            />
+          )}
+          <ActionTile
+            icon="share-variant-outline"
+            label="Share"
+            onPress={() => setSheet('share')}
+          />
+          <ActionTile
+            icon="tray-arrow-down"
+            label="CSV"
+            spokenLabel="Export CSV"
+            onPress={exportTable}
+          />
+        </ActionTiles>
+      )}
+      {children}
+      {missing.length > 0 && (
+        <RowsCard>
+          {missing.map((plant) => (
+            <MissingPlantRow key={plant.id} plant={plant} onRemove={remove} />
+          ))}
+        </RowsCard>
+      )}
+      {isEnough ? (
+        <>
+          <CompareTable plants={shown} onRemove={remove} />
+          <Muted>
+            Lifetime CO₂ is at today’s size. “By unit” counts each unit from its own start. A
+            retired plant’s age and lifetime stop at its closing year.
+          </Muted>
+        </>
+      ) : (
+        <>
+          {shown.map((plant) => (
+            <RowsCard key={plant.id}>
+              <RemovablePlantRow plant={plant} onRemove={remove} />
+            </RowsCard>
+          ))}
+          <EmptyState
+            icon="scale-balance"
+            title={shown.length === 0 ? 'Add two plants to compare' : 'Add one more plant'}
+            text={`See up to ${MAX_COMPARED} plants side by side: capacity, age and CO₂.`}
+            action={{ label: 'Add plants', onPress: startAdding }}
+          />
+        </>
+      )}
+
+      {sheet === 'add' && (
+        <AddPlantsSheet
+          chosen={plants}
+          tally={`${plants.length} of ${MAX_COMPARED} plants`}
+          onAdd={add}
+          onRemove={remove}
+          onClose={close}
+        />
+      )}
+      {sheet === 'save' && (
+        <SaveSheet content={{ kind: 'comparison', plants }} suggestedName={title} onClose={close} />
+      )}
+      {sheet === 'share' && (
+        <ShareSheet subject={title} onClose={close}>
+          <ComparisonCard title={name} plants={shown} />
+        </ShareSheet>
+      )}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({ page: { flexGrow: 1, gap: space.md } });
