@@ -1,0 +1,77 @@
+import type { ReactElement } from 'react';
+import { StyleSheet } from 'react-native';
+import type { FactorName } from '../../../domain/calculator';
+import {
+  CAPACITY_FACTOR_BASES,
+  EMISSION_FACTOR_BASES,
+  type Factors,
+} from '../../../domain/factors';
+import { parseDecimal } from '../../../domain/typedNumber';
+import { space, useAppTheme } from '../../theme';
+import { IconButton } from '../shared/Button';
+import { Muted } from '../shared/Muted';
+import { TextField } from '../shared/TextField';
+
+const FIELDS: Record<
+  FactorName,
+  { label: string; unit: string; basisOf(factors: Factors): string }
+> = {
+  capacityFactor: {
+    label: 'Capacity factor',
+    unit: '0 to 1',
+    basisOf: (factors) => CAPACITY_FACTOR_BASES[factors.capacityFactorBasis],
+  },
+  emissionFactor: {
+    label: 'Emission factor',
+    unit: 't/MWh',
+    basisOf: (factors) => EMISSION_FACTOR_BASES[factors.emissionFactorBasis],
+  },
+};
+
+interface FactorFieldProps {
+  name: FactorName;
+  /** The plant's own factors, to which the field resets. */
+  factors: Factors;
+  text: string;
+  error?: string;
+  onChange(text: string): void;
+}
+
+export function FactorField({
+  name,
+  factors,
+  text,
+  error,
+  onChange,
+}: FactorFieldProps): ReactElement {
+  const { colors } = useAppTheme();
+  const { label, unit, basisOf } = FIELDS[name];
+  const isOverridden = parseDecimal(text) !== factors[name];
+  return (
+    <TextField
+      label={label}
+      value={text}
+      error={error}
+      help={isOverridden ? `Your value. ${basisOf(factors)}: ${factors[name]}` : basisOf(factors)}
+      inputMode="decimal"
+      enterKeyHint="done"
+      selectTextOnFocus
+      onChangeText={onChange}
+      trailing={
+        <>
+          <Muted style={!isOverridden && styles.unit}>{unit}</Muted>
+          {isOverridden && (
+            <IconButton
+              icon="restore"
+              label={`Reset ${label.toLowerCase()}`}
+              iconColor={colors.primary}
+              onPress={() => onChange(String(factors[name]))}
+            />
+          )}
+        </>
+      }
+    />
+  );
+}
+
+const styles = StyleSheet.create({ unit: { marginRight: space.md } });

@@ -1,0 +1,92 @@
+import type { ReactElement } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { Divider, Text } from 'react-native-paper';
+import type { Estimate } from '../../../domain/calculator';
+import { equivalentsOf, HOURS_PER_YEAR, T_PER_YEAR } from '../../../domain/emissions';
+import { formatCount, formatNumber } from '../../../domain/format';
+import { tabular } from '../../theme';
+import { Card, RowsCard } from '../shared/Card';
+import { IconTile } from '../shared/IconTile';
+import { ListRow } from '../shared/ListRow';
+import { Muted } from '../shared/Muted';
+import { Section } from '../shared/Section';
+
+/** Null while a factor is not valid. */
+type Props = { estimate: Estimate | null };
+
+const NO_FIGURE = '–';
+
+const tonnes = (amountT: number): string => `${formatNumber(amountT)} t`;
+
+/** Exact figures, each above the sum that gives it. */
+export function Results({ estimate, isOperating }: Props & { isOperating: boolean }): ReactElement {
+  const [lifetime, lifetimeBasis] = estimate ? lifetimeOf(estimate) : [NO_FIGURE, ' '];
+  return (
+    <Card>
+      <View accessible testID="annual">
+        <Muted variant="labelMedium">
+          Annual CO₂{isOperating ? '' : ' when it ran'}, estimated
+        </Muted>
+        <Text variant="displaySmall" maxFontSizeMultiplier={1.1} style={tabular}>
+          {estimate ? tonnes(estimate.annualT) : NO_FIGURE}
+        </Text>
+        <Muted>{estimate ? formulaOf(estimate) : 'Correct the factor below'}</Muted>
+      </View>
+      <Divider />
+      <View accessible testID="lifetime" style={styles.lifetime}>
+        <Muted variant="labelMedium">Lifetime CO₂, to date</Muted>
+        <Text variant="titleLarge" maxFontSizeMultiplier={1.5} style={tabular}>
+          {lifetime}
+        </Text>
+        <Muted>{lifetimeBasis}</Muted>
+      </View>
+    </Card>
+  );
+}
+
+function formulaOf({ capacityMw, capacityFactor, emissionFactor }: Estimate): string {
+  return [
+    `${formatNumber(capacityMw, 3)} MW`,
+    capacityFactor,
+    `${formatNumber(HOURS_PER_YEAR)} h`,
+    `${emissionFactor} t/MWh`,
+  ].join(' × ');
+}
+
+function lifetimeOf(estimate: Estimate): [figure: string, basis: string] {
+  const { lifetimeT, lifetimeByUnitT, yearsInService, status } = estimate;
+  if (lifetimeT === null || yearsInService === null) {
+    const unknown = status === 'retired' ? 'commission or closing' : 'commission';
+    return ['Lifetime unavailable', `The ${unknown} year is not known`];
+  }
+  const size = status === 'retired' ? 'until it closed, at full size' : 'at today’s size';
+  const byUnit = lifetimeByUnitT ? `. Unit by unit: ${tonnes(lifetimeByUnitT)}` : '';
+  return [tonnes(lifetimeT), `${formatCount(yearsInService, 'year')} ${size}${byUnit}`];
+}
+
+const EQUIVALENTS = [
+  { key: 'cars', icon: 'car-outline', noun: 'car', verb: 'emits' },
+  { key: 'homes', icon: 'home-outline', noun: 'home', verb: 'emits' },
+  { key: 'trees', icon: 'pine-tree', noun: 'tree', verb: 'absorbs' },
+] as const;
+
+export function Equivalents({ estimate }: Props): ReactElement {
+  const counts = estimate && equivalentsOf(estimate.annualT);
+  return (
+    <Section title="A year’s CO₂ equals">
+      <RowsCard>
+        {EQUIVALENTS.map(({ key, icon, noun, verb }) => (
+          <ListRow
+            key={key}
+            testID={key}
+            leading={<IconTile icon={icon} />}
+            title={counts ? formatCount(counts[key], noun) : `${NO_FIGURE} ${key}`}
+            subtitle={`Each ${verb} ${T_PER_YEAR[key]} t a year`}
+          />
+        ))}
+      </RowsCard>
+    </Section>
+  );
+}
+
+const styles = StyleSheet.create({ lifetime: { gap: 2 } });
