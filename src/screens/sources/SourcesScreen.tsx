@@ -1,3 +1,87 @@
-export function SourcesScreen(): null {
-  return null;
+import type { ReactElement } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { Text } from 'react-native-paper';
+import type { Source } from '../../../domain/dataset/content';
+import { FUEL_PROFILES, FUELS } from '../../../domain/fuels';
+import { useDataset } from '../../services/dataset/useDataset';
+import { space } from '../../theme';
+import { RowsCard } from '../shared/Card';
+import { Fact } from '../shared/Fact';
+import { FuelIcon } from '../shared/FuelIcon';
+import { ListRow } from '../shared/ListRow';
+import { Muted } from '../shared/Muted';
+import { Note } from '../shared/Note';
+import { Screen } from '../shared/Screen';
+import { Section } from '../shared/Section';
+import { SourceRow } from '../shared/SourceRow';
+import { useOpenLink } from '../shared/useOpenLink';
+import { BASEMAP_SOURCES } from './basemapSources';
+import { METHOD } from './method';
+
+export function SourcesScreen(): ReactElement {
+  const sources = [...useDataset().sources, ...BASEMAP_SOURCES];
+  return (
+    <Screen>
+      {sources.some(({ licence }) => licence.includes('-NC')) && (
+        <Note>
+          This dataset is for non-commercial use, because some of its records are licensed that way.
+        </Note>
+      )}
+      <Section title="Method">
+        <RowsCard>
+          {METHOD.map(({ title, text }) => (
+            <View key={title} style={styles.topic}>
+              <Text variant="titleSmall">{title}</Text>
+              <Muted variant="bodyMedium">{text}</Muted>
+            </View>
+          ))}
+        </RowsCard>
+      </Section>
+      <Section title="Sources">
+        {sources.map((source) => (
+          <SourceCard key={source.id} source={source} />
+        ))}
+      </Section>
+      <Section title="Defaults by fuel" caption="Used where nothing better is known">
+        <RowsCard>
+          {FUELS.map((fuel) => {
+            const profile = FUEL_PROFILES[fuel];
+            return (
+              <ListRow
+                key={fuel}
+                leading={<FuelIcon fuel={fuel} />}
+                title={profile.label}
+                subtitle={`Capacity factor ${profile.defaultCapacityFactor}`}
+                value={`${profile.emissionFactorTPerMwh} t/MWh`}
+                valueCaption={`${profile.typicalLifetimeYears}-year life`}
+              />
+            );
+          })}
+        </RowsCard>
+      </Section>
+    </Screen>
+  );
 }
+
+function SourceCard({ source }: { source: Source }): ReactElement {
+  const openLink = useOpenLink();
+  const { licence, licenceUrl } = source;
+  return (
+    <RowsCard>
+      <View>
+        <SourceRow source={source} />
+        <Muted style={styles.note}>{source.note}</Muted>
+      </View>
+      <Fact
+        label="Licence"
+        value={licence}
+        onPress={licenceUrl === null ? undefined : () => openLink(licenceUrl)}
+      />
+    </RowsCard>
+  );
+}
+
+const styles = StyleSheet.create({
+  topic: { gap: space.xs, padding: space.lg },
+  note: { paddingHorizontal: space.lg, paddingBottom: space.md },
+});

@@ -1,0 +1,33 @@
+import { T_PER_YEAR } from '../../../domain/emissions';
+
+/** How each figure is made, for a reader who has only the app. docs/ has the detail. */
+export const METHOD: { title: string; text: string }[] = [
+  {
+    title: 'Plants',
+    text: 'A plant is one site and one fuel. Its capacity is that of its operating units, and its commission year is the oldest of them. Totals and rankings count operating plants only. Rooftop solar and most small plants are in no plant list.',
+  },
+  {
+    title: 'Annual CO₂',
+    text: 'Capacity × capacity factor × 8,760 hours × emission factor. The factors come from the plant’s own reports where there are any, else from its country’s fleet, else from the defaults below. Each profile names its basis. Only direct fossil CO₂ is counted, so biomass is zero.',
+  },
+  {
+    title: 'Lifetime CO₂',
+    text: 'Annual CO₂ × years since commissioning, as if the plant had always had today’s size. It stops at retirement.',
+  },
+  {
+    title: 'Cars, homes and trees',
+    text: `In a year, a car emits ${T_PER_YEAR.cars} t, a home emits ${T_PER_YEAR.homes} t and a tree absorbs ${T_PER_YEAR.trees} t.`,
+  },
+  {
+    title: 'Retirement',
+    text: 'The estimate is the commission year plus the fuel’s typical life. Many plants run longer. Announced dates are shown apart.',
+  },
+  {
+    title: 'Transition score',
+    text: '0.5 × renewable share + 0.3 × (100 − coal share) + 0.2 × the renewable share of what was commissioned in the last ten years. All are shares of operating capacity, not of generation.',
+  },
+  {
+    title: 'Live grids',
+    text: 'Intensity is the direct CO₂ of a country’s own generation in its latest complete hour. Imports and storage are left out. Each grid’s page credits its publisher.',
+  },
+];
