@@ -25,6 +25,7 @@ module.exports = {
     {
       displayName: 'app',
       preset: 'jest-expo',
+      transform: { '\\.mjs$': 'babel-jest' },
       testMatch: ['<rootDir>/src/**/*.test.ts?(x)'],
       transformIgnorePatterns: [...transformIgnorePatterns, '/plugin/', '/babel-preset'],
       setupFilesAfterEnv: ['<rootDir>/test/setup/seed.ts', '<rootDir>/test/setup/native.ts'],
