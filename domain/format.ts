@@ -50,6 +50,12 @@ export const formatMw = (mw: number): string => join(megawatts(mw));
 export const formatPower = (mw: number): string => join(power(mw));
 export const formatCo2 = (tonnes: number): string => join(co2(tonnes));
 
+/** A likely range, to two significant digits: "21 to 35 Mt" or "800 kt to 1.2 Mt". */
+export function formatCo2Range(rangeT: readonly [number, number]): string {
+  const [low, high] = rangeT.map((tonnes) => co2(Number(tonnes.toPrecision(2))));
+  return `${low.unit === high.unit ? low.value : join(low)} to ${join(high)}`;
+}
+
 /** A share that is not quite nothing, or not quite all, never reads as 0% or 100%. */
 export function formatPct(pct: number, decimals = 0): string {
   const step = 10 ** -decimals;

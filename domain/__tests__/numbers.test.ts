@@ -1,6 +1,7 @@
 import fc from 'fast-check';
 import {
   formatCo2,
+  formatCo2Range,
   formatCoordinates,
   formatDate,
   formatMw,
@@ -23,6 +24,8 @@ describe('showing a figure', () => {
     [formatCo2(0), '0 t'],
     [formatCo2(999_999), '1 Mt'],
     [formatCo2(28_449_000), '28.4 Mt'],
+    [formatCo2Range([804_000, 1_240_000]), '800 kt to 1.2 Mt'],
+    [formatCo2Range([21e6, 35e6]), '21 to 35 Mt'],
     [formatPct(0), '0%'],
     [formatPct(0.2), '<1%'],
     [formatPct(99.8), '>99%'],

@@ -7,7 +7,7 @@ import {
   likelyAnnualCo2T,
 } from '../../../domain/emissions';
 import { CAPACITY_FACTOR_BASES, EMISSION_FACTOR_BASES } from '../../../domain/factors';
-import { formatCo2, formatNumber } from '../../../domain/format';
+import { formatCo2, formatCo2Range, formatNumber } from '../../../domain/format';
 import type { Plant } from '../../../domain/plant';
 import { useCurrentYear } from '../../services/clock';
 import { useDataset } from '../../services/dataset/useDataset';
@@ -40,7 +40,7 @@ export function PlantEmissions({ plant }: { plant: Plant }): ReactElement {
         {likelyT && (
           <Fact
             label="Likely range"
-            value={likelyT.map((tonnes) => formatCo2(Number(tonnes.toPrecision(2)))).join(' to ')}
+            value={formatCo2Range(likelyT)}
             basis="From this method’s errors, measured on US plants"
           />
         )}

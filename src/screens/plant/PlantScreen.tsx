@@ -4,6 +4,7 @@ import type { ScreenProps } from '../navigation/routes';
 import { useGoTo } from '../navigation/useGoTo';
 import { EmptyState } from '../shared/EmptyState';
 import { MiniMap } from '../shared/MiniMap';
+import { PLANT_GONE } from '../shared/RemovableRows';
 import { Screen } from '../shared/Screen';
 import { PlantActions } from './PlantActions';
 import { PlantEmissions } from './PlantEmissions';
@@ -21,7 +22,7 @@ export function PlantScreen({ route }: ScreenProps<'Plant'>): ReactElement {
     return (
       <EmptyState
         icon="map-marker-question-outline"
-        title="Plant no longer in dataset"
+        title={PLANT_GONE}
         text="The latest release does not list it. It may have been merged with another plant."
         action={{ label: 'Search the map', onPress: () => goTo.tab('Map') }}
       />
