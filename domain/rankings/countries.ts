@@ -1,6 +1,7 @@
 import type { CountryFacts } from '../dataset/content';
 import type { Dataset } from '../dataset/dataset';
 import { HOURS_PER_YEAR } from '../emissions';
+import { formatNumber } from '../format';
 import { FUEL_PROFILES, FUELS, toMwByFuel, type Fuel, type MwByFuel } from '../fuels';
 import { oncePer } from '../memo';
 import { sharePct, sumOf } from '../sum';
@@ -91,4 +92,11 @@ export function rankCountries(
     })
     .sort((a, b) => b.value - a.value || b.mw - a.mw || (a.country.code < b.country.code ? -1 : 1))
     .map(({ country }) => country);
+}
+
+/** In the unit of the live grid, so that the two can be compared. */
+export function formatCo2PerKwh({ co2PerMwh }: Country): string {
+  if (co2PerMwh === null) return 'No generation';
+  const grams = co2PerMwh * 1000;
+  return `${grams > 0 && grams < 0.5 ? '<1' : formatNumber(grams)} g/kWh`;
 }

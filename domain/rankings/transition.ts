@@ -27,6 +27,10 @@ export interface Transition {
   newMw: number;
 }
 
+export function pointsOf({ sharesPct }: Pick<Transition, 'sharesPct'>, part: ScorePart): number {
+  return SCORE_WEIGHTS[part] * sharesPct[part];
+}
+
 function transitionOf(country: Country, vintages: Vintage[], currentYear: number): Transition {
   const newSinceYear = currentYear - NEW_YEARS + 1;
   const added = vintages.filter(
@@ -41,7 +45,7 @@ function transitionOf(country: Country, vintages: Vintage[], currentYear: number
     notCoal: 100 - sharePct(country.coalMw, country.totalMw),
     newRenewable: sharePct(newRenewableMw, newMw),
   };
-  const points = sumOf(SCORE_PARTS, (part) => SCORE_WEIGHTS[part] * sharesPct[part]);
+  const points = sumOf(SCORE_PARTS, (part) => pointsOf({ sharesPct }, part));
   return { score: Math.max(0, Math.min(100, points)), sharesPct, newSinceYear, newMw };
 }
 

@@ -1,3 +1,103 @@
-export function CountryScreen(): null {
-  return null;
+import { useLayoutEffect, type ReactElement } from 'react';
+import { coverageCaveatsOf } from '../../../domain/rankings/caveats';
+import { coalPhaseOutOf } from '../../../domain/rankings/coal';
+import { countryOf, MIN_RANKED_MW, type Country } from '../../../domain/rankings/countries';
+import { transitionRanking, transitionsOf } from '../../../domain/rankings/transition';
+import { countryTrendByDecade } from '../../../domain/rankings/trend';
+import { formatPct, power } from '../../../domain/format';
+import { useCurrentYear } from '../../services/clock';
+import { useDataset } from '../../services/dataset/useDataset';
+import type { ScreenProps } from '../navigation/routes';
+import { useGoTo } from '../navigation/useGoTo';
+import { CapacityByFuel } from '../shared/charts/CapacityByFuel';
+import { EmptyState } from '../shared/EmptyState';
+import { Figures } from '../shared/Figures';
+import { Note } from '../shared/Note';
+import { CaveatNote } from '../shared/rankings/Caveats';
+import { CoalPanel } from '../shared/rankings/CoalPanel';
+import { formatScore, ScoreParts } from '../shared/rankings/ScoreParts';
+import { TrendChart } from '../shared/rankings/TrendChart';
+import { Screen } from '../shared/Screen';
+import { Section } from '../shared/Section';
+import { CountryFacts } from './CountryFacts';
+import { CountryLinks } from './CountryLinks';
+import { GenerationChart } from './GenerationChart';
+import { LargestPlants } from './LargestPlants';
+
+export function CountryScreen({ navigation, route }: ScreenProps<'Country'>): ReactElement {
+  const country = countryOf(useDataset(), route.params.countryCode);
+  useLayoutEffect(() => {
+    if (country) navigation.setOptions({ title: country.name });
+  }, [navigation, country]);
+
+  if (!country) {
+    return (
+      <EmptyState
+        icon="earth-off"
+        title="No plants listed"
+        text="This dataset has no plant in that country."
+        action={{ label: 'Go back', onPress: navigation.goBack }}
+      />
+    );
+  }
+  if (country.operatingCount > 0) return <CountryPage country={country} />;
+  return (
+    <Screen>
+      <Note tone="caution">
+        No plant in {country.name} is listed as operating, so it has no totals or score.
+      </Note>
+      <CountryLinks country={country} />
+      <GenerationChart country={country} />
+    </Screen>
+  );
+}
+
+function CountryPage({ country }: { country: Country }): ReactElement {
+  const goTo = useGoTo();
+  const dataset = useDataset();
+  const currentYear = useCurrentYear();
+  const transition = transitionsOf(dataset, currentYear)[country.index];
+  const ranking = transitionRanking(dataset, currentYear);
+  const rank = ranking.indexOf(country) + 1;
+  const coal = coalPhaseOutOf(dataset, currentYear).countries.find(
+    (each) => each.country === country,
+  );
+
+  return (
+    <Screen>
+      <Figures
+        figures={[
+          { label: 'Listed capacity', ...power(country.totalMw) },
+          { label: 'Of it renewable', value: formatPct(country.renewableSharePct) },
+          { label: 'Transition score', value: formatScore(transition.score) },
+        ]}
+      />
+      <CaveatNote caveats={coverageCaveatsOf(country)} />
+      <CountryLinks country={country} />
+      <Section title="Capacity by fuel" caption="Listed plants in operation">
+        <CapacityByFuel
+          mwByFuel={country.mwByFuel}
+          onPressFuel={(fuel) => goTo.filterOnMap({ countryCodes: [country.code], fuels: [fuel] })}
+        />
+      </Section>
+      <CountryFacts country={country} />
+      <GenerationChart country={country} />
+      <Section
+        title="Transition score"
+        caption={`${formatScore(transition.score)} of 100 · ${rank ? `rank ${rank} of ${ranking.length}` : `not ranked, under ${MIN_RANKED_MW} MW`}`}
+      >
+        <ScoreParts transition={transition} />
+      </Section>
+      <TrendChart
+        period="decade"
+        trend={countryTrendByDecade(dataset, country.index, currentYear)}
+      />
+      {coal && (
+        <Section title="Coal phase-out" caption="Counted unit by unit">
+          <CoalPanel coal={coal} />
+        </Section>
+      )}
+      <LargestPlants countryCode={country.code} />
+    </Screen>
+  );
 }

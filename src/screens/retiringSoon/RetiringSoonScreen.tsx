@@ -1,3 +1,98 @@
-export function RetiringSoonScreen(): null {
-  return null;
+import { useMemo, useState, type ReactElement } from 'react';
+import { formatPower } from '../../../domain/format';
+import {
+  DEFAULT_RETIREMENT_QUERY,
+  retirementsOf,
+  retiringMwOf,
+  type Retirement,
+} from '../../../domain/rankings/retiringSoon';
+import { retirementTable } from '../../../domain/rankings/tables';
+import { useCurrentYear } from '../../services/clock';
+import { useDataset } from '../../services/dataset/useDataset';
+import type { ScreenProps } from '../navigation/routes';
+import { EmptyState } from '../shared/EmptyState';
+import { HeaderExport } from '../shared/HeaderExport';
+import { ListHeading, ListIntro } from '../shared/rankings/ListIntro';
+import { ListScreen } from '../shared/Screen';
+import { RetirementControls } from './RetirementControls';
+import { RetirementRow } from './RetirementRow';
+import { RetirementSummary } from './RetirementSummary';
+
+const WORDING = {
+  estimated: {
+    title: 'Estimated retirements',
+    past: 'Past typical life',
+    none: 'No plant is near its typical life',
+  },
+  announced: {
+    title: 'Announced closures',
+    past: 'Date passed',
+    none: 'No closure is announced',
+  },
+};
+
+type Item = Retirement | { title: string; caption: string };
+
+function group(title: string, retirements: Retirement[]): Item[] {
+  if (retirements.length === 0) return [];
+  const years = new Set([retirements[0].year, retirements[retirements.length - 1].year]);
+  const caption = `${[...years].join(' to ')} · ${formatPower(retiringMwOf(retirements))}`;
+  return [{ title, caption }, ...retirements];
+}
+
+export function RetiringSoonScreen({ route }: ScreenProps<'RetiringSoon'>): ReactElement {
+  const dataset = useDataset();
+  const currentYear = useCurrentYear();
+  const countryCode = route.params?.countryCode;
+  const [query, setQuery] = useState(
+    countryCode
+      ? { ...DEFAULT_RETIREMENT_QUERY, countryCodes: [countryCode] }
+      : DEFAULT_RETIREMENT_QUERY,
+  );
+  const retirements = retirementsOf(dataset, currentYear, query);
+  const wording = WORDING[query.basis];
+  const items = useMemo(
+    () => [...group('Upcoming', retirements.upcoming), ...group(wording.past, retirements.past)],
+    [retirements, wording],
+  );
+
+  return (
+    <>
+      <HeaderExport
+        title={`${wording.title} by ${currentYear + query.horizonYears}`}
+        table={() => retirementTable(dataset, currentYear, query)}
+        disabled={items.length === 0}
+      />
+      <ListScreen
+        data={items}
+        keyExtractor={(item) => ('row' in item ? `${item.row}:${item.year}` : item.title)}
+        getItemType={(item) => ('row' in item ? 'plant' : 'heading')}
+        ListHeaderComponent={
+          <ListIntro>
+            <RetirementControls query={query} onChange={setQuery}>
+              <RetirementSummary
+                query={query}
+                retirements={retirements}
+                currentYear={currentYear}
+              />
+            </RetirementControls>
+          </ListIntro>
+        }
+        ListEmptyComponent={
+          <EmptyState
+            icon="timer-sand-empty"
+            title={wording.none}
+            text="Try a longer horizon, or other fuels and countries."
+          />
+        }
+        renderItem={({ item }) =>
+          'row' in item ? (
+            <RetirementRow retirement={item} query={query} currentYear={currentYear} />
+          ) : (
+            <ListHeading {...item} />
+          )
+        }
+      />
+    </>
+  );
 }

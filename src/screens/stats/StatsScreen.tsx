@@ -1,3 +1,55 @@
-export function StatsScreen(): null {
-  return null;
+import type { ReactElement } from 'react';
+import { co2, formatNumber, power } from '../../../domain/format';
+import { worldOf } from '../../../domain/rankings/world';
+import { useDataset } from '../../services/dataset/useDataset';
+import { useGoTo } from '../navigation/useGoTo';
+import { Card, RowsCard } from '../shared/Card';
+import { CapacityByFuel } from '../shared/charts/CapacityByFuel';
+import { Fact } from '../shared/Fact';
+import { Figures } from '../shared/Figures';
+import { Screen } from '../shared/Screen';
+import { Section } from '../shared/Section';
+import { DatasetCard } from '../sources/DatasetCard';
+import { CapacityByContinent } from './CapacityByContinent';
+import { ToolTiles } from './ToolTiles';
+
+export function StatsScreen(): ReactElement {
+  const goTo = useGoTo();
+  const dataset = useDataset();
+  const world = worldOf(dataset);
+
+  return (
+    <Screen>
+      <ToolTiles />
+      <Section title="The world" caption="Operating plants. Rooftop solar is not included.">
+        <Card>
+          <Figures
+            figures={[
+              { label: 'Capacity', ...power(world.capacityMw) },
+              { label: 'CO₂ a year, estimated', ...co2(world.annualCo2T) },
+            ]}
+          />
+        </Card>
+        <RowsCard>
+          <Fact
+            label="Operating plants"
+            value={`${formatNumber(world.operatingCount)} of ${formatNumber(dataset.count)}`}
+          />
+          <Fact label="Countries and areas" value={formatNumber(world.countryCount)} />
+          <Fact label="Fuel types" value={formatNumber(world.fuelCount)} />
+          <Fact label="Continents" value={formatNumber(world.continents.length)} />
+        </RowsCard>
+      </Section>
+      <Section title="Capacity by fuel" caption="Tap a row to see its plants on the map">
+        <CapacityByFuel
+          mwByFuel={world.mwByFuel}
+          onPressFuel={(fuel) => goTo.filterOnMap({ fuels: [fuel] })}
+        />
+      </Section>
+      <Section title="Capacity by continent" caption="Split by fuel, in the colours above">
+        <CapacityByContinent world={world} />
+      </Section>
+      <DatasetCard />
+    </Screen>
+  );
 }

@@ -1,7 +1,7 @@
 import { scaleLinear, type ScaleLinear } from 'd3-scale';
 import { formatNumber } from '../../../../domain/format';
 import { space } from '../../../theme';
-import { stackSeries, type ChartProps, type Span } from './series';
+import { highestOf, stackSeries, type ChartProps, type Span } from './series';
 
 export const PLOT_HEIGHT = 196;
 export const AXIS_FONT_SIZE = 11;
@@ -39,17 +39,16 @@ const widthOf = (texts: readonly string[]): number =>
   Math.max(0, ...texts.map((text) => text.length)) * CHARACTER_WIDTH;
 
 export function layOutPlot(
-  { steps, series }: Pick<ChartProps, 'steps' | 'series'>,
+  { steps, series, valuesPerUnit = 1 }: ChartProps,
   spacing: Spacing,
   width: number,
 ): Plot {
   const spans = stackSeries(series);
-  const highest = Math.max(0, ...spans.flat().map((span) => span?.[1] ?? 0));
   const [top, bottom] = [UNIT_HEIGHT, PLOT_HEIGHT - X_AXIS_HEIGHT];
-  const y = scaleLinear([0, highest || 1], [bottom, top]).nice(Y_TICKS);
+  const y = scaleLinear([0, highestOf(spans) || 1], [bottom, top]).nice(Y_TICKS);
   const yTicks = y
     .ticks(Y_TICKS)
-    .map((value) => ({ text: formatNumber(value, 4), position: y(value) }));
+    .map((value) => ({ text: formatNumber(value / valuesPerUnit, 4), position: y(value) }));
 
   const left = widthOf(yTicks.map(({ text }) => text)) + space.sm;
   const overhang = spacing === 'bands' ? 0.5 : 0;

@@ -22,8 +22,10 @@ export interface ChartProps {
   steps: readonly Step[];
   /** From the bottom of the stack to its top. */
   series: readonly Series[];
-  /** The unit of the values, for the y axis. */
+  /** The unit of the y axis. */
   unit: string;
+  /** Such as 1,000 for values in MW on an axis in GW. */
+  valuesPerUnit?: number;
   /** Writes a value with its unit, for the readout. */
   format(value: number): string;
   /** The step that is read out until another is touched. By default, the last that has a value. */
@@ -44,6 +46,10 @@ export function stackSeries(series: readonly Series[]): (Span | null)[][] {
       return [low, tops[step]];
     }),
   );
+}
+
+export function highestOf(spans: readonly (Span | null)[][]): number {
+  return Math.max(0, ...spans.flat().map((span) => span?.[1] ?? 0));
 }
 
 /** Null where no series has a value. */

@@ -1,0 +1,58 @@
+import type { ReactElement } from 'react';
+import {
+  GENERATION_FUELS,
+  type CountryFacts,
+  type GenerationFuel,
+} from '../../../domain/dataset/content';
+import { formatNumber } from '../../../domain/format';
+import type { Fuel } from '../../../domain/fuels';
+import { yearsBetween } from '../../../domain/rankings/trend';
+import { useAppTheme } from '../../theme';
+import { Card } from '../shared/Card';
+import { AreaChart } from '../shared/charts/AreaChart';
+import { yearStep } from '../shared/charts/scales';
+import { Section } from '../shared/Section';
+
+const GROUPS: Record<GenerationFuel, [label: string, colouredAs: Fuel]> = {
+  coal: ['Coal', 'coal'],
+  other_fossil: ['Other fossil', 'oil'],
+  gas: ['Gas', 'gas'],
+  nuclear: ['Nuclear', 'nuclear'],
+  hydro: ['Hydro', 'hydro'],
+  wind: ['Wind', 'wind'],
+  solar: ['Solar', 'solar'],
+  bioenergy: ['Bioenergy', 'biomass'],
+  other_renewables: ['Other renewables', 'geothermal'],
+};
+
+const formatTwh = (twh: number): string =>
+  `${formatNumber(twh, twh < 10 ? 2 : twh < 100 ? 1 : 0)} TWh`;
+
+/** Nothing for a country that Ember has no generation for. */
+export function GenerationChart({ country }: { country: CountryFacts }): ReactElement | null {
+  const { colors } = useAppTheme();
+  if (!country.national) return null;
+  const { years: knownYears, generationTwh } = country.national;
+  const groups = GENERATION_FUELS.filter((group) => generationTwh[group]?.some(Boolean));
+  if (groups.length === 0) return null;
+
+  const years = yearsBetween(knownYears[0], knownYears[knownYears.length - 1]);
+  const series = groups.map((group) => {
+    const [label, fuel] = GROUPS[group];
+    const values = years.map((year) => generationTwh[group]?.[knownYears.indexOf(year)] ?? null);
+    return { key: group, label, color: colors.fuel[fuel], values };
+  });
+  return (
+    <Section title="Generation by fuel" caption="Whole country, rooftop solar included (Ember)">
+      <Card>
+        <AreaChart
+          label={`Generation by fuel since ${years[0]}`}
+          steps={years.map((year) => yearStep(year))}
+          series={series}
+          unit="TWh"
+          format={formatTwh}
+        />
+      </Card>
+    </Section>
+  );
+}

@@ -1,0 +1,79 @@
+import type { ReactElement } from 'react';
+import { formatCo2, formatPct, formatPower } from '../../../domain/format';
+import { co2CaveatsOf } from '../../../domain/rankings/caveats';
+import { formatCo2PerKwh, MIN_RANKED_MW, type Country } from '../../../domain/rankings/countries';
+import { cleanestCountries, mostPollutingCountries } from '../../../domain/rankings/leaderboards';
+import { countryRankingTable } from '../../../domain/rankings/tables';
+import { useCurrentYear } from '../../services/clock';
+import { useDataset } from '../../services/dataset/useDataset';
+import { useGoTo } from '../navigation/useGoTo';
+import { ProportionBar } from '../shared/Bars';
+import { HeaderExport } from '../shared/HeaderExport';
+import { ListRow } from '../shared/ListRow';
+import { CaveatBadges } from '../shared/rankings/Caveats';
+import { ListHeading } from '../shared/rankings/ListIntro';
+import { NoCountryRanked } from '../shared/rankings/NoCountryRanked';
+import { ListScreen } from '../shared/Screen';
+
+const CUT = `Countries under ${MIN_RANKED_MW} MW are left out.`;
+
+const BOARDS = {
+  polluting: {
+    title: 'Most polluting countries',
+    caption: `Estimated CO₂ from listed power plants. ${CUT}`,
+    countriesOf: mostPollutingCountries,
+    measure: (country: Country) => country.annualCo2T,
+    describe: (country: Country) => ({
+      subtitle: `${formatPower(country.totalMw)} · ${formatCo2PerKwh(country)}`,
+      value: formatCo2(country.annualCo2T),
+      valueCaption: 'a year',
+    }),
+  },
+  cleanest: {
+    title: 'Cleanest countries',
+    caption: `Estimated CO₂ per kWh from listed plants; ties go to the larger fleet. ${CUT}`,
+    countriesOf: cleanestCountries,
+    measure: (country: Country) => country.co2PerMwh ?? 0,
+    describe: (country: Country) => ({
+      subtitle: `${formatPct(country.renewableSharePct)} of ${formatPower(country.totalMw)} is renewable`,
+      value: formatCo2PerKwh(country),
+    }),
+  },
+};
+
+export function CountryBoard({ board }: { board: keyof typeof BOARDS }): ReactElement {
+  const goTo = useGoTo();
+  const dataset = useDataset();
+  const currentYear = useCurrentYear();
+  const { title, caption, countriesOf, measure, describe } = BOARDS[board];
+  const countries = countriesOf(dataset);
+  const highest = Math.max(...countries.map(measure));
+
+  return (
+    <>
+      <HeaderExport
+        title={title}
+        table={() => countryRankingTable(dataset, currentYear, countries)}
+        disabled={countries.length === 0}
+      />
+      <ListScreen
+        data={countries}
+        keyExtractor={({ code }) => code}
+        ListHeaderComponent={<ListHeading title={title} caption={caption} />}
+        ListEmptyComponent={NoCountryRanked}
+        renderItem={({ item: country, index }) => (
+          <ListRow
+            testID="country-row"
+            rank={index + 1}
+            title={country.name}
+            onPress={() => goTo.country(country.code)}
+            {...describe(country)}
+          >
+            <ProportionBar fraction={measure(country) / highest} />
+            <CaveatBadges caveats={co2CaveatsOf(country)} />
+          </ListRow>
+        )}
+      />
+    </>
+  );
+}

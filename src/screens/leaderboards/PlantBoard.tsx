@@ -1,0 +1,78 @@
+import { useMemo, type ReactElement } from 'react';
+import { yearsInService } from '../../../domain/emissions';
+import { plantTable } from '../../../domain/export/plantTable';
+import { RANK_COLUMN } from '../../../domain/export/table';
+import { formatCount, formatMw } from '../../../domain/format';
+import type { Plant } from '../../../domain/plant';
+import { largestRows, oldestRows } from '../../../domain/rankings/leaderboards';
+import { useCurrentYear } from '../../services/clock';
+import { useDataset } from '../../services/dataset/useDataset';
+import { useAppTheme } from '../../theme';
+import { ProportionBar } from '../shared/Bars';
+import { EmptyState } from '../shared/EmptyState';
+import { HeaderExport } from '../shared/HeaderExport';
+import { PlantRow } from '../shared/PlantRow';
+import { ListHeading } from '../shared/rankings/ListIntro';
+import { ListScreen } from '../shared/Screen';
+
+const BOARDS = {
+  largest: {
+    title: 'Largest plants',
+    caption: 'Operating capacity of one fuel on one site',
+    rowsOf: largestRows,
+    measure: (plant: Plant) => plant.capacityMw,
+    describe: (plant: Plant) => ({ value: formatMw(plant.capacityMw) }),
+  },
+  oldest: {
+    title: 'Oldest operating',
+    caption: 'By commission year, where it is known. Many have been rebuilt since.',
+    rowsOf: oldestRows,
+    measure: (plant: Plant, currentYear: number) => yearsInService(plant, currentYear) ?? 0,
+    describe: (plant: Plant, ageYears: number) => ({
+      value: String(plant.commissionYear),
+      valueCaption: formatCount(ageYears, 'year'),
+    }),
+  },
+};
+
+export function PlantBoard({ board }: { board: keyof typeof BOARDS }): ReactElement {
+  const { colors } = useAppTheme();
+  const dataset = useDataset();
+  const currentYear = useCurrentYear();
+  const { title, caption, rowsOf, measure, describe } = BOARDS[board];
+  const rows = rowsOf(dataset);
+  const plants = useMemo(() => rows.map((row) => dataset.plantAt(row)), [dataset, rows]);
+
+  return (
+    <>
+      <HeaderExport
+        title={title}
+        table={() => plantTable(dataset, rows, { before: RANK_COLUMN })}
+        disabled={rows.length === 0}
+      />
+      <ListScreen
+        data={plants}
+        keyExtractor={({ id }) => id}
+        ListHeaderComponent={<ListHeading title={title} caption={caption} />}
+        ListEmptyComponent={
+          <EmptyState
+            icon="trophy-outline"
+            title="No plant to rank"
+            text="None in this dataset qualifies. Try another leaderboard."
+          />
+        }
+        renderItem={({ item: plant, index }) => {
+          const size = measure(plant, currentYear);
+          return (
+            <PlantRow plant={plant} rank={index + 1} {...describe(plant, size)}>
+              <ProportionBar
+                fraction={size / measure(plants[0], currentYear)}
+                color={colors.fuel[plant.fuel]}
+              />
+            </PlantRow>
+          );
+        }}
+      />
+    </>
+  );
+}

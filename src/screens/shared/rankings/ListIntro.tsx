@@ -1,0 +1,23 @@
+import type { ReactElement, ReactNode } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { column, space } from '../../../theme';
+import { Section } from '../Section';
+
+/** Gives what stands above a list's rows the margins of a page. */
+export function ListIntro({ children }: { children: ReactNode }): ReactElement {
+  return <View style={styles.intro}>{children}</View>;
+}
+
+export function ListHeading({ title, caption }: { title: string; caption: string }): ReactElement {
+  return (
+    <ListIntro>
+      <Section title={title} caption={caption}>
+        {null}
+      </Section>
+    </ListIntro>
+  );
+}
+
+const styles = StyleSheet.create({
+  intro: { ...column, gap: space.xl, paddingHorizontal: space.lg, paddingVertical: space.sm },
+});

@@ -1,0 +1,65 @@
+import type { ReactElement } from 'react';
+import { formatPower } from '../../../../domain/format';
+import { FUEL_PROFILES } from '../../../../domain/fuels';
+import type { RenewableTrend } from '../../../../domain/rankings/trend';
+import { useAppTheme } from '../../../theme';
+import { Card } from '../Card';
+import { BarChart } from '../charts/BarChart';
+import { inPowerUnits, yearStep } from '../charts/scales';
+import type { Step } from '../charts/series';
+import { Muted } from '../Muted';
+import { Section } from '../Section';
+
+interface TrendChartProps {
+  trend: RenewableTrend;
+  period: 'decade' | 'year';
+}
+
+/** A section with renewable capacity by when it was commissioned. */
+export function TrendChart({ trend, period }: TrendChartProps): ReactElement {
+  const { colors } = useAppTheme();
+  const { periods, fuels, undatedMw } = trend;
+  const steps = periods.map(({ firstYear, isPartial }): Step => {
+    const name = period === 'decade' ? `${firstYear}s` : String(firstYear);
+    const label = isPartial ? `${name} (partial)` : name;
+    return {
+      ...(period === 'decade' ? { label, tick: name } : yearStep(firstYear, label)),
+      isPartial,
+    };
+  });
+  const series = fuels.map(({ fuel, capacityMw }) => ({
+    key: fuel,
+    label: FUEL_PROFILES[fuel].label,
+    color: colors.fuel[fuel],
+    values: capacityMw,
+  }));
+  // A few weeks of a year say little, while most of a decade says a lot.
+  const initialStep = periods
+    .map(
+      ({ isPartial }, at) =>
+        !(isPartial && period === 'year') && series.some(({ values }) => values[at] > 0),
+    )
+    .lastIndexOf(true);
+
+  return (
+    <Section
+      title={`Renewables by ${period}`}
+      caption={`Listed capacity that still operates, by commission ${period}`}
+    >
+      <Card>
+        {series.length > 0 && (
+          <BarChart
+            label={`Renewable capacity by commission ${period}`}
+            steps={steps}
+            initialStep={initialStep}
+            {...inPowerUnits(series)}
+          />
+        )}
+        {undatedMw > 0 && (
+          <Muted>{formatPower(undatedMw)} has no commission year and is not charted.</Muted>
+        )}
+        {series.length === 0 && undatedMw === 0 && <Muted>No renewable plant to chart.</Muted>}
+      </Card>
+    </Section>
+  );
+}

@@ -1,0 +1,32 @@
+import type { ReactElement } from 'react';
+import { View } from 'react-native';
+import { formatCount, formatPct, formatPower } from '../../../domain/format';
+import type { World } from '../../../domain/rankings/world';
+import { sharePct } from '../../../domain/sum';
+import { useGoTo } from '../navigation/useGoTo';
+import { FuelMixBar } from '../shared/Bars';
+import { RowsCard } from '../shared/Card';
+import { ListRow } from '../shared/ListRow';
+
+export function CapacityByContinent({ world }: { world: World }): ReactElement {
+  const goTo = useGoTo();
+  return (
+    <RowsCard>
+      {world.continents.map(({ continent, capacityMw, operatingCount, mwByFuel }, _, [largest]) => (
+        <ListRow
+          key={continent}
+          testID={`continent:${continent}`}
+          title={continent}
+          subtitle={formatCount(operatingCount, 'plant')}
+          value={formatPower(capacityMw)}
+          valueCaption={formatPct(sharePct(capacityMw, world.capacityMw))}
+          onPress={() => goTo.filterOnMap({ continents: [continent] })}
+        >
+          <View style={{ width: `${sharePct(capacityMw, largest.capacityMw)}%`, minWidth: 2 }}>
+            <FuelMixBar mwByFuel={mwByFuel} />
+          </View>
+        </ListRow>
+      ))}
+    </RowsCard>
+  );
+}

@@ -1,0 +1,79 @@
+import { useState, type ReactElement } from 'react';
+import { formatPct, formatPower } from '../../../domain/format';
+import { coverageCaveatsOf } from '../../../domain/rankings/caveats';
+import { MIN_RANKED_MW } from '../../../domain/rankings/countries';
+import { countryRankingTable } from '../../../domain/rankings/tables';
+import { transitionRanking, transitionsOf } from '../../../domain/rankings/transition';
+import { matchCountries } from '../../../domain/search/countries';
+import { toggled } from '../../../domain/toggled';
+import { useCurrentYear } from '../../services/clock';
+import { useDataset } from '../../services/dataset/useDataset';
+import { EmptyState } from '../shared/EmptyState';
+import { HeaderExport } from '../shared/HeaderExport';
+import { CaveatBadges } from '../shared/rankings/Caveats';
+import { ListIntro } from '../shared/rankings/ListIntro';
+import { formatScore, ScoreBar, ScoreParts } from '../shared/rankings/ScoreParts';
+import { ListScreen } from '../shared/Screen';
+import { SearchField } from '../shared/SearchField';
+import { Section } from '../shared/Section';
+import { OpeningRow } from './OpeningRow';
+
+export function ScoreRanking(): ReactElement {
+  const dataset = useDataset();
+  const currentYear = useCurrentYear();
+  const [query, setQuery] = useState('');
+  const [openCodes, setOpenCodes] = useState<string[]>([]);
+  const transitions = transitionsOf(dataset, currentYear);
+  const ranking = transitionRanking(dataset, currentYear);
+  const matches = new Set(matchCountries(ranking, query));
+
+  return (
+    <>
+      <HeaderExport
+        title="Transition ranking"
+        table={() => countryRankingTable(dataset, currentYear, ranking)}
+        disabled={ranking.length === 0}
+      />
+      <ListScreen
+        data={ranking.filter((country) => matches.has(country))}
+        keyExtractor={({ code }) => code}
+        ListHeaderComponent={
+          <ListIntro>
+            <Section
+              title="Transition score"
+              caption="Out of 100, from shares of listed capacity, not of generation. Tap a score for its three parts."
+            >
+              <SearchField placeholder="Find a country" value={query} onChangeText={setQuery} />
+            </Section>
+          </ListIntro>
+        }
+        ListEmptyComponent={
+          <EmptyState
+            icon="earth-off"
+            title="No such country in the ranking"
+            text={`Check the spelling. Countries under ${MIN_RANKED_MW} MW are left out.`}
+          />
+        }
+        renderItem={({ item: country }) => {
+          const transition = transitions[country.index];
+          return (
+            <OpeningRow
+              country={country}
+              rank={ranking.indexOf(country) + 1}
+              subtitle={`${formatPct(country.renewableSharePct)} of ${formatPower(country.totalMw)} is renewable`}
+              label="Score"
+              figure={formatScore(transition.score)}
+              figureWidth={46}
+              isOpen={openCodes.includes(country.code)}
+              onToggle={() => setOpenCodes(toggled(openCodes, country.code))}
+              details={<ScoreParts transition={transition} />}
+            >
+              <ScoreBar transition={transition} />
+              <CaveatBadges caveats={coverageCaveatsOf(country)} />
+            </OpeningRow>
+          );
+        }}
+      />
+    </>
+  );
+}
