@@ -3,7 +3,7 @@ import type { Feed } from '../source';
 
 /** Energy-Charts draws on ENTSO-E, so the two share these. */
 const CAVEATS: Partial<Record<GridCountryCode, string>> = {
-  CHE: 'Swiss generation is under-reported.',
+  CHE: 'Swiss generation may be under-reported.',
   NLD: 'Nearly all Dutch solar is missing or filed under unknown fuel, so daytime intensity is overstated.',
 };
 
