@@ -36,6 +36,15 @@ export function formatAge({ headlineHour, fetchedAt }: GridHeadline, nowMs: numb
   return `${formatCount(Math.floor(ageMs / DAY_MS), 'day')} ago`;
 }
 
+/** The part of the country that the figures cover, or null if they cover all of it. */
+export function describeArea(area: string | null, { regionsLeftOut }: GridHeadline): string | null {
+  const parts = [
+    area && `${area} only`,
+    regionsLeftOut.length > 0 && `Without ${regionsLeftOut.join(', ')} (no recent data)`,
+  ];
+  return parts.filter(Boolean).join('. ') || null;
+}
+
 /** The fuels that are generating, largest first. */
 export function sharesOf({
   mwByFuel,

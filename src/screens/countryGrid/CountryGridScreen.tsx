@@ -5,7 +5,7 @@ import { wallClockOf } from '../../../domain/grid/wallClock';
 import type { GridSnapshot } from '../../../domain/grid/wire';
 import { useGridSnapshot, type Live } from '../../services/grid/useGrid';
 import { NoLiveData } from '../liveGrid/LiveStatus';
-import { useRefreshControls } from '../liveGrid/useRefreshControls';
+import { useLiveControls } from '../liveGrid/useLiveControls';
 import type { ScreenProps } from '../navigation/routes';
 import { Screen } from '../shared/Screen';
 import { CleanestHour } from './CleanestHour';
@@ -17,7 +17,7 @@ import { OutputByFuel } from './OutputByFuel';
 export function CountryGridScreen({ navigation, route }: ScreenProps<'CountryGrid'>): ReactElement {
   const { countryCode } = route.params;
   const live = useGridSnapshot(countryCode);
-  const refreshControl = useRefreshControls(live);
+  const refreshControl = useLiveControls(live);
 
   // A newer server can cover countries that this version of the app does not list.
   const title = hasLiveGrid(countryCode)

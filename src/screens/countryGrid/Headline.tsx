@@ -3,7 +3,7 @@ import { StyleSheet, View } from 'react-native';
 import { Text } from 'react-native-paper';
 import { formatNumber, formatPct, power } from '../../../domain/format';
 import { totalMwOf } from '../../../domain/grid/fuels';
-import { formatAge, staleReasonOnDevice } from '../../../domain/grid/headline';
+import { describeArea, formatAge, staleReasonOnDevice } from '../../../domain/grid/headline';
 import type { WallClock } from '../../../domain/grid/wallClock';
 import type { GridSnapshot } from '../../../domain/grid/wire';
 import { useNowMs } from '../../services/clock';
@@ -14,7 +14,6 @@ import { LiveNotes } from '../liveGrid/LiveStatus';
 import { Card } from '../shared/Card';
 import { Figures } from '../shared/Figures';
 import { Muted } from '../shared/Muted';
-import { Note } from '../shared/Note';
 
 interface HeadlineProps {
   snapshot: GridSnapshot;
@@ -24,7 +23,7 @@ interface HeadlineProps {
 
 /** The figures of the latest complete hour, with when and where they hold. */
 export function Headline({ snapshot, live, clock }: HeadlineProps): ReactElement {
-  const { area, regionsLeftOut } = snapshot;
+  const area = describeArea(snapshot.area, snapshot);
   const nowMs = useNowMs();
   return (
     <View style={styles.headline}>
@@ -35,7 +34,7 @@ export function Headline({ snapshot, live, clock }: HeadlineProps): ReactElement
           <Muted>
             {clock.name} · ended {formatAge(snapshot, nowMs)}
           </Muted>
-          {area ? <Muted>{area} only</Muted> : null}
+          {area ? <Muted>{area}</Muted> : null}
         </View>
         <Figures
           figures={[
@@ -53,9 +52,6 @@ export function Headline({ snapshot, live, clock }: HeadlineProps): ReactElement
           staleReason={staleReasonOnDevice(snapshot, nowMs, live.lastRefreshFailed)}
         />
       </Card>
-      {regionsLeftOut.length > 0 && (
-        <Note tone="caution">Left out for reporting too late: {regionsLeftOut.join(', ')}.</Note>
-      )}
     </View>
   );
 }

@@ -2,7 +2,12 @@ import { memo, type ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { formatPct } from '../../../domain/format';
 import { GRID_FUEL_PROFILES } from '../../../domain/grid/fuels';
-import { formatAge, sharesOf, staleReasonOnDevice } from '../../../domain/grid/headline';
+import {
+  describeArea,
+  formatAge,
+  sharesOf,
+  staleReasonOnDevice,
+} from '../../../domain/grid/headline';
 import type { GridHeadline, GridListEntry } from '../../../domain/grid/wire';
 import { radius, space, useAppTheme } from '../../theme';
 import { gridFuelColor } from '../../theme/gridColors';
@@ -37,7 +42,7 @@ export const GridRow = memo(function GridRow({ entry, nowMs, lastRefreshFailed }
     >
       {headline && (
         <>
-          <Mix headline={headline} area={area} />
+          <Mix headline={headline} area={describeArea(area, headline)} />
           <Cautions
             headline={headline}
             staleReason={staleReasonOnDevice(headline, nowMs, lastRefreshFailed)}
@@ -68,7 +73,7 @@ function Mix({ headline, area }: { headline: GridHeadline; area: string | null }
           </View>
         ))}
       </View>
-      {area ? <Muted>{area} only</Muted> : null}
+      {area ? <Muted>{area}</Muted> : null}
     </View>
   );
 }

@@ -13,7 +13,7 @@ import { Segments } from '../shared/Segments';
 import { GridRow } from './GridRow';
 import { IntensityScale } from './Intensity';
 import { LiveNotes, NoLiveData } from './LiveStatus';
-import { useRefreshControls } from './useRefreshControls';
+import { useLiveControls } from './useLiveControls';
 
 const ORDERS: { value: GridOrder; label: string }[] = [
   { value: 'name', label: 'A–Z' },
@@ -24,7 +24,7 @@ const ORDERS: { value: GridOrder; label: string }[] = [
 
 export function LiveGridScreen(): ReactElement {
   const live = useGridList();
-  const refreshControl = useRefreshControls(live);
+  const refreshControl = useLiveControls(live);
   const nowMs = useNowMs();
   const [query, setQuery] = useState('');
   const [order, setOrder] = useState<GridOrder>('name');

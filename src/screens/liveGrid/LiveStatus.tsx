@@ -11,7 +11,7 @@ const CAUSES: Record<ApiFailure, string> = {
   unreachable: 'There is no connection to the server.',
   timeout: 'The server took too long to answer.',
   not_found: 'The server has no feed for this grid.',
-  not_ready: 'This grid’s operator has not sent a complete hour yet.',
+  not_ready: 'The server has no figures for this grid yet.',
   server_error: 'The server has a problem.',
   bad_reply: 'This network may want you to sign in first.',
 };
@@ -40,10 +40,9 @@ export function NoLiveData({ live }: { live: Live<unknown> }): ReactElement {
 }
 
 /** What the reader must know about all the live figures on a screen. */
-export function LiveNotes({ live }: { live: Live<{ notice: string | null }> }): ReactElement {
+export function LiveNotes({ live }: { live: Live<unknown> }): ReactElement {
   return (
     <>
-      {live.reply?.notice ? <Note tone="caution">{live.reply.notice}</Note> : null}
       {live.lastRefreshFailed && (
         <Note>
           {live.failure ? CAUSES[live.failure] : 'Trying again.'} These are the last figures

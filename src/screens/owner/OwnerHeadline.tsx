@@ -1,7 +1,7 @@
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { Text } from 'react-native-paper';
-import { co2, formatCount, formatNumber, formatPower, power } from '../../../domain/format';
+import { co2, formatCount, formatPower, power } from '../../../domain/format';
 import type { Portfolio } from '../../../domain/owners/portfolio';
 import { space } from '../../theme';
 import { RowsCard } from '../shared/Card';
@@ -45,12 +45,9 @@ function Measure({ title, sums }: { title: string; sums: Portfolio['byShare'] })
 }
 
 function summaryOf({ whole, countries, holdings }: Portfolio): string {
-  const idleCount = holdings.length - whole.operatingCount;
-  if (whole.operatingCount === 0) return `${formatCount(idleCount, 'plant')}, none operating`;
-  const where =
-    countries.length === 1 ? countries[0].country.name : `${countries.length} countries`;
-  const idle = idleCount > 0 ? ` · ${formatNumber(idleCount)} not operating` : '';
-  return `${formatCount(whole.operatingCount, 'operating plant')} · ${where}${idle}`;
+  if (whole.operatingCount === 0) return `${formatCount(holdings.length, 'plant')}, none operating`;
+  const where = formatCount(countries.length, 'country', 'countries');
+  return `${formatCount(whole.operatingCount, 'operating plant')} in ${where}`;
 }
 
 function missingSharesOf({ byShare, withoutShare }: Portfolio): string {

@@ -50,7 +50,10 @@ export function OwnerOverview({ portfolio }: { portfolio: Portfolio }): ReactEle
         </>
       )}
       {namesakes.length > 0 && (
-        <Section title="Similar names" caption="The sources list these as other companies">
+        <Section
+          title="Similar names"
+          caption="Their plants count above only where this company is named too"
+        >
           <Chips>
             {namesakes.map((other) => (
               <Chip key={other} role="button" label={other} onPress={() => goTo.owner(other)} />

@@ -1,5 +1,6 @@
 import { useMemo, useState, type ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
+import { formatNumber } from '../../../domain/format';
 import { portfolioOf } from '../../../domain/owners/portfolio';
 import { useDataset } from '../../services/dataset/useDataset';
 import { space } from '../../theme';
@@ -45,7 +46,7 @@ export function OwnerScreen({ route }: ScreenProps<'Owner'>): ReactElement {
               label="Show"
               options={[
                 { value: false, label: 'Overview' },
-                { value: true, label: 'Plants' },
+                { value: true, label: `All plants (${formatNumber(portfolio.holdings.length)})` },
               ]}
               value={showsPlants}
               onChange={setShowsPlants}

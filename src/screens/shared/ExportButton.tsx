@@ -1,6 +1,6 @@
 import type { ReactElement } from 'react';
 import type { Table } from '../../../domain/export/table';
-import { IconButton } from './Button';
+import { BusyIconButton } from './BusyIconButton';
 import { useCsvExport } from './useCsvExport';
 
 interface ExportButtonProps {
@@ -14,10 +14,10 @@ interface ExportButtonProps {
 export function ExportButton({ title, table, disabled }: ExportButtonProps): ReactElement {
   const { isExporting, exportCsv } = useCsvExport();
   return (
-    <IconButton
+    <BusyIconButton
       icon="tray-arrow-down"
       label="Export CSV"
-      loading={isExporting}
+      isBusy={isExporting}
       disabled={disabled}
       onPress={() => exportCsv(title, table())}
     />
