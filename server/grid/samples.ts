@@ -38,10 +38,10 @@ export function sumUnits(samples: readonly Sample[]): Sample[] {
   return [...sums.values()];
 }
 
-/** The samples of two halves of a mix, at the times for which both have a value. */
+/** The samples of two halves of a mix, at the times when neither is missing or padded with zeros. */
 export function whereBothReport(first: readonly Sample[], second: readonly Sample[]): Sample[] {
   const [firstTimes, secondTimes] = [first, second].map(
-    (samples) => new Set(samples.filter(({ mw }) => mw !== null).map(({ timeMs }) => timeMs)),
+    (samples) => new Set(samples.filter(({ mw }) => (mw ?? 0) > 0).map(({ timeMs }) => timeMs)),
   );
   return [...first, ...second].filter(
     ({ timeMs }) => firstTimes.has(timeMs) && secondTimes.has(timeMs),

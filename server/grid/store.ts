@@ -12,7 +12,7 @@ export interface Log {
 }
 
 /** One source's files. A fault of the disk is logged and no more, so that the feeds carry on. */
-export interface SourceStore {
+interface SourceStore {
   readHistory(feed: Feed): Promise<History>;
   writeHistory(feed: Feed, history: History): Promise<void>;
   /** The time before which the source must not be called. */

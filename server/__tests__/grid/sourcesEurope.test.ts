@@ -209,6 +209,16 @@ describe('Elexon and NESO', () => {
     expect(mixes).toEqual({ [hour]: { wind: 110, solar: 0 } });
   });
 
+  it('does not take a period that Elexon fills with zeros for an all-renewable one', () =>
+    expect(
+      readReplies(
+        elexon,
+        NOW,
+        metered('2025-06-01T10:00:00Z', { CCGT: 0, WIND: 0 }),
+        embedded('2025-06-01,23,0,10,40'),
+      ),
+    ).rejects.toThrow(/^No data/));
+
   it('fails, and gives no mix without solar, when NESO is down', () =>
     expect(
       readReplies(elexon, NOW, metered(NOW, { CCGT: 1 }), new Response('', { status: 502 })),
