@@ -2,19 +2,15 @@ import type { Dataset } from '../dataset/dataset';
 import { totalsOf, type Totals } from '../totals';
 import type { PlantRef } from './items';
 
-type Renames = Pick<Dataset, 'renamedIds'>;
+type Renames = Pick<Dataset, 'currentId'>;
 
 export const refOf = ({ id, name }: PlantRef): PlantRef => ({ id, name });
-
-function currentIdOf({ renamedIds }: Renames, { id }: PlantRef): string {
-  return Object.hasOwn(renamedIds, id) ? renamedIds[id] : id;
-}
 
 /** Each plant once. Ids that a later dataset has mapped to one are the same plant. */
 export function distinctPlants(dataset: Renames, plants: readonly PlantRef[]): PlantRef[] {
   const seen = new Set<string>();
   return plants.filter((plant) => {
-    const id = currentIdOf(dataset, plant);
+    const id = dataset.currentId(plant.id);
     return !seen.has(id) && seen.add(id);
   });
 }
@@ -23,8 +19,8 @@ export function isAmong(
   dataset: Renames,
   plants: readonly PlantRef[],
 ): (plant: PlantRef) => boolean {
-  const ids = new Set(plants.map((plant) => currentIdOf(dataset, plant)));
-  return (plant) => ids.has(currentIdOf(dataset, plant));
+  const ids = new Set(plants.map((plant) => dataset.currentId(plant.id)));
+  return (plant) => ids.has(dataset.currentId(plant.id));
 }
 
 export function withoutPlant(

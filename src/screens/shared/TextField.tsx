@@ -4,7 +4,7 @@ import { Text } from 'react-native-paper';
 import { faces, makeStyles, radius, space, TOUCH_TARGET, useAppTheme } from '../../theme';
 import { Muted } from './Muted';
 
-interface TextFieldProps extends Omit<TextInputProps, 'style' | 'onFocus' | 'onBlur'> {
+interface TextFieldProps extends Omit<TextInputProps, 'style'> {
   label: string;
   /** Shown under the field until there is an error. */
   help?: string;
@@ -33,8 +33,14 @@ export function TextField({
           placeholderTextColor={colors.onSurfaceVariant}
           cursorColor={colors.primary}
           {...props}
-          onFocus={() => setFocused(true)}
-          onBlur={() => setFocused(false)}
+          onFocus={(event) => {
+            setFocused(true);
+            props.onFocus?.(event);
+          }}
+          onBlur={(event) => {
+            setFocused(false);
+            props.onBlur?.(event);
+          }}
           style={styles.input}
         />
         {trailing}
