@@ -46,3 +46,15 @@ function closeThroughSouthPole(ring: Position[]): Position[] {
   if (Math.abs(first[0] - last[0]) < 180) return ring;
   return [...ring, [last[0], -90], [first[0], -90], first];
 }
+
+/** Cuts each corner off a coarse line, and keeps its ends. */
+export function smooth(line: readonly Position[]): Position[] {
+  const cuts = line.slice(1).flatMap(([lon, lat], at) => {
+    const [fromLon, fromLat] = line[at];
+    return [0.25, 0.75].map((part) => [
+      fromLon + part * (lon - fromLon),
+      fromLat + part * (lat - fromLat),
+    ]);
+  });
+  return [line[0], ...cuts, line[line.length - 1]];
+}

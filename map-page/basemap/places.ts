@@ -1,5 +1,6 @@
 import type { Feature, MultiPolygon, Point, Polygon, Position } from 'geojson';
 import polylabel from 'polylabel';
+import { xOf, yOf } from '../../domain/map/projection';
 import { areaOf, flattenPolygon } from './flatten';
 
 /** `zoom` is the first zoom level at which the name is shown, and its rank where names collide. */
@@ -31,6 +32,10 @@ const COUNTRY_NAMES: Record<string, string> = {
 };
 
 const SMALLEST_TOWN = 10_000;
+const FIRST_TOWN_ZOOM = 3;
+const LAST_TOWN_ZOOM = 10;
+/** A named town keeps others out of its own cell and those around it. */
+const CELLS_PER_TILE = 9;
 const CAPITAL = 'PPLC';
 /** GeoNames' codes for districts of a city and for places that no longer exist. */
 const NOT_TOWNS = ['PPLX', 'PPLH', 'PPLQ', 'PPLW'];
@@ -65,14 +70,34 @@ export function countryLabels(countries: readonly Country[]): Label[] {
   );
 }
 
-/** Each zoom level brings in towns about a third the size of the last one's. */
+/**
+ * Names a town from the first zoom at which no greater one is named near it. That fills the outback
+ * as evenly as the Ruhr, and keeps suburbs from crowding out their city.
+ */
 export function cityLabels(cities: readonly City[]): Label[] {
-  return cities
-    .filter(({ featureCode, population }) => featureCode === CAPITAL || population >= SMALLEST_TOWN)
-    .filter(({ featureCode }) => !NOT_TOWNS.includes(featureCode))
-    .map(({ name, loc, population, featureCode }) => {
-      const zoom = Math.min(9, 4 + Math.log(2_500_000 / population) / Math.log(3.4));
-      const promoted = featureCode === CAPITAL ? Math.min(6, zoom - 1) : zoom;
-      return label(name, loc.coordinates, Math.max(2.5, promoted));
-    });
+  const towns = cities
+    .filter((city) => weightOf(city) >= SMALLEST_TOWN && !NOT_TOWNS.includes(city.featureCode))
+    .sort((a, b) => weightOf(b) - weightOf(a));
+
+  const labels = new Map<City, Label>();
+  for (let zoom = FIRST_TOWN_ZOOM; zoom <= LAST_TOWN_ZOOM; zoom++) {
+    const leastWeight = 1_000_000 / 5 ** (zoom - FIRST_TOWN_ZOOM);
+    const side = CELLS_PER_TILE * 2 ** zoom;
+    const taken = new Set<number>();
+    for (const town of towns.filter((one) => weightOf(one) >= leastWeight)) {
+      const [lon, lat] = town.loc.coordinates;
+      const cell = Math.floor(yOf(lat) * side) * side + Math.floor(xOf(lon) * side);
+      if (!labels.has(town)) {
+        if (taken.has(cell)) continue;
+        labels.set(town, label(town.name, [lon, lat], zoom));
+      }
+      for (const row of [-side, 0, side])
+        for (const step of [-1, 0, 1]) taken.add(cell + row + step);
+    }
+  }
+  return [...labels.values()];
+}
+
+function weightOf({ population, featureCode }: City): number {
+  return featureCode === CAPITAL ? 3 * population + SMALLEST_TOWN : population;
 }

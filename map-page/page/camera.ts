@@ -1,5 +1,6 @@
-import type { Map } from 'maplibre-gl';
+import { LngLat, type Map } from 'maplibre-gl';
 import type { Viewport } from '../../domain/map/markers';
+import { MAX_ZOOM, MIN_ZOOM } from '../../domain/map/markerSize';
 import type { CameraTarget, Insets } from '../protocol';
 import type { Point, Shape } from './shapes';
 
@@ -10,6 +11,27 @@ const CLOSEST_FIT_ZOOM = 8;
 const FLIGHT_MS = 600;
 /** The viewport reaches this far past the screen, so that a pan finds its markers already there. */
 const LOOK_AHEAD = 80;
+
+const WORLD_WIDTH = 512;
+const FARTHEST_LAT = 82;
+
+const clamp = (value: number, least: number, most: number): number =>
+  Math.max(least, Math.min(most, value));
+
+/**
+ * Lets the map go out until the world is as wide as the screen. MapLibre's own rule stops where it
+ * is as high, which shows a phone only half of it.
+ */
+export function constrainCamera(
+  { lng, lat }: LngLat,
+  zoom: number,
+): { center: LngLat; zoom: number } {
+  const worldZoom = Math.max(MIN_ZOOM, Math.log2(window.innerWidth / WORLD_WIDTH));
+  return {
+    center: new LngLat(lng, clamp(lat, -FARTHEST_LAT, FARTHEST_LAT)),
+    zoom: clamp(zoom, worldZoom, MAX_ZOOM),
+  };
+}
 
 export function moveCamera(map: Map, target: CameraTarget, insets: Insets, animate: boolean): void {
   // A map that was hidden until now has not yet been told its size.

@@ -22,6 +22,11 @@ body {
   overflow: clip;
 }
 
+/* Past the map's edges, the Arctic sea goes on to the north and Antarctica to the south. */
+#map.drawn {
+  background: linear-gradient(var(--water) 50%, var(--land) 50%);
+}
+
 canvas {
   position: absolute;
   touch-action: none;

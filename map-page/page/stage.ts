@@ -3,7 +3,7 @@ import type { Marker } from '../../domain/map/markers';
 import { MAX_ZOOM, MIN_ZOOM } from '../../domain/map/markerSize';
 import type { Tiles } from '../basemap/schema';
 import type { Scene } from '../protocol';
-import { centreOf, moveCamera, reveal, viewportOf } from './camera';
+import { centreOf, constrainCamera, moveCamera, reveal, viewportOf } from './camera';
 import { tellApp, tellError } from './host';
 import { placeButtons } from './markerButtons';
 import { addSprites, featuresOf, removeSpritesExcept } from './markerLayer';
@@ -31,6 +31,7 @@ function createMap({ palette }: Scene): Map {
     style: mapStyle(palette),
     minZoom: MIN_ZOOM,
     maxZoom: MAX_ZOOM,
+    transformConstrain: constrainCamera,
     maxPitch: 0,
     dragRotate: false,
     touchPitch: false,
@@ -44,6 +45,14 @@ function createMap({ palette }: Scene): Map {
   map.on('zoom', () => document.body.classList.toggle('close-up', map.getZoom() >= SCALE_ZOOM));
   map.on('error', ({ error }) => tellError(error));
   return map;
+}
+
+function styleBody({ palette, insets }: Scene): void {
+  const { style } = document.body;
+  style.color = palette.cityLabel;
+  style.setProperty('--water', palette.water);
+  style.setProperty('--land', palette.land);
+  style.setProperty('--bottom-inset', `${insets.bottom}px`);
 }
 
 function reportViewports(map: Map): void {
@@ -69,8 +78,7 @@ export function openStage(first: Scene): (change: Partial<Scene>) => void {
   function draw(change: Partial<Scene>, animate: boolean): void {
     const { palette, insets, markers, selection, target } = scene;
     const isReselected = 'selection' in change;
-    document.body.style.color = palette.cityLabel;
-    document.body.style.setProperty('--bottom-inset', `${insets.bottom}px`);
+    styleBody(scene);
     if (change.palette) {
       removeSpritesExcept(map, []);
       map.setStyle(mapStyle(palette));
@@ -93,7 +101,10 @@ export function openStage(first: Scene): (change: Partial<Scene>) => void {
     draw(change, false);
   });
   map.on('webglcontextlost', () => (waiting = { ...waiting, palette: scene.palette }));
-  map.on('load', () => tellApp({ type: 'ready' }));
+  map.on('load', () => {
+    map.getContainer().classList.add('drawn');
+    tellApp({ type: 'ready' });
+  });
   map.on('click', ({ point }) => press(markerAt(point, shapes, locate)));
   map.on('idle', () => {
     removeSpritesExcept(map, shapes);

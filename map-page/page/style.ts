@@ -12,6 +12,9 @@ export const TILE_PROTOCOL = 'basemap';
 export const MARKER_SOURCE = 'markers';
 export const PLANT_NAME_SIZE = 11;
 
+const SIDES = ['top', 'bottom', 'left', 'right'] as const;
+const CORNERS = ['top-left', 'top-right', 'bottom-left', 'bottom-right'] as const;
+
 /** A value that follows the zoom: zoom, value, zoom, value… */
 const byZoom = (...stops: number[]): ExpressionSpecification =>
   ['interpolate', ['linear'], ['zoom'], ...stops] as ExpressionSpecification;
@@ -74,16 +77,25 @@ function basemapLayers(colors: MapColors): LayerSpecification[] {
     line('land', colors.coast, byZoom(1, 1, 8, 2.5)),
     fill('land', colors.land),
     // Rivers and states are true to a few kilometres, so they fade out before that shows.
-    line('rivers', colors.coast, byZoom(2, 0.5, 8, 1.6), byZoom(1.5, 0, 3, 1, 8, 1, 9.5, 0)),
+    line('rivers', colors.coast, byZoom(2, 0.5, 8, 1.6), byZoom(1.5, 0, 3, 0.8, 7.5, 0.8, 9, 0)),
     fill('lakes', colors.water),
     line('states', colors.border, byZoom(2, 0.4, 8, 1), byZoom(1.5, 0, 3, 0.6, 8, 0.6, 9.5, 0)),
     line('borders', colors.border, byZoom(1, 0.5, 4, 0.9, 9, 1.6)),
     placeNames('cities', lettering(colors.cityLabel, colors.land), {
       'text-font': [TEXT_FONT],
-      'text-size': ['step', ['get', 'zoom'], 12, 5, 11.5, 7, 11],
-      'text-padding': 8,
-      'text-variable-anchor': ['center', 'top', 'bottom', 'left', 'right'],
-      'text-radial-offset': 0.6,
+      // A name grows as the map closes in on it, so that cities stand out from towns.
+      'text-size': [
+        'interpolate',
+        ['linear'],
+        ['zoom'],
+        4,
+        10.5,
+        8,
+        ['step', ['get', 'zoom'], 14, 6, 12, 8, 11],
+      ],
+      'text-padding': 2,
+      'text-variable-anchor': ['center', ...SIDES, ...CORNERS],
+      'text-radial-offset': 1.1,
     }),
     { ...countries, maxzoom: 8 },
   ];
@@ -109,7 +121,7 @@ function markerLayers(colors: MapColors): LayerSpecification[] {
         'text-max-width': 10,
         'text-line-height': 1.15,
         'text-size': PLANT_NAME_SIZE,
-        'text-variable-anchor': ['top', 'left', 'right', 'bottom'],
+        'text-variable-anchor': [...SIDES],
         'text-radial-offset': ['get', 'nameOffsetEm'],
         'text-justify': 'auto',
         'symbol-sort-key': ['get', 'rank'],

@@ -33,7 +33,7 @@ export function MapSummary({ onShowTable }: { onShowTable(): void }): ReactEleme
   return (
     <Floating style={styles.card}>
       <View accessible aria-live="polite" testID="map-summary" style={styles.figures}>
-        <View style={styles.line}>
+        <View>
           <Text variant="titleSmall">{formatCount(count, 'plant')}</Text>
           <Muted>
             {capacityMw > 0 ? `${formatPower(capacityMw)} operating` : 'None operating'}
@@ -55,13 +55,7 @@ const styles = StyleSheet.create({
     gap: space.md,
     padding: space.sm,
     paddingLeft: space.lg,
+    paddingRight: space.md,
   },
-  figures: { flex: 1, gap: 6, paddingBottom: 2 },
-  line: {
-    flexDirection: 'row',
-    flexWrap: 'wrap',
-    alignItems: 'baseline',
-    justifyContent: 'space-between',
-    columnGap: space.sm,
-  },
+  figures: { flex: 1, gap: space.xs, paddingBottom: space.xs },
 });

@@ -1,5 +1,6 @@
-import { useMemo, type ReactElement } from 'react';
+import { useEffect, useMemo, type ReactElement } from 'react';
 import { Keyboard, View } from 'react-native';
+import { prepareSearch } from '../../../../domain/search/search';
 import { useDataset } from '../../../services/dataset/useDataset';
 import { makeStyles, radius, space, type IconName } from '../../../theme';
 import { useGoTo } from '../../navigation/useGoTo';
@@ -22,6 +23,12 @@ export function SearchResults({ query, onChoosePlant }: SearchResultsProps): Rea
   const dataset = useDataset();
   const goTo = useGoTo();
   const results = useMemo(() => resultsFor(dataset, query), [dataset, query]);
+
+  // After the page has been drawn, while the keyboard slides in.
+  useEffect(() => {
+    const timer = setTimeout(() => prepareSearch(dataset));
+    return () => clearTimeout(timer);
+  }, [dataset]);
 
   function renderResult({ item }: { item: Result }): ReactElement {
     switch (item.kind) {
@@ -76,6 +83,8 @@ export function SearchResults({ query, onChoosePlant }: SearchResultsProps): Rea
 
   return (
     <ListScreen
+      // New results start from the top.
+      key={query}
       testID="search-results"
       data={results}
       getItemType={({ kind }) => kind}

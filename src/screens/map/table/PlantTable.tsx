@@ -7,6 +7,7 @@ import { useSession } from '../../../services/session';
 import { EmptyState } from '../../shared/EmptyState';
 import { ListScreen } from '../../shared/Screen';
 import { useFilteredRows } from '../useFiltered';
+import { ConflictNote } from './ConflictNote';
 import { TableFooter } from './TableFooter';
 import { TableHead } from './TableHead';
 import { TableRow } from './TableRow';
@@ -42,6 +43,7 @@ export function PlantTable({ onShowMap }: { onShowMap(): void }): ReactElement {
         onEndReached={() =>
           reach.count < rows.length && setReach({ ...reach, count: 2 * reach.count })
         }
+        ListHeaderComponent={ConflictNote}
         ListEmptyComponent={
           <EmptyState
             icon="filter-off-outline"

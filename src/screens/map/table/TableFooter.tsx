@@ -1,13 +1,14 @@
-import type { ReactElement } from 'react';
+import { useState, type ReactElement } from 'react';
 import { View } from 'react-native';
 import { Text } from 'react-native-paper';
 import { plantTable } from '../../../../domain/export/plantTable';
-import { formatCo2, formatCount, formatNumber, formatPower } from '../../../../domain/format';
+import { formatCo2, formatNumber, formatPower } from '../../../../domain/format';
 import { useDataset } from '../../../services/dataset/useDataset';
 import { useSession } from '../../../services/session';
 import { column, hairline, makeStyles, space } from '../../../theme';
 import { Button } from '../../shared/Button';
 import { Muted } from '../../shared/Muted';
+import { SaveToListSheet } from '../../shared/SaveToListSheet';
 import { useCsvExport } from '../../shared/useCsvExport';
 import { titleOf } from '../filter/criteria';
 import { useFilteredTotals } from '../useFiltered';
@@ -25,15 +26,14 @@ export function TableFooter({ rows, onShowMap }: TableFooterProps): ReactElement
   const filter = useSession((session) => session.filter);
   const title = titleOf(dataset, filter);
   const { exportCsv, isExporting } = useCsvExport();
+  const [saving, setSaving] = useState(false);
   const { operatingCount, capacityMw, annualCo2T } = useFilteredTotals();
   const totals = [
+    [formatNumber(rows.length), rows.length === 1 ? 'Plant' : 'Plants'],
     [
-      formatCount(rows.length, 'plant'),
-      operatingCount === rows.length
-        ? 'All operating'
-        : `${formatNumber(operatingCount)} operating`,
+      formatPower(capacityMw),
+      operatingCount === rows.length ? 'Capacity' : `${formatNumber(operatingCount)} operating`,
     ],
-    [formatPower(capacityMw), 'Operating'],
     [formatCo2(annualCo2T), 'Est. CO₂/year'],
   ];
 
@@ -48,7 +48,10 @@ export function TableFooter({ rows, onShowMap }: TableFooterProps): ReactElement
             </View>
           ))}
         </View>
-        <View style={styles.line}>
+        <View style={styles.actions}>
+          <Button compact disabled={rows.length === 0} onPress={() => setSaving(true)}>
+            Save as list
+          </Button>
           <Button
             compact
             loading={isExporting}
@@ -61,12 +64,16 @@ export function TableFooter({ rows, onShowMap }: TableFooterProps): ReactElement
             mode="contained-tonal"
             icon="map-outline"
             accessibilityLabel="Show map"
+            style={styles.last}
             onPress={onShowMap}
           >
             Map
           </Button>
         </View>
       </View>
+      {saving && (
+        <SaveToListSheet rows={rows} suggestedName={title} onClose={() => setSaving(false)} />
+      )}
     </View>
   );
 }
@@ -77,6 +84,15 @@ const useStyles = makeStyles(({ colors }) => ({
     borderTopColor: colors.outlineVariant,
     borderTopWidth: hairline,
   },
-  content: { ...column, gap: space.sm, paddingHorizontal: space.lg, paddingVertical: space.sm },
+  content: {
+    ...column,
+    gap: space.sm,
+    paddingHorizontal: space.lg,
+    paddingTop: space.md,
+    paddingBottom: space.sm,
+  },
+  // The first button's label lines up with the totals above it.
+  actions: { flexDirection: 'row', flexWrap: 'wrap', marginLeft: -space.sm },
+  last: { marginLeft: 'auto' },
   line: { flexDirection: 'row', flexWrap: 'wrap', justifyContent: 'space-between', gap: space.sm },
 }));
