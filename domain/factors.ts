@@ -3,7 +3,7 @@ import { FUEL_PROFILES, type Fuel } from './fuels';
 /** What a capacity factor rests on, best first, in the words that the screens use. */
 export const CAPACITY_FACTOR_BASES = {
   reported: 'Reported for this plant (eGRID)',
-  technology: 'National average, adjusted for technology (Ember)',
+  technology: 'National average, adjusted for technology and age (Ember)',
   national: 'National average for this fuel (Ember)',
   national_fossil: 'National average for all fossil fuels (Ember)',
   default: 'World default for this fuel',

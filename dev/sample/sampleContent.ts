@@ -38,6 +38,7 @@ export function sampleContent(): DatasetContent {
       coalPhaseOutYears: new Map(),
       statistics: new Map(),
       reports: new Map(),
+      wriPlants: [],
       credits: creditsOf(MANIFEST, new Set(rows.keys())),
     },
     { rows },

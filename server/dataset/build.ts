@@ -1,14 +1,19 @@
 import { existsSync } from 'node:fs';
 import path from 'node:path';
+import type { DatasetContent } from '../../domain/dataset/content';
+import { openDataset } from '../../domain/dataset/dataset';
+import { messageOf } from '../../domain/errors';
+import { formatNumber } from '../../domain/format';
 import { PROJECT_DIR, type Settings } from '../settings';
 import { composeContent } from './compose';
 import { downloadMissing, type Log } from './download';
 import { MANIFEST, type Manifest } from './manifest';
 import { packDataset } from './pack';
+import { renamedIdsSince } from './plants/renamedIds';
 import { selectRows } from './plants/select';
 import { readSources, type SourceData } from './read/sources';
-import { figure, reportOf } from './report';
-import { publishDataset } from './store';
+import { reportOf } from './report';
+import { metaPathOf, publishDataset, readPublishedDataset } from './store';
 
 export { SourceUnavailableError } from './download';
 
@@ -39,11 +44,27 @@ export async function buildDataset(
   const data = await loadSources(settings, log, manifest);
   const selection = selectRows(data.rows);
   const content = composeContent(data, selection);
+  content.renamedIds = await withServedIds(content, settings.dataDir, log);
   reportOf(content, selection).forEach((line) => log(line));
 
   const { meta, gzipped } = await publishDataset(settings.dataDir, packDataset(content));
   log(
-    `Published version ${meta.version} in ${settings.dataDir}: ${figure(meta.plantCount)} plants ` +
-      `in ${content.countries.length} countries and areas, ${figure(gzipped.length / 1e6, 2)} MB compressed`,
+    `Published version ${meta.version} in ${settings.dataDir}: ${formatNumber(meta.plantCount)} plants ` +
+      `in ${content.countries.length} countries and areas, ${formatNumber(gzipped.length / 1e6, 2)} MB compressed`,
   );
+}
+
+async function withServedIds(
+  content: DatasetContent,
+  dataDir: string,
+  log: Log,
+): Promise<DatasetContent['renamedIds']> {
+  if (!existsSync(metaPathOf(dataDir))) return content.renamedIds;
+  try {
+    return renamedIdsSince(openDataset((await readPublishedDataset(dataDir)).text), content);
+  } catch (error) {
+    // Rebuilding is the cure for a damaged dataset, so that cannot stop the build.
+    log(`Ids are not compared with the served dataset's. ${messageOf(error)}`);
+    return content.renamedIds;
+  }
 }

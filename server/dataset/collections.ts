@@ -12,10 +12,6 @@ export function groupBy<Item, Key>(
   return groups;
 }
 
-export function sumOf<Item>(items: readonly Item[], valueOf: (item: Item) => number): number {
-  return items.reduce((sum, item) => sum + valueOf(item), 0);
-}
-
 /** The first item with the highest value. `items` must not be empty. */
 export function maxBy<Item>(items: readonly Item[], valueOf: (item: Item) => number): Item {
   return items.reduce((best, item) => (valueOf(item) > valueOf(best) ? item : best));

@@ -2,13 +2,16 @@ import { DateTime } from 'luxon';
 import type { CountryFacts, DatasetContent, Source } from '../../domain/dataset/content';
 import { currentAnnualCo2T } from '../../domain/emissions';
 import type { Plant } from '../../domain/plant';
+import { sumOf } from '../../domain/sum';
 import { assignFactors } from './co2/estimate';
 import { conflictingCo2T } from './co2/national';
-import { compareNames, groupBy, sumOf } from './collections';
+import { linkReports } from './co2/reportedSites';
+import { compareNames, groupBy } from './collections';
 import { continentOf, countryNameOf } from './countries';
 import { assemble, type Draft } from './plants/assemble';
-import { unitsIn, type Selection } from './plants/select';
+import type { Selection } from './plants/select';
 import { linkSiblings } from './plants/siblings';
+import { unitsIn } from './read/record';
 import type { SourceData } from './read/sources';
 
 /** The selected rows as plants, which still have their fuel's default factors. */
@@ -23,7 +26,7 @@ export function composeContent(
   selection: Pick<Selection, 'rows'>,
 ): DatasetContent {
   const drafts = draftPlants(selection);
-  assignFactors(drafts, data);
+  assignFactors(drafts, data.statistics, linkReports(drafts, data));
   const plants = drafts.map(({ plant }) => plant);
   const renamed = drafts.flatMap(({ plant, formerIds }) => formerIds.map((id) => [id, plant.id]));
   return {

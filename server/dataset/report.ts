@@ -1,12 +1,13 @@
 import type { DatasetContent } from '../../domain/dataset/content';
+import { formatNumber } from '../../domain/format';
 import { FUELS } from '../../domain/fuels';
 import type { Plant } from '../../domain/plant';
 import { groupBy } from './collections';
 import { totalCo2T } from './compose';
 import { capacityMwOf } from './plants/assemble';
 import { CORRECTIONS, type Correction } from './plants/corrections';
-import { unitsIn, type Selection } from './plants/select';
-import type { RowResult, UnitRecord } from './read/record';
+import type { Selection } from './plants/select';
+import { unitsIn, type RowResult, type UnitRecord } from './read/record';
 
 /** What the build did, and what an operator should look over before serving it. */
 export function reportOf(content: DatasetContent, selection: Selection): string[] {
@@ -38,15 +39,8 @@ export function reportOf(content: DatasetContent, selection: Selection): string[
   );
 }
 
-export function figure(value: number, decimals = 0): string {
-  return value.toLocaleString('en', {
-    minimumFractionDigits: decimals,
-    maximumFractionDigits: decimals,
-  });
-}
-
 function megatonnes(co2T: number): string {
-  return `${figure(co2T / 1e6, 2)} Mt`;
+  return `${formatNumber(co2T / 1e6, 2)} Mt`;
 }
 
 function largestFirst(units: readonly UnitRecord[]): string[] {
@@ -54,7 +48,7 @@ function largestFirst(units: readonly UnitRecord[]): string[] {
     .sort((a, b) => b.capacityMw - a.capacityMw)
     .map(
       ({ plantName, countryCode, fuel, capacityMw, lat, lon }) =>
-        `${plantName} (${countryCode}, ${fuel}, ${figure(capacityMw)} MW) at ${lat}, ${lon}`,
+        `${plantName} (${countryCode}, ${fuel}, ${formatNumber(capacityMw)} MW) at ${lat}, ${lon}`,
     );
 }
 
@@ -65,18 +59,18 @@ function correctionLine({ where, reason }: Correction): string {
 function rowsLine(source: string, results: readonly RowResult[]): string {
   const reasons = results.flatMap((result) => ('reason' in result ? result.reason : []));
   return [
-    `${source}: ${figure(results.length)} read`,
-    `${figure(unitsIn(results).length)} kept`,
+    `${source}: ${formatNumber(results.length)} read`,
+    `${formatNumber(unitsIn(results).length)} kept`,
     ...[...groupBy(reasons, String)].map(
-      ([why, { length }]) => `${figure(length)} dropped (${why})`,
+      ([why, { length }]) => `${formatNumber(length)} dropped (${why})`,
     ),
   ].join(', ');
 }
 
 function fleetLine(label: string, plants: readonly Plant[]): string {
   const cells = [
-    `${figure(plants.length)} plants`,
-    `${figure(capacityMwOf(plants) / 1000, 1)} GW`,
+    `${formatNumber(plants.length)} plants`,
+    `${formatNumber(capacityMwOf(plants) / 1000, 1)} GW`,
     `${megatonnes(totalCo2T(plants))} CO₂`,
   ];
   return label.padEnd(15) + cells.map((cell) => cell.padStart(18)).join('');

@@ -2,7 +2,7 @@ import type { GenerationFuel, NationalStatistics } from '../../../domain/dataset
 import { HOURS_PER_YEAR } from '../../../domain/emissions';
 import type { Factors } from '../../../domain/factors';
 import { FUEL_PROFILES, type Fuel } from '../../../domain/fuels';
-import { sumOf } from '../collections';
+import { sumOf } from '../../../domain/sum';
 
 /** Ember's group for each fuel that makes up most of one. */
 const GROUPS: Partial<Record<Fuel, GenerationFuel>> = {

@@ -1,6 +1,7 @@
 import { defaultFactors } from '../../../domain/factors';
 import { STATUSES, retiredYearOf, type Plant, type Stake, type Unit } from '../../../domain/plant';
-import { compareNames, groupBy, maxBy, roundTo, sumOf } from '../collections';
+import { sumOf } from '../../../domain/sum';
+import { compareNames, groupBy, maxBy, roundTo } from '../collections';
 import { continentAt, countryNameOf } from '../countries';
 import type { UnitRecord } from '../read/record';
 import type { PlantSourceId } from '../read/sources';

@@ -31,10 +31,20 @@ export function nearbyFinder<Item extends Point>(
   };
 }
 
-export function isInOrNear(countryCode: string, point: Point): boolean {
+/**
+ * The code for a plant that a source lists under `countryCode`: that of the country's territory if
+ * it lies in one, and undefined if it lies far outside the country.
+ */
+export function placeIn(countryCode: string, point: Point): string | undefined {
   const here = countryCodesAt(point);
-  if (here.includes(countryCode)) return true;
-  return (here.length === 0 ? OFFSHORE_KM : OVER_BORDER_KM).some((km) =>
+  // Hong Kong and Macao adjoin the mainland, so a rough coordinate can fall into them.
+  if (here.includes(countryCode)) return countryCode === 'CHN' ? countryCode : here[0];
+  const distancesKm = here.length === 0 ? OFFSHORE_KM : OVER_BORDER_KM;
+  return isNear(countryCode, point, distancesKm) ? countryCode : undefined;
+}
+
+function isNear(countryCode: string, point: Point, distancesKm: number[]): boolean {
+  return distancesKm.some((km) =>
     BEARINGS.some((bearing) =>
       countryCodesAt({
         lat: point.lat + (km * Math.cos(bearing)) / KM_PER_DEGREE,

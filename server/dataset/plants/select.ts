@@ -1,7 +1,7 @@
-import type { RowResult, UnitRecord } from '../read/record';
+import { unitsIn, type RowResult, type UnitRecord } from '../read/record';
 import type { PlantSourceId, SourceData } from '../read/sources';
 import { correct, type Correction } from './corrections';
-import { isInOrNear } from './geography';
+import { placeIn } from './geography';
 import { supplement } from './supplement';
 
 /** What became of each source's rows, with what an operator should look over. */
@@ -10,10 +10,6 @@ export interface Selection {
   corrections: Set<Correction>;
   misplaced: UnitRecord[];
   unmatched: UnitRecord[];
-}
-
-export function unitsIn(results: readonly RowResult[]): UnitRecord[] {
-  return results.filter((result): result is UnitRecord => !('reason' in result));
 }
 
 /** Corrects the rows, then drops those that would count a plant twice or draw it in the wrong place. */
@@ -28,7 +24,9 @@ export function selectRows({ wri, ...trackers }: SourceData['rows']): Selection 
 
   const misplaced: UnitRecord[] = [];
   const checkPlace = (result: RowResult): RowResult => {
-    if ('reason' in result || isInOrNear(result.countryCode, result)) return result;
+    if ('reason' in result) return result;
+    const countryCode = placeIn(result.countryCode, result);
+    if (countryCode) return { ...result, countryCode };
     misplaced.push(result);
     return { reason: 'far outside its country' };
   };

@@ -1,4 +1,5 @@
 import type { Fuel } from '../../../domain/fuels';
+import { fold } from '../../../domain/search/fold';
 import { groupBy } from '../collections';
 import type { RowResult, UnitRecord } from '../read/record';
 import { distanceKm, nearbyFinder } from './geography';
@@ -92,10 +93,7 @@ function isSameName(a: string, b: string): boolean {
 }
 
 function wordsOf(name: string): string[] {
-  const words = name
-    .normalize('NFD')
-    .replace(/\p{M}/gu, '')
-    .toLowerCase()
-    .match(/[\p{L}\d]+/gu);
-  return words?.filter((word) => !GENERIC_WORDS.has(word)) ?? [];
+  return fold(name)
+    .split(' ')
+    .filter((word) => word !== '' && !GENERIC_WORDS.has(word));
 }

@@ -17,6 +17,10 @@ import { siteIn } from './trackers';
 
 const FULL_LAYOUT = gemLayout([...WORKBOOK_COLUMNS, 'plantName', 'fuel']);
 
+/** With no feedstock to go by, only its name shows that a plant burns waste. */
+const INCINERATOR_NAME =
+  /\b((?<!wood )waste(?! water)|incinerat\w+|refuse|wte|efw|msw|(energy|resource) recovery)\b/i;
+
 /** Reads GEM's workbook, or a shortened copy that an earlier release fills in. */
 export async function readBioenergy(
   read: TableReader,
@@ -34,7 +38,10 @@ export async function readBioenergy(
     readGemRow(row, (unit) => {
       const siteId = idFromName(row);
       const earlier = findEarlier(siteId, unit);
-      if (!earlier) return { siteId, countryCode: countryIn(row, 'country'), fuel: 'biomass' };
+      if (!earlier) {
+        const fuel = INCINERATOR_NAME.test(unit.plantName) ? 'waste' : 'biomass';
+        return { siteId, countryCode: countryIn(row, 'country'), fuel };
+      }
       const { row: earlierRow, ...years } = earlier;
       return { ...stationIn(earlierRow), owners: parseStakes(earlierRow.text('owners')), ...years };
     }),

@@ -24,18 +24,24 @@ export interface UnitRecord extends Unit, Point {
   wriIds: string[];
   /** In t/MWh, where the source gives the unit's heat rate and fuel grade. */
   emissionFactor?: number;
-  /** Whether the unit also supplies heat, or runs for a factory instead of the grid. */
-  servesHost?: boolean;
+  /** Whether the unit also supplies heat. */
+  isChp?: boolean;
+  /** Whether the unit runs for a factory instead of the grid. */
+  isCaptive?: boolean;
   /** Set by a correction on a WRI plant that GEM lacks although it is large enough for GEM. */
   isUntracked?: boolean;
 }
 
 /** A row that makes no unit. */
-export interface Dropped {
+interface Dropped {
   reason: string;
 }
 
 export type RowResult = UnitRecord | Dropped;
+
+export function unitsIn(results: readonly RowResult[]): UnitRecord[] {
+  return results.filter((result): result is UnitRecord => !('reason' in result));
+}
 
 /** Three Gorges has 22,500 MW. Far above that, a figure is in kW or has lost its decimal mark. */
 const MAX_CAPACITY_MW = 100_000;
@@ -47,7 +53,7 @@ export function capacityMwIn<Column extends string>(row: Row<Column>, column: Co
 export function pointIn(row: Row<'lat' | 'lon'>): Point | null {
   const lat = row.number('lat', -90, 90);
   const lon = row.number('lon', -180, 180);
-  return lat === null || lon === null ? null : { lat, lon };
+  return lat === null || lon === null ? null : { lat: roundTo(lat, 5), lon: roundTo(lon, 5) };
 }
 
 export function countryIn<Column extends string>(row: Row<Column>, column: Column): string {

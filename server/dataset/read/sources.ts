@@ -7,7 +7,7 @@ import { readBioenergy } from './bioenergy';
 import { readEgrid, type SiteReport } from './egrid';
 import { readEmber } from './ember';
 import { readHydro } from './hydro';
-import type { RowResult } from './record';
+import { unitsIn, type RowResult, type UnitRecord } from './record';
 import { readTable, type TableReader } from './table';
 import { readCoal, readFarms, readOilAndGas, readSteamTracker } from './trackers';
 import { readWri } from './wri';
@@ -17,6 +17,8 @@ export type PlantSourceId = Exclude<SourceId, `${string}-lookup` | 'ember' | 'eg
 /** Everything that the build takes from the source files. */
 export interface SourceData {
   rows: Record<PlantSourceId, RowResult[]>;
+  /** All of WRI's plants, which place and size the sites in `reports`. */
+  wriPlants: UnitRecord[];
   coalPhaseOutYears: Map<string, number>;
   /** Empty without Ember. */
   statistics: Map<string, NationalStatistics>;
@@ -38,6 +40,7 @@ export async function readSources(manifest: Manifest, folder: string): Promise<S
     };
 
   const coal = await readCoal(from('gem-coal'));
+  const wri = await readWri(from('wri'));
   return {
     rows: {
       'gem-coal': coal.results,
@@ -48,8 +51,9 @@ export async function readSources(manifest: Manifest, folder: string): Promise<S
       'gem-wind': await readFarms(from('gem-wind'), 'wind'),
       'gem-hydro': await readHydro(from('gem-hydro'), from('gem-hydro-lookup')),
       'gem-bioenergy': await readBioenergy(from('gem-bioenergy'), from('gem-bioenergy-lookup')),
-      wri: await readWri(from('wri')),
+      wri,
     },
+    wriPlants: unitsIn(wri),
     coalPhaseOutYears: coal.phaseOutYears,
     statistics: existsSync(pathOf('ember')) ? await readEmber(from('ember')) : new Map(),
     reports: existsSync(pathOf('egrid')) ? await readEgrid(from('egrid')) : new Map(),

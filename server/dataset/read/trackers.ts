@@ -67,7 +67,7 @@ export async function readOilAndGas(read: TableReader): Promise<RowResult[]> {
         OIL_AND_GAS_FUELS.find(([prefix]) => name.startsWith(prefix)) ??
         row.fail(`unknown fuel "${name}"`);
       const isChp = row.text('chp')?.toLowerCase() === 'yes';
-      return { ...siteIn(row, fuel), servesHost: isChp || row.text('captiveIndustry') !== null };
+      return { ...siteIn(row, fuel), isChp, isCaptive: row.text('captiveIndustry') !== null };
     }),
   );
 }

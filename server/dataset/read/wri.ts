@@ -17,6 +17,11 @@ export const WRI_COLUMNS = {
   },
 };
 
+/** WRI writes shares as "A (80%) / B (20%)" or "80% A". */
+function inGemStyle(owners: string): string {
+  return owners.replace(/\(([\d.]+%)\)( [/Y] )?/g, '[$1];').replace(/^([\d.]+%) (.+)/, '$2 [$1]');
+}
+
 /** WRI lists whole plants, all as operating, and names their fuels as we do. */
 export async function readWri(read: TableReader): Promise<RowResult[]> {
   const fuels = new Map(FUELS.map((fuel) => [FUEL_PROFILES[fuel].label.toLowerCase(), fuel]));
@@ -38,7 +43,7 @@ export async function readWri(read: TableReader): Promise<RowResult[]> {
       countryCode: countryIn(row, 'country'),
       fuel: fuels.get(fuelName.toLowerCase()) ?? row.fail(`unknown fuel "${fuelName}"`),
       technology: null,
-      owners: parseStakes(row.text('owner')),
+      owners: parseStakes(inGemStyle(row.text('owner') ?? '')),
       parents: [],
       name: null,
       capacityMw,
