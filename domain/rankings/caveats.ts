@@ -1,5 +1,7 @@
 import { formatCo2, formatPct, formatPower } from '../format';
-import type { Country } from './countries';
+import { FUEL_PROFILES, FUELS } from '../fuels';
+import { sharePct } from '../sum';
+import { mwOf, type Country } from './countries';
 import { coverageOf, generationSharesOf, type Coverage } from './national';
 
 /** Rooftop solar alone takes well-mapped countries such as Belgium down to just above this. */
@@ -7,6 +9,9 @@ const LOW_COVERAGE_PCT = 60;
 const LOW_FOSSIL_COVERAGE = 0.5;
 /** Fossil plants that make less of a country's power than this cannot make it look much cleaner. */
 const NEGLIGIBLE_FOSSIL_PCT = 1;
+const MUCH_STORAGE_PCT = 15;
+
+const STORAGE_FUELS = FUELS.filter((fuel) => FUEL_PROFILES[fuel].isStorage);
 
 /** A reason to doubt a country's figures. */
 export interface Caveat {
@@ -19,7 +24,7 @@ export interface Caveat {
 }
 
 /** Where the plant list falls short, so that missing data does not pass for clean power. */
-export function coverageCaveatsOf(country: Country): Caveat[] {
+function coverageCaveatsOf(country: Country): Caveat[] {
   const coverage = coverageOf(country);
   if (coverage) return [...lowCoverage(coverage), ...missingFossil(country, coverage)];
   const text =
@@ -30,6 +35,22 @@ export function coverageCaveatsOf(country: Country): Caveat[] {
 /** What goes with a country's CO₂: the gaps in its plant list, and any conflict with Ember. */
 export function co2CaveatsOf(country: Country): Caveat[] {
   return [...coverageCaveatsOf(country), ...conflictingCo2(country)];
+}
+
+/** What goes with a country's shares of capacity and its transition score. */
+export function scoreCaveatsOf(country: Country): Caveat[] {
+  return [...coverageCaveatsOf(country), ...muchStorage(country)];
+}
+
+export function allCaveatsOf(country: Country): Caveat[] {
+  return [...co2CaveatsOf(country), ...muchStorage(country)];
+}
+
+function muchStorage({ mwByFuel, totalMw }: Country): Caveat[] {
+  const storagePct = sharePct(mwOf(mwByFuel, STORAGE_FUELS), totalMw);
+  if (storagePct < MUCH_STORAGE_PCT) return [];
+  const text = `Storage is ${formatPct(storagePct)} of the listed capacity. It does not count as renewable, which lowers the share and the score.`;
+  return [{ label: `${formatPct(storagePct)} is storage`, text, isSerious: false }];
 }
 
 function lowCoverage({ listedPct, nationalMw, year }: Coverage): Caveat[] {

@@ -26,11 +26,16 @@ export const DEFAULT_RETIREMENT_QUERY: RetirementQuery = {
   countryCodes: [],
 };
 
-/** A plant's estimated retirement, or the announced closure of its units in one year. */
+/**
+ * A plant's estimated retirement, or the announced closure of its units in one year. Of a
+ * binational plant, only the chosen countries' side counts.
+ */
 export interface Retirement {
   row: number;
   year: number;
-  /** Of the units concerned, and of the chosen countries' side of a binational plant. */
+  /** The units that are due in that very year. */
+  inYearMw: number;
+  /** With an estimate, also the plant's younger units that are due within the horizon. */
   retiringMw: number;
 }
 
@@ -68,17 +73,19 @@ function forEachChosenUnit(
 
 /** Gathers units into one retirement for each plant and year. Units must come plant by plant. */
 function retirementList(currentYear: number): {
-  add(unit: CountedUnit, year: number): void;
+  add(unit: CountedUnit, year: number, unitYear?: number): void;
   finish(unlistedMw?: number, longPastMw?: number): Retirements;
 } {
   const byYear = new Map<number, Retirement[]>();
   const rows = new Set<number>();
   return {
-    add({ row, capacityMw }, year) {
+    add({ row, capacityMw }, year, unitYear = year) {
       const group = byYear.get(year) ?? [];
-      const last: Retirement | undefined = group[group.length - 1];
-      if (last?.row === row) last.retiringMw += capacityMw;
-      else group.push({ row, year, retiringMw: capacityMw });
+      if (group[group.length - 1]?.row !== row)
+        group.push({ row, year, inYearMw: 0, retiringMw: 0 });
+      const retirement = group[group.length - 1];
+      retirement.retiringMw += capacityMw;
+      if (unitYear === year) retirement.inYearMw += capacityMw;
       byYear.set(year, group);
       rows.add(row);
     },
@@ -120,7 +127,7 @@ function estimated(dataset: Dataset, currentYear: number, query: RetirementQuery
     if (timing === 'longPast') longPastMw += unit.capacityMw;
     else if (estimateTiming(plantYear - currentYear, horizonYears) === 'longPast') {
       unlistedMw += unit.capacityMw;
-    } else list.add(unit, plantYear);
+    } else list.add(unit, plantYear, unit.startYear + life);
   });
   return list.finish(unlistedMw, longPastMw);
 }

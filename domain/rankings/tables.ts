@@ -1,7 +1,7 @@
 import type { Dataset } from '../dataset/dataset';
 import { plantTable } from '../export/plantTable';
 import { RANK_COLUMN, rounded, tableOf, type ExportColumns, type Table } from '../export/table';
-import { co2CaveatsOf } from './caveats';
+import { allCaveatsOf } from './caveats';
 import { COAL_HORIZON_YEARS, coalPhaseOutOf } from './coal';
 import type { Country } from './countries';
 import { coverageOf } from './national';
@@ -44,7 +44,7 @@ export function countryRankingTable(
     newRenewablePct: ({ index }) => rounded(transitions[index].sharesPct.newRenewable, 2),
     coveragePct: (country) => rounded(coverageOf(country)?.listedPct, 1),
     caveats: (country) =>
-      co2CaveatsOf(country)
+      allCaveatsOf(country)
         .map(({ text }) => text)
         .join(' '),
     ...provenance(dataset, `Listed operating plants, scored for ${currentYear}; CO2 is estimated`),

@@ -13,8 +13,8 @@ export const FIRST_CHART_YEAR = 2000;
 export interface RenewableTrend {
   /** A period is partial if the dataset was published before it ended. */
   periods: { firstYear: number; isPartial: boolean }[];
-  /** The fuels that have any, with their MW in each period. */
-  fuels: { fuel: Fuel; capacityMw: number[] }[];
+  /** The fuels that have any, with their MW in each period. Null is unknown. */
+  fuels: { fuel: Fuel; capacityMw: (number | null)[] }[];
   undatedMw: number;
 }
 
@@ -67,8 +67,13 @@ export const worldTrendByDecade = oncePerDataset((dataset, currentYear: number) 
   byDecade(dataset, vintagesOf(dataset).flat(), currentYear),
 );
 
-/** Ends with the dataset: a later year would read as one in which nothing was built. */
-export const worldTrendByYear = oncePerDataset((dataset) => {
+/** Each fuel ends with the last year that its source dates: a zero after it would be a guess. */
+export const worldTrendByYear = oncePerDataset((dataset): RenewableTrend => {
   const renewables = renewablesAmong(vintagesOf(dataset).flat());
-  return trendOf(dataset, renewables, [FIRST_CHART_YEAR, publishedYearOf(dataset)], 1);
+  const trend = trendOf(dataset, renewables, [FIRST_CHART_YEAR, publishedYearOf(dataset)], 1);
+  const fuels = trend.fuels.map(({ fuel, capacityMw }) => ({
+    fuel,
+    capacityMw: capacityMw.map((mw, at) => (capacityMw.slice(at).some(Boolean) ? mw : null)),
+  }));
+  return { ...trend, fuels };
 });

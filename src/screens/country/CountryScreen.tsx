@@ -1,5 +1,5 @@
 import { useLayoutEffect, type ReactElement } from 'react';
-import { coverageCaveatsOf } from '../../../domain/rankings/caveats';
+import { scoreCaveatsOf } from '../../../domain/rankings/caveats';
 import { coalPhaseOutOf } from '../../../domain/rankings/coal';
 import { countryOf, MIN_RANKED_MW, type Country } from '../../../domain/rankings/countries';
 import { transitionRanking, transitionsOf } from '../../../domain/rankings/transition';
@@ -19,7 +19,7 @@ import { formatScore, ScoreParts } from '../shared/rankings/ScoreParts';
 import { TrendChart } from '../shared/rankings/TrendChart';
 import { Screen } from '../shared/Screen';
 import { Section } from '../shared/Section';
-import { CountryFacts } from './CountryFacts';
+import { KeyFigures } from './KeyFigures';
 import { CountryLinks } from './CountryLinks';
 import { GenerationChart } from './GenerationChart';
 import { LargestPlants } from './LargestPlants';
@@ -67,12 +67,12 @@ function CountryPage({ country }: { country: Country }): ReactElement {
     <Screen>
       <Figures
         figures={[
-          { label: 'Listed capacity', ...power(country.totalMw) },
-          { label: 'Of it renewable', value: formatPct(country.renewableSharePct) },
+          { label: 'Capacity', ...power(country.totalMw) },
+          { label: 'Renewable capacity', value: formatPct(country.renewableSharePct) },
           { label: 'Transition score', value: formatScore(transition.score) },
         ]}
       />
-      <CaveatNote caveats={coverageCaveatsOf(country)} />
+      <CaveatNote caveats={scoreCaveatsOf(country)} />
       <CountryLinks country={country} />
       <Section title="Capacity by fuel" caption="Listed plants in operation">
         <CapacityByFuel
@@ -80,7 +80,7 @@ function CountryPage({ country }: { country: Country }): ReactElement {
           onPressFuel={(fuel) => goTo.filterOnMap({ countryCodes: [country.code], fuels: [fuel] })}
         />
       </Section>
-      <CountryFacts country={country} />
+      <KeyFigures country={country} />
       <GenerationChart country={country} />
       <Section
         title="Transition score"

@@ -3,6 +3,7 @@ import { formatCo2, formatPct, formatPower } from '../../../domain/format';
 import { co2CaveatsOf } from '../../../domain/rankings/caveats';
 import { formatCo2PerKwh, MIN_RANKED_MW, type Country } from '../../../domain/rankings/countries';
 import { cleanestCountries, mostPollutingCountries } from '../../../domain/rankings/leaderboards';
+import { generationSharesOf } from '../../../domain/rankings/national';
 import { countryRankingTable } from '../../../domain/rankings/tables';
 import { useCurrentYear } from '../../services/clock';
 import { useDataset } from '../../services/dataset/useDataset';
@@ -34,10 +35,11 @@ const BOARDS = {
     caption: `Estimated CO₂ per kWh from listed plants; ties go to the larger fleet. ${CUT}`,
     countriesOf: cleanestCountries,
     measure: (country: Country) => country.co2PerMwh ?? 0,
-    describe: (country: Country) => ({
-      subtitle: `${formatPct(country.renewableSharePct)} of ${formatPower(country.totalMw)} is renewable`,
-      value: formatCo2PerKwh(country),
-    }),
+    describe(country: Country) {
+      const shares = generationSharesOf(country);
+      const check = shares ? ` · ${formatPct(shares.fossilPct)} fossil generation (Ember)` : '';
+      return { subtitle: formatPower(country.totalMw) + check, value: formatCo2PerKwh(country) };
+    },
   },
 };
 

@@ -1,6 +1,7 @@
 import type { ReactElement } from 'react';
 import { formatMw, megawatts } from '../../../domain/format';
 import { FUEL_PROFILES } from '../../../domain/fuels';
+import type { Plant } from '../../../domain/plant';
 import type { Retirement, RetirementQuery } from '../../../domain/rankings/retiringSoon';
 import { formatYearsRemaining } from '../../../domain/retirement';
 import { useDataset } from '../../services/dataset/useDataset';
@@ -13,37 +14,44 @@ interface RetirementRowProps {
   currentYear: number;
 }
 
-export function RetirementRow({
-  retirement,
-  query,
-  currentYear,
-}: RetirementRowProps): ReactElement {
-  const { row, year, retiringMw } = retirement;
-  const plant = useDataset().plantAt(row);
-  const isWhole = formatMw(retiringMw) === formatMw(plant.capacityMw);
-  const part = `${megawatts(retiringMw).value} of ${formatMw(plant.capacityMw)}`;
+/** Which part of the plant the row's year is about. Null where it is all of it. */
+function describePart(
+  plant: Plant,
+  { retirement, query, currentYear }: RetirementRowProps,
+): string | null {
+  const { year, inYearMw, retiringMw } = retirement;
+  if (formatMw(inYearMw) === formatMw(plant.capacityMw)) return null;
+  const part = `${megawatts(inYearMw).value} of ${formatMw(plant.capacityMw)}`;
+  if (query.basis === 'estimated') {
+    const later = `, ${megawatts(retiringMw).value} by ${currentYear + query.horizonYears}`;
+    return `${part} due in ${year}${retiringMw > inYearMw ? later : ''}`;
+  }
   const unitNames = plant.units.flatMap(({ name, status, announcedYear }) =>
     name && status === 'operating' && announcedYear === year ? name : [],
   );
-  const isAnnounced = query.basis === 'announced';
+  return unitNames.length > 0 ? `${part}: ${unitNames.join(', ')}` : part;
+}
+
+export function RetirementRow(props: RetirementRowProps): ReactElement {
+  const {
+    retirement: { row, year },
+    query,
+    currentYear,
+  } = props;
+  const plant = useDataset().plantAt(row);
+  const part = describePart(plant, props);
+  const place = `${FUEL_PROFILES[plant.fuel].label} · ${plant.countryName}`;
+  const isEstimate = query.basis === 'estimated';
 
   return (
     <PlantRow
       plant={plant}
-      subtitle={`${FUEL_PROFILES[plant.fuel].label} · ${plant.countryName}${isWhole ? ` · ${formatMw(retiringMw)}` : ''}`}
-      value={String(year)}
+      subtitle={part ? place : `${place} · ${formatMw(plant.capacityMw)}`}
+      value={isEstimate ? `est. ${year}` : String(year)}
       valueCaption={formatYearsRemaining(year - currentYear)}
     >
-      {!isWhole && (
-        <Badge
-          label={
-            isAnnounced
-              ? [part, unitNames.join(', ')].filter(Boolean).join(' · ')
-              : `${part} due by ${currentYear + query.horizonYears}`
-          }
-        />
-      )}
-      {isAnnounced && year < currentYear && (
+      {part && <Badge label={part} />}
+      {!isEstimate && year < currentYear && (
         <Badge tone="caution" label="Date passed, not listed as closed" />
       )}
     </PlantRow>

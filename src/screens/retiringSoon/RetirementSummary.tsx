@@ -12,31 +12,35 @@ interface RetirementSummaryProps {
   currentYear: number;
 }
 
-export function RetirementSummary({
-  query,
-  retirements,
-  currentYear,
-}: RetirementSummaryProps): ReactElement {
-  const { plantCount, retiringMw, unlistedMw, longPastMw } = retirements;
-  const isEstimate = query.basis === 'estimated';
-  const remarks = [
-    isEstimate
-      ? 'An estimate from age and typical life, not a closure plan.'
-      : 'Closure years as Global Energy Monitor lists them. Plans often slip.',
-    unlistedMw > 0 &&
-      `Includes ${formatPower(unlistedMw)} of units at plants too old for the list.`,
+const ABOUT_ANNOUNCEMENTS =
+  'As Global Energy Monitor lists them, mostly for fossil and nuclear units. Dates can slip.';
+
+function aboutEstimate({ unlistedMw, longPastMw }: Retirements): string {
+  return [
+    'Estimated from age, not from closure plans.',
+    unlistedMw > 0 && `Includes ${formatPower(unlistedMw)} at plants too old to be listed.`,
     longPastMw > 0 &&
-      `Another ${formatPower(longPastMw)} is over ${MAX_YEARS_PAST} years past typical life.`,
-  ];
+      `Leaves out ${formatPower(longPastMw)} over ${MAX_YEARS_PAST} years past typical life.`,
+  ]
+    .filter(Boolean)
+    .join(' ');
+}
+
+export function RetirementSummary(props: RetirementSummaryProps): ReactElement {
+  const { query, retirements, currentYear } = props;
+  const { plantCount, retiringMw } = retirements;
+  const isEstimate = query.basis === 'estimated';
+  const lastYear = currentYear + query.horizonYears;
+  const period = isEstimate ? `${currentYear - MAX_YEARS_PAST} to ${lastYear}` : `by ${lastYear}`;
   return (
-    <Card>
+    <Card testID="retirement-summary">
       <Figures
         figures={[
           { label: plantCount === 1 ? 'Plant' : 'Plants', value: formatNumber(plantCount) },
-          { label: `Due by ${currentYear + query.horizonYears}`, ...power(retiringMw) },
+          { label: `Due ${period}`, ...power(retiringMw) },
         ]}
       />
-      <Muted>{remarks.filter(Boolean).join(' ')}</Muted>
+      <Muted>{isEstimate ? aboutEstimate(retirements) : ABOUT_ANNOUNCEMENTS}</Muted>
     </Card>
   );
 }

@@ -7,9 +7,11 @@ import {
   type Retirement,
 } from '../../../domain/rankings/retiringSoon';
 import { retirementTable } from '../../../domain/rankings/tables';
+import { toggled } from '../../../domain/toggled';
 import { useCurrentYear } from '../../services/clock';
 import { useDataset } from '../../services/dataset/useDataset';
 import type { ScreenProps } from '../navigation/routes';
+import { IconButton } from '../shared/Button';
 import { EmptyState } from '../shared/EmptyState';
 import { HeaderExport } from '../shared/HeaderExport';
 import { ListHeading, ListIntro } from '../shared/rankings/ListIntro';
@@ -27,17 +29,17 @@ const WORDING = {
   announced: {
     title: 'Announced closures',
     past: 'Date passed',
-    none: 'No closure is announced',
+    none: 'No announced closure is listed',
   },
 };
 
 type Item = Retirement | { title: string; caption: string };
 
-function group(title: string, retirements: Retirement[]): Item[] {
+function group(title: string, retirements: Retirement[], folded: string[]): Item[] {
   if (retirements.length === 0) return [];
   const years = new Set([retirements[0].year, retirements[retirements.length - 1].year]);
   const caption = `${[...years].join(' to ')} · ${formatPower(retiringMwOf(retirements))}`;
-  return [{ title, caption }, ...retirements];
+  return [{ title, caption }, ...(folded.includes(title) ? [] : retirements)];
 }
 
 export function RetiringSoonScreen({ route }: ScreenProps<'RetiringSoon'>): ReactElement {
@@ -50,10 +52,15 @@ export function RetiringSoonScreen({ route }: ScreenProps<'RetiringSoon'>): Reac
       : DEFAULT_RETIREMENT_QUERY,
   );
   const retirements = retirementsOf(dataset, currentYear, query);
+  // Folding the first group is the way to the second, past thousands of rows.
+  const [folded, setFolded] = useState<string[]>([]);
   const wording = WORDING[query.basis];
   const items = useMemo(
-    () => [...group('Upcoming', retirements.upcoming), ...group(wording.past, retirements.past)],
-    [retirements, wording],
+    () => [
+      ...group('Upcoming', retirements.upcoming, folded),
+      ...group(wording.past, retirements.past, folded),
+    ],
+    [retirements, wording, folded],
   );
 
   return (
@@ -89,7 +96,16 @@ export function RetiringSoonScreen({ route }: ScreenProps<'RetiringSoon'>): Reac
           'row' in item ? (
             <RetirementRow retirement={item} query={query} currentYear={currentYear} />
           ) : (
-            <ListHeading {...item} />
+            <ListHeading
+              {...item}
+              action={
+                <IconButton
+                  icon={folded.includes(item.title) ? 'chevron-down' : 'chevron-up'}
+                  label={`${folded.includes(item.title) ? 'Show' : 'Hide'} ${item.title}`}
+                  onPress={() => setFolded(toggled(folded, item.title))}
+                />
+              }
+            />
           )
         }
       />

@@ -1,15 +1,17 @@
 import type { ReactElement } from 'react';
 import { View } from 'react-native';
-import { formatCount, formatPct, formatPower } from '../../../domain/format';
+import { formatCount, formatPct } from '../../../domain/format';
 import type { World } from '../../../domain/rankings/world';
 import { sharePct } from '../../../domain/sum';
 import { useGoTo } from '../navigation/useGoTo';
 import { FuelMixBar } from '../shared/Bars';
 import { RowsCard } from '../shared/Card';
+import { powerFormatFor } from '../shared/charts/scales';
 import { ListRow } from '../shared/ListRow';
 
 export function CapacityByContinent({ world }: { world: World }): ReactElement {
   const goTo = useGoTo();
+  const format = powerFormatFor(world.capacityMw);
   return (
     <RowsCard>
       {world.continents.map(({ continent, capacityMw, operatingCount, mwByFuel }, _, [largest]) => (
@@ -18,7 +20,7 @@ export function CapacityByContinent({ world }: { world: World }): ReactElement {
           testID={`continent:${continent}`}
           title={continent}
           subtitle={formatCount(operatingCount, 'plant')}
-          value={formatPower(capacityMw)}
+          value={format(capacityMw)}
           valueCaption={formatPct(sharePct(capacityMw, world.capacityMw))}
           onPress={() => goTo.filterOnMap({ continents: [continent] })}
         >

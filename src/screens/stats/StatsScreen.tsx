@@ -7,6 +7,7 @@ import { Card, RowsCard } from '../shared/Card';
 import { CapacityByFuel } from '../shared/charts/CapacityByFuel';
 import { Fact } from '../shared/Fact';
 import { Figures } from '../shared/Figures';
+import { Muted } from '../shared/Muted';
 import { Screen } from '../shared/Screen';
 import { Section } from '../shared/Section';
 import { DatasetCard } from '../sources/DatasetCard';
@@ -45,6 +46,9 @@ export function StatsScreen(): ReactElement {
           mwByFuel={world.mwByFuel}
           onPressFuel={(fuel) => goTo.filterOnMap({ fuels: [fuel] })}
         />
+        <Muted>
+          Batteries and the smallest plants come from an older list, so many are missing.
+        </Muted>
       </Section>
       <Section title="Capacity by continent" caption="Split by fuel, in the colours above">
         <CapacityByContinent world={world} />

@@ -1,5 +1,4 @@
 import { useState, type ReactElement } from 'react';
-import { formatPower } from '../../../domain/format';
 import { COAL_HORIZON_YEARS, coalPhaseOutOf } from '../../../domain/rankings/coal';
 import { coalTable } from '../../../domain/rankings/tables';
 import { toggled } from '../../../domain/toggled';
@@ -8,6 +7,7 @@ import { useDataset } from '../../services/dataset/useDataset';
 import { useAppTheme } from '../../theme';
 import { useGoTo } from '../navigation/useGoTo';
 import { ProportionBar } from '../shared/Bars';
+import { powerFormatFor } from '../shared/charts/scales';
 import { Chip, Chips } from '../shared/Chip';
 import { HeaderExport } from '../shared/HeaderExport';
 import { CoalPanel } from '../shared/rankings/CoalPanel';
@@ -22,8 +22,9 @@ export function CoalPhaseOut(): ReactElement {
   const dataset = useDataset();
   const currentYear = useCurrentYear();
   const [openCodes, setOpenCodes] = useState<string[]>([]);
-  const { countries } = coalPhaseOutOf(dataset, currentYear);
+  const { world, countries } = coalPhaseOutOf(dataset, currentYear);
   const withCoal = countries.filter(({ fleet }) => fleet.operatingMw + fleet.mothballedMw > 0);
+  const format = powerFormatFor(world.operatingMw);
   const exits = countries.filter(({ exitYear }) => exitYear !== null);
 
   const header = (
@@ -72,12 +73,12 @@ export function CoalPhaseOut(): ReactElement {
               rank={index + 1}
               subtitle={
                 fleet.operatingMw > 0
-                  ? `Est. ${formatPower(fleet.retiringMw)} retiring within ${COAL_HORIZON_YEARS} years`
-                  : `${formatPower(fleet.mothballedMw)} mothballed`
+                  ? `Est. ${format(fleet.retiringMw)} retiring within ${COAL_HORIZON_YEARS} years`
+                  : `${format(fleet.mothballedMw)} mothballed`
               }
               label="Operating coal"
-              figure={formatPower(fleet.operatingMw)}
-              figureWidth={76}
+              figure={format(fleet.operatingMw)}
+              figureWidth={84}
               isOpen={openCodes.includes(country.code)}
               onToggle={() => setOpenCodes(toggled(openCodes, country.code))}
               details={<CoalPanel key={country.code} coal={coal} />}

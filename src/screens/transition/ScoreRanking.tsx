@@ -1,6 +1,6 @@
 import { useState, type ReactElement } from 'react';
 import { formatPct, formatPower } from '../../../domain/format';
-import { coverageCaveatsOf } from '../../../domain/rankings/caveats';
+import { scoreCaveatsOf } from '../../../domain/rankings/caveats';
 import { MIN_RANKED_MW } from '../../../domain/rankings/countries';
 import { countryRankingTable } from '../../../domain/rankings/tables';
 import { transitionRanking, transitionsOf } from '../../../domain/rankings/transition';
@@ -11,11 +11,10 @@ import { useDataset } from '../../services/dataset/useDataset';
 import { EmptyState } from '../shared/EmptyState';
 import { HeaderExport } from '../shared/HeaderExport';
 import { CaveatBadges } from '../shared/rankings/Caveats';
-import { ListIntro } from '../shared/rankings/ListIntro';
+import { ListHeading } from '../shared/rankings/ListIntro';
 import { formatScore, ScoreBar, ScoreParts } from '../shared/rankings/ScoreParts';
 import { ListScreen } from '../shared/Screen';
 import { SearchField } from '../shared/SearchField';
-import { Section } from '../shared/Section';
 import { OpeningRow } from './OpeningRow';
 
 export function ScoreRanking(): ReactElement {
@@ -38,14 +37,12 @@ export function ScoreRanking(): ReactElement {
         data={ranking.filter((country) => matches.has(country))}
         keyExtractor={({ code }) => code}
         ListHeaderComponent={
-          <ListIntro>
-            <Section
-              title="Transition score"
-              caption="Out of 100, from shares of listed capacity, not of generation. Tap a score for its three parts."
-            >
-              <SearchField placeholder="Find a country" value={query} onChangeText={setQuery} />
-            </Section>
-          </ListIntro>
+          <ListHeading
+            title="Transition score"
+            caption="Out of 100, from shares of capacity, not of generation. Rooftop solar is not counted. Tap a score for its three parts."
+          >
+            <SearchField placeholder="Find a country" value={query} onChangeText={setQuery} />
+          </ListHeading>
         }
         ListEmptyComponent={
           <EmptyState
@@ -69,7 +66,7 @@ export function ScoreRanking(): ReactElement {
               details={<ScoreParts transition={transition} />}
             >
               <ScoreBar transition={transition} />
-              <CaveatBadges caveats={coverageCaveatsOf(country)} />
+              <CaveatBadges caveats={scoreCaveatsOf(country)} />
             </OpeningRow>
           );
         }}

@@ -28,10 +28,19 @@ export function Axes({ plot, unit }: { plot: Plot; unit: string }): ReactElement
           </Text>
         </Fragment>
       ))}
-      {plot.xTicks.map(({ text, position: x }) => (
-        <Text key={x} x={x} y={PLOT_HEIGHT - space.xs} textAnchor="middle">
-          {text}
-        </Text>
+      {plot.xTicks.map(({ text, position: x, textPosition }) => (
+        <Fragment key={x}>
+          <Line
+            x1={x}
+            x2={x}
+            y1={plot.bottom}
+            y2={plot.bottom + space.xs}
+            stroke={colors.outline}
+          />
+          <Text x={textPosition} y={PLOT_HEIGHT - space.xs} textAnchor="middle">
+            {text}
+          </Text>
+        </Fragment>
       ))}
     </G>
   );

@@ -1,11 +1,12 @@
 import type { ReactElement } from 'react';
 import { Rect } from 'react-native-svg';
-import { useAppTheme } from '../../../theme';
+import { space } from '../../../theme';
 import { ChartFrame, type MarksProps } from './ChartFrame';
-import type { ChartProps } from './series';
+import { Cursor } from './Cursor';
+import { totalAt, type ChartProps } from './series';
 
-const MAX_BAND_WIDTH = 56;
-const BAR_SHARE_OF_BAND = 0.72;
+const MAX_BAR_WIDTH = 40;
+const BAR_SHARE_OF_STEP = 0.72;
 
 /** One stacked bar for each period. */
 export function BarChart(chart: ChartProps): ReactElement {
@@ -13,20 +14,11 @@ export function BarChart(chart: ChartProps): ReactElement {
 }
 
 function Bars({ chart, plot, selectedStep }: MarksProps): ReactElement {
-  const { colors } = useAppTheme();
   const { x, y, spans } = plot;
-  const bandWidth = Math.min(plot.stepWidth, MAX_BAND_WIDTH);
-  const barWidth = bandWidth * BAR_SHARE_OF_BAND;
+  const barWidth = Math.min(plot.stepWidth * BAR_SHARE_OF_STEP, MAX_BAR_WIDTH);
+  const selectedTop = y(totalAt(chart.series, selectedStep) ?? 0);
   return (
     <>
-      <Rect
-        x={x(selectedStep) - bandWidth / 2}
-        y={plot.top}
-        width={bandWidth}
-        height={plot.bottom - plot.top}
-        fill={colors.primary}
-        fillOpacity={0.12}
-      />
       {chart.series.flatMap(({ key, color }, layer) =>
         spans[layer].map((span, step) => {
           if (!span || span[0] === span[1]) return null;
@@ -44,6 +36,7 @@ function Bars({ chart, plot, selectedStep }: MarksProps): ReactElement {
           );
         }),
       )}
+      <Cursor plot={plot} step={selectedStep} bottom={selectedTop - space.xs} />
     </>
   );
 }

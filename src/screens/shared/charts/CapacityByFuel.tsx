@@ -1,14 +1,16 @@
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { Text } from 'react-native-paper';
-import { formatPct, formatPower } from '../../../../domain/format';
+import { formatPct } from '../../../../domain/format';
 import { FUEL_PROFILES, rankFuels, type Fuel, type MwByFuel } from '../../../../domain/fuels';
+import { sharePct, sumOf } from '../../../../domain/sum';
 import { space, tabular, TOUCH_TARGET, useAppTheme } from '../../../theme';
 import { RowsCard } from '../Card';
 import { FuelIcon } from '../FuelIcon';
 import { Muted } from '../Muted';
 import { Tappable } from '../Tappable';
 import { RingChart } from './RingChart';
+import { powerFormatFor } from './scales';
 
 interface CapacityByFuelProps {
   mwByFuel: MwByFuel;
@@ -28,12 +30,13 @@ export function CapacityByFuel({
     value: mw,
   }));
   if (slices.length === 0) return null;
-  const totalMw = slices.reduce((sum, { value }) => sum + value, 0);
+  const totalMw = sumOf(slices, ({ value }) => value);
+  const format = powerFormatFor(totalMw);
 
   return (
     <RowsCard>
       <View style={styles.ring}>
-        <RingChart label="Capacity by fuel" slices={slices} format={formatPower} />
+        <RingChart label="Capacity by fuel" slices={slices} format={format} />
       </View>
       {slices.map(({ key: fuel, label, value: mw }) => (
         <Tappable
@@ -47,9 +50,9 @@ export function CapacityByFuel({
             {label}
           </Text>
           <Text variant="labelLarge" style={tabular}>
-            {formatPower(mw)}
+            {format(mw)}
           </Text>
-          <Muted style={styles.share}>{formatPct((100 * mw) / totalMw)}</Muted>
+          <Muted style={styles.share}>{formatPct(sharePct(mw, totalMw))}</Muted>
         </Tappable>
       ))}
     </RowsCard>

@@ -5,6 +5,7 @@ import { Gesture, GestureDetector } from 'react-native-gesture-handler';
 import { Text } from 'react-native-paper';
 import Svg, { Path } from 'react-native-svg';
 import { formatPct } from '../../../../domain/format';
+import { sharePct, sumOf } from '../../../../domain/sum';
 import { useAppTheme } from '../../../theme';
 import { Muted } from '../Muted';
 
@@ -33,8 +34,8 @@ export function RingChart({ label, slices, format }: RingChartProps): ReactEleme
   const { colors } = useAppTheme();
   const [selectedKey, setSelectedKey] = useState<string>();
   const selected = slices.find(({ key }) => key === selectedKey);
-  const total = slices.reduce((sum, { value }) => sum + value, 0);
-  const shareOf = ({ value }: Slice): string => formatPct((100 * value) / total);
+  const total = sumOf(slices, ({ value }) => value);
+  const shareOf = ({ value }: Slice): string => formatPct(sharePct(value, total));
   const arcs = pie<Slice>()
     .sort(null)
     .value(({ value }) => value)([...slices]);

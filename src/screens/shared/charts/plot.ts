@@ -5,6 +5,7 @@ import { highestOf, stackSeries, type ChartProps, type Span } from './series';
 
 export const PLOT_HEIGHT = 196;
 export const AXIS_FONT_SIZE = 11;
+export const CURSOR_RADIUS = 4;
 
 /** SVG text cannot be measured before it is drawn. No digit of our typeface is wider than this. */
 const CHARACTER_WIDTH = 7.2;
@@ -17,6 +18,9 @@ interface Tick {
   position: number;
 }
 
+/** Its text moves off its position where it would leave the chart. */
+type XTick = Tick & { textPosition: number };
+
 /** Where everything in a chart goes, in points. */
 export interface Plot {
   left: number;
@@ -28,7 +32,7 @@ export interface Plot {
   y: ScaleLinear<number, number>;
   stepWidth: number;
   spans: (Span | null)[][];
-  xTicks: Tick[];
+  xTicks: XTick[];
   yTicks: Tick[];
 }
 
@@ -51,26 +55,27 @@ export function layOutPlot(
     .map((value) => ({ text: formatNumber(value / valuesPerUnit, 4), position: y(value) }));
 
   const left = widthOf(yTicks.map(({ text }) => text)) + space.sm;
+  const right = width - CURSOR_RADIUS;
   const overhang = spacing === 'bands' ? 0.5 : 0;
-  const x = scaleLinear([-overhang, steps.length - 1 + overhang], [left, width]);
+  const x = scaleLinear([-overhang, steps.length - 1 + overhang], [left, right]);
   const named = steps.flatMap(({ label, tick = label }, step) =>
     tick === null ? [] : { text: tick, position: x(step) },
   );
   const xTicks = thinOut(named, width);
-  return { left, right: width, top, bottom, x, y, stepWidth: x(1) - x(0), spans, xTicks, yTicks };
+  return { left, right, top, bottom, x, y, stepWidth: x(1) - x(0), spans, xTicks, yTicks };
 }
 
-/** Every nth tick, for the smallest n that keeps their texts apart and inside the chart. */
-function thinOut(ticks: readonly Tick[], width: number): Tick[] {
+/** The last tick and every nth before it, for the smallest n that keeps their texts apart. */
+function thinOut(ticks: readonly Tick[], width: number): XTick[] {
   const textWidth = widthOf(ticks.map(({ text }) => text));
-  const inside = ticks.map(({ text, position }) => ({
-    text,
-    position: Math.min(position, width - textWidth / 2),
+  const inside = ticks.map((tick) => ({
+    ...tick,
+    textPosition: Math.min(tick.position, width - textWidth / 2),
   }));
   for (let stride = 1; stride < inside.length; stride++) {
-    const kept = inside.filter((_, at) => at % stride === 0);
-    const gaps = kept.slice(1).map(({ position }, at) => position - kept[at].position);
-    if (gaps.every((gap) => gap >= textWidth + space.xs * stride)) return kept;
+    const kept = inside.filter((_, at) => (inside.length - 1 - at) % stride === 0);
+    const gaps = kept.slice(1).map(({ textPosition }, at) => textPosition - kept[at].textPosition);
+    if (gaps.every((gap) => gap >= textWidth + space.xs)) return kept;
   }
-  return inside.slice(0, 1);
+  return inside.slice(-1);
 }

@@ -1,18 +1,17 @@
 import type { ReactElement } from 'react';
-import { formatPower } from '../../../../domain/format';
+import { FUEL_PROFILES } from '../../../../domain/fuels';
 import {
   COAL_HORIZON_YEARS,
   coalPhaseOutOf,
   type CountryCoal,
 } from '../../../../domain/rankings/coal';
-import { FUEL_PROFILES } from '../../../../domain/fuels';
 import { MAX_YEARS_PAST } from '../../../../domain/retirement';
 import { useCurrentYear } from '../../../services/clock';
 import { useDataset } from '../../../services/dataset/useDataset';
 import { useAppTheme } from '../../../theme';
 import { Card, RowsCard } from '../Card';
 import { BarChart } from '../charts/BarChart';
-import { inPowerUnits, yearStep } from '../charts/scales';
+import { inPowerUnits, powerFormatFor, yearStep } from '../charts/scales';
 import { Fact } from '../Fact';
 
 const LIFE_YEARS = FUEL_PROFILES.coal.typicalLifetimeYears;
@@ -23,6 +22,7 @@ export function CoalPanel({ coal }: { coal?: CountryCoal }): ReactElement {
   const currentYear = useCurrentYear();
   const { world, closureYears } = coalPhaseOutOf(useDataset(), currentYear);
   const fleet = coal?.fleet ?? world;
+  const format = powerFormatFor(fleet.operatingMw);
   const isRunning = fleet.operatingMw > 0;
   const targetYear = coal?.country.coalPhaseOutYear;
   const isLate = isRunning && !!targetYear && targetYear < currentYear;
@@ -32,38 +32,36 @@ export function CoalPanel({ coal }: { coal?: CountryCoal }): ReactElement {
   return (
     <>
       <RowsCard>
-        <Fact label="Operating" value={formatPower(fleet.operatingMw)} />
+        <Fact label="Operating" value={format(fleet.operatingMw)} />
         {isRunning && (
           <Fact
             label={`Retiring within ${COAL_HORIZON_YEARS} years`}
-            value={formatPower(fleet.retiringMw)}
+            value={format(fleet.retiringMw)}
             basis={`Estimated: units ${LIFE_YEARS - COAL_HORIZON_YEARS} to ${LIFE_YEARS + MAX_YEARS_PAST} years old, against a typical life of ${LIFE_YEARS}`}
           />
         )}
         {isRunning && (
           <Fact
             label={`Over ${MAX_YEARS_PAST} years past typical life`}
-            value={formatPower(fleet.longPastMw)}
-            basis="Older still, and not counted as retiring"
+            value={format(fleet.longPastMw)}
+            basis="Still operating, and not counted as retiring"
           />
         )}
         {isRunning && (
           <Fact
             label="Announced closures"
-            value={formatPower(fleet.announcedMw)}
+            value={format(fleet.announcedMw)}
             basis={`${currentYear} to ${currentYear + COAL_HORIZON_YEARS}, units of any age`}
           />
         )}
         {fleet.announcedPassedMw > 0 && (
           <Fact
             label="Announced date passed"
-            value={formatPower(fleet.announcedPassedMw)}
+            value={format(fleet.announcedPassedMw)}
             basis="Not listed as closed"
           />
         )}
-        {fleet.mothballedMw > 0 && (
-          <Fact label="Mothballed" value={formatPower(fleet.mothballedMw)} />
-        )}
+        {fleet.mothballedMw > 0 && <Fact label="Mothballed" value={format(fleet.mothballedMw)} />}
         {coal?.exitYear && (
           <Fact
             label="Last coal plant closed"

@@ -8,12 +8,17 @@ export function ListIntro({ children }: { children: ReactNode }): ReactElement {
   return <View style={styles.intro}>{children}</View>;
 }
 
-export function ListHeading({ title, caption }: { title: string; caption: string }): ReactElement {
+interface ListHeadingProps {
+  title: string;
+  caption: string;
+  action?: ReactNode;
+  children?: ReactNode;
+}
+
+export function ListHeading({ children, ...heading }: ListHeadingProps): ReactElement {
   return (
     <ListIntro>
-      <Section title={title} caption={caption}>
-        {null}
-      </Section>
+      <Section {...heading}>{children}</Section>
     </ListIntro>
   );
 }

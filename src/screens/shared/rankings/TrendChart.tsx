@@ -37,7 +37,7 @@ export function TrendChart({ trend, period }: TrendChartProps): ReactElement {
   const initialStep = periods
     .map(
       ({ isPartial }, at) =>
-        !(isPartial && period === 'year') && series.some(({ values }) => values[at] > 0),
+        !(isPartial && period === 'year') && series.some(({ values }) => values[at]),
     )
     .lastIndexOf(true);
 

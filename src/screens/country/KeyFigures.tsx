@@ -8,7 +8,7 @@ import { Fact } from '../shared/Fact';
 import { CaveatNote } from '../shared/rankings/Caveats';
 import { Section } from '../shared/Section';
 
-export function CountryFacts({ country }: { country: Country }): ReactElement {
+export function KeyFigures({ country }: { country: Country }): ReactElement {
   const coverage = coverageOf(country);
   const generation = generationSharesOf(country);
   return (
@@ -20,7 +20,7 @@ export function CountryFacts({ country }: { country: Country }): ReactElement {
           <Fact
             label="Renewable share of capacity"
             value={formatPct(country.renewableSharePct)}
-            basis="Listed plants. Storage is not renewable."
+            basis="Listed plants only"
           />
           {generation && (
             <Fact
