@@ -3,9 +3,11 @@ import {
   equivalentsOf,
   lifetimeCo2ByUnitT,
   lifetimeCo2T,
+  likelyAnnualCo2T,
   yearsInService,
   type FactorValues,
 } from './emissions';
+import { formatCo2Range } from './format';
 import type { Plant } from './plant';
 import type { Calculation, Content } from './saved/items';
 import { parseDecimal } from './typedNumber';
@@ -15,7 +17,7 @@ export type FactorName = keyof FactorValues;
 /** A calculation's inputs and results. */
 export type Estimate = Omit<Content<Calculation>, 'kind' | 'plant' | 'datasetVersion'>;
 
-export interface Outcome {
+interface Outcome {
   /** Null exactly when there is an error. */
   estimate: Estimate | null;
   errors: Partial<Record<FactorName, string>>;
@@ -72,6 +74,13 @@ export function calculate(
 export function unitHint({ emissionFactor }: FactorValues): string | null {
   if (emissionFactor <= PLAUSIBLE_EMISSION_FACTOR) return null;
   return 'That is very high. The unit is t/MWh, not g/kWh: 900 g/kWh is 0.9 t/MWh.';
+}
+
+/** The likely range was measured for our own estimate, and says nothing about any other. */
+export function likelyRangeNote(plant: Plant, estimate: Estimate): string | null {
+  const rangeT = likelyAnnualCo2T(plant);
+  if (!rangeT || estimate.annualT !== annualCo2T(plant.capacityMw, plant.factors)) return null;
+  return `Likely ${formatCo2Range(rangeT)}, going by errors on US plants`;
 }
 
 export function isSameEstimate(fresh: Estimate, saved: Estimate): boolean {

@@ -5,7 +5,7 @@ import {
   likelyAnnualCo2T,
   yearsInService,
 } from './emissions';
-import { co2, formatCo2, formatNumber, megawatts, type Quantity } from './format';
+import { co2, formatCo2, formatCo2Range, formatNumber, megawatts, type Quantity } from './format';
 import type { Plant } from './plant';
 import { MAX_COMPARED, type PlantRef } from './saved/items';
 
@@ -16,8 +16,9 @@ export function compareSetProblem(plants: readonly PlantRef[]): string | null {
 
 interface Measure {
   label: string;
-  /** What the figures rest on. */
-  caption?: string;
+  /** The unit of every figure in the row, which a tight layout gives once. */
+  sharedUnit?: string;
+  isEstimate?: true;
   amountOf(plant: Plant, currentYear: number): number | null;
   quantityOf(amount: number): Quantity;
   /** Said in place of a figure that a plant does not have. */
@@ -29,33 +30,33 @@ interface Measure {
 const MEASURES: Measure[] = [
   {
     label: 'Capacity',
+    sharedUnit: 'MW',
     amountOf: (plant) => plant.capacityMw,
     quantityOf: megawatts,
     absent: 'Unknown',
   },
   {
     label: 'Age',
+    sharedUnit: 'years',
     amountOf: yearsInService,
     quantityOf: (years) => ({ value: formatNumber(years), unit: years === 1 ? 'year' : 'years' }),
     absent: 'Unknown',
+    asideOf: ({ retiredYear }) => (retiredYear === null ? null : `closed in ${retiredYear}`),
   },
   {
     label: 'Annual CO₂',
-    caption: 'estimated',
+    isEstimate: true,
     amountOf: currentAnnualCo2T,
     quantityOf: co2,
     absent: 'Not running',
     asideOf(plant) {
       const range = likelyAnnualCo2T(plant);
-      return (
-        range &&
-        `likely ${range.map((endT) => formatCo2(Number(endT.toPrecision(2)))).join(' to ')}`
-      );
+      return range && `likely ${formatCo2Range(range)}`;
     },
   },
   {
     label: 'Lifetime CO₂',
-    caption: 'estimated, to date',
+    isEstimate: true,
     amountOf: lifetimeCo2T,
     quantityOf: co2,
     absent: 'Unknown',
@@ -67,13 +68,16 @@ const MEASURES: Measure[] = [
 ];
 
 /** One plant's figure, and its size beside the largest in the row, from 0 to 1. */
-export interface ComparedCell {
+interface ComparedCell {
   quantity: Quantity | null;
   fraction: number;
   aside: string | null;
 }
 
-export interface ComparedRow extends Pick<Measure, 'label' | 'caption' | 'absent'> {
+export interface ComparedRow extends Pick<
+  Measure,
+  'label' | 'sharedUnit' | 'isEstimate' | 'absent'
+> {
   cells: ComparedCell[];
 }
 
@@ -92,7 +96,13 @@ export function comparePlants(plants: readonly Plant[], currentYear: number): Co
 }
 
 const GENERIC_ENDING =
-  / ((nuclear|geothermal|thermal) )?(power (station|plant)s?|hydroelectric plant|(solar|wind) farm)$/i;
+  / ((nuclear|geothermal|thermal) )?(power (station|plant)s?|hydroelectric plant|(solar|wind) (farm|project))$/i;
 
 /** For a narrow column: "Drax" for "Drax power station". */
 export const shortNameOf = ({ name }: PlantRef): string => name.replace(GENERIC_ENDING, '');
+
+/** Such as "Drax vs Neurath" or "Drax and 3 others". */
+export function titleOf(plants: readonly PlantRef[]): string {
+  const names = plants.map(shortNameOf);
+  return names.length > 2 ? `${names[0]} and ${names.length - 1} others` : names.join(' vs ');
+}

@@ -1,10 +1,17 @@
 import type { Dataset } from '../dataset/dataset';
+import { textReader } from '../dataset/textColumn';
 import { totalsOf, type Totals } from '../totals';
 import type { PlantRef } from './items';
 
 type Renames = Pick<Dataset, 'currentId'>;
 
 export const refOf = ({ id, name }: PlantRef): PlantRef => ({ id, name });
+
+export function refsAt(dataset: Dataset, rows: readonly number[]): PlantRef[] {
+  const idAt = textReader(dataset.ids);
+  const nameAt = textReader(dataset.names);
+  return rows.map((row) => ({ id: idAt(row), name: nameAt(row) }));
+}
 
 /** Each plant once. Ids that a later dataset has mapped to one are the same plant. */
 export function distinctPlants(dataset: Renames, plants: readonly PlantRef[]): PlantRef[] {

@@ -55,7 +55,6 @@ export function FactorField({
       help={isOverridden ? `Your value. ${basisOf(factors)}: ${factors[name]}` : basisOf(factors)}
       inputMode="decimal"
       enterKeyHint="done"
-      selectTextOnFocus
       onChangeText={onChange}
       trailing={
         <>

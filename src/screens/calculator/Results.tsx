@@ -1,4 +1,4 @@
-import type { ReactElement } from 'react';
+import { useState, type ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { Divider, Text } from 'react-native-paper';
 import type { Estimate } from '../../../domain/calculator';
@@ -16,21 +16,41 @@ type Props = { estimate: Estimate | null };
 
 const NO_FIGURE = '–';
 
-const tonnes = (amountT: number): string => `${formatNumber(amountT)} t`;
+/** In characters, on a 320-point screen. */
+const LONGEST_LARGE_FIGURE = 13;
+
+const tonnes = (amountT: number): string => `${formatNumber(amountT)}\u00a0t`;
+
+interface ResultsProps extends Props {
+  isOperating: boolean;
+  /** How far to trust the annual figure. */
+  trust?: string | null;
+}
 
 /** Exact figures, each above the sum that gives it. */
-export function Results({ estimate, isOperating }: Props & { isOperating: boolean }): ReactElement {
-  const [lifetime, lifetimeBasis] = estimate ? lifetimeOf(estimate) : [NO_FIGURE, ' '];
+export function Results({ estimate, isOperating, trust }: ResultsProps): ReactElement {
+  // The card keeps its height while it has no figures, or the field being edited would jump.
+  const [minHeight, setMinHeight] = useState(0);
+  const annual = estimate ? tonnes(estimate.annualT) : NO_FIGURE;
+  const [lifetime, lifetimeBasis] = estimate ? lifetimeOf(estimate) : [NO_FIGURE, ''];
   return (
-    <Card>
+    <Card
+      style={!estimate && { minHeight }}
+      onLayout={({ nativeEvent }) => setMinHeight(nativeEvent.layout.height)}
+    >
       <View accessible testID="annual">
         <Muted variant="labelMedium">
           Annual CO₂{isOperating ? '' : ' when it ran'}, estimated
         </Muted>
-        <Text variant="displaySmall" maxFontSizeMultiplier={1.1} style={tabular}>
-          {estimate ? tonnes(estimate.annualT) : NO_FIGURE}
+        <Text
+          variant={annual.length > LONGEST_LARGE_FIGURE ? 'headlineSmall' : 'displaySmall'}
+          maxFontSizeMultiplier={1.1}
+          style={tabular}
+        >
+          {annual}
         </Text>
         <Muted>{estimate ? formulaOf(estimate) : 'Correct the factor below'}</Muted>
+        {trust ? <Muted>{trust}</Muted> : null}
       </View>
       <Divider />
       <View accessible testID="lifetime" style={styles.lifetime}>
@@ -60,7 +80,7 @@ function lifetimeOf(estimate: Estimate): [figure: string, basis: string] {
     return ['Lifetime unavailable', `The ${unknown} year is not known`];
   }
   const size = status === 'retired' ? 'until it closed, at full size' : 'at today’s size';
-  const byUnit = lifetimeByUnitT ? `. Unit by unit: ${tonnes(lifetimeByUnitT)}` : '';
+  const byUnit = lifetimeByUnitT ? `\nUnit by unit: ${tonnes(lifetimeByUnitT)}` : '';
   return [tonnes(lifetimeT), `${formatCount(yearsInService, 'year')} ${size}${byUnit}`];
 }
 

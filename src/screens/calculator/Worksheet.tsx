@@ -1,6 +1,12 @@
 import { useState, type ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { calculate, isSameEstimate, unitHint, type FactorName } from '../../../domain/calculator';
+import {
+  calculate,
+  isSameEstimate,
+  likelyRangeNote,
+  unitHint,
+  type FactorName,
+} from '../../../domain/calculator';
 import type { Plant } from '../../../domain/plant';
 import type { Calculation } from '../../../domain/saved/items';
 import { refOf } from '../../../domain/saved/plantRefs';
@@ -40,7 +46,11 @@ export function Worksheet({ plant, saved }: WorksheetProps): ReactElement {
   return (
     <>
       <View style={styles.sheet}>
-        <Results estimate={estimate} isOperating={(kept ?? plant).status === 'operating'} />
+        <Results
+          estimate={estimate}
+          isOperating={(kept ?? plant).status === 'operating'}
+          trust={estimate && likelyRangeNote(plant, estimate)}
+        />
         {kept && fresh && !isSameEstimate(fresh, kept) && (
           <>
             <Note tone="caution">

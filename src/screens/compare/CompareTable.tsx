@@ -16,6 +16,8 @@ import { Tappable } from '../shared/Tappable';
 
 /** Four of these fit a 320-point screen. With large text they grow, and the table scrolls sideways. */
 const MIN_COLUMN_WIDTH = 68;
+/** What "22,500 MW" or a long word needs. */
+const ROOMY_COLUMN_WIDTH = 110;
 const BAR_HEIGHT = 36;
 
 interface CompareTableProps {
@@ -26,7 +28,9 @@ interface CompareTableProps {
 /** A column for each plant, and a small bar chart for each measure. */
 export function CompareTable({ plants, onRemove }: CompareTableProps): ReactElement {
   const styles = useStyles();
-  const minWidth = plants.length * MIN_COLUMN_WIDTH * useWindowDimensions().fontScale;
+  const { width, fontScale } = useWindowDimensions();
+  const minWidth = plants.length * MIN_COLUMN_WIDTH * fontScale;
+  const isNarrow = width - 2 * space.lg < plants.length * ROOMY_COLUMN_WIDTH * fontScale;
   const rows = comparePlants(plants, useCurrentYear());
   return (
     <RowsCard>
@@ -35,12 +39,12 @@ export function CompareTable({ plants, onRemove }: CompareTableProps): ReactElem
           {plants.map((plant) => (
             <View key={plant.id} style={styles.column}>
               <RemoveButton plant={plant} onRemove={onRemove} />
-              <ColumnHead plant={plant} isNarrow={plants.length > 2} />
+              <ColumnHead plant={plant} isNarrow={isNarrow} />
             </View>
           ))}
         </View>
         {rows.map((row) => (
-          <Measure key={row.label} row={row} plants={plants} />
+          <Measure key={row.label} row={row} plants={plants} isNarrow={isNarrow} />
         ))}
       </ScrollView>
     </RowsCard>
@@ -64,6 +68,9 @@ function ColumnHead({ plant, isNarrow }: { plant: Plant; isNarrow: boolean }): R
         ))}
       </View>
       <Muted style={styles.small}>{FUEL_PROFILES[plant.fuel].label}</Muted>
+      <Muted numberOfLines={1} style={styles.small}>
+        {plant.countryName}
+      </Muted>
       {plant.status !== 'operating' && (
         <Muted style={[styles.small, styles.caution]}>{STATUS_LABELS[plant.status]}</Muted>
       )}
@@ -71,14 +78,22 @@ function ColumnHead({ plant, isNarrow }: { plant: Plant; isNarrow: boolean }): R
   );
 }
 
-function Measure({ row, plants }: { row: ComparedRow; plants: Plant[] }): ReactElement {
+interface MeasureProps {
+  row: ComparedRow;
+  plants: Plant[];
+  isNarrow: boolean;
+}
+
+function Measure({ row, plants, isNarrow }: MeasureProps): ReactElement {
   const styles = useStyles();
   const { colors } = useAppTheme();
+  const isUnitInLabel = isNarrow && row.sharedUnit !== undefined;
   return (
     <View style={styles.measure}>
       <Text variant="labelLarge" role="heading" aria-level={2} style={styles.label}>
         {row.label}
-        {row.caption && <Muted> {row.caption}</Muted>}
+        {isUnitInLabel && <Muted> in {row.sharedUnit}</Muted>}
+        {row.isEstimate && <Muted> estimated</Muted>}
       </Text>
       <View style={styles.columns}>
         {row.cells.map(({ quantity, fraction, aside }, at) => {
@@ -99,7 +114,8 @@ function Measure({ row, plants }: { row: ComparedRow; plants: Plant[] }): ReactE
               </View>
               <Text variant="titleSmall" style={styles.centred}>
                 {quantity?.value}
-                <Muted style={styles.unit}>{quantity ? ` ${quantity.unit}` : row.absent}</Muted>
+                {quantity && !isUnitInLabel && <Muted style={styles.unit}> {quantity.unit}</Muted>}
+                {!quantity && <Muted style={styles.unit}>{row.absent}</Muted>}
               </Text>
               {aside !== null && <Muted style={styles.small}>{aside}</Muted>}
             </View>

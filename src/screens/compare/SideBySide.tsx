@@ -1,6 +1,6 @@
 import { useMemo, useState, type ReactElement, type ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { compareSetProblem, shortNameOf } from '../../../domain/compare';
+import { compareSetProblem, titleOf } from '../../../domain/compare';
 import { lifetimeCo2T, yearsInService } from '../../../domain/emissions';
 import { plantTable } from '../../../domain/export/plantTable';
 import { rounded, type ExportColumns } from '../../../domain/export/table';
@@ -39,7 +39,7 @@ export function SideBySide({ plants, setPlants, name, children }: SideBySideProp
   const [sheet, setSheet] = useState<'add' | 'save' | 'share' | null>(null);
   const { rows, missing } = useMemo(() => locate(dataset, plants), [dataset, plants]);
   const shown = rows.map(dataset.plantAt);
-  const title = name ?? shown.map(shortNameOf).join(' vs ');
+  const title = name ?? titleOf(shown);
   const isEnough = shown.length >= MIN_COMPARED;
   const problem = compareSetProblem(plants);
 
@@ -97,8 +97,9 @@ export function SideBySide({ plants, setPlants, name, children }: SideBySideProp
         <>
           <CompareTable plants={shown} onRemove={remove} />
           <Muted>
-            Lifetime CO₂ is at today’s size. “By unit” counts each unit from its own start. A
-            retired plant’s age and lifetime stop at its closing year.
+            Likely ranges come from errors measured on US plants. Lifetime CO₂ is to date, at
+            today’s size, while “by unit” counts each unit’s own years. Age and lifetime stop when a
+            plant retires.
           </Muted>
         </>
       ) : (

@@ -2,8 +2,8 @@ import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { Text } from 'react-native-paper';
 import { plantTable } from '../../../domain/export/plantTable';
-import { co2, formatCount, formatPct, power } from '../../../domain/format';
-import { FUEL_PROFILES, rankFuels } from '../../../domain/fuels';
+import { co2, formatCount, formatNumber, formatPct, power } from '../../../domain/format';
+import { FUEL_PROFILES, FUELS } from '../../../domain/fuels';
 import type { PlantList } from '../../../domain/saved/items';
 import { totalsOfLocated, type Located } from '../../../domain/saved/plantRefs';
 import type { Totals } from '../../../domain/totals';
@@ -40,23 +40,19 @@ export function ListSummary({ list, located, onAdd }: ListSummaryProps): ReactEl
   return (
     <View style={styles.summary}>
       <ItemHeading item={list} />
-      {count > 0 && (
-        <>
-          <TotalsCard totals={totalsOfLocated(dataset, located)} count={count} />
-          <ActionTiles>
-            <ActionTile icon="plus" label="Add plants" onPress={onAdd} />
-            <ActionTile icon="map-outline" label="Show on map" onPress={showOnMap} />
-            <ActionTile
-              icon="tray-arrow-down"
-              label="Export CSV"
-              onPress={() => exportCsv(list.name, plantTable(dataset, located.rows))}
-            />
-          </ActionTiles>
-          <Text variant="titleLarge" role="heading" aria-level={2} style={styles.count}>
-            {formatCount(count, 'plant')}
-          </Text>
-        </>
-      )}
+      <TotalsCard totals={totalsOfLocated(dataset, located)} count={count} />
+      <ActionTiles>
+        <ActionTile icon="plus" label="Add plants" onPress={onAdd} />
+        <ActionTile icon="map-outline" label="Show on map" onPress={showOnMap} />
+        <ActionTile
+          icon="tray-arrow-down"
+          label="Export CSV"
+          onPress={() => exportCsv(list.name, plantTable(dataset, located.rows))}
+        />
+      </ActionTiles>
+      <Text variant="titleLarge" role="heading" aria-level={2} style={styles.count}>
+        {formatCount(count, 'plant')}
+      </Text>
     </View>
   );
 }
@@ -75,12 +71,14 @@ function TotalsCard({ totals, count }: { totals: Totals; count: number }): React
         <>
           <FuelMixBar mwByFuel={mwByFuel} />
           <View style={styles.legend} testID="fuel-mix">
-            {rankFuels(mwByFuel).map(({ fuel, mw }) => (
+            {FUELS.filter((fuel) => mwByFuel[fuel] > 0).map((fuel) => (
               <View key={fuel} style={styles.fuel}>
                 <FuelIcon fuel={fuel} size={18} />
                 <Muted>
                   {FUEL_PROFILES[fuel].label}{' '}
-                  <Text variant="labelMedium">{formatPct((100 * mw) / capacityMw)}</Text>
+                  <Text variant="labelMedium">
+                    {formatPct((100 * mwByFuel[fuel]) / capacityMw)}
+                  </Text>
                 </Muted>
               </View>
             ))}
@@ -89,8 +87,7 @@ function TotalsCard({ totals, count }: { totals: Totals; count: number }): React
       )}
       {operatingCount < count && (
         <Muted>
-          Totals count operating plants only, and leave out{' '}
-          {formatCount(count - operatingCount, 'other')}.
+          Totals count {formatCount(operatingCount, 'operating plant')} of {formatNumber(count)}.
         </Muted>
       )}
     </Card>

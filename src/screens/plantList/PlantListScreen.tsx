@@ -6,12 +6,12 @@ import { sortRows } from '../../../domain/sort';
 import { useDataset } from '../../services/dataset/useDataset';
 import { useSavedActions, useSavedItem } from '../../services/saved/useSaved';
 import type { ScreenProps } from '../navigation/routes';
-import { ItemGone } from '../saved/ItemPage';
+import { ItemGone, ItemHeading } from '../saved/ItemPage';
 import { useUndoable } from '../saved/useUndoable';
 import { AddPlantsSheet } from '../shared/AddPlantsSheet';
 import { EmptyState } from '../shared/EmptyState';
 import { MissingPlantRow, RemovablePlantRow } from '../shared/RemovableRows';
-import { ListScreen } from '../shared/Screen';
+import { ListScreen, Screen } from '../shared/Screen';
 import { ListSummary } from './ListSummary';
 
 export function PlantListScreen({ route }: ScreenProps<'PlantList'>): ReactElement {
@@ -40,27 +40,31 @@ function ListPage({ list }: { list: PlantList }): ReactElement {
 
   return (
     <>
-      <ListScreen
-        data={entries}
-        keyExtractor={(entry) => (typeof entry === 'number' ? `row ${entry}` : entry.id)}
-        getItemType={(entry) => typeof entry}
-        ListHeaderComponent={<ListSummary list={list} located={located} onAdd={startAdding} />}
-        ListEmptyComponent={
+      {entries.length === 0 ? (
+        <Screen>
+          <ItemHeading item={list} />
           <EmptyState
             icon="playlist-plus"
             title="No plants in this list"
-            text="Search for plants here, or save them from a plant’s profile or a filter on the map."
+            text="Search for plants here, or save them from a plant’s profile or the map’s table."
             action={{ label: 'Add plants', onPress: startAdding }}
           />
-        }
-        renderItem={({ item }) =>
-          typeof item === 'number' ? (
-            <RemovablePlantRow plant={dataset.plantAt(item)} onRemove={removeWithUndo} />
-          ) : (
-            <MissingPlantRow plant={item} onRemove={removeWithUndo} />
-          )
-        }
-      />
+        </Screen>
+      ) : (
+        <ListScreen
+          data={entries}
+          keyExtractor={(entry) => (typeof entry === 'number' ? `row ${entry}` : entry.id)}
+          getItemType={(entry) => typeof entry}
+          ListHeaderComponent={<ListSummary list={list} located={located} onAdd={startAdding} />}
+          renderItem={({ item }) =>
+            typeof item === 'number' ? (
+              <RemovablePlantRow plant={dataset.plantAt(item)} onRemove={removeWithUndo} />
+            ) : (
+              <MissingPlantRow plant={item} onRemove={removeWithUndo} />
+            )
+          }
+        />
+      )}
       {isAdding && (
         <AddPlantsSheet
           chosen={list.plants}

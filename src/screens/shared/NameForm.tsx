@@ -38,7 +38,7 @@ export function NameForm({ suggestion = '', submitLabel, onSubmit }: NameFormPro
         value={name}
         error={failure ?? (name.trim() === '' ? null : nameProblem(name))}
         autoFocus
-        selectTextOnFocus
+        selectTextOnFocus={suggestion !== ''}
         enterKeyHint="done"
         submitBehavior="submit"
         onChangeText={(text) => {

@@ -4,7 +4,7 @@ import { messageOf } from '../../../domain/errors';
 import { formatCount } from '../../../domain/format';
 import type { SavedItem } from '../../../domain/saved/items';
 import { listSizeProblem } from '../../../domain/saved/limits';
-import { isAmong, refOf, withPlants } from '../../../domain/saved/plantRefs';
+import { isAmong, refsAt, withPlants } from '../../../domain/saved/plantRefs';
 import { useDataset } from '../../services/dataset/useDataset';
 import { useSaved, useSavedActions, useSavedItems } from '../../services/saved/useSaved';
 import { space } from '../../theme';
@@ -45,7 +45,7 @@ function ListChoice({ rows, suggestedName, onClose }: SaveToListSheetProps): Rea
   const isOpening = useSaved(({ status }) => status === 'opening');
   const [wantsNew, setWantsNew] = useState(false);
   const [failure, setFailure] = useState<string | null>(null);
-  const plants = useMemo(() => rows.map((row) => refOf(dataset.plantAt(row))), [dataset, rows]);
+  const plants = useMemo(() => refsAt(dataset, rows), [dataset, rows]);
 
   function finish({ id, name }: SavedItem): void {
     onClose();

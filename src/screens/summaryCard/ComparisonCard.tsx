@@ -2,13 +2,13 @@ import type { ReactElement } from 'react';
 import { View } from 'react-native';
 import { Text } from 'react-native-paper';
 import { comparePlants } from '../../../domain/compare';
-import { FUEL_PROFILES } from '../../../domain/fuels';
-import { STATUS_LABELS, type Plant } from '../../../domain/plant';
+import type { Plant } from '../../../domain/plant';
 import { useCurrentYear } from '../../services/clock';
 import { hairline, makeStyles, space, useAppTheme } from '../../theme';
 import { ProportionBar } from '../shared/Bars';
 import { FuelIcon } from '../shared/FuelIcon';
 import { Muted } from '../shared/Muted';
+import { captionOf } from './PlantCard';
 import { SummaryCard } from './SummaryCard';
 
 interface ComparisonCardProps {
@@ -25,14 +25,18 @@ export function ComparisonCard({ title, plants }: ComparisonCardProps): ReactEle
   const { colors } = useAppTheme();
   const measures = comparePlants(plants, useCurrentYear());
   return (
-    <SummaryCard plants={plants}>
-      <Text variant="headlineSmall">{title ?? `${plants.length} power plants compared`}</Text>
+    <SummaryCard
+      title={title ?? `${plants.length} power plants compared`}
+      color={colors.primary}
+      icon="scale-balance"
+      plants={plants}
+    >
       <View style={styles.table}>
         <View style={styles.line}>
-          {measures.map(({ label, caption }) => (
+          {measures.map(({ label, sharedUnit, isEstimate }) => (
             <Text key={label} variant="labelSmall" allowFontScaling={false} style={styles.head}>
               {label}
-              {caption && <Muted style={styles.small}>{'\n'}estimated</Muted>}
+              <Muted style={styles.small}>{`\n${isEstimate ? 'estimated' : sharedUnit}`}</Muted>
             </Text>
           ))}
         </View>
@@ -42,20 +46,19 @@ export function ComparisonCard({ title, plants }: ComparisonCardProps): ReactEle
               <FuelIcon fuel={plant.fuel} size={28} />
               <View style={styles.fill}>
                 <Text variant="labelLarge">{plant.name}</Text>
-                <Muted style={styles.small}>
-                  {FUEL_PROFILES[plant.fuel].label} · {plant.countryName}
-                  {plant.status !== 'operating' && ` · ${STATUS_LABELS[plant.status]}`}
-                </Muted>
+                <Muted style={styles.small}>{captionOf(plant)}</Muted>
               </View>
             </View>
             <View style={styles.line}>
-              {measures.map(({ label, cells }) => {
+              {measures.map(({ label, sharedUnit, cells }) => {
                 const { quantity, fraction } = cells[at];
                 return (
                   <View key={label} style={styles.cell}>
-                    <Text variant="labelMedium" allowFontScaling={false}>
-                      {quantity?.value}
-                      <Muted style={styles.small}>{quantity ? ` ${quantity.unit}` : '–'}</Muted>
+                    <Text variant="labelLarge" allowFontScaling={false}>
+                      {quantity?.value ?? '–'}
+                      {quantity && !sharedUnit && (
+                        <Muted style={styles.small}> {quantity.unit}</Muted>
+                      )}
                     </Text>
                     <ProportionBar fraction={fraction} color={colors.fuel[plant.fuel]} />
                   </View>
@@ -74,7 +77,7 @@ const useStyles = makeStyles(({ colors }) => ({
   line: { flexDirection: 'row', gap: space.sm },
   centred: { alignItems: 'center' },
   fill: { flex: 1 },
-  head: { flex: 1, lineHeight: 14 },
+  head: { flex: 1, alignSelf: 'flex-end', lineHeight: 14 },
   plant: {
     gap: space.sm,
     paddingTop: space.sm,

@@ -1,40 +1,41 @@
 import type { ReactElement } from 'react';
-import { View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import { Text } from 'react-native-paper';
 import { comparePlants } from '../../../domain/compare';
 import { FUEL_PROFILES } from '../../../domain/fuels';
-import type { Plant } from '../../../domain/plant';
+import { STATUS_LABELS, type Plant } from '../../../domain/plant';
 import { useCurrentYear } from '../../services/clock';
-import { hairline, makeStyles, space } from '../../theme';
-import { StatusBadge } from '../shared/Badge';
-import { FuelIcon } from '../shared/FuelIcon';
+import { fuelIcons, space, useAppTheme } from '../../theme';
 import { Muted } from '../shared/Muted';
 import { SummaryCard } from './SummaryCard';
 
+/** Such as "Coal · Poland", with the status of a plant that is not operating. */
+export function captionOf({ fuel, countryName, status }: Plant): string {
+  const caption = `${FUEL_PROFILES[fuel].label} · ${countryName}`;
+  return status === 'operating' ? caption : `${caption} · ${STATUS_LABELS[status]}`;
+}
+
 export function PlantCard({ plant }: { plant: Plant }): ReactElement {
-  const styles = useStyles();
+  const { colors } = useAppTheme();
   const rows = comparePlants([plant], useCurrentYear());
   return (
-    <SummaryCard plants={[plant]}>
-      <View style={styles.head}>
-        <FuelIcon fuel={plant.fuel} size={48} />
-        <View style={styles.titles}>
-          <Text variant="headlineSmall">{plant.name}</Text>
-          <Muted variant="bodyMedium">
-            {FUEL_PROFILES[plant.fuel].label} · {plant.countryName}
-          </Muted>
-          <StatusBadge status={plant.status} />
-        </View>
-      </View>
+    <SummaryCard
+      title={plant.name}
+      subtitle={captionOf(plant)}
+      color={colors.fuel[plant.fuel]}
+      icon={fuelIcons[plant.fuel]}
+      plants={[plant]}
+    >
       <View style={styles.figures}>
-        {rows.map(({ label, caption, absent, cells: [{ quantity }] }) => (
+        {rows.map(({ label, isEstimate, absent, cells: [{ quantity, aside }] }) => (
           <View key={label} style={styles.figure}>
             <Muted variant="labelMedium">{label}</Muted>
             <Text variant="headlineMedium">
               {quantity?.value}
               <Muted variant="labelLarge">{quantity ? ` ${quantity.unit}` : absent}</Muted>
             </Text>
-            {quantity && caption ? <Muted>{caption}</Muted> : null}
+            {quantity && isEstimate && <Muted>estimated</Muted>}
+            {aside !== null && <Muted>{aside}</Muted>}
           </View>
         ))}
       </View>
@@ -42,15 +43,7 @@ export function PlantCard({ plant }: { plant: Plant }): ReactElement {
   );
 }
 
-const useStyles = makeStyles(({ colors }) => ({
-  head: { flexDirection: 'row', alignItems: 'center', gap: space.md },
-  titles: { flex: 1, gap: 2 },
-  figures: { flexDirection: 'row', flexWrap: 'wrap', gap: space.md },
-  figure: {
-    flexBasis: '40%',
-    flexGrow: 1,
-    paddingTop: space.md,
-    borderTopColor: colors.outlineVariant,
-    borderTopWidth: hairline,
-  },
-}));
+const styles = StyleSheet.create({
+  figures: { flexDirection: 'row', flexWrap: 'wrap', columnGap: space.sm, rowGap: space.lg },
+  figure: { flexBasis: '40%', flexGrow: 1 },
+});

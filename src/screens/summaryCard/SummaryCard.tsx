@@ -1,64 +1,97 @@
 import type { ReactElement, ReactNode } from 'react';
 import { View } from 'react-native';
 import { Text } from 'react-native-paper';
-import { citationOf, sourceOf } from '../../../domain/dataset/dataset';
+import { sourceOf } from '../../../domain/dataset/dataset';
+import type { Source } from '../../../domain/dataset/content';
 import { formatDate } from '../../../domain/format';
 import type { Plant } from '../../../domain/plant';
 import { useNowMs } from '../../services/clock';
 import { useDataset } from '../../services/dataset/useDataset';
-import { makeStyles, space } from '../../theme';
+import { inkOn, makeStyles, space, type IconName } from '../../theme';
+import { Icon } from '../shared/Icon';
 import { Logo } from '../shared/Logo';
 import { Muted } from '../shared/Muted';
 import { Note } from '../shared/Note';
 
-/** What every shared picture carries, since it travels without the app: maker, date, method, source. */
-export function SummaryCard({
-  plants,
-  children,
-}: {
+interface SummaryCardProps {
+  title: string;
+  subtitle?: string;
+  /** Of the band behind the title. */
+  color: string;
+  icon: IconName;
   plants: readonly Plant[];
   children: ReactNode;
-}): ReactElement {
+}
+
+/** A picture travels without the app, so each one says its method, sources, maker and date. */
+export function SummaryCard(props: SummaryCardProps): ReactElement {
+  const { title, subtitle, color, icon, plants, children } = props;
   const styles = useStyles();
   const dataset = useDataset();
   const today = formatDate(new Date(useNowMs()).toISOString());
-  const sources = [...new Set(plants.map((plant) => sourceOf(dataset, plant)))];
+  const ink = { color: inkOn(color) };
   return (
     <View style={styles.card}>
+      <View style={[styles.band, { backgroundColor: color }]}>
+        <View style={styles.titles}>
+          <Text variant="headlineSmall" style={ink}>
+            {title}
+          </Text>
+          {subtitle !== undefined && (
+            <Text variant="labelLarge" style={ink}>
+              {subtitle}
+            </Text>
+          )}
+        </View>
+        <Icon name={icon} size={52} {...ink} />
+      </View>
       <View style={styles.body}>
+        {dataset.notice !== null && <Note tone="caution">{dataset.notice}</Note>}
+        {children}
+      </View>
+      <View style={styles.foot}>
         <View style={styles.brand}>
-          <Logo size={22} />
+          <Logo size={20} />
           <Text variant="labelLarge" style={styles.name}>
             Wattglobe
           </Text>
           <Muted>{today}</Muted>
         </View>
-        {dataset.notice !== null && <Note tone="caution">{dataset.notice}</Note>}
-        {children}
-      </View>
-      <View style={styles.foot}>
         <Muted style={styles.small}>
-          CO₂ is estimated from capacity, capacity factor and emission factor. Lifetime is to date,
-          at today’s size.
+          Direct fossil CO₂, estimated from capacity, capacity factor and emission factor. Lifetime
+          is to date, at today’s size.
         </Muted>
         <Muted style={styles.small}>
-          Source: {sources.map((source) => `${citationOf(source)} (${source.licence})`).join('; ')}
+          Source: {creditFor(plants.map((plant) => sourceOf(dataset, plant)))}
         </Muted>
       </View>
     </View>
   );
 }
 
+/** Names each publisher and licence once, since four full citations would fill a third of the card. */
+function creditFor(sources: readonly Source[]): string {
+  const titles = new Map<string, string[]>();
+  for (const { publisher, licence, title, release } of new Set(sources)) {
+    const credit = `${publisher} (${licence})`;
+    titles.set(credit, [...(titles.get(credit) ?? []), `${title}, ${release}`]);
+  }
+  return [...titles].map(([credit, works]) => `${credit}: ${works.join('; ')}.`).join(' ');
+}
+
 const useStyles = makeStyles(({ colors }) => ({
   card: { backgroundColor: colors.surface },
-  body: { gap: space.lg, padding: space.lg },
-  brand: { flexDirection: 'row', alignItems: 'center', gap: space.sm },
-  name: { flex: 1, color: colors.primary },
-  foot: {
-    gap: space.xs,
-    padding: space.lg,
-    paddingVertical: space.md,
-    backgroundColor: colors.background,
+  band: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: space.md,
+    paddingHorizontal: space.lg,
+    paddingVertical: space.xl,
   },
+  titles: { flex: 1, gap: space.xs },
+  body: { gap: space.lg, padding: space.lg },
+  foot: { gap: space.xs, padding: space.lg, backgroundColor: colors.background },
+  brand: { flexDirection: 'row', alignItems: 'center', gap: space.sm, marginBottom: space.xs },
+  name: { flex: 1, color: colors.primary },
   small: { fontSize: 10, lineHeight: 14 },
 }));
