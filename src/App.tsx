@@ -8,6 +8,7 @@ import { SafeAreaProvider } from 'react-native-safe-area-context';
 import { Navigator } from './screens/navigation/Navigator';
 import { DatasetGate } from './screens/setup/DatasetGate';
 import { Icon } from './screens/shared/Icon';
+import { ScreenBoundary } from './screens/shared/ScreenBoundary';
 import { ToastHost } from './screens/shared/Toast';
 import { ServicesContext, type Services } from './services/Services';
 import { fontAssets, themes, type IconName } from './theme';
@@ -30,7 +31,9 @@ export function App({ services }: { services: Services }): ReactElement {
             <Portal.Host>
               {(fontsLoaded || fontError !== null) && (
                 <DatasetGate>
-                  <Navigator />
+                  <ScreenBoundary>
+                    <Navigator />
+                  </ScreenBoundary>
                 </DatasetGate>
               )}
             </Portal.Host>

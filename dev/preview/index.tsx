@@ -8,6 +8,7 @@ import type { Services } from '../../src/services/Services';
 import { createBrowserFiles } from './browserFiles';
 import { downloadSharing } from './downloadSharing';
 import { createIframeMap } from './IframeMapView';
+import './inertScreens';
 import './phoneFrame.css';
 
 const files = createBrowserFiles();

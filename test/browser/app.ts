@@ -1,5 +1,8 @@
 import { test as base, expect, type Page } from '@playwright/test';
 
+/** The software renderer remarks on screenshots, and react-native-web on Paper's animations. */
+const NOT_OURS = /GL Driver Message|`useNativeDriver` is not supported/;
+
 /** Playwright's `test`, which also fails if the app throws or writes a warning to the console. */
 export const test = base.extend<{ cleanConsole: void; expectedInConsole: RegExp | null }>({
   expectedInConsole: [null, { option: true }],
@@ -11,9 +14,8 @@ export const test = base.extend<{ cleanConsole: void; expectedInConsole: RegExp 
         if (['warning', 'error'].includes(message.type())) lines.push(message.text());
       });
       await run();
-      // The software renderer comments on being asked for screenshots.
       const unexpected = lines.filter(
-        (line) => !line.includes('GL Driver Message') && !expectedInConsole?.test(line),
+        (line) => !NOT_OURS.test(line) && !expectedInConsole?.test(line),
       );
       expect(unexpected).toEqual([]);
     },

@@ -14,7 +14,7 @@ import { SourcesScreen } from '../sources/SourcesScreen';
 import { TransitionScreen } from '../transition/TransitionScreen';
 import { Header } from './Header';
 import type { Routes } from './routes';
-import { ScreenBoundary } from './ScreenBoundary';
+import { ScreenBoundary } from '../shared/ScreenBoundary';
 import { Tabs } from './Tabs';
 
 const Stack = createStackNavigator<Routes>();

@@ -15,7 +15,7 @@ import { Icon } from '../shared/Icon';
 import { StatsScreen } from '../stats/StatsScreen';
 import { Header } from './Header';
 import type { TabRoutes } from './routes';
-import { ScreenBoundary } from './ScreenBoundary';
+import { ScreenBoundary } from '../shared/ScreenBoundary';
 
 const Tab = createBottomTabNavigator<TabRoutes>();
 

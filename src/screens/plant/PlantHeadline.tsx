@@ -3,9 +3,10 @@ import { StyleSheet, View } from 'react-native';
 import { Text } from 'react-native-paper';
 import { currentAnnualCo2T, yearsInService } from '../../../domain/emissions';
 import { co2, megawatts } from '../../../domain/format';
-import { FUEL_PROFILES } from '../../../domain/fuels';
 import type { Plant } from '../../../domain/plant';
+import { fuelAndPlaceOf } from '../../../domain/plantWords';
 import { useCurrentYear } from '../../services/clock';
+import { useDataset } from '../../services/dataset/useDataset';
 import { space } from '../../theme';
 import { StatusBadge } from '../shared/Badge';
 import { Figures, type Figure } from '../shared/Figures';
@@ -25,6 +26,7 @@ function figuresOf(plant: Plant, currentYear: number): Figure[] {
 }
 
 export function PlantHeadline({ plant }: { plant: Plant }): ReactElement {
+  const dataset = useDataset();
   const currentYear = useCurrentYear();
   return (
     <View style={styles.headline}>
@@ -34,9 +36,7 @@ export function PlantHeadline({ plant }: { plant: Plant }): ReactElement {
           <Text variant="headlineSmall" role="heading" aria-level={2} selectable>
             {plant.name}
           </Text>
-          <Muted variant="bodyMedium">
-            {FUEL_PROFILES[plant.fuel].label} · {plant.countryName}
-          </Muted>
+          <Muted variant="bodyMedium">{fuelAndPlaceOf(dataset, plant)}</Muted>
           <StatusBadge status={plant.status} />
         </View>
       </View>

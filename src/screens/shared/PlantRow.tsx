@@ -1,7 +1,8 @@
 import type { ReactElement } from 'react';
 import { formatMw } from '../../../domain/format';
-import { FUEL_PROFILES } from '../../../domain/fuels';
 import type { Plant } from '../../../domain/plant';
+import { fuelAndPlaceOf } from '../../../domain/plantWords';
+import { useDataset } from '../../services/dataset/useDataset';
 import { useGoTo } from '../navigation/useGoTo';
 import { StatusBadge } from './Badge';
 import { FuelIcon } from './FuelIcon';
@@ -14,12 +15,13 @@ export function PlantRow({
   ...props
 }: { plant: Plant } & Partial<ListRowProps>): ReactElement {
   const goTo = useGoTo();
+  const dataset = useDataset();
   return (
     <ListRow
       testID="plant-row"
       leading={<FuelIcon fuel={plant.fuel} />}
       title={plant.name}
-      subtitle={`${FUEL_PROFILES[plant.fuel].label} · ${plant.countryName}`}
+      subtitle={fuelAndPlaceOf(dataset, plant)}
       value={formatMw(plant.capacityMw)}
       onPress={() => goTo.plant(plant.id)}
       {...props}

@@ -5,6 +5,8 @@ import { Modal, Portal, Text } from 'react-native-paper';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { column, makeStyles, radius, space } from '../../theme';
 import { IconButton } from './Button';
+import { ScreenBoundary } from './ScreenBoundary';
+import { useClearToastOnMount } from './Toast';
 
 interface SheetProps {
   title: string;
@@ -20,6 +22,7 @@ export function Sheet({ title, tall = false, onClose, children }: SheetProps): R
   const { bottom } = useSafeAreaInsets();
   // A portal renders outside the screen, but its rows still lead on from there.
   const navigation = useContext(NavigationContext);
+  useClearToastOnMount();
   return (
     <Portal>
       <NavigationContext value={navigation}>
@@ -39,7 +42,7 @@ export function Sheet({ title, tall = false, onClose, children }: SheetProps): R
                   </Text>
                   <IconButton icon="close" label="Close" onPress={() => onClose()} />
                 </View>
-                {children}
+                <ScreenBoundary>{children}</ScreenBoundary>
               </View>
             </Modal>
           </View>

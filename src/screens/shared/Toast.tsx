@@ -1,4 +1,4 @@
-import type { ReactElement } from 'react';
+import { useEffect, type ReactElement } from 'react';
 import { StyleSheet } from 'react-native';
 import { Snackbar } from 'react-native-paper';
 import { createStore, useStore } from 'zustand';
@@ -31,6 +31,12 @@ const useToasts = perApp(() => {
 /** Shows a short message, with at most one action, in place of the one before. */
 export function useToast(): ShowToast {
   return useToasts().getState().show;
+}
+
+/** For a panel that an earlier message would cover. */
+export function useClearToastOnMount(): void {
+  const toasts = useToasts();
+  useEffect(() => toasts.setState({ toast: null }), [toasts]);
 }
 
 export function ToastHost(): ReactElement | null {

@@ -1,7 +1,7 @@
 import type { ReactElement, ReactNode } from 'react';
 import { ErrorBoundary, type FallbackProps } from 'react-error-boundary';
 import { messageOf } from '../../../domain/errors';
-import { EmptyState } from '../shared/EmptyState';
+import { EmptyState } from './EmptyState';
 
 /** Keeps an exception in one screen from taking the others with it. */
 export function ScreenBoundary({ children }: { children: ReactNode }): ReactElement {
