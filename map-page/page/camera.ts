@@ -1,6 +1,7 @@
 import { LngLat, type Map } from 'maplibre-gl';
 import type { Viewport } from '../../domain/map/markers';
 import { MAX_ZOOM, MIN_ZOOM } from '../../domain/map/markerSize';
+import { WORLD_POINTS } from '../../domain/map/projection';
 import type { CameraTarget, Insets } from '../protocol';
 import type { Point, Shape } from './shapes';
 
@@ -12,7 +13,6 @@ const FLIGHT_MS = 600;
 /** The viewport reaches this far past the screen, so that a pan finds its markers already there. */
 const LOOK_AHEAD = 80;
 
-const WORLD_WIDTH = 512;
 const FARTHEST_LAT = 82;
 
 const clamp = (value: number, least: number, most: number): number =>
@@ -26,7 +26,7 @@ export function constrainCamera(
   { lng, lat }: LngLat,
   zoom: number,
 ): { center: LngLat; zoom: number } {
-  const worldZoom = Math.max(MIN_ZOOM, Math.log2(window.innerWidth / WORLD_WIDTH));
+  const worldZoom = Math.max(MIN_ZOOM, Math.log2(window.innerWidth / WORLD_POINTS));
   return {
     center: new LngLat(lng, clamp(lat, -FARTHEST_LAT, FARTHEST_LAT)),
     zoom: clamp(zoom, worldZoom, MAX_ZOOM),

@@ -14,7 +14,7 @@ import { mapStyle, MARKER_SOURCE, TILE_PROTOCOL } from './style';
 const REPORT_EVERY_MS = 200;
 
 /** Farther out, the scale differs too much from one edge of the map to the other. */
-const SCALE_ZOOM = 4;
+const SCALE_ZOOM = 3.5;
 
 function serveTiles(): void {
   const tiles = JSON.parse(document.getElementById('tiles')?.textContent ?? '') as Tiles;

@@ -74,7 +74,7 @@ function basemapLayers(colors: MapColors): LayerSpecification[] {
   return [
     { id: 'sea', type: 'background', paint: { 'background-color': colors.water } },
     // Under the land, the coast's line does not show where the atlas is cut at the antimeridian.
-    line('land', colors.coast, byZoom(1, 1, 8, 2.5)),
+    line('land', colors.coast, byZoom(0, 0.4, 3, 1, 8, 2.5)),
     fill('land', colors.land),
     // Rivers and states are true to a few kilometres, so they fade out before that shows.
     line('rivers', colors.coast, byZoom(2, 0.5, 8, 1.6), byZoom(1.5, 0, 3, 0.8, 7.5, 0.8, 9, 0)),
@@ -93,11 +93,11 @@ function basemapLayers(colors: MapColors): LayerSpecification[] {
         8,
         ['step', ['get', 'zoom'], 14, 6, 12, 8, 11],
       ],
-      'text-padding': 2,
+      'text-padding': 1,
       'text-variable-anchor': ['center', ...SIDES, ...CORNERS],
       'text-radial-offset': 1.1,
     }),
-    { ...countries, maxzoom: 8 },
+    { ...countries, minzoom: 0.5, maxzoom: 8 },
   ];
 }
 
@@ -107,7 +107,8 @@ function markerLayers(colors: MapColors): LayerSpecification[] {
   const sprite: SymbolLayerSpecification['layout'] = {
     'icon-image': ['get', 'sprite'],
     'icon-allow-overlap': true,
-    'icon-padding': 0,
+    // A round marker leaves the corners of its box free.
+    'icon-padding': -2,
   };
 
   return [

@@ -19,7 +19,7 @@ export const mapColors: Record<Scheme, MapColors> = {
   dark: {
     water: '#09161A',
     land: '#293637',
-    coast: '#1C3A42',
+    coast: '#35565E',
     border: '#556766',
     countryLabel: '#9AAAA7',
     cityLabel: '#B3C0BD',

@@ -1,18 +1,18 @@
 import { useEffect, useEffectEvent } from 'react';
 import { Pressable, Text, View } from 'react-native';
 import type { Marker, Viewport } from '../../domain/map/markers';
+import { WORLD_POINTS } from '../../domain/map/projection';
 import type { CameraTarget } from '../../map-page/protocol';
 import type { MapViewProps } from '../../src/services/map/MapView';
 
-const WIDTH_PT = 390;
-const WORLD_PT = 512;
+const SCREEN_POINTS = 390;
 
 /** Roughly what a phone would show of the target. Far out, that is the whole world. */
 function viewportOf(target: CameraTarget): Viewport {
   if ('west' in target) {
     const { west, south, east, north } = target;
     const span = Math.max(east - west, north - south, 0.25);
-    const zoom = Math.max(0, Math.log2((360 * WIDTH_PT) / WORLD_PT / span));
+    const zoom = Math.max(0, Math.log2((360 * SCREEN_POINTS) / WORLD_POINTS / span));
     return { lat: (south + north) / 2, lon: (west + east) / 2, zoom, bounds: target };
   }
   const { lat, lon, zoom } = target;

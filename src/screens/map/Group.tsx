@@ -1,16 +1,12 @@
-import type { ReactElement } from 'react';
-import { StyleSheet, View, type ViewProps } from 'react-native';
+import type { ReactElement, ReactNode } from 'react';
+import { StyleSheet, View } from 'react-native';
 import { Text } from 'react-native-paper';
 import { space } from '../../theme';
 
 /** A titled part of a sheet. */
-export function Group({
-  title,
-  children,
-  onLayout,
-}: { title: string } & Pick<ViewProps, 'children' | 'onLayout'>): ReactElement {
+export function Group({ title, children }: { title: string; children: ReactNode }): ReactElement {
   return (
-    <View role="group" aria-label={title} style={styles.group} onLayout={onLayout}>
+    <View role="group" aria-label={title} style={styles.group}>
       <Text variant="titleSmall" role="heading" aria-level={3}>
         {title}
       </Text>

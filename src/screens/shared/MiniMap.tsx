@@ -10,7 +10,7 @@ import { Icon } from './Icon';
 import { Muted } from './Muted';
 
 /** Far enough out to show a coast, a border or a city that the reader knows. */
-const ZOOM = 5;
+const ZOOM = 4;
 const NO_MARKERS: Marker[] = [];
 
 /** A still picture of where a plant is. It takes no gestures, so the page scrolls over it. */

@@ -96,7 +96,8 @@ export function FilterForm({ filter, onChange, onPickCountries }: FilterFormProp
         onFocus={onFieldFocus}
       />
       <Muted style={{ marginBottom: keyboardHeight }}>
-        Ranges include both ends. Setting a year leaves out plants with no known year.
+        Years are commission years, and setting one leaves out plants that have none. Ranges include
+        both ends.
       </Muted>
     </BottomSheetScrollView>
   );

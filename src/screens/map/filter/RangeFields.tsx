@@ -1,10 +1,8 @@
 import { useRef, useState, type ReactElement } from 'react';
-import { TextInput, View } from 'react-native';
-import { Text } from 'react-native-paper';
+import { StyleSheet, View } from 'react-native';
 import type { Range } from '../../../../domain/filter';
-import { faces, makeStyles, radius, space, TOUCH_TARGET, useAppTheme } from '../../../theme';
-import { Muted } from '../../shared/Muted';
-import { Group } from '../Group';
+import { space } from '../../../theme';
+import { TextField } from '../../shared/TextField';
 import type { RangeRule } from './rangeRules';
 
 interface RangeProps {
@@ -18,30 +16,21 @@ export function RangeFields({
   onFocus,
   ...props
 }: RangeProps & { onFocus(y: number): void }): ReactElement {
-  const styles = useStyles();
   const y = useRef(0);
-  const { min, max } = props.range;
   return (
-    <Group
-      title={props.rule.title}
-      onLayout={({ nativeEvent }) => (y.current = nativeEvent.layout.y)}
-    >
-      <View style={styles.ends}>
-        <EndField {...props} end="min" onFocus={() => onFocus(y.current)} />
-        <EndField {...props} end="max" onFocus={() => onFocus(y.current)} />
-      </View>
-      {min !== null && max !== null && min > max && <Problem text={props.rule.reversed} />}
-    </Group>
+    <View style={styles.ends} onLayout={({ nativeEvent }) => (y.current = nativeEvent.layout.y)}>
+      <EndField {...props} end="min" onFocus={() => onFocus(y.current)} />
+      <EndField {...props} end="max" onFocus={() => onFocus(y.current)} />
+    </View>
   );
 }
 
 function EndField(props: RangeProps & { end: keyof Range; onFocus(): void }): ReactElement {
   const { rule, range, end, onChange, onFocus } = props;
-  const styles = useStyles();
-  const { colors } = useAppTheme();
   const [text, setText] = useState(String(range[end] ?? ''));
   const [focused, setFocused] = useState(false);
-  const isWrong =
+  const isReversed = end === 'max' && (range.min ?? 0) > (range.max ?? Infinity);
+  const isUnreadable =
     text.trim() !== '' && rule.read(text) === null && !(focused && rule.unfinished.test(text));
 
   function type(typed: string): void {
@@ -52,56 +41,26 @@ function EndField(props: RangeProps & { end: keyof Range; onFocus(): void }): Re
 
   return (
     <View style={styles.end}>
-      <Muted aria-hidden>{rule.labels[end]}</Muted>
-      <TextInput
-        aria-label={rule.labels[end]}
+      <TextField
+        label={rule.labels[end]}
         inputMode={rule.inputMode}
         enterKeyHint="done"
         maxLength={12}
         placeholder="Any"
-        placeholderTextColor={colors.onSurfaceVariant}
-        selectionColor={colors.primary}
         value={text}
+        error={isUnreadable ? rule.unreadable : isReversed ? rule.reversed : null}
         onChangeText={type}
         onFocus={() => {
           setFocused(true);
           onFocus();
         }}
         onBlur={() => setFocused(false)}
-        style={[styles.input, focused && styles.focused, isWrong && styles.wrong]}
       />
-      {isWrong && <Problem text={rule.unreadable} />}
     </View>
   );
 }
 
-function Problem({ text }: { text: string }): ReactElement {
-  return (
-    <Text role="alert" variant="bodySmall" style={useStyles().problem}>
-      {text}
-    </Text>
-  );
-}
-
-const useStyles = makeStyles(({ colors }) => ({
+const styles = StyleSheet.create({
   ends: { flexDirection: 'row', gap: space.md },
-  end: { flex: 1, gap: space.xs },
-  input: {
-    ...faces.regular,
-    minHeight: TOUCH_TARGET,
-    paddingHorizontal: space.md,
-    borderColor: colors.outline,
-    borderRadius: radius.md,
-    borderWidth: 1,
-    color: colors.onSurface,
-    fontSize: 16,
-  },
-  focused: {
-    borderColor: colors.primary,
-    outlineColor: colors.primary,
-    outlineStyle: 'solid',
-    outlineWidth: 1,
-  },
-  wrong: { borderColor: colors.error, outlineColor: colors.error },
-  problem: { color: colors.error },
-}));
+  end: { flex: 1 },
+});

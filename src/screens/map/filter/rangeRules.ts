@@ -3,7 +3,6 @@ import { parseAmount } from '../../../../domain/typedNumber';
 
 /** How the two ends of a range are typed and read. */
 export interface RangeRule {
-  title: string;
   labels: Record<keyof Range, string>;
   inputMode: 'decimal' | 'numeric';
   /** Null for text that is not a value. */
@@ -15,7 +14,6 @@ export interface RangeRule {
 }
 
 export const CAPACITY_RULE: RangeRule = {
-  title: 'Capacity',
   labels: { min: 'Minimum MW', max: 'Maximum MW' },
   inputMode: 'decimal',
   read(text) {
@@ -24,15 +22,14 @@ export const CAPACITY_RULE: RangeRule = {
   },
   unfinished: /^[.,]$/,
   unreadable: 'Enter a number, such as 500',
-  reversed: 'The minimum is above the maximum',
+  reversed: 'This is below the minimum',
 };
 
 export const YEAR_RULE: RangeRule = {
-  title: 'Commissioned',
   labels: { min: 'From year', max: 'To year' },
   inputMode: 'numeric',
   read: (text) => (/^[12]\d{3}$/.test(text.trim()) ? Number(text) : null),
   unfinished: /^\d{1,3}$/,
   unreadable: 'Enter a year, such as 1990',
-  reversed: 'The first year is after the last',
+  reversed: 'This is before the first year',
 };

@@ -1,12 +1,12 @@
 import { useEffect, useMemo, type ReactElement } from 'react';
-import { Keyboard, View } from 'react-native';
+import { Keyboard, StyleSheet } from 'react-native';
 import { prepareSearch } from '../../../../domain/search/search';
 import { useDataset } from '../../../services/dataset/useDataset';
-import { makeStyles, radius, space, type IconName } from '../../../theme';
+import { space } from '../../../theme';
 import { useGoTo } from '../../navigation/useGoTo';
 import { IconButton } from '../../shared/Button';
 import { EmptyState } from '../../shared/EmptyState';
-import { Icon } from '../../shared/Icon';
+import { IconTile } from '../../shared/IconTile';
 import { ListRow } from '../../shared/ListRow';
 import { Muted } from '../../shared/Muted';
 import { PlantRow } from '../../shared/PlantRow';
@@ -19,7 +19,6 @@ interface SearchResultsProps {
 }
 
 export function SearchResults({ query, onChoosePlant }: SearchResultsProps): ReactElement {
-  const styles = useStyles();
   const dataset = useDataset();
   const goTo = useGoTo();
   const results = useMemo(() => resultsFor(dataset, query), [dataset, query]);
@@ -53,7 +52,7 @@ export function SearchResults({ query, onChoosePlant }: SearchResultsProps): Rea
         return (
           <ListRow
             testID="owner-result"
-            leading={<Emblem icon="domain" />}
+            leading={<IconTile icon="domain" />}
             title={item.name}
             onPress={choosing(() => goTo.owner(item.name))}
           />
@@ -63,7 +62,7 @@ export function SearchResults({ query, onChoosePlant }: SearchResultsProps): Rea
         return (
           <ListRow
             testID="country-result"
-            leading={<Emblem icon="flag-outline" />}
+            leading={<IconTile icon="flag-outline" />}
             title={name}
             subtitle={continent}
             onPress={choosing(() => goTo.country(code))}
@@ -116,16 +115,7 @@ function NoResults({ query }: { query: string }): ReactElement {
   );
 }
 
-function Emblem({ icon }: { icon: IconName }): ReactElement {
-  return (
-    <View style={useStyles().emblem}>
-      <Icon name={icon} />
-    </View>
-  );
-}
-
-const useStyles = makeStyles(({ colors }) => ({
+const styles = StyleSheet.create({
   heading: { paddingHorizontal: space.lg, paddingTop: space.lg },
-  emblem: { padding: 6, borderRadius: radius.pill, backgroundColor: colors.surfaceVariant },
   trailing: { marginRight: space.sm },
-}));
+});
