@@ -36,6 +36,18 @@ module.exports = defineConfig([
       '@typescript-eslint/consistent-type-imports': 'error',
     },
   },
+  {
+    files: ['src/**'],
+    rules: {
+      'no-restricted-syntax': [
+        'error',
+        {
+          selector: 'ImportSpecifier[imported.name=/^(useDeferredValue|(use|start)Transition)$/]',
+          message: 'FlashList mutates its state during render, so an interrupted render breaks it.',
+        },
+      ],
+    },
+  },
   keepOut(['index.ts', 'src/**'], ['server']),
   keepOut(['src/services/**', 'src/theme/**'], ['server', 'screens']),
   keepOut(['domain/**'], ['src', 'server', 'map-page']),

@@ -1,5 +1,5 @@
 import { FlashList } from '@shopify/flash-list';
-import { useDeferredValue, useMemo, useState, type ReactElement, type ReactNode } from 'react';
+import { useMemo, useState, type ReactElement, type ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
 import type { Plant } from '../../../domain/plant';
 import { plantsOf } from '../../../domain/saved/items';
@@ -41,7 +41,7 @@ export function PlantPicker({ title, rowFor, footer, onClose }: PlantPickerProps
 function PlantSearch({ rowFor }: Pick<PlantPickerProps, 'rowFor'>): ReactElement {
   const dataset = useDataset();
   const [text, setText] = useState('');
-  const query = useDeferredValue(text).trim();
+  const query = text.trim();
   const suggestions = useSuggestions();
   const matches = useMemo(
     () => (query === '' ? suggestions : searchPlants(dataset, query, MAX_MATCHES)),

@@ -1,4 +1,4 @@
-import { useDeferredValue, useRef, useState, type ReactElement, type ReactNode } from 'react';
+import { useRef, useState, type ReactElement, type ReactNode } from 'react';
 import { View, type TextInput, type ViewProps } from 'react-native';
 import { column, makeStyles, space } from '../../../theme';
 import { Button } from '../../shared/Button';
@@ -24,7 +24,6 @@ export function Search(props: SearchProps): ReactElement {
   const styles = useStyles();
   const field = useRef<TextInput>(null);
   const [query, setQuery] = useState('');
-  const settledQuery = useDeferredValue(query);
   if (!open && query !== '') setQuery('');
 
   function close(): void {
@@ -55,7 +54,7 @@ export function Search(props: SearchProps): ReactElement {
         </View>
         {!open && props.below}
       </View>
-      {open && <SearchResults query={settledQuery.trim()} onChoosePlant={props.onChoosePlant} />}
+      {open && <SearchResults query={query.trim()} onChoosePlant={props.onChoosePlant} />}
     </View>
   );
 }
