@@ -4,6 +4,7 @@ import { mkdir } from 'node:fs/promises';
 import path from 'node:path';
 import writeFileAtomic from 'write-file-atomic';
 import { messageOf } from '../../domain/errors';
+import { formatCount } from '../../domain/format';
 import type { Download, Manifest, SourceFile } from './manifest';
 import { readTable } from './read/table';
 
@@ -87,6 +88,8 @@ async function verify(bytes: Buffer, download: Download, source: SourceFile): Pr
   }
   const { length } = await readTable(bytes, source, download.layout);
   if (length < download.minRows) {
-    throw new Error(`it has ${length} rows, and at least ${download.minRows} are expected`);
+    throw new Error(
+      `it has ${formatCount(length, 'row')}, and at least ${download.minRows} are expected`,
+    );
   }
 }

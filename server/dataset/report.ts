@@ -1,5 +1,5 @@
 import type { DatasetContent } from '../../domain/dataset/content';
-import { formatNumber } from '../../domain/format';
+import { formatCount, formatNumber } from '../../domain/format';
 import { FUELS } from '../../domain/fuels';
 import type { Plant } from '../../domain/plant';
 import { groupBy } from './collections';
@@ -69,7 +69,7 @@ function rowsLine(source: string, results: readonly RowResult[]): string {
 
 function fleetLine(label: string, plants: readonly Plant[]): string {
   const cells = [
-    `${formatNumber(plants.length)} plants`,
+    formatCount(plants.length, 'plant'),
     `${formatNumber(capacityMwOf(plants) / 1000, 1)} GW`,
     `${megatonnes(totalCo2T(plants))} CO₂`,
   ];

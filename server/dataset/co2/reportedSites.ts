@@ -8,6 +8,7 @@ import { nearbyFinder } from '../plants/geography';
 import { REPORTED_YEAR, type SiteReport } from '../read/egrid';
 import type { UnitRecord } from '../read/record';
 import type { SourceData } from '../read/sources';
+import { FOSSIL_FUELS } from './national';
 
 /** A US site with what it reported. Where it reports under several EIA ids, `eiaId` is the lowest. */
 export interface ReportedSite extends SiteReport {
@@ -21,6 +22,8 @@ const SAME_CAPACITY_WITHIN = 0.1;
 /** The year that WRI's US capacities describe. */
 const WRI_YEAR = 2019;
 const MAX_EMISSION_FACTOR = 2;
+/** What gas gives off at 100% efficiency. Below it, a fossil site has reported only part of its CO₂. */
+const MIN_FOSSIL_EMISSION_FACTOR = 0.18;
 
 export function emitsCo2(fuel: Fuel): boolean {
   return FUEL_PROFILES[fuel].emissionFactorTPerMwh > 0;
@@ -106,6 +109,7 @@ export function reportedFactors(site: ReportedSite): Factors | undefined {
   } as const;
   if (!emitsCo2(fuel)) return { ...factors, ...output };
   const emissionFactor = Number((site.co2T / site.generationMwh).toPrecision(4));
-  if (emissionFactor <= 0 || emissionFactor > MAX_EMISSION_FACTOR) return undefined;
+  const floor = FOSSIL_FUELS.includes(fuel) ? MIN_FOSSIL_EMISSION_FACTOR : 0;
+  if (emissionFactor <= floor || emissionFactor > MAX_EMISSION_FACTOR) return undefined;
   return { ...output, emissionFactor, emissionFactorBasis: 'reported' };
 }

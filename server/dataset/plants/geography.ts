@@ -17,17 +17,25 @@ export function distanceKm(a: Point, b: Point): number {
   return Math.hypot(eastKm, (a.lat - b.lat) * KM_PER_DEGREE);
 }
 
-/** Finds the items within a distance of a point. The distance is at most a degree of latitude. */
+/** Finds the items within a distance of a point, by way of a grid of one-degree cells. */
 export function nearbyFinder<Item extends Point>(
   items: readonly Item[],
 ): (point: Point, withinKm: number) => Item[] {
-  const bands = groupBy(items, ({ lat }) => Math.floor(lat));
+  const cellAt = (lat: number, lon: number): number =>
+    Math.floor(lat) * 360 + wrapLon(Math.floor(lon));
+  const cells = groupBy(items, ({ lat, lon }) => cellAt(lat, lon));
   return (point, withinKm) => {
-    const reach = withinKm / KM_PER_DEGREE;
-    const touched = new Set([-reach, 0, reach].map((offset) => Math.floor(point.lat + offset)));
-    return [...touched].flatMap(
-      (band) => bands.get(band)?.filter((item) => distanceKm(item, point) <= withinKm) ?? [],
-    );
+    const latReach = withinKm / KM_PER_DEGREE;
+    const polewardLat = Math.min(Math.abs(point.lat) + latReach, 89);
+    const lonReach = withinKm / kmPerDegreeLon(polewardLat);
+    const found: Item[] = [];
+    for (let lat = Math.floor(point.lat - latReach); lat <= point.lat + latReach; lat++) {
+      for (let lon = Math.floor(point.lon - lonReach); lon <= point.lon + lonReach; lon++) {
+        const cell = cells.get(cellAt(lat, lon)) ?? [];
+        found.push(...cell.filter((item) => distanceKm(item, point) <= withinKm));
+      }
+    }
+    return found;
   };
 }
 

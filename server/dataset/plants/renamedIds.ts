@@ -1,5 +1,6 @@
 import type { DatasetContent } from '../../../domain/dataset/content';
 import type { Dataset } from '../../../domain/dataset/dataset';
+import { unpackText } from '../../../domain/dataset/textColumn';
 import type { Plant } from '../../../domain/plant';
 import { groupBy } from '../collections';
 
@@ -16,12 +17,12 @@ const LIKENESSES: ((plant: Plant) => string)[] = [
  */
 export function renamedIdsSince(served: Dataset, content: DatasetContent): Record<string, string> {
   const ids = new Set(content.plants.map(({ id }) => id));
-  const before = Array.from({ length: served.count }, (_, row) => served.plantAt(row));
   const renamed = new Map(Object.entries(content.renamedIds));
 
-  const earlierIds = new Set(before.map(({ id }) => id));
-  const arrivals = content.plants.filter(({ id }) => !earlierIds.has(id));
-  const departures = before.filter(({ id }) => !ids.has(id));
+  const servedIds = unpackText(served.ids);
+  const wasServed = new Set(servedIds);
+  const arrivals = content.plants.filter(({ id }) => !wasServed.has(id));
+  const departures = servedIds.flatMap((id, row) => (ids.has(id) ? [] : served.plantAt(row)));
   for (const likenessOf of LIKENESSES) {
     const keyOf = (plant: Plant): string =>
       `${plant.sourceId} ${plant.countryCode} ${likenessOf(plant)}`;

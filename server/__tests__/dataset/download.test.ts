@@ -1,0 +1,102 @@
+import { createHash } from 'node:crypto';
+import { existsSync } from 'node:fs';
+import { readFile, rm } from 'node:fs/promises';
+import type { ServerResponse } from 'node:http';
+import { createSmallSources } from '../../../test/fixtures/sourceFiles';
+import { serveOnLoopback } from '../../../test/loopback';
+import { SourceUnavailableError } from '../../dataset/build';
+import { downloadMissing } from '../../dataset/download';
+import type { SourceId } from '../../dataset/manifest';
+import { WRI_COLUMNS } from '../../dataset/read/wri';
+
+type Reply = (response: ServerResponse, bytes: Buffer) => unknown;
+
+let server: Awaited<ReturnType<typeof serveOnLoopback>>;
+
+afterEach(() => server.close());
+
+/** Moves one source from the folder to a loopback server, with its checksum in the manifest. */
+async function createSourcesWithout(
+  id: SourceId,
+  reply: Reply = (response, bytes) => response.end(bytes),
+) {
+  const sources = await createSmallSources();
+  const bytes = await readFile(sources.getSourcePath(id));
+  await rm(sources.getSourcePath(id));
+  const requests: unknown[] = [];
+  server = await serveOnLoopback((request, response) => {
+    requests.push(request.url);
+    reply(response, bytes);
+  });
+  const url = `${server.origin}/copy`;
+  const sha256 = createHash('sha256').update(bytes).digest('hex');
+  sources.manifest.downloads[sources.manifest.sources[id].file] = { url, sha256 };
+  return { ...sources, url, requests };
+}
+
+test('downloads a missing source once, with progress, and builds from it', async () => {
+  const sources = await createSourcesWithout('gem-coal');
+  const { log, findByName } = await sources.build();
+  await sources.build();
+
+  expect(log).toMatch(/Downloading gem-coal\.xlsx\n {2}gem-coal\.xlsx: [\d.]+ MB/);
+  expect(findByName('Ashfield')).toHaveLength(1);
+  expect(sources.requests).toEqual(['/copy']);
+});
+
+test.each<[string, Reply, RegExp]>([
+  ['is refused', (response) => response.writeHead(404).end(), /HTTP 404/],
+  ['has other content', (response) => response.end('a sign-in page'), /SHA-256/],
+  ['never answers', () => {}, /nothing arrived/],
+  ['stalls', (response, bytes) => response.write(bytes.subarray(0, 9)), /nothing arrived/],
+  [
+    'is cut short',
+    (response, bytes) => response.write(bytes.subarray(0, 9), () => response.destroy()),
+    /closed/,
+  ],
+])(
+  'names the source and the cause, and keeps no file, when a download %s',
+  async (_, reply, cause) => {
+    const { manifest, sourcesDir, getSourcePath } = await createSourcesWithout('gem-coal', reply);
+    const timeoutMs = cause.test('nothing arrived') ? 200 : undefined;
+    const error = await downloadMissing(manifest, sourcesDir, () => {}, timeoutMs).catch((e) => e);
+
+    expect(error).toBeInstanceOf(SourceUnavailableError);
+    expect(error.message).toContain('Global Coal Plant Tracker');
+    expect(error.message).toMatch(cause);
+    expect(existsSync(getSourcePath('gem-coal'))).toBe(false);
+  },
+);
+
+test('carries on when an optional source cannot be downloaded', async () => {
+  const sources = await createSourcesWithout('ember', (response) => response.writeHead(503).end());
+
+  expect((await sources.build()).log).toMatch(/Ember.*HTTP 503.*Without it/);
+});
+
+test('checks a file without a checksum by its columns and row count', async () => {
+  const sources = await createSourcesWithout('wri');
+  const buildWithExpectedShape = (
+    minRows: number,
+    layout: { required: Record<string, string[]> },
+  ) => {
+    sources.manifest.downloads['wri-plants.csv'] = { url: sources.url, layout, minRows };
+    return sources.build();
+  };
+
+  await expect(buildWithExpectedShape(2, WRI_COLUMNS)).rejects.toThrow(
+    'it has 1 row, and at least 2',
+  );
+  await expect(buildWithExpectedShape(1, { required: { x: ['colour'] } })).rejects.toThrow(
+    '"colour" is missing',
+  );
+  expect((await buildWithExpectedShape(1, WRI_COLUMNS)).findByName('Juniper')).toHaveLength(1);
+});
+
+test('does not fill in a newer release with the copy of an older one', async () => {
+  const sources = await createSourcesWithout('gem-coal');
+  sources.manifest.sources['gem-coal'].file = 'coal-july-2026.xlsx';
+
+  await expect(sources.build()).rejects.toThrow(/coal-july-2026\.xlsx.*no address/);
+  expect(sources.requests).toEqual([]);
+});

@@ -1,0 +1,233 @@
+import fc from 'fast-check';
+import { findCountry } from '../../../domain/dataset/dataset';
+import { currentAnnualCo2T } from '../../../domain/emissions';
+import { sumOf } from '../../../domain/sum';
+import { buildFromTables, createSmallSources } from '../../../test/fixtures/sourceFiles';
+import {
+  createCoalRow,
+  createEgridRow,
+  createEmberRows,
+  createOilGasRow,
+  createWorkbookRow,
+  createWriRow,
+  type Cells,
+} from '../../../test/fixtures/sourceRows';
+
+const createGasUnit = (site: number, technology: string, cells: Cells = {}) =>
+  createOilGasRow(site, 'Gas', { 'Turbine/Engine Technology': technology, ...cells });
+
+describe('national figures', () => {
+  test("a plant takes its country's capacity factor, and coal its units' emission factor", async () => {
+    expect((await buildFromTables({})).findByName('Ashfield')[0].factors).toEqual({
+      capacityFactor: 0.4,
+      capacityFactorBasis: 'national',
+      emissionFactor: 1.055,
+      emissionFactorBasis: 'units',
+      likelyRange: [expect.any(Number), expect.any(Number)],
+    });
+  });
+
+  test('a tiny, idle or impossibly busy fleet gives way to the next basis', async () => {
+    const { findByName } = await buildFromTables({
+      ember: [
+        ...createEmberRows('DEU', 'Coal', 1, 3.504),
+        ...createEmberRows('DEU', 'Gas', 1, 0),
+        ...createEmberRows('DEU', 'Wind', 0.04, 0.1),
+        ...createEmberRows('DEU', 'Hydro', 1, 9),
+      ],
+    });
+
+    expect(
+      ['Blueflame', 'Fairwind', 'Gorge'].map((name) => findByName(name)[0].factors),
+    ).toMatchObject([
+      { capacityFactor: 0.2, capacityFactorBasis: 'national_fossil' },
+      { capacityFactor: 0.25, capacityFactorBasis: 'default', likelyRange: null },
+      { capacityFactor: 0.39, capacityFactorBasis: 'default' },
+    ]);
+  });
+
+  test("a country keeps its statistics and phase-out year, without Ember's aggregates", async () => {
+    const [, generation] = createEmberRows('DEU', 'Coal', 0, 0.5, 2025);
+    const { dataset, findByName } = await buildFromTables({
+      'gem-coal': [createCoalRow(1, 'Ashfield', { 'Coal phaseout year': 2038 })],
+      ember: [
+        ...createEmberRows('DEU', 'Coal', 0.1, 0.35),
+        ...createEmberRows('DEU', 'Gas', 0.1, 0.3),
+        ...createEmberRows('DEU', 'Coal', 0.2, 0.7, 2023),
+        generation,
+        { ...generation, Unit: '%', Value: 21 },
+        { ...generation, Variable: 'Fossil' },
+        { ...generation, 'ISO 3 code': null },
+      ],
+    });
+
+    expect(findCountry(dataset, 'DEU')).toMatchObject({
+      coalPhaseOutYear: 2038,
+      conflictingCo2T: null,
+    });
+    expect(findCountry(dataset, 'DEU')?.national).toEqual({
+      capacityYear: 2024,
+      capacityMw: { coal: 100, gas: 100 },
+      years: [2023, 2024, 2025],
+      generationTwh: { coal: [0.7, 0.35, 0.5], gas: [null, 0.3, null] },
+    });
+    expect(findByName('Ashfield')[0].factors.capacityFactor).toBe(0.4);
+  });
+
+  test("a country whose plants are far from Ember's CO₂ is marked and listed", async () => {
+    const { dataset, log } = await buildFromTables({});
+
+    expect(findCountry(dataset, 'DEU')?.conflictingCo2T).toBe(35_040_000);
+    expect(log).toContain('Germany: 0.51 Mt against 35.04 Mt');
+  });
+});
+
+describe('technology', () => {
+  const ember = createEmberRows('DEU', 'Gas', 10, 26.28);
+
+  test('a combined cycle runs more and emits less per MWh than a peaker, and less when old', async () => {
+    const { findByName } = await buildFromTables({
+      ember,
+      'gem-oil-gas': [
+        createGasUnit(1, 'combined cycle'),
+        createGasUnit(2, 'combined cycle', { 'Start year': 1985 }),
+        createGasUnit(3, 'gas turbine'),
+        createGasUnit(4, 'gas turbine', { CHP: 'yes' }),
+      ],
+    });
+    const [modern, old, peaker, withHeat] = findByName('Gas').map(({ factors }) => factors);
+
+    expect(modern).toMatchObject({
+      capacityFactorBasis: 'technology',
+      emissionFactorBasis: 'technology',
+    });
+    expect(modern.capacityFactor).toBeGreaterThan(old.capacityFactor);
+    expect(old.capacityFactor).toBeGreaterThan(5 * peaker.capacityFactor);
+    expect(withHeat.capacityFactor).toBeGreaterThan(5 * peaker.capacityFactor);
+    expect(modern.emissionFactor).toBeLessThan(peaker.emissionFactor);
+    expect(modern.likelyRange?.[1]).toBeLessThan(peaker.likelyRange![1]);
+  });
+
+  test("any fleet generates what it would at its country's factor", async () => {
+    const sources = await createSmallSources();
+    const anyUnit = fc.record({
+      'Turbine/Engine Technology': fc.constantFrom(
+        'combined cycle',
+        'gas turbine',
+        'steam turbine',
+        'ICCC',
+        'unknown',
+      ),
+      'Capacity (MW)': fc.integer({ min: 1, max: 2000 }),
+      'Start year': fc.option(fc.integer({ min: 1920, max: 2026 })),
+      CHP: fc.constantFrom('yes', 'no'),
+    });
+    const property = fc.asyncProperty(
+      fc.array(anyUnit, { minLength: 1 }),
+      fc.integer({ min: 2, max: 94 }),
+      async (units, percent) => {
+        await sources.writeSource(
+          'gem-oil-gas',
+          units.map((cells, index) => createOilGasRow(index % 4, 'Gas', cells)),
+        );
+        await sources.writeSource('ember', createEmberRows('DEU', 'Gas', 100, percent * 8.76));
+        const fleet = (await sources.build()).findByName('Gas');
+
+        const outputMw = sumOf(fleet, (plant) => plant.capacityMw * plant.factors.capacityFactor);
+        expect(outputMw / sumOf(fleet, (plant) => plant.capacityMw)).toBeCloseTo(percent / 100, 2);
+        for (const { factors } of fleet) {
+          expect(factors.capacityFactor).toBeGreaterThan(0);
+          expect(factors.capacityFactor * factors.likelyRange![1]).toBeLessThan(1.01);
+        }
+      },
+    );
+    await fc.assert(property, { numRuns: 15 });
+  });
+});
+
+describe('reported figures', () => {
+  const inTexas = { 'Country/Area': 'United States', Latitude: 31, Longitude: -99 };
+  const createUsGasUnit = (cells: Cells = {}, site = 2) =>
+    createGasUnit(site, 'combined cycle', {
+      ...inTexas,
+      'Other IDs (location)': 'eia: 42',
+      ...cells,
+    });
+  const createWriMatch = (fuel: string, capacity_mw = 100) =>
+    createWriRow('USA0000042', 'Twin', {
+      country: 'USA',
+      latitude: 31.001,
+      longitude: -99,
+      primary_fuel: fuel,
+      capacity_mw,
+    });
+  const egrid = [createEgridRow(42, 438_000, 200_000)];
+
+  test('a US plant with an EIA id gives back its reported tonnes, from short tons', async () => {
+    const [plant] = (
+      await buildFromTables({ 'gem-oil-gas': [createUsGasUnit()], egrid })
+    ).findByName('Gas');
+
+    expect(plant.factors).toMatchObject({
+      capacityFactor: 0.5,
+      capacityFactorBasis: 'reported',
+      emissionFactorBasis: 'reported',
+      likelyRange: null,
+    });
+    expect(currentAnnualCo2T(plant)).toBeCloseTo(181_437, -2);
+  });
+
+  test('position and capacity link a plant without an id, and nuclear stays at zero CO₂', async () => {
+    const getFactorsWithMatch = async (wriRecord: Cells) =>
+      (
+        await buildFromTables({
+          'gem-nuclear': [createWorkbookRow(3, 'Cool', inTexas)],
+          wri: [wriRecord],
+          egrid,
+        })
+      ).findByName('Cool')[0].factors;
+
+    expect(await getFactorsWithMatch(createWriMatch('Nuclear', 105))).toMatchObject({
+      capacityFactor: 0.5,
+      capacityFactorBasis: 'reported',
+      emissionFactor: 0,
+    });
+    expect((await getFactorsWithMatch(createWriMatch('Nuclear', 200))).capacityFactorBasis).toBe(
+      'default',
+    );
+    expect((await getFactorsWithMatch(createWriMatch('Wind'))).capacityFactorBasis).toBe('default');
+  });
+
+  test.each([
+    ['the site burns two fuels', { 'gem-coal': [createCoalRow(2, 'Coal', inTexas)] }],
+    ['its id also covers reactors', { wri: [createWriMatch('Nuclear', 2000)] }],
+    ['two sites claim the id', { 'gem-oil-gas': [createUsGasUnit(), createUsGasUnit({}, 3)] }],
+    [
+      'a unit opened that year',
+      { 'gem-oil-gas': [createUsGasUnit(), createUsGasUnit({ 'Start year': 2023 })] },
+    ],
+    [
+      'a unit closed since',
+      {
+        'gem-oil-gas': [
+          createUsGasUnit(),
+          createUsGasUnit({ Status: 'retired', 'Retired year': 2024 }),
+        ],
+      },
+    ],
+    ['it reports more than it can make', { egrid: [createEgridRow(42, 900_000, 400_000)] }],
+    ['it reports no net output', { egrid: [createEgridRow(42, -50, 10)] }],
+    ['it reports over 2 t/MWh', { egrid: [createEgridRow(42, 1000, 2300)] }],
+    ['its CO₂ is blank', { egrid: [createEgridRow(42, 438_000, 0)] }],
+    ['its CO₂ is less than any fuel gives', { egrid: [createEgridRow(42, 438_000, 3000)] }],
+  ])('a plant is estimated when %s', async (_, tables) => {
+    const [{ factors }] = (
+      await buildFromTables({ 'gem-oil-gas': [createUsGasUnit()], egrid, ...tables })
+    ).findByName('Gas');
+
+    expect(factors).toMatchObject({
+      capacityFactorBasis: 'default',
+      emissionFactorBasis: 'technology',
+    });
+  });
+});
