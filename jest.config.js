@@ -9,6 +9,8 @@ const uncompiled = [
   '@rapideditor',
   'd3-',
   'internmap',
+  'polylabel',
+  'tinyqueue',
 ];
 const transformIgnorePatterns = [`/node_modules/(?!${uncompiled.join('|')})`];
 

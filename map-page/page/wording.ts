@@ -4,7 +4,7 @@ import type { Marker } from '../../domain/map/markers';
 
 const LONGEST_NAME = 28;
 const KIND_OF_PLANT =
-  / (solar|wind|hydroelectric|(nuclear |geothermal )?power) (project|farm|park|station|plant)\b/i;
+  / (solar|wind|hydroelectric|(nuclear |geothermal )?power) (project|farm|park|station|plant)s?\b/i;
 
 /** At most four characters, to fit inside a ring: 164, 2.4k, 38k. */
 export function shortCount(count: number): string {

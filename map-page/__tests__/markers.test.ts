@@ -1,0 +1,62 @@
+import fc from 'fast-check';
+import { markerAt, shapesOf } from '../page/shapes';
+import { shortCount, shortName } from '../page/wording';
+
+const createPlantMarker = (row, capacityMw, lon) => ({
+  kind: 'plant',
+  row,
+  name: `Plant ${row}`,
+  lat: 0,
+  lon,
+  fuel: 'coal',
+  status: 'operating',
+  capacityMw,
+});
+const [tiny, huge] = [createPlantMarker(1, 1, 5), createPlantMarker(2, 9000, 0)];
+
+/** On a map where a degree is a point. */
+const findTappedMarker = (x, y, markers, selection = null) =>
+  markerAt({ x, y }, shapesOf(markers, selection), ({ marker, lift }) => ({
+    x: marker.lon,
+    y: -lift,
+  }));
+
+test('the smallest dot has a target 44 points wide', () => {
+  expect([-18, -17, 27, 28].map((x) => findTappedMarker(x, 0, [tiny]))).toEqual([
+    null,
+    tiny,
+    tiny,
+    null,
+  ]);
+});
+
+test('a small dot on top of a large one can be tapped, and so can the large one', () => {
+  expect([5, -5].map((x) => findTappedMarker(x, 0, [tiny, huge]))).toEqual([tiny, huge]);
+});
+
+test('the selection is drawn once, as a pin that leaves what is under it in reach', () => {
+  expect(shapesOf([tiny, huge], tiny).map(({ role }) => role)).toEqual(['plant', 'selection']);
+  expect([0, -26].map((y) => findTappedMarker(5, y, [tiny, huge], tiny))).toEqual([huge, tiny]);
+});
+
+test('a count fits a ring and stays within 5% of the truth', () => {
+  fc.assert(
+    fc.property(
+      fc.oneof(fc.integer({ min: 2, max: 11_000 }), fc.integer({ min: 2, max: 999_000 })),
+      (count) => {
+        const text = shortCount(count);
+        expect(text.length).toBeLessThanOrEqual(4);
+        expect(Math.abs(Number(text.replace('k', 'e3')) / count - 1)).toBeLessThan(0.05);
+      },
+    ),
+  );
+});
+
+test.each([
+  ['Belchatow power station', 'Belchatow'],
+  ['Rusiec solar project II', 'Rusiec II'],
+  ['Borssele nuclear power plant', 'Borssele'],
+  ['Afşin-Elbistan power stations', 'Afşin-Elbistan'],
+  ['Solar farm', 'Solar farm'],
+  ['Hubei Xingshan Poverty Alleviation solar farm', 'Hubei Xingshan Poverty Alle…'],
+])('%s is labelled %s', (name, label) => expect(shortName(name)).toBe(label));
