@@ -22,9 +22,11 @@ export async function launchApp(services: Services) {
   return app;
 }
 
-/** Presses the control with this text or label, and lets what it started settle. */
-export async function press(name: string | RegExp) {
-  const control = await screen.findByRole(/^(button|tab|radio|checkbox|link|menuitem)$/, { name });
+const CONTROL_ROLES = /^(button|tab|radio|checkbox|link|menuitem)$/;
+
+/** Presses the control whose text or label matches `name`, and flushes the resulting updates. */
+export async function press(name: string | RegExp, role: string | RegExp = CONTROL_ROLES) {
+  const control = await screen.findByRole(role, { name });
   await act(async () => fireEvent.press(control));
 }
 

@@ -24,7 +24,7 @@ export function OwnerActions({ portfolio }: { portfolio: Portfolio }): ReactElem
       <ActionTile icon="bookmark-outline" label="Save as list" onPress={() => setIsSaving(true)} />
       <ActionTile
         icon="tray-arrow-down"
-        label="Export CSV"
+        label={isExporting ? 'Exporting…' : 'Export CSV'}
         active={isExporting}
         onPress={() => exportCsv(name, holdingsTable(dataset, holdings))}
       />

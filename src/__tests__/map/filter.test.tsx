@@ -1,0 +1,91 @@
+import { fireEvent, screen } from '@testing-library/react-native';
+import { DEFAULT_FILTER } from '../../../domain/filter';
+import { datasetOf } from '../../../test/fixtures/plants';
+import { launchApp, press } from '../../../test/launchApp';
+import { standInServices } from '../../../test/standIns/services';
+import { typeText } from '../../../test/userActions';
+import { criteriaOf, titleOf } from '../../screens/map/filter/criteria';
+import { getMarkerNames, SCATTERED_PLANTS } from './helpers';
+
+describe('the filter sheet', () => {
+  beforeEach(async () => {
+    await launchApp(standInServices(SCATTERED_PLANTS));
+    await press('Filters');
+  });
+
+  test('takes several countries from a searched list', async () => {
+    await press('Choose countries');
+    await press('Germany');
+    await typeText('Search countries', 'pol');
+    await press('Poland');
+    await press('Done');
+    expect(screen.getByText('Show 3 plants')).toBeOnTheScreen();
+  });
+
+  test('shows retired plants only when asked', async () => {
+    expect(getMarkerNames()).not.toContain('Deccan Coal');
+    await press('Retired');
+    await press('Operating');
+    expect(getMarkerNames()).toEqual(['Deccan Coal']);
+  });
+
+  test('reads a capacity as people type it, and includes both ends', async () => {
+    await typeText('Minimum MW', '2,000');
+    await typeText('Maximum MW', ' 2 500 ');
+    expect(getMarkerNames()).toEqual(['Prairie Gas', 'Rhine Coal']);
+  });
+
+  test('leaves out plants of unknown year once a year is set', async () => {
+    await typeText('To year', '1990');
+    expect(getMarkerNames()).toEqual(['Arctic Coal', 'Rhine Coal']);
+  });
+
+  test('waits for a year to be finished before it filters or complains', async () => {
+    fireEvent(screen.getByLabelText('To year'), 'focus');
+    await typeText('To year', '19');
+    expect(screen.queryByText('Enter a year, such as 1990')).toBeNull();
+
+    fireEvent(screen.getByLabelText('To year'), 'blur');
+    expect(screen.getByText('Enter a year, such as 1990')).toBeOnTheScreen();
+    expect(screen.getByText('Show 5 plants')).toBeOnTheScreen();
+  });
+
+  test('explains a wrong range, and Reset clears it', async () => {
+    await typeText('Minimum MW', 'lots');
+    await typeText('From year', '2000');
+    await typeText('To year', '1990');
+    expect(screen.getByText('Enter a number, such as 500')).toBeOnTheScreen();
+    expect(screen.getByText('This is before the first year')).toBeOnTheScreen();
+    expect(screen.getByText('No plants match')).toBeOnTheScreen();
+
+    await press('Reset');
+    expect(screen.getByLabelText('Minimum MW')).toHaveDisplayValue('');
+    expect(screen.getByText('Show 5 plants')).toBeOnTheScreen();
+  });
+});
+
+test('a filter that matches nothing offers a way back', async () => {
+  await launchApp(standInServices(SCATTERED_PLANTS));
+  await press('Add filter: Nuclear');
+  expect(getMarkerNames()).toEqual([]);
+  await press('Reset filters');
+  expect(getMarkerNames()).toHaveLength(5);
+});
+
+test.each([
+  [{ scope: { label: 'My list', plantIds: [] } }, 'My list'],
+  [{ fuels: ['wave_tidal'] }, 'Wave and tidal'],
+  [{ countryCodes: ['POL'] }, 'Poland'],
+  [{ capacityMw: { min: 0, max: null } }, '0 MW or more'],
+  [{ capacityMw: { min: null, max: 0.5 } }, 'Up to 0.5 MW'],
+  [{ capacityMw: { min: 100, max: 1000 } }, '100–1,000 MW'],
+  [{ commissionYear: { min: null, max: 1989 } }, '1989 or earlier'],
+  [{ commissionYear: { min: 2020, max: 2020 } }, 'In 2020'],
+  [{ statuses: [] }, 'Any status'],
+  [{ statuses: ['retired', 'operating'] }, 'Operating or retired'],
+])('%j has a chip named %s that removes it', (change, label) => {
+  const dataset = datasetOf(SCATTERED_PLANTS);
+  const filter = { ...DEFAULT_FILTER, ...change };
+  expect(titleOf(dataset, filter)).toBe(label);
+  expect({ ...filter, ...criteriaOf(dataset, filter)[0].removal }).toEqual(DEFAULT_FILTER);
+});

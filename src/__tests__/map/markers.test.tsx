@@ -1,0 +1,114 @@
+import { act, fireEvent, screen } from '@testing-library/react-native';
+import { useEffect } from 'react';
+import { BackHandler } from 'react-native';
+import { aPlant, IN } from '../../../test/fixtures/plants';
+import { launchApp, press } from '../../../test/launchApp';
+import { ListMapView } from '../../../test/standIns/ListMapView';
+import { standInServices } from '../../../test/standIns/services';
+import { homeCamera } from '../../screens/map/homeCamera';
+import { getMarkerNames, SCATTERED_PLANTS, typeSearchQuery, pressText, getTitles } from './helpers';
+
+test('a tap on a cluster zooms in until it comes apart', async () => {
+  await launchApp(
+    standInServices([aPlant({ name: 'West', lon: 9.9 }), aPlant({ name: 'East', lon: 10.1 })]),
+  );
+  await pressText('Cluster of 2');
+  expect(getMarkerNames()).toEqual(['East', 'West']);
+});
+
+test('plants on one point open as a list, which a new filter closes', async () => {
+  await launchApp(
+    standInServices([
+      aPlant({ name: 'Small', fuel: 'gas', capacityMw: 5 }),
+      aPlant({ name: 'Large' }),
+    ]),
+  );
+  await pressText('Cluster of 2');
+  expect(screen.getByText('2 plants here')).toBeOnTheScreen();
+  expect(getTitles('plant-row')).toEqual(['Large', 'Small']);
+
+  await press('Add filter: Gas');
+  expect(getTitles('plant-row')).toEqual([]);
+});
+
+test('a tap on the bare map puts the card away', async () => {
+  await launchApp(standInServices(SCATTERED_PLANTS));
+  await pressText('Prairie Gas');
+  expect(screen.getByTestId('selected-marker')).toHaveTextContent('Selected: Prairie Gas');
+
+  fireEvent.press(screen.getByTestId('map-background'));
+  expect(screen.queryByTestId('preview-card')).toBeNull();
+  expect(screen.queryByTestId('selected-marker')).toBeNull();
+});
+
+test('a failed map gives a notice, leaves filters and the table working, and can be retried', async () => {
+  let isBroken = true;
+  function BrokenMap({ onError }) {
+    useEffect(() => onError('No WebGL'), [onError]);
+    return null;
+  }
+  const MapView = (props) => (isBroken ? <BrokenMap {...props} /> : <ListMapView {...props} />);
+  await launchApp({ ...standInServices(SCATTERED_PLANTS), MapView });
+  expect(screen.getByText('The map could not be shown')).toBeOnTheScreen();
+
+  await press('Add filter: Gas');
+  await press('Table');
+  expect(getTitles('table-row')).toEqual(['Prairie Gas']);
+
+  isBroken = false;
+  await press('Show map');
+  await press('Try again');
+  expect(getMarkerNames()).toEqual(['Prairie Gas']);
+});
+
+describe('Android’s back button', () => {
+  const handlers = new Set<() => unknown>();
+  const pressHardwareBack = () =>
+    act(async () => [...handlers].reverse().some((handler) => handler()));
+
+  beforeEach(async () => {
+    jest.spyOn(BackHandler, 'addEventListener').mockImplementation((_event, handler) => {
+      handlers.add(handler);
+      return { remove: () => handlers.delete(handler) };
+    });
+    await launchApp(standInServices(SCATTERED_PLANTS));
+  });
+
+  test.each([
+    ['preview-card', () => pressText('Prairie Gas')],
+    ['search-results', () => typeSearchQuery('rhine')],
+    ['plant-table', () => press('Table')],
+  ])('closes the %s', async (testID, openView) => {
+    await openView();
+    expect(screen.getByTestId(testID)).toBeOnTheScreen();
+
+    await pressHardwareBack();
+
+    expect(screen.queryByTestId(testID)).toBeNull();
+  });
+
+  test('closes only the view that opened last', async () => {
+    await press('Table');
+    await press('Filters');
+
+    await pressHardwareBack();
+
+    expect(screen.queryByText('Show 5 plants')).toBeNull();
+    expect(screen.getByTestId('plant-table')).toBeOnTheScreen();
+  });
+
+  test('is left to the system when nothing is open', async () => {
+    expect(await pressHardwareBack()).toBe(false);
+  });
+});
+
+test.each([
+  [-6, IN.usa],
+  [-3, IN.brazil],
+  [1, IN.germany],
+  [5.5, IN.india],
+  [8, IN.china],
+])('at UTC%d the map opens with the user’s country in view', (hours, { lon }) => {
+  const camera = homeCamera({ getTimezoneOffset: () => -60 * hours } as Date);
+  expect(Math.abs(camera.lon - lon)).toBeLessThan(40);
+});

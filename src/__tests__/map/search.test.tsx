@@ -1,0 +1,52 @@
+import { screen } from '@testing-library/react-native';
+import { aPlant, IN } from '../../../test/fixtures/plants';
+import { launchApp, press } from '../../../test/launchApp';
+import { ListMapView } from '../../../test/standIns/ListMapView';
+import { standInServices } from '../../../test/standIns/services';
+import { getMarkerNames, SCATTERED_PLANTS, typeSearchQuery, pressText, getTitles } from './helpers';
+
+const owned = aPlant({
+  name: 'São Simão',
+  ...IN.brazil,
+  otherNames: ['Usina Grande'],
+  owners: [{ name: 'Cerrado Energia', sharePct: 100 }],
+});
+const getCameraTarget = () => screen.UNSAFE_getByType(ListMapView).props.target;
+
+beforeEach(() => launchApp(standInServices([...SCATTERED_PLANTS, owned])));
+
+test('a chosen plant is flown to and drawn, even though the filter leaves it out', async () => {
+  await typeSearchQuery('deccan');
+  await pressText('Deccan Coal');
+
+  expect(getCameraTarget()).toMatchObject({ lat: IN.india.lat, lon: IN.india.lon });
+  expect(screen.getByTestId('selected-marker')).toHaveTextContent('Selected: Deccan Coal');
+  expect(screen.getByTestId('preview-card')).toHaveTextContent(/Retired.*2015Closed/);
+});
+
+test('a plant found by another name says which', async () => {
+  await typeSearchQuery('grande usina');
+  expect(screen.getByTestId('plant-row')).toHaveTextContent(/São Simão.*Also called Usina Grande/);
+});
+
+test('an owner leads to its page', async () => {
+  await typeSearchQuery('cerrado');
+  await pressText('Cerrado Energia');
+  await press('All plants (1)');
+  expect(getTitles('plant-row')).toEqual(['São Simão']);
+});
+
+test('a country can be shown on the map, fitted and with a chip that removes it', async () => {
+  await typeSearchQuery('brazil');
+  await press('Show Brazil on the map');
+  expect(getMarkerNames()).toEqual(['São Simão']);
+  expect(getCameraTarget()).toMatchObject({ west: IN.brazil.lon, north: IN.brazil.lat });
+
+  await press('Remove filter: Brazil');
+  expect(screen.getByTestId('map-summary')).toHaveTextContent(/^6 plants/);
+});
+
+test('a search that finds nothing says what to try', async () => {
+  await typeSearchQuery('zzz');
+  expect(screen.getByText('Check the spelling, or try fewer words.')).toBeOnTheScreen();
+});

@@ -1,0 +1,70 @@
+import { screen } from '@testing-library/react-native';
+import { aCountry } from '../../../test/fixtures/plants';
+import { launchApp, press } from '../../../test/launchApp';
+import { standInServices } from '../../../test/standIns/services';
+import { SCATTERED_PLANTS, typeSearchQuery, getTitles } from './helpers';
+
+let services: ReturnType<typeof standInServices>;
+const getRowOrder = () => getTitles('table-row').map((name) => name.split(' ')[0]);
+
+beforeEach(async () => {
+  services = standInServices(SCATTERED_PLANTS, {
+    countries: [aCountry({ code: 'CHN', conflictingCo2T: 1e9 })],
+  });
+  await launchApp(services);
+  await press('Table');
+});
+
+test('each column sorts the table, and a second tap turns it round', async () => {
+  expect(getRowOrder()).toEqual(['Yangtze', 'Prairie', 'Rhine', 'Atlantic', 'Arctic']);
+  await press('Sort by CO₂');
+  expect(getRowOrder()).toEqual(['Yangtze', 'Rhine', 'Prairie', 'Arctic', 'Atlantic']);
+  await press('Sort by name');
+  expect(getRowOrder()).toEqual(['Arctic', 'Atlantic', 'Prairie', 'Rhine', 'Yangtze']);
+  await press('Sort by age');
+  expect(getRowOrder()).toEqual(['Rhine', 'Arctic', 'Prairie', 'Atlantic', 'Yangtze']);
+  await press('Sort by age, now descending');
+  expect(getRowOrder()).toEqual(['Atlantic', 'Prairie', 'Arctic', 'Rhine', 'Yangtze']);
+});
+
+test('the totals follow the filter and count operating plants only', async () => {
+  await press('Add filter: Coal');
+  // 6,300 MW × 0.5 × 8,760 h × 1 t/MWh
+  expect(screen.getByTestId('table-totals')).toHaveTextContent(/^3Plants6,300 MWCapacity27.6 Mt/);
+
+  await press('Filters');
+  await press('Retired');
+  await press('Show 4 plants');
+  expect(screen.getByTestId('table-totals')).toHaveTextContent(
+    /^4Plants6,300 MW3 operating27.6 Mt/,
+  );
+});
+
+test('the export has the table’s plants in the table’s order', async () => {
+  await press('Add filter: Coal');
+  await press('Sort by name');
+  await press('Export CSV');
+
+  const [csv, fileName] = services.sharing.shareCsv.mock.calls[0];
+  expect(csv.match(/\w+ (Coal|Gas|Wind)/g)).toEqual(['Arctic Coal', 'Rhine Coal', 'Yangtze Coal']);
+  expect(fileName).toMatch(/coal.*\.csv$/i);
+});
+
+test('the result can be saved as a list named after the filter', async () => {
+  await press('Add filter: Gas');
+  await press('Add filter: Wind');
+  await press('Save as list');
+  await press('Create list');
+  expect(screen.getByText('Saved to “Gas, Wind”')).toBeOnTheScreen();
+
+  await press('Open');
+  expect(getTitles('plant-row')).toEqual(['Prairie Gas', 'Atlantic Wind']);
+});
+
+test('a country whose CO₂ is in doubt is marked', async () => {
+  expect(screen.queryByText(/more than 2×/)).toBeNull();
+  await typeSearchQuery('china');
+  await press('Show China on the map');
+  await press('Table');
+  expect(screen.getByText(/^China: CO₂ estimates are more than 2×/)).toBeOnTheScreen();
+});

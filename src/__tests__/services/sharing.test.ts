@@ -1,0 +1,84 @@
+import { Blob as NodeBlob } from 'node:buffer';
+import { File } from 'expo-file-system';
+import { shareAsync } from 'expo-sharing';
+import type { View } from 'react-native';
+import { captureRef } from 'react-native-view-shot';
+import { downloadSharing } from '../../../dev/preview/downloadSharing';
+import { phoneSharing } from '../../services/sharing/phoneSharing';
+
+jest.mock('expo-sharing', () => ({ shareAsync: jest.fn() }));
+jest.mock('react-native-view-shot', () => ({ captureRef: jest.fn() }));
+
+const PNG_BYTES = Buffer.from([0x89, 0x50, 0x4e, 0x47, 0x00, 0xff]);
+const VIEW = {} as View;
+
+/** The files that reached the share sheet on the phone, or a download link in the browser. */
+let sharedFiles: { name: string; bytes: Promise<Buffer> }[];
+
+function mockShareSheet() {
+  jest.mocked(shareAsync).mockImplementation(async (uri) => {
+    const file = new File(uri);
+    sharedFiles.push({ name: file.name, bytes: Promise.resolve(Buffer.from(file.bytesSync())) });
+  });
+}
+
+function mockDownloadLink() {
+  let lastBlob: NodeBlob;
+  URL.createObjectURL = (blob) => {
+    lastBlob = blob;
+    return 'blob:test';
+  };
+  URL.revokeObjectURL = () => {};
+  async function readHref(href: string) {
+    if (href === 'blob:test') return Buffer.from(await lastBlob.arrayBuffer());
+    return Buffer.from(href.replace('data:image/png;base64,', ''), 'base64');
+  }
+  const link = {
+    click: () => sharedFiles.push({ name: link.download, bytes: readHref(link.href) }),
+  };
+  Object.assign(globalThis, { Blob: NodeBlob, document: { createElement: () => link } });
+}
+
+describe.each([
+  ['the phone', phoneSharing, mockShareSheet],
+  ['the preview', downloadSharing, mockDownloadLink],
+])('sharing on %s', (_platform, sharing, mockPlatform) => {
+  beforeEach(() => {
+    sharedFiles = [];
+    mockPlatform();
+    jest.mocked(captureRef).mockImplementation(async (_view, { result }) => {
+      const prefix = result === 'data-uri' ? 'data:image/png;base64,' : '';
+      return prefix + PNG_BYTES.toString('base64');
+    });
+  });
+
+  test('delivers CSV text as UTF-8, with its byte order mark', async () => {
+    const csvText = '\uFEFFname\r\nBełchatów 三峡\r\n';
+
+    await sharing.shareCsv(csvText, 'plants.csv');
+
+    expect(sharedFiles[0].name).toBe('plants.csv');
+    expect(await sharedFiles[0].bytes).toEqual(Buffer.from(csvText));
+  });
+
+  test('delivers the captured PNG unchanged', async () => {
+    await sharing.shareImage(VIEW, 'card.png');
+
+    expect(sharedFiles[0].name).toBe('card.png');
+    expect(await sharedFiles[0].bytes).toEqual(PNG_BYTES);
+  });
+
+  test('delivers new content when a file name is reused', async () => {
+    await sharing.shareCsv('a longer first export', 'plants.csv');
+    await sharing.shareCsv('second', 'plants.csv');
+
+    expect(String(await sharedFiles[1].bytes)).toBe('second');
+  });
+
+  test('rejects and delivers nothing when the capture fails', async () => {
+    jest.mocked(captureRef).mockRejectedValue(new Error('The view is not mounted'));
+
+    await expect(sharing.shareImage(VIEW, 'card.png')).rejects.toThrow('not mounted');
+    expect(sharedFiles).toEqual([]);
+  });
+});
