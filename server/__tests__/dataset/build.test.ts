@@ -1,10 +1,6 @@
 import { rm, writeFile } from 'node:fs/promises';
 import { findCountry } from '../../../domain/dataset/dataset';
-import {
-  buildFromTables,
-  openPublished,
-  createSmallSources,
-} from '../../../test/fixtures/sourceFiles';
+import { openPublished } from '../../../test/fixtures/sourceFiles';
 import {
   createCoalRow,
   createFarmRow,
@@ -12,6 +8,7 @@ import {
   createWriRow,
 } from '../../../test/fixtures/sourceRows';
 import { metaPathOf } from '../../dataset/store';
+import { buildFromTables, createSmallSources } from './helpers';
 
 test('publishes a plant from every source, with ids from the tracker and location', async () => {
   const { plants, meta, dataset } = await buildFromTables({});

@@ -2,12 +2,12 @@ import { createHash } from 'node:crypto';
 import { existsSync } from 'node:fs';
 import { readFile, rm } from 'node:fs/promises';
 import type { ServerResponse } from 'node:http';
-import { createSmallSources } from '../../../test/fixtures/sourceFiles';
 import { serveOnLoopback } from '../../../test/loopback';
 import { SourceUnavailableError } from '../../dataset/build';
 import { downloadMissing } from '../../dataset/download';
 import type { SourceId } from '../../dataset/manifest';
 import { WRI_COLUMNS } from '../../dataset/read/wri';
+import { createSmallSources } from './helpers';
 
 type Reply = (response: ServerResponse, bytes: Buffer) => unknown;
 

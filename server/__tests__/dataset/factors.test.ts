@@ -1,8 +1,7 @@
-import fc from 'fast-check';
+import * as fc from 'fast-check';
 import { findCountry } from '../../../domain/dataset/dataset';
 import { currentAnnualCo2T } from '../../../domain/emissions';
 import { sumOf } from '../../../domain/sum';
-import { buildFromTables, createSmallSources } from '../../../test/fixtures/sourceFiles';
 import {
   createCoalRow,
   createEgridRow,
@@ -12,6 +11,7 @@ import {
   createWriRow,
   type Cells,
 } from '../../../test/fixtures/sourceRows';
+import { buildFromTables, createSmallSources } from './helpers';
 
 const createGasUnit = (site: number, technology: string, cells: Cells = {}) =>
   createOilGasRow(site, 'Gas', { 'Turbine/Engine Technology': technology, ...cells });
@@ -25,6 +25,14 @@ describe('national figures', () => {
       emissionFactorBasis: 'units',
       likelyRange: [expect.any(Number), expect.any(Number)],
     });
+  });
+
+  test('coal plants outside the USA share one capacity factor, whatever their age', async () => {
+    const { findByName } = await buildFromTables({
+      'gem-coal': [1970, 2020].map((year) => createCoalRow(year, 'Coal', { 'Start year': year })),
+    });
+
+    expect(findByName('Coal').map(({ factors }) => factors.capacityFactor)).toEqual([0.4, 0.4]);
   });
 
   test('a tiny, idle or impossibly busy fleet gives way to the next basis', async () => {

@@ -1,5 +1,4 @@
 import { findCountry } from '../../../domain/dataset/dataset';
-import { buildFromTables } from '../../../test/fixtures/sourceFiles';
 import {
   createCoalRow,
   createFarmRow,
@@ -12,6 +11,7 @@ import {
   createWriRow,
   type Cells,
 } from '../../../test/fixtures/sourceRows';
+import { buildFromTables } from './helpers';
 
 describe('units', () => {
   const unit = (site: number, Status: string, mw: number, start: number, cells: Cells = {}) =>

@@ -1,5 +1,4 @@
 import { findPlant } from '../../../domain/dataset/dataset';
-import { createSmallSources } from '../../../test/fixtures/sourceFiles';
 import {
   createFarmRow,
   createFullBioenergyRow,
@@ -7,6 +6,7 @@ import {
   createOilGasRow,
   createWorkbookRow,
 } from '../../../test/fixtures/sourceRows';
+import { createSmallSources } from './helpers';
 
 const createNewerEntry = (name: string) => ({ file: `${name}.xlsx`, release: 'August 2099' });
 

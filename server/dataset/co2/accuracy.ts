@@ -43,7 +43,7 @@ export function trialOf(data: SourceData): Trial {
 }
 
 /** Each sets the factors of the trial's fleet, with no reported figure among them. */
-export const METHODS: Record<string, (trial: Trial) => void> = {
+export const METHODS: Record<string, (trial: Pick<Trial, 'fleet' | 'statistics'>) => void> = {
   'One factor per fuel': ({ fleet }) => {
     for (const { plant } of fleet) plant.factors = defaultFactors(plant.fuel);
   },

@@ -1,5 +1,6 @@
 import type { NationalStatistics } from '../../../domain/dataset/content';
 import { defaultFactors, type Factors } from '../../../domain/factors';
+import type { Plant } from '../../../domain/plant';
 import { sumOf } from '../../../domain/sum';
 import { groupBy, maxBy, roundTo } from '../collections';
 import { capacityMwOf, type Draft } from '../plants/assemble';
@@ -51,7 +52,7 @@ function estimateFleet(
   const year = shared.capacityFactorBasis === 'default' ? null : national?.capacityYear;
 
   let capacityFactorOf: UnitFactor = () => shared.capacityFactor;
-  if (year && status === 'operating' && FOSSIL_FUELS.includes(fuel) && fleet.length > 1) {
+  if (year && usesUnitModel(fleet[0].plant) && fleet.length > 1) {
     const units = fleet.flatMap(({ counted }) => counted);
     capacityFactorOf = shareOut(shared.capacityFactor, units, (unit) => meritOf(unit, year, model));
     shared.capacityFactorBasis = 'technology';
@@ -61,10 +62,19 @@ function estimateFleet(
     const factors = plantFactors(draft.counted, shared, capacityFactorOf, model);
     draft.plant.factors = factors;
     if (status !== 'operating' || !emitsCo2(fuel)) continue;
-    const [low, high] = model.likelyRanges[rangeGroupOf(draft)];
+    const [low, high] = model.likelyRanges[getRangeGroup(draft)];
     const atFullOutput = roundTo(1 / factors.capacityFactor, 2);
     factors.likelyRange = [low, Math.min(high, atFullOutput)];
   }
+}
+
+/**
+ * The age and closure weights raised the error on held-out US coal sites, so coal plants in other
+ * countries keep their national capacity factor.
+ */
+function usesUnitModel({ fuel, status, countryCode }: Plant): boolean {
+  if (status !== 'operating') return false;
+  return fuel === 'coal' ? countryCode === 'USA' : FOSSIL_FUELS.includes(fuel);
 }
 
 /**
@@ -106,9 +116,11 @@ function plantFactors(
   };
 }
 
-export function rangeGroupOf({ plant, counted }: Draft): RangeGroup {
+export function getRangeGroup({ plant, counted }: Draft): RangeGroup {
   if (plant.factors.capacityFactorBasis === 'default') return 'rough';
-  if (plant.fuel === 'coal') return 'coal';
+  if (plant.fuel === 'coal') {
+    return plant.factors.capacityFactorBasis === 'technology' ? 'coal' : 'nationalCoal';
+  }
   const [cycle] = maxBy([...groupBy(counted, cycleOf)], ([, units]) => capacityMwOf(units));
   if (!cycle) return 'rough';
   return cycle === 'combinedCycle' ? cycle : 'singleCycle';

@@ -1,8 +1,8 @@
 import { sumOf } from '../../../domain/sum';
 import { roundTo } from '../collections';
-import { estimatedT, isLargeFossil, isOnePlant, scoreOf, type Trial } from './accuracy';
-import { estimateFactors, rangeGroupOf } from './estimate';
-import { MODEL, cycleOf, type Model } from './model';
+import { estimatedT, isLargeFossil, isOnePlant, METHODS, scoreOf, type Trial } from './accuracy';
+import { estimateFactors, getRangeGroup } from './estimate';
+import { cycleOf, MODEL, type Model, type RangeGroup } from './model';
 import type { ReportedSite } from './reportedSites';
 
 const STEPS = [0.8, 0.4, 0.2, 0.1, 0.05];
@@ -20,8 +20,12 @@ export function fitModel({ fleet, statistics, fitting }: Omit<Trial, 'heldOut'>)
       return scoreOf(sites).error;
     },
   );
-  estimateFactors(fleet, statistics, { ...start, weights });
-  return { ...start, weights, likelyRanges: fitRanges(fitting.filter(isOnePlant)) };
+  const likelyRanges = refit(MODEL.likelyRanges, (group) => {
+    if (group === 'nationalCoal') METHODS['National factors']({ fleet, statistics });
+    else estimateFactors(fleet, statistics, { ...start, weights });
+    return fitRange(fitting.filter(isOnePlant), group);
+  });
+  return { ...start, weights, likelyRanges };
 }
 
 function refit<Key extends string, Value>(
@@ -65,14 +69,12 @@ function descend(
   return best.weights;
 }
 
-function fitRanges(sites: ReportedSite[]): Model['likelyRanges'] {
-  return refit(MODEL.likelyRanges, (group) => {
-    const ratios = sites
-      .filter(({ operating }) => rangeGroupOf(operating[0]) === group)
-      .map((site) => site.co2T / estimatedT(site))
-      .sort((a, b) => a - b);
-    const percentile = (share: number): number =>
-      roundTo(ratios[Math.floor(share * ratios.length)], 2);
-    return [percentile(0.1), percentile(0.9)];
-  });
+function fitRange(sites: ReportedSite[], group: RangeGroup): [low: number, high: number] {
+  const ratios = sites
+    .filter(({ operating }) => getRangeGroup(operating[0]) === group)
+    .map((site) => site.co2T / estimatedT(site))
+    .sort((a, b) => a - b);
+  const getQuantile = (fraction: number): number =>
+    roundTo(ratios[Math.floor(fraction * ratios.length)], 2);
+  return [getQuantile(0.1), getQuantile(0.9)];
 }

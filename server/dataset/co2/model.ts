@@ -3,8 +3,11 @@ import type { UnitRecord } from '../read/record';
 
 type Cycle = 'combinedCycle' | 'gasTurbine' | 'steam' | 'engine';
 
-/** Plants whose estimates err alike. A rough one lacks a technology or a national factor. */
-export type RangeGroup = 'coal' | 'combinedCycle' | 'singleCycle' | 'rough';
+/**
+ * Plants that share one error distribution. `nationalCoal` is coal at its country's capacity
+ * factor, and `rough` lacks a technology or a national factor.
+ */
+export type RangeGroup = 'coal' | 'nationalCoal' | 'combinedCycle' | 'singleCycle' | 'rough';
 
 export interface Model {
   /** What each trait adds to the log-odds of a unit's running, against a new combined cycle. */
@@ -30,6 +33,7 @@ export const MODEL: Model = {
   gasTPerMwh: { combinedCycle: 0.39, gasTurbine: 0.61, steam: 0.6, engine: 0.46 },
   likelyRanges: {
     coal: [0.51, 1.85],
+    nationalCoal: [0.42, 1.89],
     combinedCycle: [0.25, 1.24],
     singleCycle: [0.06, 3.05],
     rough: [0, 2.88],
