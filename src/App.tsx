@@ -7,6 +7,7 @@ import { PaperProvider, Portal } from 'react-native-paper';
 import { SafeAreaProvider } from 'react-native-safe-area-context';
 import { Navigator } from './screens/navigation/Navigator';
 import { DatasetGate } from './screens/setup/DatasetGate';
+import { AndroidKeyboardInset } from './screens/shared/AndroidKeyboardInset';
 import { Icon } from './screens/shared/Icon';
 import { ScreenBoundary } from './screens/shared/ScreenBoundary';
 import { ToastHost } from './screens/shared/Toast';
@@ -30,11 +31,13 @@ export function App({ services }: { services: Services }): ReactElement {
             {/* A host of their own keeps dialogs and sheets under the toasts. */}
             <Portal.Host>
               {(fontsLoaded || fontError !== null) && (
-                <DatasetGate>
-                  <ScreenBoundary>
-                    <Navigator />
-                  </ScreenBoundary>
-                </DatasetGate>
+                <AndroidKeyboardInset>
+                  <DatasetGate>
+                    <ScreenBoundary>
+                      <Navigator />
+                    </ScreenBoundary>
+                  </DatasetGate>
+                </AndroidKeyboardInset>
               )}
             </Portal.Host>
             <ToastHost />

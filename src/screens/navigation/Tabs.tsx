@@ -4,6 +4,7 @@ import {
   type BottomTabNavigationOptions,
 } from '@react-navigation/bottom-tabs';
 import type { ReactElement } from 'react';
+import { Platform } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { TAB_BAR_HEIGHT, useAppTheme, type IconName } from '../../theme';
 import { CompareTray } from '../compare/CompareTray';
@@ -49,6 +50,7 @@ export function Tabs(): ReactElement {
           />
         ),
         tabBarAllowFontScaling: false,
+        tabBarHideOnKeyboard: Platform.OS === 'android',
         tabBarInactiveTintColor: colors.onSurfaceVariant,
         tabBarLabelPosition: 'below-icon',
         tabBarLabelStyle: { fontSize: 11, lineHeight: 16 },
