@@ -8,6 +8,7 @@ import {
 import { co2, formatCo2, formatCo2Range, formatNumber, megawatts, type Quantity } from './format';
 import type { Plant } from './plant';
 import { MAX_COMPARED, type PlantRef } from './saved/items';
+import { getShortName } from './shortName';
 
 /** Why no plant can join these, or null if one can. */
 export function compareSetProblem(plants: readonly PlantRef[]): string | null {
@@ -95,14 +96,8 @@ export function comparePlants(plants: readonly Plant[], currentYear: number): Co
   });
 }
 
-const GENERIC_ENDING =
-  / ((nuclear|geothermal|thermal) )?(power (station|plant)s?|hydroelectric plant|(solar|wind) (farm|project))$/i;
-
-/** For a narrow column: "Drax" for "Drax power station". */
-export const shortNameOf = ({ name }: PlantRef): string => name.replace(GENERIC_ENDING, '');
-
 /** Such as "Drax vs Neurath" or "Drax and 3 others". */
 export function titleOf(plants: readonly PlantRef[]): string {
-  const names = plants.map(shortNameOf);
+  const names = plants.map(getShortName);
   return names.length > 2 ? `${names[0]} and ${names.length - 1} others` : names.join(' vs ');
 }

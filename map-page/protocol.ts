@@ -1,5 +1,4 @@
 import type { Fuel } from '../domain/fuels';
-import { decodeMarkers, encodeMarkers, type EncodedMarkers } from '../domain/map/markerCodec';
 import type { Bounds, Camera, Marker, PlantMarker, Viewport } from '../domain/map/markers';
 
 export interface MapColors {
@@ -38,16 +37,12 @@ export interface Scene {
   target: CameraTarget;
 }
 
-type SceneMessage = Partial<Omit<Scene, 'markers'> & { markers: EncodedMarkers }>;
-
-export function encodeScene({ markers, ...rest }: Partial<Scene>): string {
-  const message: SceneMessage = { ...rest, markers: markers && encodeMarkers(markers) };
-  return JSON.stringify(message);
+export function encodeScene(scene: Partial<Scene>): string {
+  return JSON.stringify(scene);
 }
 
 export function decodeScene(message: string): Partial<Scene> {
-  const { markers, ...rest } = JSON.parse(message) as SceneMessage;
-  return markers ? { ...rest, markers: decodeMarkers(markers) } : rest;
+  return JSON.parse(message) as Partial<Scene>;
 }
 
 /** What the page tells the app. */

@@ -1,4 +1,4 @@
-import fc from 'fast-check';
+import * as fc from 'fast-check';
 import { aPlant } from '../../test/fixtures/plants';
 import { impliedUnit } from '../dataset/implied';
 import {

@@ -1,4 +1,4 @@
-import fc from 'fast-check';
+import * as fc from 'fast-check';
 import { areaOf, flattenPolygon, smooth } from '../basemap/flatten';
 import { cityLabels } from '../basemap/places';
 

@@ -1,6 +1,6 @@
-import fc from 'fast-check';
+import * as fc from 'fast-check';
 import { markerAt, shapesOf } from '../page/shapes';
-import { shortCount, shortName } from '../page/wording';
+import { shortCount, formatMarkerName } from '../page/wording';
 
 const createPlantMarker = (row, capacityMw, lon) => ({
   kind: 'plant',
@@ -59,4 +59,4 @@ test.each([
   ['Afşin-Elbistan power stations', 'Afşin-Elbistan'],
   ['Solar farm', 'Solar farm'],
   ['Hubei Xingshan Poverty Alleviation solar farm', 'Hubei Xingshan Poverty Alle…'],
-])('%s is labelled %s', (name, label) => expect(shortName(name)).toBe(label));
+])('%s is labelled %s', (name, label) => expect(formatMarkerName(name)).toBe(label));

@@ -4,7 +4,7 @@ import type { MapPalette } from '../protocol';
 import type { Shape } from './shapes';
 import { drawSprite, spriteName } from './sprites';
 import { PLANT_NAME_SIZE } from './style';
-import { shortName } from './wording';
+import { formatMarkerName } from './wording';
 
 const NAME_GAP = 3;
 /** With so few markers in view, there is room for every name. */
@@ -18,7 +18,7 @@ export function featuresOf(shapes: readonly Shape[]): FeatureCollection {
   const features = shapes.map((shape): Feature => {
     const { role, marker, radius } = shape;
     const name = marker.kind === 'plant' && {
-      name: shortName(marker.name),
+      name: formatMarkerName(marker.name),
       nameOffsetEm: (radius + NAME_GAP) / PLANT_NAME_SIZE,
       nameZoom: shapes.length <= FEW_MARKERS ? 0 : nameZoomOf(marker.capacityMw),
       rank: -marker.capacityMw,

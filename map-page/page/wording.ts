@@ -1,10 +1,9 @@
 import { formatCount, formatMw } from '../../domain/format';
 import { FUEL_PROFILES } from '../../domain/fuels';
 import type { Marker } from '../../domain/map/markers';
+import { getShortName } from '../../domain/shortName';
 
-const LONGEST_NAME = 28;
-const KIND_OF_PLANT =
-  / (solar|wind|hydroelectric|(nuclear |geothermal )?power) (project|farm|park|station|plant)s?\b/i;
+const MAX_NAME_LENGTH = 28;
 
 /** At most four characters, to fit inside a ring: 164, 2.4k, 38k. */
 export function shortCount(count: number): string {
@@ -12,12 +11,12 @@ export function shortCount(count: number): string {
   return `${Number((count / 1000).toFixed(count < 10_000 ? 1 : 0))}k`;
 }
 
-/** A name without what the dot's colour already says, cut short where it would hide others. */
-export function shortName(name: string): string {
-  const letters = [...name.replace(KIND_OF_PLANT, '')];
-  if (letters.length <= LONGEST_NAME) return letters.join('');
-  return `${letters
-    .slice(0, LONGEST_NAME - 1)
+/** Returns the short name, truncated to `MAX_NAME_LENGTH` characters. */
+export function formatMarkerName(name: string): string {
+  const characters = [...getShortName({ name })];
+  if (characters.length <= MAX_NAME_LENGTH) return characters.join('');
+  return `${characters
+    .slice(0, MAX_NAME_LENGTH - 1)
     .join('')
     .trimEnd()}…`;
 }

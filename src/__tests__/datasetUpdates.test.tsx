@@ -1,5 +1,5 @@
 import { screen, waitFor } from '@testing-library/react-native';
-import fc from 'fast-check';
+import * as fc from 'fast-check';
 import { aPlant, contentOf } from '../../test/fixtures/plants';
 import { launchApp, press, returnToForeground, startApp } from '../../test/launchApp';
 import { standInServices, TEST_NOW } from '../../test/standIns/services';

@@ -10,7 +10,6 @@ import {
 } from '../../../test/fixtures/viewports';
 import { DEFAULT_FILTER, selectRows } from '../../filter';
 import { markersFor, plantMarker, tapCluster } from '../../map/cluster';
-import { decodeMarkers, encodeMarkers } from '../../map/markerCodec';
 import { MAX_ZOOM } from '../../map/markerSize';
 import { totalsOf } from '../../totals';
 
@@ -101,7 +100,7 @@ describe('markers', () => {
     check(
       fc.property(anyDataset, anyFilter, anyZoom, (dataset, filter, zoom) => {
         const markers = markersFor(dataset, filter, worldViewAt(zoom), 0);
-        expect(decodeMarkers(JSON.parse(JSON.stringify(encodeMarkers(markers))))).toEqual(markers);
+        expect(JSON.parse(JSON.stringify(markers))).toEqual(markers);
       }),
     );
   });

@@ -1,4 +1,4 @@
-import fc from 'fast-check';
+import * as fc from 'fast-check';
 import { MAX_ITEMS, MAX_LIST_PLANTS } from '../../../domain/saved/limits';
 import FORMAT_1_RECORDS from '../../../test/fixtures/savedFormat1.json';
 import { memoryRecords } from '../../../test/standIns/memoryStores';

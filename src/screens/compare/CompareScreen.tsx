@@ -7,13 +7,14 @@ import type { ScreenProps } from '../navigation/routes';
 import { ItemGone, ItemHeading } from '../saved/ItemPage';
 import { Button } from '../shared/Button';
 import { Screen } from '../shared/Screen';
-import { useToast } from '../shared/Toast';
+import { useClearToastOnMount, useToast } from '../shared/Toast';
 import { SideBySide } from './SideBySide';
 
 export function CompareScreen({ route }: ScreenProps<'Compare'>): ReactElement {
   const comparisonId = route.params?.comparisonId;
   const comparison = useSavedItem('comparison', comparisonId);
   const compareSet = useCompareSet();
+  useClearToastOnMount();
 
   if (comparison) return <SavedComparison comparison={comparison} />;
   if (comparisonId !== undefined) return <ItemGone kind="comparison" />;

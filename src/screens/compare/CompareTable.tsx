@@ -1,11 +1,14 @@
 import type { ReactElement } from 'react';
 import { ScrollView, useWindowDimensions, View } from 'react-native';
 import { Text } from 'react-native-paper';
-import { comparePlants, shortNameOf, type ComparedRow } from '../../../domain/compare';
+import { comparePlants, type ComparedRow } from '../../../domain/compare';
 import { FUEL_PROFILES } from '../../../domain/fuels';
 import { STATUS_LABELS, type Plant } from '../../../domain/plant';
+import { placeOf } from '../../../domain/plantWords';
 import type { PlantRef } from '../../../domain/saved/items';
+import { getShortName } from '../../../domain/shortName';
 import { useCurrentYear } from '../../services/clock';
+import { useDataset } from '../../services/dataset/useDataset';
 import { hairline, makeStyles, space, useAppTheme } from '../../theme';
 import { useGoTo } from '../navigation/useGoTo';
 import { RowsCard } from '../shared/Card';
@@ -54,7 +57,8 @@ export function CompareTable({ plants, onRemove }: CompareTableProps): ReactElem
 function ColumnHead({ plant, isNarrow }: { plant: Plant; isNarrow: boolean }): ReactElement {
   const styles = useStyles();
   const goTo = useGoTo();
-  const name = shortNameOf(plant);
+  const dataset = useDataset();
+  const name = getShortName(plant);
   // A narrow column would break a long word in two, so there each line is cut short instead.
   const lines = isNarrow ? name.split(/ (.*)/, 2) : [name];
   return (
@@ -69,7 +73,7 @@ function ColumnHead({ plant, isNarrow }: { plant: Plant; isNarrow: boolean }): R
       </View>
       <Muted style={styles.small}>{FUEL_PROFILES[plant.fuel].label}</Muted>
       <Muted numberOfLines={1} style={styles.small}>
-        {plant.countryName}
+        {placeOf(dataset, plant)}
       </Muted>
       {plant.status !== 'operating' && (
         <Muted style={[styles.small, styles.caution]}>{STATUS_LABELS[plant.status]}</Muted>

@@ -1,10 +1,10 @@
 import { useMemo, type ReactElement } from 'react';
 import { View } from 'react-native';
 import { Text } from 'react-native-paper';
-import { shortNameOf } from '../../../domain/compare';
 import { formatCount } from '../../../domain/format';
 import { MIN_COMPARED } from '../../../domain/saved/items';
 import { locate } from '../../../domain/saved/plantRefs';
+import { getShortName } from '../../../domain/shortName';
 import { useCompareSet } from '../../services/compareSet';
 import { useDataset } from '../../services/dataset/useDataset';
 import { column, makeStyles, space, useAppTheme } from '../../theme';
@@ -46,7 +46,7 @@ export function CompareTray(): ReactElement | null {
                 : `Compare ${formatCount(shown.length, 'plant')}`}
             </Text>
             <Text variant="bodySmall" numberOfLines={1} style={styles.text}>
-              {shown.map(shortNameOf).join(' · ')}
+              {shown.map(getShortName).join(' · ')}
             </Text>
           </View>
         </Tappable>

@@ -5,6 +5,7 @@ import { RANK_COLUMN } from '../../../domain/export/table';
 import { formatCount, formatMw } from '../../../domain/format';
 import type { Plant } from '../../../domain/plant';
 import { largestRows, oldestRows } from '../../../domain/rankings/leaderboards';
+import { getShortName } from '../../../domain/shortName';
 import { useCurrentYear } from '../../services/clock';
 import { useDataset } from '../../services/dataset/useDataset';
 import { useAppTheme } from '../../theme';
@@ -64,7 +65,12 @@ export function PlantBoard({ board }: { board: keyof typeof BOARDS }): ReactElem
         renderItem={({ item: plant, index }) => {
           const size = measure(plant, currentYear);
           return (
-            <PlantRow plant={plant} rank={index + 1} {...describe(plant, size)}>
+            <PlantRow
+              plant={plant}
+              title={getShortName(plant)}
+              rank={index + 1}
+              {...describe(plant, size)}
+            >
               <ProportionBar
                 fraction={size / measure(plants[0], currentYear)}
                 color={colors.fuel[plant.fuel]}

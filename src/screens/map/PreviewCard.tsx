@@ -3,8 +3,8 @@ import { StyleSheet, View } from 'react-native';
 import { Text } from 'react-native-paper';
 import { currentAnnualCo2T } from '../../../domain/emissions';
 import { formatCo2, formatMw } from '../../../domain/format';
-import { FUEL_PROFILES } from '../../../domain/fuels';
 import type { Plant } from '../../../domain/plant';
+import { fuelAndPlaceOf } from '../../../domain/plantWords';
 import { useDataset } from '../../services/dataset/useDataset';
 import { space, TOUCH_TARGET, useAppTheme } from '../../theme';
 import { useGoTo } from '../navigation/useGoTo';
@@ -18,7 +18,8 @@ import { Floating } from './Floating';
 
 /** The selected plant in brief. The whole card leads to its profile. */
 export function PreviewCard({ row, onClose }: { row: number; onClose(): void }): ReactElement {
-  const plant = useDataset().plantAt(row);
+  const dataset = useDataset();
+  const plant = dataset.plantAt(row);
   const goTo = useGoTo();
   const { colors } = useAppTheme();
 
@@ -36,9 +37,7 @@ export function PreviewCard({ row, onClose }: { row: number; onClose(): void }):
             <Text variant="titleMedium" numberOfLines={2}>
               {plant.name}
             </Text>
-            <Muted numberOfLines={1}>
-              {FUEL_PROFILES[plant.fuel].label} · {plant.countryName}
-            </Muted>
+            <Muted numberOfLines={1}>{fuelAndPlaceOf(dataset, plant)}</Muted>
             <StatusBadge status={plant.status} />
           </View>
         </View>

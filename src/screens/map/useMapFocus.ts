@@ -9,8 +9,8 @@ import { useServices } from '../../services/Services';
 import { useSession, type MapRequest } from '../../services/session';
 import { homeCamera } from './homeCamera';
 
-/** Close enough to tell a plant from its neighbours, with towns around it to go by. */
-const PLANT_ZOOM = 8;
+/** Above this zoom level, an inland view often contains no river or border of the basemap. */
+const PLANT_ZOOM = 6.5;
 
 /** What the Map tab is looking at, and the ways to change that. */
 export interface MapFocus {

@@ -37,7 +37,7 @@ function Measure({ title, sums }: { title: string; sums: Portfolio['byShare'] })
       <Figures
         figures={[
           { label: 'Operating capacity', ...power(sums.capacityMw) },
-          { label: 'CO₂ a year, estimated', ...co2(sums.annualCo2T) },
+          { label: 'Estimated CO₂/yr', ...co2(sums.annualCo2T) },
         ]}
       />
     </View>

@@ -1,7 +1,7 @@
 import type { ReactElement } from 'react';
 import { formatMw, megawatts } from '../../../domain/format';
-import { FUEL_PROFILES } from '../../../domain/fuels';
 import type { Plant } from '../../../domain/plant';
+import { fuelAndPlaceOf } from '../../../domain/plantWords';
 import type { Retirement, RetirementQuery } from '../../../domain/rankings/retiringSoon';
 import { formatYearsRemaining } from '../../../domain/retirement';
 import { useDataset } from '../../services/dataset/useDataset';
@@ -38,15 +38,16 @@ export function RetirementRow(props: RetirementRowProps): ReactElement {
     query,
     currentYear,
   } = props;
-  const plant = useDataset().plantAt(row);
+  const dataset = useDataset();
+  const plant = dataset.plantAt(row);
   const part = describePart(plant, props);
-  const place = `${FUEL_PROFILES[plant.fuel].label} · ${plant.countryName}`;
+  const caption = fuelAndPlaceOf(dataset, plant);
   const isEstimate = query.basis === 'estimated';
 
   return (
     <PlantRow
       plant={plant}
-      subtitle={part ? place : `${place} · ${formatMw(plant.capacityMw)}`}
+      subtitle={part ? caption : `${caption} · ${formatMw(plant.capacityMw)}`}
       value={isEstimate ? `est. ${year}` : String(year)}
       valueCaption={formatYearsRemaining(year - currentYear)}
     >

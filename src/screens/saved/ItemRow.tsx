@@ -1,9 +1,9 @@
 import type { ReactElement } from 'react';
-import { shortNameOf } from '../../../domain/compare';
 import type { Dataset } from '../../../domain/dataset/dataset';
 import { formatCo2, formatCount, formatDate, formatPower } from '../../../domain/format';
 import type { SavedItem } from '../../../domain/saved/items';
 import { totalsOfLocated, type Located } from '../../../domain/saved/plantRefs';
+import { getShortName } from '../../../domain/shortName';
 import { useDataset } from '../../services/dataset/useDataset';
 import { useGoTo, type GoTo } from '../navigation/useGoTo';
 import { Badge } from '../shared/Badge';
@@ -63,7 +63,7 @@ function summaryOf(
     case 'comparison':
       return {
         leading: <IconTile icon="scale-balance" tone="accent" />,
-        subtitle: [...rows.map(dataset.plantAt), ...missing].map(shortNameOf).join(' · '),
+        subtitle: [...rows.map(dataset.plantAt), ...missing].map(getShortName).join(' · '),
         onPress: () => goTo.screen('Compare', { comparisonId: item.id }),
       };
     case 'calculation': {

@@ -1,9 +1,10 @@
 import type { ReactElement } from 'react';
 import { StyleSheet } from 'react-native';
 import { formatMw } from '../../../domain/format';
-import { FUEL_PROFILES } from '../../../domain/fuels';
 import type { Plant } from '../../../domain/plant';
+import { fuelAndPlaceOf } from '../../../domain/plantWords';
 import type { PlantRef } from '../../../domain/saved/items';
+import { useDataset } from '../../services/dataset/useDataset';
 import { IconButton } from './Button';
 import { IconTile } from './IconTile';
 import { ListRow } from './ListRow';
@@ -31,10 +32,11 @@ export function RemoveButton({ plant, onRemove }: RemovableProps<PlantRef>): Rea
 /** The capacity goes under the name, which leaves room for the button on a narrow phone. */
 export function RemovablePlantRow(props: RemovableProps<Plant>): ReactElement {
   const { plant } = props;
+  const dataset = useDataset();
   return (
     <PlantRow
       plant={plant}
-      subtitle={`${FUEL_PROFILES[plant.fuel].label} · ${formatMw(plant.capacityMw)} · ${plant.countryName}`}
+      subtitle={`${fuelAndPlaceOf(dataset, plant)} · ${formatMw(plant.capacityMw)}`}
       value={undefined}
       trailing={<RemoveButton {...props} />}
     />

@@ -4,11 +4,12 @@ import { Text } from 'react-native-paper';
 import { comparePlants } from '../../../domain/compare';
 import type { Plant } from '../../../domain/plant';
 import { useCurrentYear } from '../../services/clock';
+import { useDataset } from '../../services/dataset/useDataset';
 import { hairline, makeStyles, space, useAppTheme } from '../../theme';
 import { ProportionBar } from '../shared/Bars';
 import { FuelIcon } from '../shared/FuelIcon';
 import { Muted } from '../shared/Muted';
-import { captionOf } from './PlantCard';
+import { formatCaption } from './PlantCard';
 import { SummaryCard } from './SummaryCard';
 
 interface ComparisonCardProps {
@@ -23,6 +24,7 @@ interface ComparisonCardProps {
 export function ComparisonCard({ title, plants }: ComparisonCardProps): ReactElement {
   const styles = useStyles();
   const { colors } = useAppTheme();
+  const dataset = useDataset();
   const measures = comparePlants(plants, useCurrentYear());
   return (
     <SummaryCard
@@ -46,7 +48,7 @@ export function ComparisonCard({ title, plants }: ComparisonCardProps): ReactEle
               <FuelIcon fuel={plant.fuel} size={28} />
               <View style={styles.fill}>
                 <Text variant="labelLarge">{plant.name}</Text>
-                <Muted style={styles.small}>{captionOf(plant)}</Muted>
+                <Muted style={styles.small}>{formatCaption(dataset, plant)}</Muted>
               </View>
             </View>
             <View style={styles.line}>

@@ -2,26 +2,29 @@ import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { Text } from 'react-native-paper';
 import { comparePlants } from '../../../domain/compare';
-import { FUEL_PROFILES } from '../../../domain/fuels';
+import type { Dataset } from '../../../domain/dataset/dataset';
 import { STATUS_LABELS, type Plant } from '../../../domain/plant';
+import { fuelAndPlaceOf } from '../../../domain/plantWords';
 import { useCurrentYear } from '../../services/clock';
+import { useDataset } from '../../services/dataset/useDataset';
 import { fuelIcons, space, useAppTheme } from '../../theme';
 import { Muted } from '../shared/Muted';
 import { SummaryCard } from './SummaryCard';
 
 /** Such as "Coal · Poland", with the status of a plant that is not operating. */
-export function captionOf({ fuel, countryName, status }: Plant): string {
-  const caption = `${FUEL_PROFILES[fuel].label} · ${countryName}`;
-  return status === 'operating' ? caption : `${caption} · ${STATUS_LABELS[status]}`;
+export function formatCaption(dataset: Dataset, plant: Plant): string {
+  const caption = fuelAndPlaceOf(dataset, plant);
+  return plant.status === 'operating' ? caption : `${caption} · ${STATUS_LABELS[plant.status]}`;
 }
 
 export function PlantCard({ plant }: { plant: Plant }): ReactElement {
   const { colors } = useAppTheme();
+  const dataset = useDataset();
   const rows = comparePlants([plant], useCurrentYear());
   return (
     <SummaryCard
       title={plant.name}
-      subtitle={captionOf(plant)}
+      subtitle={formatCaption(dataset, plant)}
       color={colors.fuel[plant.fuel]}
       icon={fuelIcons[plant.fuel]}
       plants={[plant]}

@@ -2,6 +2,8 @@ import type { ReactElement } from 'react';
 import { View } from 'react-native';
 import { Text } from 'react-native-paper';
 import type { Plant } from '../../../../domain/plant';
+import { placeOf } from '../../../../domain/plantWords';
+import { useDataset } from '../../../services/dataset/useDataset';
 import { hairline, makeStyles, space, tabular } from '../../../theme';
 import { useGoTo } from '../../navigation/useGoTo';
 import { StatusBadge } from '../../shared/Badge';
@@ -20,6 +22,7 @@ export function TableRow({
 }): ReactElement {
   const styles = useStyles();
   const goTo = useGoTo();
+  const dataset = useDataset();
   return (
     <Tappable testID="table-row" style={styles.row} onPress={() => goTo.plant(plant.id)}>
       <View style={styles.title}>
@@ -31,7 +34,7 @@ export function TableRow({
       </View>
       <View style={styles.cells}>
         <Muted numberOfLines={1} style={{ flex: NAME_COLUMN.flex }}>
-          {plant.countryName}
+          {placeOf(dataset, plant)}
         </Muted>
         {FIGURE_COLUMNS.map(({ key, flex, textOf }) => (
           <Text key={key} variant="bodyMedium" style={[styles.figure, { flex }]}>

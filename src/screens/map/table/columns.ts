@@ -28,7 +28,7 @@ export const FIGURE_COLUMNS: FigureColumn[] = [
   },
   {
     key: 'co2',
-    title: 'CO₂/yr',
+    title: 'Est. CO₂',
     spokenTitle: 'CO₂',
     flex: 7,
     textOf(plant: Plant): string | null {

@@ -62,6 +62,7 @@ export function ChartFrame({ chart, spacing, Marks }: ChartFrameProps): ReactEle
         <View
           accessible
           role="slider"
+          tabIndex={0}
           aria-label={describeChart(chart)}
           aria-valuemin={0}
           aria-valuemax={steps.length - 1}
