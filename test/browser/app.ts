@@ -1,4 +1,8 @@
+import { readFile } from 'node:fs/promises';
 import { test as base, expect, type Page } from '@playwright/test';
+import type { Plant } from '../../domain/plant';
+import { packDataset } from '../../server/dataset/pack';
+import { contentOf } from '../fixtures/plants';
 
 /** The software renderer remarks on screenshots, and react-native-web on Paper's animations. */
 const NOT_OURS = /GL Driver Message|`useNativeDriver` is not supported/;
@@ -37,4 +41,53 @@ export async function openApp(page: Page, address = '/') {
 
 export async function press(page: Page, name: string | RegExp) {
   await page.getByRole('button', { name, exact: true }).click();
+}
+
+/** Makes the server's dataset routes answer with `plants`. A later call replaces them. */
+export async function routeDataset(page: Page, plants: Plant[]) {
+  const { meta, text } = packDataset(contentOf(plants, { notice: 'Test data' }));
+  await page.route(/\/dataset\/meta/, (route) => route.fulfill({ json: meta }));
+  await page.route(/\/dataset\/plants/, (route) => route.fulfill({ body: text }));
+}
+
+/** Searches the map for `query` and selects the first plant. */
+export async function selectPlant(page: Page, query: string) {
+  await page.getByRole('searchbox').fill(query);
+  await page.getByTestId('search-results').getByTestId('plant-row').first().click();
+}
+
+export async function openPlantProfile(page: Page, query: string) {
+  await selectPlant(page, query);
+  await page.getByTestId('preview-card').click();
+}
+
+/** Presses the button `name` and returns the content of the file that it downloads. */
+export async function downloadFile(page: Page, name: string) {
+  const [download] = await Promise.all([page.waitForEvent('download'), press(page, name)]);
+  return readFile(await download.path());
+}
+
+/** Adds the first match of each query to the open list or comparison. */
+export async function addPlants(page: Page, ...queries: string[]) {
+  await press(page, 'Add plants');
+  for (const query of queries) {
+    await page.getByRole('searchbox', { name: 'Search plants by name' }).fill(query);
+    await page.getByTestId('plant-choice').filter({ hasText: query }).first().click();
+  }
+  await press(page, 'Done');
+}
+
+export async function createList(page: Page, listName: string) {
+  await openTab(page, 'Saved');
+  await press(page, 'New list');
+  await page.getByLabel('Name', { exact: true }).fill(listName);
+  await press(page, 'Create list');
+}
+
+/** Forwards the requests whose URL matches `urlPattern` to the server at `origin`. */
+export async function forwardRequests(page: Page, urlPattern: RegExp, origin: string) {
+  await page.route(urlPattern, async (route) => {
+    const { pathname, search } = new URL(route.request().url());
+    await route.fulfill({ response: await route.fetch({ url: origin + pathname + search }) });
+  });
 }

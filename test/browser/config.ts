@@ -23,6 +23,8 @@ export function browserTests(name: string, port: number, command: string): Playw
     use: {
       baseURL: url,
       viewport: { width: 390, height: 844 },
+      // The time zone decides which part of the world the map opens on.
+      timezoneId: 'UTC',
       screenshot: 'only-on-failure',
       launchOptions: chromiumOptions(),
     },

@@ -1,0 +1,102 @@
+import type { Locator, Page } from '@playwright/test';
+
+export interface WalkthroughStep {
+  /** Set on a step that ends on a screen or state to capture, audit or time. */
+  name?: string;
+  target: Locator;
+  /** Typed into `target`. Without it, `target` is clicked. */
+  text?: string;
+  /** Visible once the step has taken effect. */
+  expected?: Locator;
+}
+
+type Role = Parameters<Page['getByRole']>[0];
+
+/**
+ * Steps from the map through every screen, valid on the sample and on the real dataset. The
+ * screenshot script, the accessibility test and the screen benchmark all run them.
+ */
+export function createWalkthrough(page: Page): WalkthroughStep[] {
+  const find = (role: Role, name: string | RegExp): Locator =>
+    page.getByRole(role, { name, exact: true }).first();
+  const findButton = (name: string | RegExp): Locator => find('button', name);
+  const findRow = (testId: string): Locator =>
+    page.getByRole('button').and(page.getByTestId(testId)).first();
+  const searchField = page.getByRole('searchbox').last();
+  const nameField = page.getByRole('textbox');
+  const back = { target: findButton('Back') };
+  const close = { target: findButton('Close') };
+  const createStep = (name: string, target: Locator, expected?: Locator): WalkthroughStep => ({
+    name,
+    target,
+    expected,
+  });
+
+  return [
+    createStep('legend', findButton('Legend'), find('dialog', 'Legend')),
+    close,
+    createStep('table', findButton('Table'), findRow('table-row')),
+    createStep('table-by-name', findButton('Sort by name')),
+    { target: findButton('Show map') },
+    createStep('filters', findButton('Filters'), find('checkbox', 'Europe')),
+    createStep('filter-fuel', find('checkbox', 'Coal')),
+    createStep('filter-continent', find('checkbox', 'Europe')),
+    createStep('filter-countries', findButton('Choose countries'), find('dialog', 'Countries')),
+    close,
+    createStep('map-filtered', findButton('Close filters')),
+    createStep('search-empty', searchField),
+    { ...createStep('search', searchField, findRow('plant-row')), text: 'belchatow power' },
+    createStep('map-plant', findRow('plant-row'), findRow('preview-card')),
+    createStep('plant', findRow('preview-card'), find('heading', 'Facts')),
+    createStep('share', findButton('Share'), find('dialog', /Share/)),
+    close,
+    createStep('calculator', findButton('Calculator'), page.getByTestId('annual')),
+    back,
+    createStep('owner', findButton(/^Owner/), find('heading', 'Owner')),
+    back,
+    createStep('country', findButton(/^Country/), find('heading', 'Capacity by fuel')),
+    back,
+    createStep('save-to-list', findButton('Save to a list'), nameField),
+    { target: nameField, text: 'Coal EU\n' },
+    { target: findButton('Add to Compare') },
+    createStep('compare-one', findButton('Open Compare'), findButton('Add plants')),
+    { target: findButton('Add plants') },
+    { ...createStep('plant-picker', searchField, findButton(/^Eraring/)), text: 'eraring' },
+    { target: findButton(/^Eraring/) },
+    createStep('compare', findButton('Done'), page.getByTestId('compare-column').nth(1)),
+    back,
+    back,
+    createStep('saved', find('tab', 'Saved'), findButton(/^Coal EU/)),
+    createStep('list', findButton(/^Coal EU/), findButton('Show on map')),
+    back,
+    createStep('live-grid', find('tab', 'Live Grid'), findRow('grid-row')),
+    { target: searchField, text: 'germany' },
+    createStep('country-grid', findButton(/Germany/), find('heading', '24-hour mix')),
+    back,
+    createStep('leaderboards', find('tab', 'Leaderboards'), findRow('plant-row')),
+    createStep('oldest', find('radio', 'Oldest')),
+    createStep('most-polluting', find('radio', 'Most polluting'), findRow('country-row')),
+    createStep('cleanest', find('radio', 'Cleanest')),
+    createStep('stats', find('tab', 'Stats'), find('heading', 'The world')),
+    createStep('transition', findButton('Transition'), find('heading', 'Transition score')),
+    createStep('coal-phase-out', find('radio', 'Coal phase-out')),
+    createStep('renewables', find('radio', 'Renewables')),
+    back,
+    createStep('retiring-soon', findButton('Retiring Soon'), find('radio', 'Announced')),
+    createStep('announced-closures', find('radio', 'Announced')),
+    back,
+    createStep('sources', findButton(/^Sources and method/), find('heading', 'Method')),
+  ];
+}
+
+/** Loads `url` and waits until the map has drawn its markers. */
+export async function openMap(page: Page, url: string): Promise<void> {
+  await page.goto(url);
+  await page.frameLocator('iframe').getByRole('button').first().waitFor({ timeout: 90_000 });
+}
+
+export async function runStep({ target, text, expected }: WalkthroughStep): Promise<void> {
+  if (text === undefined) await target.click();
+  else await target.pressSequentially(text, { delay: 100 });
+  await expected?.waitFor();
+}

@@ -1,0 +1,50 @@
+import type { Page } from '@playwright/test';
+import { expect, openApp, openTab, press, test } from './app';
+
+test.use({ expectedInConsole: /ERR_INTERNET_DISCONNECTED/ });
+
+async function openGrid(page: Page, country: string) {
+  await openTab(page, 'Live Grid');
+  await page.getByRole('searchbox', { name: 'Search countries' }).fill(country);
+  await press(page, new RegExp(country));
+}
+
+test('check 8: offline after one fetch, the last chart shows with its time and a stale label', async ({
+  page,
+}) => {
+  await openApp(page);
+  await openGrid(page, 'Poland');
+  const readout = page.getByTestId('chart-readout');
+  const coal = page.getByTestId('area:coal');
+  await expect(readout).toHaveText(/^\d+ \w+, \d\d:00–\d\d:00[\d,]+ MW$/);
+  await expect(page.getByText('Simulated', { exact: true }).last()).toBeVisible();
+  await expect(page.getByText(/Stale/)).toHaveCount(0);
+  const [hour, shape] = [await readout.textContent(), await coal.getAttribute('d')];
+
+  // The page itself must still load, as an installed app would.
+  await page.route(/\/(grid|dataset)(\/\w+)?$/, (route) => route.abort('internetdisconnected'));
+  await openApp(page);
+  await openGrid(page, 'Poland');
+  await expect(page.getByTestId('grid-headline')).toContainText('Stale: refresh failed');
+  await expect(readout).toHaveText(hour!);
+  await expect(coal).toBeVisible();
+  await expect(coal).toHaveAttribute('d', shape!);
+
+  await page.unrouteAll();
+  await press(page, 'Refresh');
+  await expect(page.getByTestId('grid-headline')).not.toContainText('Stale');
+});
+
+test('check 9: offline with no snapshot, live data is unavailable', async ({ page, context }) => {
+  await openApp(page);
+  await openTab(page, 'Live Grid');
+  await expect(page.getByTestId('grid-row').first()).toBeVisible();
+
+  await context.setOffline(true);
+  await openGrid(page, 'France');
+  await expect(page.getByText('Live data unavailable, try again')).toBeVisible();
+
+  await context.setOffline(false);
+  await press(page, 'Retry');
+  await expect(page.getByTestId('area:nuclear')).toBeVisible();
+});

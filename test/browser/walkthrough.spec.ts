@@ -1,0 +1,60 @@
+import { AxeBuilder } from '@axe-core/playwright';
+import type { Page } from '@playwright/test';
+import { createWalkthrough, openMap, runStep } from '../../dev/walkthrough';
+import { expect, test } from './app';
+import { enlargeText } from './largeText';
+
+/** Longer than the fade and slide animations, during which contrast and positions are wrong. */
+const ANIMATION_MS = 500;
+
+test.describe.configure({ timeout: 600_000 });
+
+/** Runs `findProblems` on every screen, and returns its results prefixed with the screen's name. */
+async function auditScreens(page: Page, findProblems: (page: Page) => Promise<string[]>) {
+  await openMap(page, '/?tablet');
+  const problems = await findProblems(page);
+  for (const step of createWalkthrough(page)) {
+    await runStep(step);
+    if (!step.name) continue;
+    await page.waitForTimeout(ANIMATION_MS);
+    problems.push(...(await findProblems(page)).map((problem) => `${step.name}: ${problem}`));
+  }
+  return problems;
+}
+
+async function findSeriousViolations(page: Page) {
+  const { violations } = await new AxeBuilder({ page }).analyze();
+  return violations
+    .filter(({ impact }) => impact === 'serious' || impact === 'critical')
+    .map(({ id, nodes }) => `${id} at ${nodes[0].html}`);
+}
+
+/** Returns the text that extends past the viewport's sides, outside any horizontal scroll view. */
+function findOverflowingText(page: Page) {
+  return page.locator('#root [dir=auto]:not([inert] *)').evaluateAll((elements) => {
+    const isInScrollView = (element: Element | null) =>
+      element !== null &&
+      (getComputedStyle(element).overflowX === 'auto' || isInScrollView(element.parentElement));
+    return elements
+      .filter((element) => {
+        const { left, right } = element.getBoundingClientRect();
+        return (left < -1 || right > innerWidth + 1) && !isInScrollView(element);
+      })
+      .map(({ textContent }) => textContent!);
+  });
+}
+
+for (const colorScheme of ['light', 'dark'] as const) {
+  test(`axe finds no serious violation on any ${colorScheme} screen`, async ({ page }) => {
+    await page.emulateMedia({ colorScheme });
+
+    expect(await auditScreens(page, findSeriousViolations)).toEqual([]);
+  });
+}
+
+test('no text overflows a 320-point screen at 1.5 times the text size', async ({ page }) => {
+  await page.setViewportSize({ width: 320, height: 568 });
+  await enlargeText(page, 1.5);
+
+  expect(await auditScreens(page, findOverflowingText)).toEqual([]);
+});

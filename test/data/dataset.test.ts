@@ -1,0 +1,189 @@
+import { sampleContent } from '../../dev/sample/sampleContent';
+import { findPlant } from '../../domain/dataset/dataset';
+import { DEFAULT_FILTER } from '../../domain/filter';
+import { markersFor } from '../../domain/map/cluster';
+import type { Plant } from '../../domain/plant';
+import { coalPhaseOutOf } from '../../domain/rankings/coal';
+import { countriesOf, countryOf } from '../../domain/rankings/countries';
+import {
+  largestPlantsIn,
+  largestRows,
+  mostPollutingCountries,
+} from '../../domain/rankings/leaderboards';
+import { worldOf } from '../../domain/rankings/world';
+import { announcedClosuresOf } from '../../domain/retirement';
+import { searchPlants } from '../../domain/search/search';
+import { sumOf } from '../../domain/sum';
+import { buildDataset, SHARED_SOURCES_DIR } from '../../server/dataset/build';
+import { MANIFEST } from '../../server/dataset/manifest';
+import { openPublished } from '../fixtures/sourceFiles';
+import { tempFolder } from '../tempFolder';
+
+const YEAR = 2027;
+
+let published: Awaited<ReturnType<typeof openPublished>>;
+let dataset: (typeof published)['dataset'];
+
+beforeAll(async () => {
+  const settings = { dataDir: tempFolder(), sourcesDir: SHARED_SOURCES_DIR };
+  // Without download URLs, a missing source file fails the build.
+  await buildDataset(settings, () => {}, { ...MANIFEST, downloads: {} });
+  published = await openPublished(settings.dataDir);
+  dataset = published.dataset;
+}, 600_000);
+
+describe('the world', () => {
+  test('has over 110,000 operating plants', () => {
+    expect(worldOf(dataset).operatingCount).toBeGreaterThan(110_000);
+  });
+
+  test('has 8,600 to 8,760 GW', () => {
+    expect(worldOf(dataset).capacityMw).toBeGreaterThan(8_600_000);
+    expect(worldOf(dataset).capacityMw).toBeLessThan(8_760_000);
+  });
+
+  test('has over 200 countries, 16 fuels and 7 continents', () => {
+    const { countryCount, fuelCount, continents } = worldOf(dataset);
+
+    expect(countryCount).toBeGreaterThan(200);
+    expect([fuelCount, continents.length]).toEqual([16, 7]);
+  });
+
+  test('has 2,202.5 GW of coal', () => {
+    expect(worldOf(dataset).mwByFuel.coal / 1000).toBeCloseTo(2202.5, 1);
+  });
+
+  test('has about 210 GW of coal more than 5 years past typical life', () => {
+    expect(coalPhaseOutOf(dataset, YEAR).world.longPastMw / 1000).toBeCloseTo(210, 0);
+  });
+
+  test('emits 13 to 16 Gt of CO₂', () => {
+    expect(worldOf(dataset).annualCo2T).toBeGreaterThan(13e9);
+    expect(worldOf(dataset).annualCo2T).toBeLessThan(16e9);
+  });
+
+  test('equals the sum of its countries', () => {
+    const world = worldOf(dataset);
+    const countries = countriesOf(dataset);
+
+    expect(sumOf(countries, ({ totalMw }) => totalMw)).toBeCloseTo(world.capacityMw);
+    expect(sumOf(countries, ({ annualCo2T }) => annualCo2T)).toBeCloseTo(world.annualCo2T, 0);
+  });
+
+  test('has markers whose counts add up to its operating plants', () => {
+    const bounds = { west: -180, south: -90, east: 180, north: 90 };
+    const markers = markersFor(dataset, DEFAULT_FILTER, { lat: 0, lon: 0, zoom: 2, bounds });
+
+    expect(sumOf(markers, (marker) => marker.count ?? 1)).toBe(worldOf(dataset).operatingCount);
+  });
+});
+
+describe('countries', () => {
+  test('China, India and the USA emit the most', () => {
+    const codes = mostPollutingCountries(dataset).map(({ code }) => code);
+
+    expect(codes.slice(0, 3)).toEqual(['CHN', 'IND', 'USA']);
+  });
+
+  test.each([
+    ['DEU', 'nuclear'],
+    ['GBR', 'coal'],
+  ])('%s has no operating %s', (countryCode, fuel) => {
+    expect(countryOf(dataset, countryCode)!.mwByFuel[fuel]).toBe(0);
+  });
+
+  test('the UK closed its last coal plant in 2024', () => {
+    const { countries } = coalPhaseOutOf(dataset, YEAR);
+
+    expect(countries.find(({ country }) => country.code === 'GBR')?.exitYear).toBe(2024);
+  });
+
+  test('Paraguay has half of Itaipu and of Yacyretá', () => {
+    expect(largestPlantsIn(dataset, 'PRY').slice(0, 2)).toMatchObject([
+      { plant: { name: 'Itaipu hydroelectric plant' }, ownMw: 7000 },
+      { plant: { name: 'Yacyretá hydroelectric plant' }, ownMw: 1550 },
+    ]);
+  });
+});
+
+describe('plants', () => {
+  test.each([
+    ['Itaipu hydro', [{ capacityMw: 14_000 }]],
+    ['Bath County hydro', [{ fuel: 'pumped_storage' }]],
+    ['Dinorwig', [{ fuel: 'pumped_storage' }]],
+    ['Borssele nuclear', [{ fuel: 'nuclear', factors: { emissionFactor: 0 } }]],
+  ])('%s is listed as %j', (namePrefix, expectedPlants) => {
+    expect(published.findByName(namePrefix)).toMatchObject(expectedPlants);
+  });
+
+  test('Drax is operating biomass and retired coal', () => {
+    const statuses = published.findByName('Drax power').map(({ fuel, status }) => [fuel, status]);
+
+    expect(Object.fromEntries(statuses)).toMatchObject({ biomass: 'operating', coal: 'retired' });
+  });
+
+  test('Grain is counted once', () => {
+    const matches = published.plants.filter(
+      ({ name, countryCode, status }) =>
+        /\bgrain\b/i.test(name) && countryCode === 'GBR' && status === 'operating',
+    );
+
+    expect(matches.filter(({ capacityMw }) => capacityMw > 100)).toHaveLength(1);
+  });
+
+  test('Three Gorges is the largest', () => {
+    expect(dataset.plantAt(largestRows(dataset)[0]).name).toMatch(/^Three Gorges/);
+  });
+
+  test('Eraring is announced to close in 2027', () => {
+    const [eraring] = published.findByName('Eraring power');
+
+    expect(announcedClosuresOf(eraring, YEAR)).toMatchObject([{ year: 2027 }]);
+  });
+
+  test('every year is an integer', () => {
+    const years = published.plants.flatMap(({ commissionYear, units }) => [
+      commissionYear,
+      ...units.flatMap((unit) => [unit.startYear, unit.retiredYear, unit.announcedYear]),
+    ]);
+
+    expect(years.filter((year) => year !== null && !Number.isInteger(year))).toEqual([]);
+  });
+
+  test('every id is unique', () => {
+    expect(new Set(published.plants.map(({ id }) => id)).size).toBe(dataset.count);
+  });
+
+  test.each([
+    ['afsin', /^Afşin-Elbistan/],
+    ['Bełchatów', /^Belchatow power station/],
+    ['gorges three', /^Three Gorges Dam/],
+  ])('the first search result for "%s" matches %s', (query, expectedName) => {
+    const [{ row }] = searchPlants(dataset, query, 1);
+
+    expect(dataset.plantAt(row).name).toMatch(expectedName);
+  });
+});
+
+test('the compressed file is at most 3.5 MB', () => {
+  expect(published.gzipped.length).toBeLessThanOrEqual(3_500_000);
+});
+
+test('each plant of the sample has the facts that the sources give it', () => {
+  const getFacts = (plant?: Plant) => [
+    plant?.name,
+    plant?.countryCode,
+    plant?.fuel,
+    plant?.status,
+    plant?.capacityMw,
+    plant?.commissionYear,
+    plant?.lat,
+    plant?.lon,
+    plant?.owners[0],
+  ];
+  const samplePlants = sampleContent().plants;
+
+  expect(samplePlants.map(getFacts)).toEqual(
+    samplePlants.map(({ id }) => getFacts(findPlant(dataset, id))),
+  );
+});
