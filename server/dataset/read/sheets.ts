@@ -20,7 +20,9 @@ export interface Sheet {
 
 export async function readSheets(bytes: Buffer, format: FileFormat): Promise<Sheet[]> {
   try {
-    return /\.xls.?$/i.test(format.file) ? await sheetsOf(bytes, format) : [csvOf(bytes, format)];
+    return /\.xls.?$/i.test(format.file)
+      ? await sheetsOf(bytes, format)
+      : [parseCsv(bytes, format)];
   } catch (cause) {
     throw new Error(`${format.file} cannot be read: ${messageOf(cause)}`, { cause });
   }
@@ -35,9 +37,10 @@ async function sheetsOf(bytes: Buffer, { file, sheets }: FileFormat): Promise<Sh
     .map(({ sheet, data }) => ({ label: `${file}, sheet "${sheet}"`, cells: data }));
 }
 
-function csvOf(bytes: Buffer, { file, encoding }: FileFormat): Sheet {
+function parseCsv(bytes: Buffer, { file, encoding }: FileFormat): Sheet {
   const plain = /\.gz$/i.test(file) ? gunzipSync(bytes) : bytes;
-  const text = new TextDecoder(encoding, { fatal: true }).decode(plain);
+  // Papa assumes one line ending for the whole file, and would merge the rows that use another.
+  const text = new TextDecoder(encoding, { fatal: true }).decode(plain).replace(/\r\n?/g, '\n');
   const { data, errors } = Papa.parse<string[]>(text, { delimiter: commonestDelimiter });
   if (errors.length > 0) throw new Error(`${errors[0].message} in row ${(errors[0].row ?? 0) + 1}`);
   return { label: file, cells: data };

@@ -1,0 +1,47 @@
+import * as fc from 'fast-check';
+import { parseNumber } from '../../dataset/read/cells';
+import { readTable } from '../../dataset/read/table';
+
+const LAYOUT = { required: { name: ['Plant name'], capacityMw: ['Capacity (MW)'] } };
+
+async function readPlants(content: string | Buffer) {
+  const rows = await readTable(Buffer.from(content), { file: 'plants.csv' }, LAYOUT);
+  return rows.map((row) => [row.text('name'), row.number('capacityMw')]);
+}
+
+test.each([
+  ['LF line endings', 'Plant name,Capacity (MW)\nTurów,1200.5\nDrax,0.5\n'],
+  ['CR line endings', 'Plant name,Capacity (MW),Note\rTurów,1200.5,a;b\rDrax,0.5,\r'],
+  ['mixed line endings', 'Plant name,Capacity (MW),Note\r\nTurów,1200.5,\nDrax,0.5,\r\n'],
+  ['a byte order mark', '\uFEFFPlant name,Capacity (MW)\r\nTurów,1200.5\r\nDrax,0.5'],
+  ['semicolons and decimal commas', 'Plant name;Capacity (MW)\nTurów;1.200,5\nDrax;0,5'],
+  ['tabs', 'Plant name\tCapacity (MW)\nTurów\t1200.5\nDrax\t0.5'],
+  ['thousands separators', 'Plant name,Capacity (MW)\nTurów,"1,200.5"\nDrax,.5'],
+  ['a title and empty rows', 'Tracker\n\nPlant name,Capacity (MW)\nTurów,1200.5\n,\nDrax,0.5'],
+  ['reordered and recased columns', 'CAPACITY MW , plant_name\n1200.5, Turów \n0.5,Drax'],
+])('a CSV file with %s gives the same rows', async (_variant, csvText) => {
+  expect(await readPlants(csvText)).toEqual([
+    ['Turów', 1200.5],
+    ['Drax', 0.5],
+  ]);
+});
+
+test('a CSV file in another encoding is rejected with its name and the expected encoding', async () => {
+  const bytes = Buffer.from('Plant name,Capacity (MW)\nTurów,1', 'latin1');
+
+  await expect(readPlants(bytes)).rejects.toThrow(/plants\.csv.*utf-8/);
+});
+
+test.each([
+  ['en-US', '.'],
+  ['de-DE', ','],
+  ['de-CH', '.'],
+] as const)('parseNumber reads any number formatted for %s', (locale, decimalMark) => {
+  fc.assert(
+    fc.property(fc.integer(), (thousandths) => {
+      const value = thousandths / 1000;
+
+      expect(parseNumber(value.toLocaleString(locale), decimalMark)).toBe(value);
+    }),
+  );
+});
