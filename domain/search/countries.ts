@@ -1,6 +1,6 @@
 import { packText } from '../dataset/textColumn';
 import { oncePer } from '../memo';
-import { bestMatches } from './ranking';
+import { findBestMatches } from './ranking';
 import { indexText } from './textIndex';
 
 interface NamedCountry {
@@ -40,6 +40,6 @@ export function matchCountries<Country extends NamedCountry>(
   query: string,
 ): readonly Country[] {
   if (query.trim() === '') return countries;
-  const matches = bestMatches([indexOf(countries)], query, countries.length);
+  const matches = findBestMatches([indexOf(countries)], query, countries.length);
   return matches.map(({ row }) => countries[row]);
 }

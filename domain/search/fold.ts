@@ -39,7 +39,10 @@ function foldCharacter(character: string): string {
 /** As `fold` for many lines at once. Each word has a space on both sides, each line a line break. */
 export function foldLines(text: string): string {
   const lines = `\n${text}\n`.toLowerCase().replace(UNUSUAL, foldCharacter).split('\n');
-  return lines.join(' \n ').replace(/ {2,}/g, ' ');
+  let folded = lines.join(' \n ');
+  // On Hermes this is several times faster than a regular expression.
+  while (folded.includes('  ')) folded = folded.replaceAll('  ', ' ');
+  return folded;
 }
 
 /** Lower-case words without accents or punctuation, one space apart. */

@@ -5,8 +5,8 @@ import { oncePer } from '../memo';
 import { OPERATING } from '../plant';
 import { matchCountries } from './countries';
 import { companyKey, fold } from './fold';
-import { bestMatches } from './ranking';
-import { foldedPagesOf, forLinesHolding, indexText } from './textIndex';
+import { findBestMatches } from './ranking';
+import { foldedPagesOf, foldPagesInBatches, forLinesHolding, indexText } from './textIndex';
 
 export interface PlantMatch {
   row: number;
@@ -47,11 +47,15 @@ const largestCountriesOf = oncePer((dataset: Dataset) => {
     .map(({ country }) => country);
 });
 
-/** Does now what the first keystroke would have to. Call it when a search field takes focus. */
-export function prepareSearch(dataset: Dataset): void {
-  plantIndexesOf(dataset);
-  companyIndexOf(dataset);
-  largestCountriesOf(dataset);
+/** Builds the indexes that the first search needs, yielding so that the caller can handle input. */
+export function* buildSearchIndexes(dataset: Dataset): Generator<void> {
+  for (const column of [dataset.names, dataset.otherNames, dataset.companies]) {
+    yield* foldPagesInBatches(column);
+  }
+  for (const buildIndex of [plantIndexesOf, companyIndexOf, largestCountriesOf]) {
+    buildIndex(dataset);
+    yield;
+  }
 }
 
 /** Plants of any status: the best match first, then the largest. */
@@ -59,7 +63,7 @@ export function searchPlants(dataset: Dataset, query: string, limit: number): Pl
   if (query.trim() === '') return [];
   const indexes = plantIndexesOf(dataset);
   const otherNamesAt = textReader(dataset.otherNames);
-  return bestMatches(indexes, query, limit).map(({ row, index }) => ({
+  return findBestMatches(indexes, query, limit).map(({ row, index }) => ({
     row,
     otherName: index === indexes[0] ? null : closestTo(query, splitCells(otherNamesAt(row))),
   }));
@@ -78,7 +82,7 @@ const MATCHES_PER_COMPANY = 4;
 export function searchCompanies(dataset: Dataset, query: string, limit: number): string[] {
   if (query.trim() === '') return [];
   const nameAt = textReader(dataset.companies);
-  const matches = bestMatches([companyIndexOf(dataset)], query, limit * MATCHES_PER_COMPANY);
+  const matches = findBestMatches([companyIndexOf(dataset)], query, limit * MATCHES_PER_COMPANY);
   const names = matches.map(({ row }) => nameAt(row));
   const keys = names.map(companyKey);
   return names.filter((_, at) => keys.indexOf(keys[at]) === at).slice(0, limit);

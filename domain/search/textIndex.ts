@@ -13,6 +13,17 @@ export function foldedPagesOf(column: TextColumn): string[] {
   return column.map((_, page) => foldedPage(page));
 }
 
+const PAGES_PER_BATCH = 128;
+
+/** Folds and caches every page of `column`, yielding after each batch. */
+export function* foldPagesInBatches(column: TextColumn): Generator<void> {
+  const getFoldedPage = pageFolderOf(column);
+  for (let page = 0; page < column.length; page++) {
+    getFoldedPage(page);
+    if ((page + 1) % PAGES_PER_BATCH === 0) yield;
+  }
+}
+
 /** Reads the folded text of rows, quickest in ascending order. */
 export function foldedTextReader(column: TextColumn): (row: number) => string {
   const foldedPage = pageFolderOf(column);
@@ -55,12 +66,35 @@ export function indexText(column: TextColumn, weights: ArrayLike<number>): TextI
   return { pages: pages.sort((a, b) => b.topWeight - a.topWeight), weights };
 }
 
-/** The index without the pages that lack any of the words. */
-export function narrowed({ pages, weights }: TextIndex, words: readonly string[]): TextIndex {
-  return {
-    pages: words.reduce((left, word) => left.filter(({ text }) => text.includes(word)), pages),
-    weights,
-  };
+/** The results of `narrowIndex` for recent phrases. Each phrase extends the one before it. */
+const getPrefixCache = oncePer((index: TextIndex) => [{ phrase: '', index }]);
+
+/**
+ * Returns `index` without the pages that lack a word of the folded `phrase`. A longer phrase matches
+ * a subset of the pages of its prefix, so only the pages of the longest cached prefix are scanned.
+ */
+export function narrowIndex(index: TextIndex, phrase: string): TextIndex {
+  const cache = getPrefixCache(index);
+  while (!phrase.startsWith(cache[cache.length - 1].phrase)) cache.pop();
+  const prefix = cache[cache.length - 1];
+  const prefixWords = prefix.phrase.split(' ');
+  const newWords = phrase.split(' ').filter((word) => !prefixWords.includes(word));
+  const narrowedIndex = filterPages(prefix.index, newWords);
+  if (phrase !== prefix.phrase) cache.push({ phrase, index: narrowedIndex });
+  return narrowedIndex;
+}
+
+/** Returns `index` with only the pages that contain every needle. */
+export function filterPages({ pages, weights }: TextIndex, needles: readonly string[]): TextIndex {
+  for (const needle of needles) {
+    // A scan is several times slower when the needle's first character is as common as a space.
+    const trimmedNeedle = needle.trimStart();
+    pages = pages.filter(({ text }) => {
+      const position = text.indexOf(trimmedNeedle);
+      return position >= 0 && text.includes(needle, position - 1);
+    });
+  }
+  return { pages, weights };
 }
 
 /** The heaviest rows whose folded text holds every needle, heaviest first. */

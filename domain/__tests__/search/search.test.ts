@@ -49,6 +49,21 @@ describe('searching plants', () => {
     expect(namesFor('afsin')).toEqual(['Afşin-Elbistan power station', 'Afsin solar farm']);
   });
 
+  it('gives the same results whatever was searched before', () => {
+    const query = fc.string({ unit: fc.constantFrom(...'ab1l峡 '), maxLength: 3 });
+    fc.assert(
+      fc.property(anyPlants, query, query, query, (plants, prefix, firstSuffix, secondSuffix) => {
+        const usedDataset = datasetOf(plants);
+        searchPlants(usedDataset, prefix, 9);
+        searchPlants(usedDataset, prefix + firstSuffix, 9);
+
+        expect(searchPlants(usedDataset, prefix + secondSuffix, 9)).toEqual(
+          searchPlants(datasetOf(plants), prefix + secondSuffix, 9),
+        );
+      }),
+    );
+  });
+
   it('says which other name matched', () => {
     expect(searchPlants(dataset, '三峡', 5)).toMatchObject([{ otherName: '长江三峡水电站' }]);
     expect(searchPlants(dataset, 'gorges', 5)).toMatchObject([{ otherName: null }]);

@@ -4,9 +4,10 @@ import { StyleSheet } from 'react-native';
 import type { Plant } from '../../../domain/plant';
 import { plantsOf } from '../../../domain/saved/items';
 import { locate } from '../../../domain/saved/plantRefs';
-import { prepareSearch, searchPlants, type PlantMatch } from '../../../domain/search/search';
+import { searchPlants, type PlantMatch } from '../../../domain/search/search';
 import { useCompareSet } from '../../services/compareSet';
 import { useDataset } from '../../services/dataset/useDataset';
+import { useSearchIndexing } from '../../services/dataset/useSearchIndexing';
 import { useSaved } from '../../services/saved/useSaved';
 import { space } from '../../theme';
 import { EmptyState } from './EmptyState';
@@ -15,6 +16,7 @@ import { Muted } from './Muted';
 import { PlantRow } from './PlantRow';
 import { SearchField } from './SearchField';
 import { Sheet } from './Sheet';
+import { useScrollReset } from './useScrollReset';
 
 const MAX_MATCHES = 50;
 const MAX_SUGGESTIONS = 8;
@@ -43,6 +45,8 @@ function PlantSearch({ rowFor }: Pick<PlantPickerProps, 'rowFor'>): ReactElement
   const [text, setText] = useState('');
   const query = text.trim();
   const suggestions = useSuggestions();
+  const listRef = useScrollReset<PlantMatch>(query);
+  useSearchIndexing();
   const matches = useMemo(
     () => (query === '' ? suggestions : searchPlants(dataset, query, MAX_MATCHES)),
     [dataset, query, suggestions],
@@ -55,7 +59,6 @@ function PlantSearch({ rowFor }: Pick<PlantPickerProps, 'rowFor'>): ReactElement
         value={text}
         autoFocus
         onChangeText={setText}
-        onFocus={() => prepareSearch(dataset)}
         style={styles.search}
       />
       {query === '' && matches.length > 0 && (
@@ -64,6 +67,7 @@ function PlantSearch({ rowFor }: Pick<PlantPickerProps, 'rowFor'>): ReactElement
         </Muted>
       )}
       <FlashList
+        ref={listRef}
         data={matches}
         keyboardDismissMode="on-drag"
         keyboardShouldPersistTaps="handled"

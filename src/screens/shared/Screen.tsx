@@ -1,6 +1,6 @@
-import { FlashList, type FlashListProps } from '@shopify/flash-list';
+import { FlashList, type FlashListProps, type FlashListRef } from '@shopify/flash-list';
 import { BottomTabBarHeightContext } from '@react-navigation/bottom-tabs';
-import { useContext, type ReactElement } from 'react';
+import { useContext, type ReactElement, type RefAttributes } from 'react';
 import { ScrollView, StyleSheet, View, type ScrollViewProps } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { column, space } from '../../theme';
@@ -31,7 +31,7 @@ export function Screen(props: Omit<ScrollViewProps, 'contentContainerStyle'>): R
 
 /** A page that is one long list. Rows run from edge to edge and bring their own padding. */
 export function ListScreen<Item>(
-  props: Omit<FlashListProps<Item>, 'contentContainerStyle'>,
+  props: Omit<FlashListProps<Item>, 'contentContainerStyle'> & RefAttributes<FlashListRef<Item>>,
 ): ReactElement {
   const paddingBottom = useBottomPadding();
   return (

@@ -1,7 +1,7 @@
-import { useEffect, useMemo, type ReactElement } from 'react';
+import { useMemo, type ReactElement } from 'react';
 import { Keyboard, StyleSheet } from 'react-native';
-import { prepareSearch } from '../../../../domain/search/search';
 import { useDataset } from '../../../services/dataset/useDataset';
+import { useSearchIndexing } from '../../../services/dataset/useSearchIndexing';
 import { space } from '../../../theme';
 import { useGoTo } from '../../navigation/useGoTo';
 import { IconButton } from '../../shared/Button';
@@ -11,6 +11,7 @@ import { ListRow } from '../../shared/ListRow';
 import { Muted } from '../../shared/Muted';
 import { PlantRow } from '../../shared/PlantRow';
 import { ListScreen } from '../../shared/Screen';
+import { useScrollReset } from '../../shared/useScrollReset';
 import { resultsFor, type Result } from './results';
 
 interface SearchResultsProps {
@@ -22,12 +23,8 @@ export function SearchResults({ query, onChoosePlant }: SearchResultsProps): Rea
   const dataset = useDataset();
   const goTo = useGoTo();
   const results = useMemo(() => resultsFor(dataset, query), [dataset, query]);
-
-  // After the page has been drawn, while the keyboard slides in.
-  useEffect(() => {
-    const timer = setTimeout(() => prepareSearch(dataset));
-    return () => clearTimeout(timer);
-  }, [dataset]);
+  const listRef = useScrollReset<Result>(results);
+  useSearchIndexing();
 
   function renderResult({ item }: { item: Result }): ReactElement {
     switch (item.kind) {
@@ -82,8 +79,7 @@ export function SearchResults({ query, onChoosePlant }: SearchResultsProps): Rea
 
   return (
     <ListScreen
-      // New results start from the top.
-      key={query}
+      ref={listRef}
       testID="search-results"
       data={results}
       getItemType={({ kind }) => kind}

@@ -6,6 +6,7 @@ import { useDataset } from '../../../services/dataset/useDataset';
 import { useSession } from '../../../services/session';
 import { EmptyState } from '../../shared/EmptyState';
 import { ListScreen } from '../../shared/Screen';
+import { useScrollReset } from '../../shared/useScrollReset';
 import { useFilteredRows } from '../useFiltered';
 import { ConflictNote } from './ConflictNote';
 import { TableFooter } from './TableFooter';
@@ -24,25 +25,23 @@ export function PlantTable({ onShowMap }: { onShowMap(): void }): ReactElement {
   const filtered = useFilteredRows();
   const rows = useMemo(() => sortRows(dataset, filtered, sort), [dataset, filtered, sort]);
 
-  const [reach, setReach] = useState({ rows, count: FIRST_ROWS, edition: 0 });
-  if (reach.rows !== rows) setReach({ rows, count: FIRST_ROWS, edition: reach.edition + 1 });
-  const reached = useMemo(() => rows.slice(0, reach.count), [rows, reach.count]);
+  const [loaded, setLoaded] = useState({ rows, rowCount: FIRST_ROWS });
+  const rowCount = loaded.rows === rows ? loaded.rowCount : FIRST_ROWS;
+  const loadedRows = useMemo(() => rows.slice(0, rowCount), [rows, rowCount]);
+  const listRef = useScrollReset<number>(rows);
 
   return (
     <>
       <TableHead sort={sort} onSort={setSort} />
       <ListScreen
-        // A new order or filter starts from the top.
-        key={reach.edition}
+        ref={listRef}
         testID="plant-table"
-        data={reached}
+        data={loadedRows}
         renderItem={({ item }) => (
           <TableRow plant={dataset.plantAt(item)} currentYear={currentYear} />
         )}
         onEndReachedThreshold={8}
-        onEndReached={() =>
-          reach.count < rows.length && setReach({ ...reach, count: 2 * reach.count })
-        }
+        onEndReached={() => rowCount < rows.length && setLoaded({ rows, rowCount: 2 * rowCount })}
         ListHeaderComponent={ConflictNote}
         ListEmptyComponent={
           <EmptyState
