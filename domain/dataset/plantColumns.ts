@@ -20,11 +20,7 @@ export function openPlantColumns({ plants, kinds }: DatasetFile): PlantColumns {
     commissionYear: new Uint16Array(plants.commissionYear),
     ownership: new Uint32Array(plants.ownership),
     kind,
-    fuel: lookUp(kinds.fuel, kind, new Uint8Array(count)),
-    status: lookUp(kinds.status, kind, new Uint8Array(count)),
-    country: lookUp(kinds.country, kind, new Uint16Array(count)),
-    continent: lookUp(kinds.continent, kind, new Uint8Array(count)),
-    factors: lookUp(kinds.factors, kind, new Uint32Array(count)),
+    ...expandKinds(kinds, kind),
   };
 }
 
@@ -37,11 +33,31 @@ function accumulate(differences: readonly number[]): Int32Array {
   return values;
 }
 
-function lookUp(
-  byKind: readonly number[],
-  kind: Uint32Array,
-  column: Uint8Array | Uint16Array | Uint32Array,
-): ArrayLike<number> {
-  for (let row = 0, count = kind.length; row < count; row++) column[row] = byKind[kind[row]];
-  return column;
+/** Copies the fields of each row's kind into columns indexed by row. */
+function expandKinds(
+  kinds: DatasetFile['kinds'],
+  kindByRow: Uint32Array,
+): Omit<PlantColumns, keyof PlantRow> {
+  const rowCount = kindByRow.length;
+  const fuelByRow = new Uint8Array(rowCount);
+  const statusByRow = new Uint8Array(rowCount);
+  const countryByRow = new Uint16Array(rowCount);
+  const continentByRow = new Uint8Array(rowCount);
+  const factorsByRow = new Uint32Array(rowCount);
+  const { fuel, status, country, continent, factors } = kinds;
+  for (let row = 0; row < rowCount; row++) {
+    const kind = kindByRow[row];
+    fuelByRow[row] = fuel[kind];
+    statusByRow[row] = status[kind];
+    countryByRow[row] = country[kind];
+    continentByRow[row] = continent[kind];
+    factorsByRow[row] = factors[kind];
+  }
+  return {
+    fuel: fuelByRow,
+    status: statusByRow,
+    country: countryByRow,
+    continent: continentByRow,
+    factors: factorsByRow,
+  };
 }

@@ -3,37 +3,41 @@ import type { PlantColumns } from '../dataset/plantColumns';
 import { FUELS } from '../fuels';
 import type { Run } from './runs';
 
-const BLOCK = 32;
+const BLOCK_SIZE = 32;
 
 /**
- * Adds up MW by fuel over runs of `rows`, in a time that does not depend on their length. One pass
- * notes the running sums before each block, so only the ends of a run are read plant by plant.
+ * Returns a function that sums MW by fuel over runs of `rows`. Prefix sums are stored at every
+ * `BLOCK_SIZE` rows, so only the two ends of a run are read row by row. The function reuses the
+ * array that it returns, because Hermes allocates typed arrays slowly.
  */
-export function fuelSummer(
+export function createFuelSummer(
   { plants }: Dataset,
   rows: readonly number[],
 ): (runs: readonly Run[]) => ArrayLike<number> {
   const fuelCount = FUELS.length;
-  const blockCount = Math.floor(rows.length / BLOCK);
-  const sumsBefore = new Float64Array((blockCount + 1) * fuelCount);
-  const running = new Float64Array(fuelCount);
+  const blockCount = Math.floor(rows.length / BLOCK_SIZE);
+  const prefixSums = new Float64Array((blockCount + 1) * fuelCount);
+  const sums = new Float64Array(fuelCount);
   for (let block = 1; block <= blockCount; block++) {
-    addPlants(running, plants, rows, (block - 1) * BLOCK, block * BLOCK);
-    sumsBefore.set(running, block * fuelCount);
+    addPlants(sums, plants, rows, (block - 1) * BLOCK_SIZE, block * BLOCK_SIZE);
+    prefixSums.set(sums, block * fuelCount);
+  }
+
+  function addRun({ start, end }: Run): void {
+    if (end - start < 2 * BLOCK_SIZE) return addPlants(sums, plants, rows, start, end);
+    const firstBlock = Math.ceil(start / BLOCK_SIZE);
+    const lastBlock = Math.floor(end / BLOCK_SIZE);
+    addPlants(sums, plants, rows, start, firstBlock * BLOCK_SIZE);
+    addPlants(sums, plants, rows, lastBlock * BLOCK_SIZE, end);
+    for (let fuel = 0; fuel < fuelCount; fuel++) {
+      sums[fuel] +=
+        prefixSums[lastBlock * fuelCount + fuel] - prefixSums[firstBlock * fuelCount + fuel];
+    }
   }
 
   return (runs) => {
-    const sums = new Float64Array(fuelCount);
-    runs.forEach(({ start, end }) => {
-      const first = Math.ceil(start / BLOCK);
-      const last = Math.floor(end / BLOCK);
-      if (first >= last) return addPlants(sums, plants, rows, start, end);
-      addPlants(sums, plants, rows, start, first * BLOCK);
-      addPlants(sums, plants, rows, last * BLOCK, end);
-      for (let fuel = 0; fuel < fuelCount; fuel++) {
-        sums[fuel] += sumsBefore[last * fuelCount + fuel] - sumsBefore[first * fuelCount + fuel];
-      }
-    });
+    sums.fill(0);
+    for (let index = 0; index < runs.length; index++) addRun(runs[index]);
     return sums;
   };
 }

@@ -15,7 +15,7 @@ export interface Group {
   x: number;
   y: number;
   /** The groups that stand too close for both to have a marker. */
-  rivals: Group[] | null;
+  neighbors: Group[] | null;
   /** The group whose marker counts these plants, which may be this one. */
   leader: Group | null;
 }
@@ -44,27 +44,27 @@ export function layoutOf(
 ): Layout {
   const { plants } = dataset;
   const spacing = CLUSTER_SPACING / (WORLD_POINTS * 2 ** zoom);
-  // The finest grid in which a group's rivals can only be in the eight cells around it.
+  // The finest grid in which a group's neighbours can only be in the eight cells around it.
   const level = Math.floor(-Math.log2(spacing));
   const side = 1 << level;
   const groups = new Map<number, Group | null>();
 
-  function groupAt(column: number, y: number): Group | null {
+  /** `knownCell` is the cell at these coordinates, where the caller already has it. */
+  function getGroupAt(column: number, y: number, knownCell?: Cell): Group | null {
     if (y < 0 || y >= side) return null;
     const x = column & (side - 1);
     let group = groups.get(y * side + x);
     if (group === undefined) {
-      const cell = tree.cellAt(level, x, y);
-      groups.set(y * side + x, (group = cell && groupOf(cell)));
+      const cell = knownCell ?? tree.cellAt(level, x, y);
+      group = cell && createGroup(cell);
+      groups.set(y * side + x, group);
     }
     return group;
   }
 
-  function groupOf(cell: Cell): Group {
+  function createGroup(cell: Cell): Group {
     // The centres of full cells would line up as a grid. Their fullest quarters do not.
-    const { start, end } = tree
-      .quartersOf(cell)
-      .reduce((a, b) => (b.end - b.start > a.end - a.start ? b : a));
+    const { start, end } = cell.end - cell.start > SAMPLE_SIZE ? getFullestQuarter(cell) : cell;
     const size = Math.min(SAMPLE_SIZE, end - start);
     let latSum = 0;
     let lonSum = 0;
@@ -82,31 +82,42 @@ export function layoutOf(
       lonSteps,
       x: xOf(lonSteps / STEPS_PER_DEGREE),
       y: yOf(latSteps / STEPS_PER_DEGREE),
-      rivals: null,
+      neighbors: null,
       leader: null,
     };
   }
 
-  function rivalsOf(group: Group): Group[] {
-    if (group.rivals) return group.rivals;
-    const rivals: Group[] = [];
-    for (let y = group.cell.y - 1; y <= group.cell.y + 1; y++) {
-      for (let x = group.cell.x - 1; x <= group.cell.x + 1; x++) {
-        const other = groupAt(x, y);
-        if (other === null || other === group) continue;
-        // `x >> level` is the number of turns round the world to a cell across the antimeridian.
+  function getFullestQuarter(cell: Cell): Cell {
+    return tree.quartersOf(cell).reduce((a, b) => (b.end - b.start > a.end - a.start ? b : a));
+  }
+
+  function getNeighbors(group: Group): Group[] {
+    if (group.neighbors) return group.neighbors;
+    const left = Math.floor((group.x - spacing) * side);
+    const right = (group.x + spacing) * side;
+    const top = Math.floor((group.y - spacing) * side);
+    const bottom = (group.y + spacing) * side;
+    const neighbors: Group[] = [];
+    for (let y = top; y < bottom; y++) {
+      for (let x = left; x < right; x++) {
+        if (x === group.cell.x && y === group.cell.y) continue;
+        const other = getGroupAt(x, y);
+        if (other === null) continue;
+        // `x >> level` is -1 or 1 for a cell across the antimeridian, and 0 otherwise.
         const dx = other.x + (x >> level) - group.x;
         const dy = other.y - group.y;
-        if (dx * dx + dy * dy < spacing * spacing) rivals.push(other);
+        if (dx * dx + dy * dy < spacing * spacing) neighbors.push(other);
       }
     }
-    return (group.rivals = rivals);
+    group.neighbors = neighbors;
+    return neighbors;
   }
 
   function leaderOf(group: Group): Group {
     return (group.leader ??=
-      rivalsOf(group).find((rival) => rival.weight > group.weight && leaderOf(rival) === rival) ??
-      group);
+      getNeighbors(group).find(
+        (neighbor) => neighbor.weight > group.weight && leaderOf(neighbor) === neighbor,
+      ) ?? group);
   }
 
   function leadersIn({ west, south, east, north }: Bounds): Group[] {
@@ -120,18 +131,21 @@ export function layoutOf(
       bottom: Math.floor((yOf(south) + margin) * side),
     });
     return cells
-      .map(({ x, y }) => groupAt(x, y) as Group)
+      .map((cell) => getGroupAt(cell.x, cell.y, cell) as Group)
       .filter((group) => leaderOf(group) === group);
   }
 
   function leaderHolding(position: number): Group {
     const { x, y } = tree.cellHolding(level, position);
-    return leaderOf(groupAt(x, y) as Group);
+    return leaderOf(getGroupAt(x, y) as Group);
   }
 
   function cellsOf(leader: Group): Cell[] {
-    const followers = rivalsOf(leader).filter((rival) => leaderOf(rival) === leader);
-    return [leader, ...followers].map(({ cell }) => cell);
+    const cells = [leader.cell];
+    for (const neighbor of getNeighbors(leader)) {
+      if (leaderOf(neighbor) === leader) cells.push(neighbor.cell);
+    }
+    return cells;
   }
 
   return { leadersIn, leaderHolding, cellsOf };

@@ -1,7 +1,7 @@
 import type { Dataset } from '../dataset/dataset';
 import { selectRows, type Filter } from '../filter';
 import { oncePer } from '../memo';
-import { fuelSummer } from './fuelSums';
+import { createFuelSummer } from './fuelSums';
 import { layoutOf, type Layout } from './layout';
 import { MAX_ZOOM, MIN_ZOOM } from './markerSize';
 import { quadtreeOf } from './quadtree';
@@ -40,7 +40,7 @@ const indexerOf = oncePer((dataset: Dataset) =>
     return {
       rows,
       layoutAt: (step) => (layouts[step] ??= layoutOf(dataset, rows, tree, zoomOf(step))),
-      mwByFuelIn: fuelSummer(dataset, rows),
+      mwByFuelIn: createFuelSummer(dataset, rows),
     };
   }),
 );

@@ -9,7 +9,7 @@ const LEVELS = 20;
 
 /** Plants above this latitude are in the northern half of the cells in row `y` of a level. */
 export function middleLatSteps(level: number, y: number): number {
-  return Math.round(latOf((y + 0.5) / (1 << level)) * STEPS_PER_DEGREE);
+  return Math.floor(latOf((y + 0.5) / (1 << level)) * STEPS_PER_DEGREE);
 }
 
 /** Plants below this longitude are in the western half of the cells in column `x` of a level. */
