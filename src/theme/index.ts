@@ -1,4 +1,5 @@
 export type { Scheme } from './colors';
+export { useIsLargeText, useMaxFontScale } from './fontScale';
 export { fuelIcons, type IconName } from './fuels';
 export { inkOn } from './ink';
 export { column, hairline, radius, space, TAB_BAR_HEIGHT, TOUCH_TARGET } from './metrics';

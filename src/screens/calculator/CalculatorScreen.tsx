@@ -8,7 +8,7 @@ import { space } from '../../theme';
 import type { ScreenProps } from '../navigation/routes';
 import { ItemGone, ItemHeading } from '../saved/ItemPage';
 import { useDeleteItem } from '../saved/useUndoable';
-import { Button } from '../shared/Button';
+import { IconButton } from '../shared/Button';
 import { RowsCard } from '../shared/Card';
 import { EmptyState } from '../shared/EmptyState';
 import { PlantPicker } from '../shared/PlantPicker';
@@ -47,13 +47,12 @@ function NewCalculation({ firstPlantId }: { firstPlantId: string }): ReactElemen
               plant={plant}
               value={undefined}
               trailing={
-                <Button
-                  accessibilityLabel="Change plant"
+                <IconButton
+                  icon="swap-horizontal"
+                  label="Change plant"
                   style={styles.change}
                   onPress={startPicking}
-                >
-                  Change
-                </Button>
+                />
               }
             />
           </RowsCard>

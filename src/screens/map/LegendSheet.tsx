@@ -2,7 +2,7 @@ import type { ReactElement, ReactNode } from 'react';
 import { ScrollView, StyleSheet, View } from 'react-native';
 import { Text } from 'react-native-paper';
 import { FUEL_PROFILES, FUELS } from '../../../domain/fuels';
-import { space } from '../../theme';
+import { space, useIsLargeText } from '../../theme';
 import { FuelIcon } from '../shared/FuelIcon';
 import { Muted } from '../shared/Muted';
 import { Sheet } from '../shared/Sheet';
@@ -10,13 +10,14 @@ import { Group } from './Group';
 import { DotSymbol, RingSymbol } from './LegendSymbols';
 
 export function LegendSheet({ onClose }: { onClose(): void }): ReactElement {
+  const entryWidth = useIsLargeText() ? '100%' : '50%';
   return (
     <Sheet title="Legend" onClose={onClose}>
       <ScrollView tabIndex={0} contentContainerStyle={styles.content}>
         <Group title="Fuels">
           <View style={styles.fuels}>
             {FUELS.map((fuel) => (
-              <View key={fuel} style={[styles.entry, styles.fuel]}>
+              <View key={fuel} style={[styles.entry, { width: entryWidth }]}>
                 <FuelIcon fuel={fuel} size={24} />
                 <Text variant="bodyMedium" style={styles.words}>
                   {FUEL_PROFILES[fuel].label}
@@ -63,7 +64,6 @@ function Entry(props: { symbol: ReactNode; title: string; children: string }): R
 const styles = StyleSheet.create({
   content: { gap: space.lg, padding: space.lg, paddingTop: 0 },
   fuels: { flexDirection: 'row', flexWrap: 'wrap' },
-  fuel: { width: '50%' },
   entry: { flexDirection: 'row', alignItems: 'center', gap: space.sm, paddingVertical: 6 },
   words: { flex: 1 },
 });

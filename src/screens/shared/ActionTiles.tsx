@@ -1,7 +1,15 @@
 import type { ReactElement, ReactNode } from 'react';
-import { useWindowDimensions, View } from 'react-native';
+import { View } from 'react-native';
 import { Text } from 'react-native-paper';
-import { hairline, makeStyles, radius, space, useAppTheme, type IconName } from '../../theme';
+import {
+  hairline,
+  makeStyles,
+  radius,
+  space,
+  useAppTheme,
+  useIsLargeText,
+  type IconName,
+} from '../../theme';
 import { Icon } from './Icon';
 import { Tappable } from './Tappable';
 
@@ -18,11 +26,11 @@ export function ActionTile(props: ActionTileProps): ReactElement {
   const { icon, label, spokenLabel = label, active = false, onPress } = props;
   const styles = useStyles();
   const { colors } = useAppTheme();
-  const { fontScale } = useWindowDimensions();
+  const isLargeText = useIsLargeText();
   return (
     <Tappable
       aria-label={spokenLabel}
-      style={[styles.tile, fontScale > 1.15 && styles.half, active && styles.active]}
+      style={[styles.tile, isLargeText && styles.half, active && styles.active]}
       onPress={onPress}
     >
       <Icon name={icon} size={22} color={colors.primary} />

@@ -1,7 +1,7 @@
 import type { ReactElement, ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { Text } from 'react-native-paper';
-import { space, tabular, TOUCH_TARGET } from '../../theme';
+import { space, tabular, TOUCH_TARGET, useIsLargeText } from '../../theme';
 import { Muted } from './Muted';
 import { Tappable } from './Tappable';
 
@@ -23,6 +23,8 @@ export interface ListRowProps {
 
 export function ListRow(props: ListRowProps): ReactElement {
   const { title, subtitle, value, valueCaption, rank, leading, trailing, children } = props;
+  const isLargeText = useIsLargeText();
+  const textAlign = isLargeText ? 'left' : 'right';
   return (
     <View style={styles.row}>
       <Tappable
@@ -37,19 +39,19 @@ export function ListRow(props: ListRowProps): ReactElement {
         )}
         {leading}
         <View style={styles.body}>
-          <View style={styles.line}>
-            <View style={styles.titles}>
+          <View style={!isLargeText && styles.line}>
+            <View style={!isLargeText && styles.titles}>
               <Text variant="titleSmall" numberOfLines={2}>
                 {title}
               </Text>
-              {subtitle ? <Muted numberOfLines={2}>{subtitle}</Muted> : null}
+              {subtitle ? <Muted numberOfLines={isLargeText ? 4 : 2}>{subtitle}</Muted> : null}
             </View>
             {value !== undefined && (
-              <View style={styles.values}>
-                <Text variant="titleSmall" style={styles.value}>
+              <View style={isLargeText ? styles.valuesBelow : styles.values}>
+                <Text variant="titleSmall" style={[tabular, { textAlign }]}>
                   {value}
                 </Text>
-                {valueCaption ? <Muted style={styles.caption}>{valueCaption}</Muted> : null}
+                {valueCaption ? <Muted style={{ textAlign }}>{valueCaption}</Muted> : null}
               </View>
             )}
           </View>
@@ -78,6 +80,10 @@ const styles = StyleSheet.create({
   line: { flexDirection: 'row', gap: space.md },
   titles: { flex: 1 },
   values: { maxWidth: '45%' },
-  value: { ...tabular, textAlign: 'right' },
-  caption: { textAlign: 'right' },
+  valuesBelow: {
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    alignItems: 'baseline',
+    columnGap: space.sm,
+  },
 });

@@ -15,7 +15,7 @@ export function FilterButton({ onPress }: { onPress(): void }): ReactElement {
     <View>
       <FloatingButton icon="tune-variant" label="Filters" onPress={onPress} />
       {count > 0 && (
-        <Badge aria-hidden size={18} style={styles.count}>
+        <Badge aria-hidden allowFontScaling={false} size={18} style={styles.count}>
           {count}
         </Badge>
       )}

@@ -5,7 +5,7 @@ import { plantTable } from '../../../../domain/export/plantTable';
 import { formatCo2, formatNumber, formatPower } from '../../../../domain/format';
 import { useDataset } from '../../../services/dataset/useDataset';
 import { useSession } from '../../../services/session';
-import { column, hairline, makeStyles, space } from '../../../theme';
+import { column, hairline, makeStyles, space, useMaxFontScale } from '../../../theme';
 import { Button } from '../../shared/Button';
 import { Muted } from '../../shared/Muted';
 import { SaveToListSheet } from '../../shared/SaveToListSheet';
@@ -22,6 +22,7 @@ interface TableFooterProps {
 /** The table's totals, and what can be done with it. */
 export function TableFooter({ rows, onShowMap }: TableFooterProps): ReactElement {
   const styles = useStyles();
+  const maxFontScale = useMaxFontScale();
   const dataset = useDataset();
   const filter = useSession((session) => session.filter);
   const title = titleOf(dataset, filter);
@@ -43,16 +44,24 @@ export function TableFooter({ rows, onShowMap }: TableFooterProps): ReactElement
         <View accessible aria-live="polite" testID="table-totals" style={styles.line}>
           {totals.map(([value, label]) => (
             <View key={label}>
-              <Text variant="titleSmall">{value}</Text>
-              <Muted>{label}</Muted>
+              <Text variant="titleSmall" maxFontSizeMultiplier={maxFontScale}>
+                {value}
+              </Text>
+              <Muted maxFontSizeMultiplier={maxFontScale}>{label}</Muted>
             </View>
           ))}
         </View>
         <View style={styles.actions}>
-          <Button compact disabled={rows.length === 0} onPress={() => setSaving(true)}>
+          <Button
+            maxFontSizeMultiplier={maxFontScale}
+            compact
+            disabled={rows.length === 0}
+            onPress={() => setSaving(true)}
+          >
             Save as list
           </Button>
           <Button
+            maxFontSizeMultiplier={maxFontScale}
             compact
             loading={isExporting}
             disabled={rows.length === 0}
@@ -61,6 +70,7 @@ export function TableFooter({ rows, onShowMap }: TableFooterProps): ReactElement
             Export CSV
           </Button>
           <Button
+            maxFontSizeMultiplier={maxFontScale}
             mode="contained-tonal"
             icon="map-outline"
             accessibilityLabel="Show map"

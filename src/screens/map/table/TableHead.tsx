@@ -1,7 +1,15 @@
 import type { ReactElement } from 'react';
 import { View } from 'react-native';
 import type { Sort } from '../../../../domain/sort';
-import { column, hairline, makeStyles, space, TOUCH_TARGET, useAppTheme } from '../../../theme';
+import {
+  column,
+  hairline,
+  makeStyles,
+  space,
+  TOUCH_TARGET,
+  useAppTheme,
+  useMaxFontScale,
+} from '../../../theme';
 import { Icon } from '../../shared/Icon';
 import { Muted } from '../../shared/Muted';
 import { Tappable } from '../../shared/Tappable';
@@ -16,6 +24,7 @@ export function TableHead({
   onSort(sort: Sort): void;
 }): ReactElement {
   const styles = useStyles();
+  const maxFontScale = useMaxFontScale();
   const { colors } = useAppTheme();
   const order = sort.descending ? 'descending' : 'ascending';
 
@@ -33,7 +42,7 @@ export function TableHead({
           >
             <Muted
               variant="labelMedium"
-              maxFontSizeMultiplier={1.3}
+              maxFontSizeMultiplier={maxFontScale}
               style={isSorted && styles.sorted}
             >
               {title}

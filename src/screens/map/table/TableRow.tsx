@@ -4,7 +4,7 @@ import { Text } from 'react-native-paper';
 import type { Plant } from '../../../../domain/plant';
 import { placeOf } from '../../../../domain/plantWords';
 import { useDataset } from '../../../services/dataset/useDataset';
-import { hairline, makeStyles, space, tabular } from '../../../theme';
+import { hairline, makeStyles, space, tabular, useMaxFontScale } from '../../../theme';
 import { useGoTo } from '../../navigation/useGoTo';
 import { StatusBadge } from '../../shared/Badge';
 import { FuelIcon } from '../../shared/FuelIcon';
@@ -21,6 +21,7 @@ export function TableRow({
   currentYear: number;
 }): ReactElement {
   const styles = useStyles();
+  const maxFontScale = useMaxFontScale();
   const goTo = useGoTo();
   const dataset = useDataset();
   return (
@@ -33,11 +34,20 @@ export function TableRow({
         <StatusBadge status={plant.status} />
       </View>
       <View style={styles.cells}>
-        <Muted numberOfLines={1} style={{ flex: NAME_COLUMN.flex }}>
+        <Muted
+          numberOfLines={1}
+          maxFontSizeMultiplier={maxFontScale}
+          style={{ flex: NAME_COLUMN.flex }}
+        >
           {placeOf(dataset, plant)}
         </Muted>
         {FIGURE_COLUMNS.map(({ key, flex, textOf }) => (
-          <Text key={key} variant="bodyMedium" style={[styles.figure, { flex }]}>
+          <Text
+            key={key}
+            variant="bodyMedium"
+            maxFontSizeMultiplier={maxFontScale}
+            style={[styles.figure, { flex }]}
+          >
             {textOf(plant, currentYear) ?? '–'}
           </Text>
         ))}

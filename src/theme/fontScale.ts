@@ -1,0 +1,15 @@
+import { useWindowDimensions } from 'react-native';
+
+/** Side-by-side layouts fit this width, in points, at a font scale of 1. */
+const MIN_LAYOUT_WIDTH = 320;
+
+/** Returns the largest font scale at which side-by-side layouts fit the window. */
+export function useMaxFontScale(): number {
+  return Math.max(1, useWindowDimensions().width / MIN_LAYOUT_WIDTH);
+}
+
+/** Returns true if the system's font scale exceeds `useMaxFontScale`. */
+export function useIsLargeText(): boolean {
+  const maxFontScale = useMaxFontScale();
+  return useWindowDimensions().fontScale > maxFontScale;
+}
