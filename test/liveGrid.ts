@@ -12,7 +12,7 @@ export function createServicesWithGrids(...snapshots: GridSnapshot[]) {
   return services;
 }
 
-export async function waitForRefresh() {
+async function waitForRefresh() {
   await screen.findByRole('button', { name: 'Refresh', busy: false });
 }
 

@@ -1,8 +1,9 @@
 import { GRID_COUNTRIES, type GridCountryCode } from '../../domain/grid/coverage';
 import { fuelsOf, totalMwOf, type GridFuel, type GridMix } from '../../domain/grid/fuels';
-import { sumOf, type Sample } from '../../domain/grid/readings';
+import type { Sample } from '../../domain/grid/readings';
 import { sunHeight, type Place } from '../../domain/grid/sun';
 import { HOUR_MS, hourOf } from '../../domain/grid/time';
+import { sumOf } from '../../domain/sum';
 import { samplesAt } from '../../server/grid/samples';
 
 const HOURS = 48;
@@ -25,7 +26,7 @@ function mixAt(place: Place, meanMix: GridMix, timeMs: number): GridMix {
 
   const demandMw = totalMwOf(meanMix) * (1 + 0.13 * wave(24, 15) + 0.06 * wave(12, 8));
   const flexible = fuelsOf(mix).filter(({ fuel }) => FLEXIBLE.includes(fuel));
-  const load = 1 + (demandMw - totalMwOf(mix)) / sumOf(flexible.map(({ mw }) => mw));
+  const load = 1 + (demandMw - totalMwOf(mix)) / sumOf(flexible, ({ mw }) => mw);
   for (const { fuel, mw } of flexible) mix[fuel] = mw * Math.max(FLEXIBLE_FLOOR, load);
   return mix;
 }

@@ -1,7 +1,7 @@
 import type { NationalStatistics } from '../dataset/content';
 import { FUEL_PROFILES, type FuelProfile } from '../fuels';
+import { sumOf } from '../sum';
 import { fuelsOf, GRID_FUEL_PROFILES, totalMwOf, type GridFuel, type GridMix } from './fuels';
-import { sumOf } from './readings';
 
 const profileOf = (fuel: GridFuel): FuelProfile =>
   FUEL_PROFILES[GRID_FUEL_PROFILES[fuel].plantFuel];
@@ -11,9 +11,7 @@ const gPerKwhOf = (fuel: GridFuel): number => profileOf(fuel).emissionFactorTPer
 /** The mean of a property of the fuels, weighted by MW. It is 0 where nothing is generated. */
 function weightedMean(mix: GridMix, valueOf: (fuel: GridFuel) => number): number {
   const totalMw = totalMwOf(mix);
-  return totalMw > 0
-    ? sumOf(fuelsOf(mix).map(({ fuel, mw }) => (mw / totalMw) * valueOf(fuel)))
-    : 0;
+  return totalMw > 0 ? sumOf(fuelsOf(mix), ({ fuel, mw }) => (mw / totalMw) * valueOf(fuel)) : 0;
 }
 
 export function carbonIntensityOf(mix: GridMix, thermalGPerKwh: number): number {

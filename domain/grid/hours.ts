@@ -1,5 +1,6 @@
+import { sumOf } from '../sum';
 import { totalMwOf, type GridFuel, type GridMix } from './fuels';
-import { sumOf, type Reading, type SeriesFuels } from './readings';
+import type { Reading, SeriesFuels } from './readings';
 import { sunHeight, type Place } from './sun';
 import { HOUR_MS, hourOf } from './time';
 
@@ -34,7 +35,7 @@ function groupBy<Item, Key>(items: readonly Item[], keyOf: (item: Item) => Key):
   return [...groups];
 }
 
-const sumMw = (items: readonly { mw: number }[]): number => sumOf(items.map(({ mw }) => mw));
+const sumMw = (items: readonly { mw: number }[]): number => sumOf(items, ({ mw }) => mw);
 
 /** Adds up the MW of each fuel. */
 export function toMix(parts: readonly { fuel: GridFuel; mw: number }[]): GridMix {
@@ -47,7 +48,9 @@ export function toMix(parts: readonly { fuel: GridFuel; mw: number }[]): GridMix
 function meansOf(readings: readonly Reading[], fuels: SeriesFuels): SeriesMean[] {
   return Object.entries(fuels).flatMap(([series, fuel]) => {
     const values = readings.flatMap(({ mwBySeries }) => mwBySeries[series] ?? []);
-    return fuel && values.length > 0 ? [{ series, fuel, mw: sumOf(values) / values.length }] : [];
+    return fuel && values.length > 0
+      ? [{ series, fuel, mw: sumOf(values, Number) / values.length }]
+      : [];
   });
 }
 

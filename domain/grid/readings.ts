@@ -1,3 +1,4 @@
+import { sumOf } from '../sum';
 import type { GridFuel } from './fuels';
 import { DAY_MS, hourOf } from './time';
 
@@ -26,12 +27,6 @@ const KEPT_MS = 3 * DAY_MS;
 /** More than any grid makes from one fuel: such a value has another unit, or marks a fault. */
 const MAX_MW = 2_000_000;
 
-export function sumOf(values: Iterable<number>): number {
-  let sum = 0;
-  for (const value of values) sum += value;
-  return sum;
-}
-
 const byTime = (a: Reading, b: Reading): number => a.timeMs - b.timeMs;
 
 /**
@@ -57,7 +52,9 @@ export function toReadings(
   }
   const readings = [...readingAt.values()].sort(byTime);
   // Several feeds fill the periods that they have not measured yet with zeros.
-  const last = readings.findLastIndex(({ mwBySeries }) => sumOf(Object.values(mwBySeries)) > 0);
+  const last = readings.findLastIndex(
+    ({ mwBySeries }) => sumOf(Object.values(mwBySeries), Number) > 0,
+  );
   return { readings: readings.slice(0, last + 1), unknownSeries: [...unknownSeries] };
 }
 

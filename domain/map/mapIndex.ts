@@ -8,7 +8,7 @@ import { quadtreeOf } from './quadtree';
 import type { Run } from './runs';
 
 /** Clusters change at every half of a zoom level. Steps count those changes from `MIN_ZOOM`. */
-export const STEPS_PER_ZOOM = 2;
+const STEPS_PER_ZOOM = 2;
 
 export const STEP_COUNT = (MAX_ZOOM - MIN_ZOOM) * STEPS_PER_ZOOM + 1;
 

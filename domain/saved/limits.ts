@@ -4,8 +4,8 @@ import { formatNumber } from '../format';
 // docs/saved-items.md shows how these limits keep clear of both.
 export const MAX_LIST_PLANTS = 5000;
 export const MAX_ITEMS = 500;
-export const MAX_ITEM_BYTES = 1_000_000;
-export const MAX_TOTAL_BYTES = 4_000_000;
+const MAX_ITEM_BYTES = 1_000_000;
+const MAX_TOTAL_BYTES = 4_000_000;
 
 /** Why a list cannot hold this many plants, or null if it can. */
 export function listSizeProblem(plantCount: number): string | null {

@@ -14,7 +14,7 @@ export function refsAt(dataset: Dataset, rows: readonly number[]): PlantRef[] {
 }
 
 /** Each plant once. Ids that a later dataset has mapped to one are the same plant. */
-export function distinctPlants(dataset: Renames, plants: readonly PlantRef[]): PlantRef[] {
+function distinctPlants(dataset: Renames, plants: readonly PlantRef[]): PlantRef[] {
   const seen = new Set<string>();
   return plants.filter((plant) => {
     const id = dataset.currentId(plant.id);

@@ -4,8 +4,8 @@ import { clusterRadius, plantRadius } from '../../domain/map/markerSize';
 /** A thumb needs a target 44 points wide, however small the dot. */
 export const TOUCH_RADIUS = 22;
 
-export const PIN_RADIUS = 16;
-export const PIN_LIFT = 26;
+const PIN_RADIUS = 16;
+const PIN_LIFT = 26;
 
 /** The circle that stands for a marker, in points. */
 export type Shape = { radius: number; /** How far above its place it is drawn. */ lift: number } & (

@@ -13,5 +13,15 @@ export const TOUCH_TARGET = 44;
 /** On a tablet, content keeps to a readable column. */
 export const column = { width: '100%', maxWidth: 720, alignSelf: 'center' } as const;
 
+/** The layout that rows of lists, cards and pickers share. */
+export const listRow = {
+  flexDirection: 'row',
+  alignItems: 'center',
+  gap: space.md,
+  minHeight: TOUCH_TARGET,
+  paddingHorizontal: space.lg,
+  paddingVertical: space.md,
+} as const;
+
 /** Without the home bar's inset. */
 export const TAB_BAR_HEIGHT = 58;

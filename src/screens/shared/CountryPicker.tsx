@@ -4,7 +4,7 @@ import { StyleSheet, View } from 'react-native';
 import { Text } from 'react-native-paper';
 import { matchCountries } from '../../../domain/search/countries';
 import { toggled } from '../../../domain/toggled';
-import { space, TOUCH_TARGET, useAppTheme } from '../../theme';
+import { listRow, space, useAppTheme } from '../../theme';
 import { Button } from './Button';
 import { EmptyState } from './EmptyState';
 import { Icon } from './Icon';
@@ -93,12 +93,5 @@ export function CountryPicker({
 const styles = StyleSheet.create({
   fill: { flex: 1 },
   search: { marginHorizontal: space.lg, marginBottom: space.sm },
-  row: {
-    flexDirection: 'row',
-    alignItems: 'center',
-    gap: space.md,
-    minHeight: TOUCH_TARGET,
-    paddingHorizontal: space.lg,
-    paddingVertical: space.md,
-  },
+  row: listRow,
 });

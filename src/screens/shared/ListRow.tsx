@@ -1,7 +1,7 @@
 import type { ReactElement, ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { Text } from 'react-native-paper';
-import { space, tabular, TOUCH_TARGET, useIsLargeText } from '../../theme';
+import { listRow, space, tabular, useIsLargeText } from '../../theme';
 import { Muted } from './Muted';
 import { Tappable } from './Tappable';
 
@@ -65,15 +65,7 @@ export function ListRow(props: ListRowProps): ReactElement {
 
 const styles = StyleSheet.create({
   row: { flexDirection: 'row', alignItems: 'center' },
-  main: {
-    flex: 1,
-    flexDirection: 'row',
-    alignItems: 'center',
-    gap: space.md,
-    minHeight: TOUCH_TARGET,
-    paddingHorizontal: space.lg,
-    paddingVertical: space.md,
-  },
+  main: { ...listRow, flex: 1 },
   beforeControl: { paddingRight: 0 },
   rank: { ...tabular, minWidth: 18, textAlign: 'right' },
   body: { flex: 1, gap: space.sm },

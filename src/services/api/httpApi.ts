@@ -5,7 +5,7 @@ import { parseJson } from '../../../domain/json';
 import type { FileStore } from '../files/FileStore';
 import { ApiError, type Api, type ApiFailure } from './Api';
 
-export const REPLY_TIMEOUT_MS = 10_000;
+const REPLY_TIMEOUT_MS = 10_000;
 
 /** A download may take any time, so long as it never stands still for this long. */
 export const STALL_TIMEOUT_MS = 20_000;

@@ -4,7 +4,7 @@ import { Text } from 'react-native-paper';
 import { formatPct } from '../../../../domain/format';
 import { FUEL_PROFILES, rankFuels, type Fuel, type MwByFuel } from '../../../../domain/fuels';
 import { sharePct, sumOf } from '../../../../domain/sum';
-import { space, tabular, TOUCH_TARGET, useAppTheme } from '../../../theme';
+import { listRow, space, tabular, useAppTheme } from '../../../theme';
 import { RowsCard } from '../Card';
 import { FuelIcon } from '../FuelIcon';
 import { Muted } from '../Muted';
@@ -61,14 +61,7 @@ export function CapacityByFuel({
 
 const styles = StyleSheet.create({
   ring: { padding: space.lg },
-  row: {
-    flexDirection: 'row',
-    alignItems: 'center',
-    gap: space.md,
-    minHeight: TOUCH_TARGET,
-    paddingHorizontal: space.lg,
-    paddingVertical: space.sm,
-  },
+  row: { ...listRow, paddingVertical: space.sm },
   label: { flex: 1 },
   share: { ...tabular, minWidth: 36, textAlign: 'right' },
 });
