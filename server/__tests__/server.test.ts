@@ -82,7 +82,9 @@ describe('a running server', () => {
 
     const again = await get('/dataset/plants', { 'if-none-match': headers.get('etag') });
     expect(again.status).toBe(304);
-    expect(again.headers.get('cache-control')).toBe('public, max-age=60');
+    expect(again.headers.get('cache-control')).toBe(
+      'public, max-age=0, s-maxage=60, must-revalidate',
+    );
   });
 
   test.each([

@@ -1,10 +1,8 @@
 import type { FastifyPluginAsync } from 'fastify';
 import type { DatasetHolder } from '../dataset/served';
+import { CACHE_IMMUTABLE, CACHE_IN_CDN_ONLY } from './cacheControl';
 
 const JSON_TYPE = 'application/json; charset=utf-8';
-const BRIEFLY = 'public, max-age=60';
-const FOREVER = 'public, max-age=31536000, immutable';
-
 /** Matches gzip, or any coding, unless its weight is zero. */
 const ACCEPTS_GZIP = /(gzip|\*)(?!\s*;\s*q=0(\.0*)?\s*(,|$))/i;
 
@@ -13,7 +11,10 @@ export const datasetRoutes: FastifyPluginAsync<{ dataset: DatasetHolder }> = asy
   { dataset },
 ) => {
   app.get('/dataset/meta', (_request, reply) => {
-    reply.header('cache-control', BRIEFLY).type(JSON_TYPE).send(dataset.current().metaJson);
+    reply
+      .header('cache-control', CACHE_IN_CDN_ONLY)
+      .type(JSON_TYPE)
+      .send(dataset.current().metaJson);
   });
 
   app.get<{ Querystring: { version?: unknown } }>('/dataset/plants', (request, reply) => {
@@ -37,7 +38,7 @@ export const datasetRoutes: FastifyPluginAsync<{ dataset: DatasetHolder }> = asy
     reply.headers({
       etag: `W/${etag}`,
       vary: 'Accept-Encoding',
-      'cache-control': version ? FOREVER : BRIEFLY,
+      'cache-control': version ? CACHE_IMMUTABLE : CACHE_IN_CDN_ONLY,
     });
     if (request.headers['if-none-match']?.includes(etag)) return reply.code(304).send();
 

@@ -1,9 +1,12 @@
 import type { FastifyPluginAsync } from 'fastify';
 import { GRID_COUNTRIES, hasLiveGrid } from '../../domain/grid/coverage';
 import type { GridReplies } from '../grid/replies';
+import { CACHE_IN_CDN_ONLY } from './cacheControl';
 
-/** An HTTP cache that answered on its own would hide a failed refresh from the app. */
-const HEADERS = { 'content-type': 'application/json; charset=utf-8', 'cache-control': 'no-cache' };
+const HEADERS = {
+  'content-type': 'application/json; charset=utf-8',
+  'cache-control': CACHE_IN_CDN_ONLY,
+};
 
 /** Serves what the poller has gathered. No request reaches a feed. */
 export const gridRoutes: FastifyPluginAsync<{ grid: GridReplies }> = async (app, { grid }) => {
