@@ -3,7 +3,7 @@ import type { Factors } from '../factors';
 import type { DatasetHeader } from './content';
 import type { TextColumn } from './textColumn';
 
-/** Raised whenever an older app could misread the file. docs/plant-file.md describes it. */
+/** Raised whenever an older app could misread the file. docs/stored-formats.md describes it. */
 export const DATASET_FORMAT = 1;
 
 /** Coordinates are whole numbers of this fraction of a degree, about 11 m. */

@@ -8,7 +8,7 @@ import { coverageOf } from './national';
 import { retirementsOf, type RetirementQuery } from './retiringSoon';
 import { transitionsOf } from './transition';
 
-// docs/rankings.md describes the columns.
+// docs/export.md describes the columns.
 
 const RETIREMENT_BASES: Record<RetirementQuery['basis'], string> = {
   estimated: 'Estimated: commission year plus the typical life of the fuel',

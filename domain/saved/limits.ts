@@ -1,7 +1,7 @@
 import { formatNumber } from '../format';
 
 // Android's AsyncStorage holds 6 MB in all, and writes an entry over 2 MB that it cannot read back.
-// docs/saved-items.md shows how these limits keep clear of both.
+// These limits leave a margin below both for SQLite's overhead and for rewriting one record.
 export const MAX_LIST_PLANTS = 5000;
 export const MAX_ITEMS = 500;
 const MAX_ITEM_BYTES = 1_000_000;

@@ -2,7 +2,7 @@ import { z } from 'zod';
 import { parseJson } from '../json';
 import { savedItemSchema, type SavedItem } from './items';
 
-/** Raised whenever an older app could misread or strip a record. See docs/saved-items.md. */
+/** Raised whenever an older app could misread or strip a record. See docs/stored-formats.md. */
 const SAVED_FORMAT = 1;
 
 const KEY_PREFIX = 'saved/';

@@ -1,5 +1,5 @@
 import type { ReactElement } from 'react';
-import { findCountry } from '../../../domain/dataset/dataset';
+import { findCountry, type Dataset } from '../../../domain/dataset/dataset';
 import {
   currentAnnualCo2T,
   lifetimeCo2ByUnitT,
@@ -16,9 +16,17 @@ import { Fact } from '../shared/Fact';
 import { Note } from '../shared/Note';
 import { Section } from '../shared/Section';
 
+/** Names the eGRID edition, and so the year, that the plant's CO₂ was reported in, if it was. */
+function describeReport({ sources }: Dataset, { factors }: Plant): string | undefined {
+  if (factors.emissionFactorBasis !== 'reported') return undefined;
+  const egrid = sources.find(({ id }) => id === 'egrid');
+  return egrid && `As reported in ${egrid.title}`;
+}
+
 export function PlantEmissions({ plant }: { plant: Plant }): ReactElement {
   const currentYear = useCurrentYear();
-  const country = findCountry(useDataset(), plant.countryCode);
+  const dataset = useDataset();
+  const country = findCountry(dataset, plant.countryCode);
   const { factors } = plant;
   const annualT = currentAnnualCo2T(plant);
   const likelyT = likelyAnnualCo2T(plant);
@@ -36,7 +44,11 @@ export function PlantEmissions({ plant }: { plant: Plant }): ReactElement {
       }
     >
       <RowsCard>
-        <Fact label="Annual" value={annualT === null ? 'Not operating' : formatCo2(annualT)} />
+        <Fact
+          label="Annual"
+          value={annualT === null ? 'Not operating' : formatCo2(annualT)}
+          basis={describeReport(dataset, plant)}
+        />
         {likelyT && (
           <Fact
             label="Likely range"
