@@ -40,10 +40,15 @@ export function sortRows(
       return sortBy(largestFirst(), ageOf, ascending);
     }
     case 'name':
-      return sortBy(rows, foldedTextReader(dataset.names), (names) =>
-        descending ? names.sort().reverse() : names.sort(),
-      );
+      return descending ? sortByName(dataset, rows).reverse() : sortByName(dataset, rows);
   }
+}
+
+/** Appends each row to its name, because a string sort without a comparator runs in native code. */
+function sortByName({ names }: Dataset, rows: readonly number[]): number[] {
+  const readFoldedName = foldedTextReader(names);
+  const sortKeys = rows.map((row) => `${readFoldedName(row)}\n${row}`).sort();
+  return sortKeys.map((key) => Number(key.slice(key.indexOf('\n') + 1)));
 }
 
 function ascending(values: number[]): number[] {

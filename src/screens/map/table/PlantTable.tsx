@@ -3,6 +3,7 @@ import { DEFAULT_FILTER } from '../../../../domain/filter';
 import { sortRows, type Sort } from '../../../../domain/sort';
 import { useCurrentYear } from '../../../services/clock';
 import { useDataset } from '../../../services/dataset/useDataset';
+import { useSearchIndexing } from '../../../services/dataset/useSearchIndexing';
 import { useSession } from '../../../services/session';
 import { EmptyState } from '../../shared/EmptyState';
 import { ListScreen } from '../../shared/Screen';
@@ -22,6 +23,8 @@ export function PlantTable({ onShowMap }: { onShowMap(): void }): ReactElement {
   const currentYear = useCurrentYear();
   const changeFilter = useSession((session) => session.changeFilter);
   const [sort, setSort] = useState<Sort>({ key: 'capacity', descending: true });
+  // Sorting by name reuses the folded names of the search index.
+  useSearchIndexing();
   const filtered = useFilteredRows();
   const rows = useMemo(() => sortRows(dataset, filtered, sort), [dataset, filtered, sort]);
 
