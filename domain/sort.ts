@@ -23,21 +23,21 @@ export function sortRows(
 ): readonly number[] {
   const { capacityMw, commissionYear, status, factors } = dataset.plants;
   const sign = descending ? -1 : 1;
-  const largestFirst = (): number[] => sortBy(rows, (row) => -capacityMw[row], ascending);
+  const largestFirst = (): number[] => sortByNumber(rows, (row) => -capacityMw[row]);
 
   switch (key) {
     case 'capacity':
-      return sortBy(rows, (row) => sign * capacityMw[row], ascending);
+      return sortByNumber(rows, (row) => sign * capacityMw[row]);
     case 'co2': {
       const ratesT = co2TPerMw(dataset);
       const co2Of = (row: number): number =>
         status[row] === OPERATING ? sign * capacityMw[row] * ratesT[factors[row]] : Infinity;
-      return sortBy(largestFirst(), co2Of, ascending);
+      return sortByNumber(largestFirst(), co2Of);
     }
     case 'age': {
       const ageOf = (row: number): number =>
         commissionYear[row] === NO_YEAR ? Infinity : -sign * commissionYear[row];
-      return sortBy(largestFirst(), ageOf, ascending);
+      return sortByNumber(largestFirst(), ageOf);
     }
     case 'name':
       return descending ? sortByName(dataset, rows).reverse() : sortByName(dataset, rows);
@@ -51,37 +51,31 @@ function sortByName({ names }: Dataset, rows: readonly number[]): number[] {
   return sortKeys.map((key) => Number(key.slice(key.indexOf('\n') + 1)));
 }
 
-function ascending(values: number[]): number[] {
-  return values.sort((a, b) => a - b);
-}
-
 /** A stable counting sort. Plants share few distinct values, and only those are compared. */
-function sortBy<Value>(
-  rows: readonly number[],
-  valueOf: (row: number) => Value,
-  inOrder: (values: Value[]) => Value[],
-): number[] {
+function sortByNumber(rows: readonly number[], getValue: (row: number) => number): number[] {
   const count = rows.length;
-  const buckets = new Map<Value, number>();
-  const bucketAt = new Uint32Array(count);
+  const buckets = new Map<number, number>();
+  const bucketByIndex = new Uint32Array(count);
   const sizes = new Uint32Array(count);
-  for (let at = 0; at < count; at++) {
-    const value = valueOf(rows[at]);
+  for (let index = 0; index < count; index++) {
+    const value = getValue(rows[index]);
     let bucket = buckets.get(value);
     if (bucket === undefined) buckets.set(value, (bucket = buckets.size));
-    bucketAt[at] = bucket;
+    bucketByIndex[index] = bucket;
     sizes[bucket]++;
   }
 
-  const nextPlace = new Uint32Array(buckets.size);
-  let place = 0;
-  inOrder(Array.from(buckets.keys())).forEach((value) => {
+  const nextOffsets = new Uint32Array(buckets.size);
+  let offset = 0;
+  const sortedValues = Array.from(buckets.keys()).sort((a, b) => a - b);
+  sortedValues.forEach((value) => {
     const bucket = buckets.get(value) as number;
-    nextPlace[bucket] = place;
-    place += sizes[bucket];
+    nextOffsets[bucket] = offset;
+    offset += sizes[bucket];
   });
 
   const sorted = new Array<number>(count);
-  for (let at = 0; at < count; at++) sorted[nextPlace[bucketAt[at]]++] = rows[at];
+  for (let index = 0; index < count; index++)
+    sorted[nextOffsets[bucketByIndex[index]]++] = rows[index];
   return sorted;
 }

@@ -26,11 +26,11 @@ export function markersFor(
   const step = stepOf(viewport.zoom);
   const layout = layoutAt(step);
   const selected = runOf(rows, selectedRow);
-  const selectedLeader = selected && layout.leaderHolding(selected.start);
+  const selectedLeader = selected && layout.findLeaderAt(selected.start);
 
   const markers: Marker[] = [];
-  for (const leader of layout.leadersIn(viewport.bounds)) {
-    const cells = layout.cellsOf(leader);
+  for (const leader of layout.findLeadersIn(viewport.bounds)) {
+    const cells = layout.getCells(leader);
     const runs = selected && leader === selectedLeader ? without(cells, selected) : cells;
     const count = countIn(runs);
     if (count === 1) {
@@ -99,7 +99,7 @@ export function tapCluster(
 ): ClusterTap {
   const { rows, layoutAt } = mapIndexOf(dataset, filter);
   const clusterHolding = (position: number, step: number): Run[] =>
-    layoutAt(step).cellsOf(layoutAt(step).leaderHolding(position));
+    layoutAt(step).getCells(layoutAt(step).findLeaderAt(position));
 
   const tappedStep = clusterId % STEP_COUNT;
   const position = Math.floor(clusterId / STEP_COUNT);

@@ -22,10 +22,10 @@ export interface Group {
 
 /** Where markers stand at one zoom. */
 export interface Layout {
-  leadersIn(bounds: Bounds): Group[];
-  leaderHolding(position: number): Group;
+  findLeadersIn(bounds: Bounds): Group[];
+  findLeaderAt(position: number): Group;
   /** The cells whose plants the leader's marker counts. */
-  cellsOf(leader: Group): Cell[];
+  getCells(leader: Group): Cell[];
 }
 
 /** A group stands at the mean of at most this many of its plants. */
@@ -113,14 +113,14 @@ export function layoutOf(
     return neighbors;
   }
 
-  function leaderOf(group: Group): Group {
+  function getLeader(group: Group): Group {
     return (group.leader ??=
       getNeighbors(group).find(
-        (neighbor) => neighbor.weight > group.weight && leaderOf(neighbor) === neighbor,
+        (neighbor) => neighbor.weight > group.weight && getLeader(neighbor) === neighbor,
       ) ?? group);
   }
 
-  function leadersIn({ west, south, east, north }: Bounds): Group[] {
+  function findLeadersIn({ west, south, east, north }: Bounds): Group[] {
     const margin = spacing / 2;
     const left = Math.floor((xOf(west) - margin) * side);
     const right = Math.min(left + side - 1, Math.floor((xOf(east) + margin) * side));
@@ -132,21 +132,21 @@ export function layoutOf(
     });
     return cells
       .map((cell) => getGroupAt(cell.x, cell.y, cell) as Group)
-      .filter((group) => leaderOf(group) === group);
+      .filter((group) => getLeader(group) === group);
   }
 
-  function leaderHolding(position: number): Group {
+  function findLeaderAt(position: number): Group {
     const { x, y } = tree.cellHolding(level, position);
-    return leaderOf(getGroupAt(x, y) as Group);
+    return getLeader(getGroupAt(x, y) as Group);
   }
 
-  function cellsOf(leader: Group): Cell[] {
+  function getCells(leader: Group): Cell[] {
     const cells = [leader.cell];
     for (const neighbor of getNeighbors(leader)) {
-      if (leaderOf(neighbor) === leader) cells.push(neighbor.cell);
+      if (getLeader(neighbor) === leader) cells.push(neighbor.cell);
     }
     return cells;
   }
 
-  return { leadersIn, leaderHolding, cellsOf };
+  return { findLeadersIn, findLeaderAt, getCells };
 }

@@ -8,12 +8,12 @@ import { latOf, lonOf } from './projection';
 const LEVELS = 20;
 
 /** Plants above this latitude are in the northern half of the cells in row `y` of a level. */
-export function middleLatSteps(level: number, y: number): number {
+export function getMiddleLatSteps(level: number, y: number): number {
   return Math.floor(latOf((y + 0.5) / (1 << level)) * STEPS_PER_DEGREE);
 }
 
 /** Plants below this longitude are in the western half of the cells in column `x` of a level. */
-export function middleLonSteps(level: number, x: number): number {
+export function getMiddleLonSteps(level: number, x: number): number {
   return lonOf((x + 0.5) / (1 << level)) * STEPS_PER_DEGREE;
 }
 
@@ -21,8 +21,8 @@ export function middleLonSteps(level: number, x: number): number {
 export function mapOrderKey(latSteps: number, lonSteps: number): number {
   let key = 0;
   for (let level = 0, x = 0, y = 0; level < LEVELS; level++) {
-    const south = latSteps > middleLatSteps(level, y) ? 0 : 1;
-    const east = lonSteps < middleLonSteps(level, x) ? 0 : 1;
+    const south = latSteps > getMiddleLatSteps(level, y) ? 0 : 1;
+    const east = lonSteps < getMiddleLonSteps(level, x) ? 0 : 1;
     key = key * 4 + south * 2 + east;
     y = y * 2 + south;
     x = x * 2 + east;

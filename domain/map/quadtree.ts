@@ -1,5 +1,5 @@
 import type { Dataset } from '../dataset/dataset';
-import { middleLatSteps, middleLonSteps } from './order';
+import { getMiddleLatSteps, getMiddleLonSteps } from './order';
 import type { Run } from './runs';
 
 /** One of the 2^level × 2^level squares of the map, and the run of rows that lie in it. */
@@ -54,8 +54,8 @@ export function quadtreeOf(dataset: Dataset, rows: readonly number[]): Quadtree 
   function quartersOf(cell: Cell): Cell[] {
     if (cell.quarters) return cell.quarters;
     const { start, end } = cell;
-    const middleLon = middleLonSteps(cell.level, cell.x);
-    const south = cut(latSteps, -1, middleLatSteps(cell.level, cell.y), start, end);
+    const middleLon = getMiddleLonSteps(cell.level, cell.x);
+    const south = cut(latSteps, -1, getMiddleLatSteps(cell.level, cell.y), start, end);
     const northEast = cut(lonSteps, 1, middleLon, start, south);
     const southEast = cut(lonSteps, 1, middleLon, south, end);
     const level = cell.level + 1;

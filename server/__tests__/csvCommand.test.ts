@@ -8,7 +8,7 @@ import { packDataset } from '../dataset/pack';
 import { publishDataset } from '../dataset/store';
 import { PROJECT_DIR } from '../settings';
 
-/** More than a pipe holds. */
+/** Enough rows to exceed the pipe buffer. */
 const PLANT_COUNT = 5000;
 
 const dataDir = tempFolder();
@@ -38,7 +38,7 @@ test('prints every plant, the largest first, with nothing before the first headi
   expect(await exitResult).toEqual({ code: 0, errors: '' });
 });
 
-test('ends quietly when its reader has had enough', async () => {
+test('exits with 0 when its reader closes the pipe', async () => {
   const { stdout, exitResult } = spawnCsvCommand(dataDir);
   stdout.once('data', () => stdout.destroy());
   expect(await exitResult).toEqual({ code: 0, errors: '' });

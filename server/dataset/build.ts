@@ -9,7 +9,7 @@ import { composeContent } from './compose';
 import { downloadMissing, type Log } from './download';
 import { MANIFEST, type Manifest } from './manifest';
 import { packDataset } from './pack';
-import { renamedIdsSince } from './plants/renamedIds';
+import { findRenamedIds } from './plants/renamedIds';
 import { selectRows } from './plants/select';
 import { readSources, type SourceData } from './read/sources';
 import { reportOf } from './report';
@@ -61,7 +61,7 @@ async function withServedIds(
 ): Promise<DatasetContent['renamedIds']> {
   if (!existsSync(metaPathOf(dataDir))) return content.renamedIds;
   try {
-    return renamedIdsSince(openDataset((await readPublishedDataset(dataDir)).text), content);
+    return findRenamedIds(openDataset((await readPublishedDataset(dataDir)).text), content);
   } catch (error) {
     // Rebuilding is the cure for a damaged dataset, so that cannot stop the build.
     log(`Ids are not compared with the served dataset's. ${messageOf(error)}`);

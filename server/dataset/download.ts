@@ -33,7 +33,7 @@ export async function downloadMissing(
       const bytes = await fetchBytes(download.url, silenceLimitMs, (receivedBytes) =>
         log(`  ${source.file}: ${(receivedBytes / 1e6).toFixed(1)} MB`),
       );
-      await verify(bytes, download, source);
+      await verifyDownload(bytes, download, source);
       await mkdir(folder, { recursive: true });
       await writeFileAtomic(target, bytes);
     } catch (cause) {
@@ -80,7 +80,11 @@ async function fetchBytes(
   }
 }
 
-async function verify(bytes: Buffer, download: Download, source: SourceFile): Promise<void> {
+async function verifyDownload(
+  bytes: Buffer,
+  download: Download,
+  source: SourceFile,
+): Promise<void> {
   if ('sha256' in download) {
     const sha256 = createHash('sha256').update(bytes).digest('hex');
     if (sha256 !== download.sha256) throw new Error('its SHA-256 is not the one in the manifest');

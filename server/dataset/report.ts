@@ -30,8 +30,8 @@ export function reportOf(content: DatasetContent, selection: Selection): string[
       conflicts,
     Rows: [...selection.rows].map(([source, results]) => rowsLine(source, results)),
     'Operating plants': [
-      ...FUELS.map((fuel) => fleetLine(fuel, byFuel.get(fuel) ?? [])),
-      fleetLine('total', operating),
+      ...FUELS.map((fuel) => formatFleetLine(fuel, byFuel.get(fuel) ?? [])),
+      formatFleetLine('total', operating),
     ],
   };
   return Object.entries(sections).flatMap(([title, lines]) =>
@@ -67,7 +67,7 @@ function rowsLine(source: string, results: readonly RowResult[]): string {
   ].join(', ');
 }
 
-function fleetLine(label: string, plants: readonly Plant[]): string {
+function formatFleetLine(label: string, plants: readonly Plant[]): string {
   const cells = [
     formatCount(plants.length, 'plant'),
     `${formatNumber(capacityMwOf(plants) / 1000, 1)} GW`,

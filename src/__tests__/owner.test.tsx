@@ -89,7 +89,7 @@ describe('an export', () => {
     expect(sharing.shareCsv).toHaveBeenCalledTimes(2);
   });
 
-  test('of many plants lets taps through, and a second press makes no second file', async () => {
+  test('in progress ignores a second press', async () => {
     const many = Array.from({ length: 3000 }, (_, index) =>
       aPlant({ name: `P${index}`, owners: createStakes(100) }),
     );

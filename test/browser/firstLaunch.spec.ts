@@ -26,9 +26,7 @@ test('check 1: a fresh install shows progress, then markers, and Stats counts th
 test.describe('without the server', () => {
   test.use({ expectedInConsole: /Failed to load resource/ });
 
-  test('the first launch asks to connect, and after one download the app needs it no more', async ({
-    page,
-  }) => {
+  test('the first launch asks to connect until Retry succeeds', async ({ page }) => {
     await page.route(SERVER, (route) => route.abort());
     await page.goto('/');
     await expect(page.getByText('Connect once to download plant data')).toBeVisible();
@@ -36,8 +34,12 @@ test.describe('without the server', () => {
     await page.unroute(SERVER);
     await press(page, 'Retry');
     await expect(page.getByTestId('map-summary')).toBeVisible();
+  });
 
+  test('the app works from its stored dataset', async ({ page }) => {
+    await openApp(page);
     await page.route(SERVER, (route) => route.abort());
+
     await openApp(page);
     await expect(page.frameLocator('iframe').getByRole('button').first()).toBeAttached();
     await openTab(page, 'Leaderboards');

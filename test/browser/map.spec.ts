@@ -167,3 +167,16 @@ test('without WebGL, a notice replaces the map and the table still works', async
 
   await expect(page.getByTestId('table-row').first()).toContainText('Three Gorges');
 });
+
+test('the table returns to its first row when its order changes', async ({ page }) => {
+  await openApp(page);
+  await press(page, 'Table');
+  const table = page.getByTestId('plant-table');
+  await table.hover();
+  await page.mouse.wheel(0, 5000);
+  await expect(table.getByText(/^Three Gorges/)).not.toBeInViewport();
+
+  await press(page, 'Sort by CO₂');
+
+  await expect(table.getByText('Beilun power station')).toBeInViewport();
+});

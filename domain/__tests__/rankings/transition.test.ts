@@ -53,15 +53,21 @@ test('a new unit at an old plant is new capacity, unless it has closed', () => {
   expect(sharesPct.newRenewable).toBe(10);
 });
 
-test('the ranking leaves out countries under 100 MW, and is computed once for each year', () => {
+describe('the ranking', () => {
   const dataset = datasetOf([
     ...createFleet('TNY', [{ fuel: 'solar', capacityMw: 99, commissionYear: 2025 }]),
     ...createFleet('OLD', [{ fuel: 'hydro', capacityMw: 900, commissionYear: 1950 }]),
     ...createFleet('NEW', [{ fuel: 'wind', capacityMw: 100, commissionYear: 2018 }]),
   ]);
-  expect(transitionRanking(dataset, 2027).map(({ code }) => code)).toEqual(['NEW', 'OLD']);
-  expect(transitionRanking(dataset, 2028).map(({ code }) => code)).toEqual(['OLD', 'NEW']);
-  expect(transitionRanking(dataset, 2027)).toBe(transitionRanking(dataset, 2027));
+
+  test('orders the countries of 100 MW and more by their score in the given year', () => {
+    expect(transitionRanking(dataset, 2027).map(({ code }) => code)).toEqual(['NEW', 'OLD']);
+    expect(transitionRanking(dataset, 2028).map(({ code }) => code)).toEqual(['OLD', 'NEW']);
+  });
+
+  test('is cached for each dataset and year', () => {
+    expect(transitionRanking(dataset, 2027)).toBe(transitionRanking(dataset, 2027));
+  });
 });
 
 describe('the renewable trend', () => {

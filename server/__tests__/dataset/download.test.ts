@@ -15,7 +15,7 @@ let server: Awaited<ReturnType<typeof serveOnLoopback>>;
 
 afterEach(() => server.close());
 
-/** Moves one source from the folder to a loopback server, with its checksum in the manifest. */
+/** Moves one source from the sources directory to a loopback server, with its checksum in the manifest. */
 async function createSourcesWithout(
   id: SourceId,
   reply: Reply = (response, bytes) => response.end(bytes),
@@ -68,7 +68,7 @@ test.each<[string, Reply, RegExp]>([
   },
 );
 
-test('carries on when an optional source cannot be downloaded', async () => {
+test('continues when an optional source cannot be downloaded', async () => {
   const sources = await createSourcesWithout('ember', (response) => response.writeHead(503).end());
 
   expect((await sources.build()).log).toMatch(/Ember.*HTTP 503.*Without it/);

@@ -35,7 +35,7 @@ describe('national figures', () => {
     expect(findByName('Coal').map(({ factors }) => factors.capacityFactor)).toEqual([0.4, 0.4]);
   });
 
-  test('a tiny, idle or impossibly busy fleet gives way to the next basis', async () => {
+  test('a fleet under 50 MW, or with a factor outside 0.01 to 0.95, falls back to the next basis', async () => {
     const { findByName } = await buildFromTables({
       ember: [
         ...createEmberRows('DEU', 'Coal', 1, 3.504),
@@ -171,7 +171,7 @@ describe('reported figures', () => {
     });
   const egrid = [createEgridRow(42, 438_000, 200_000)];
 
-  test('a US plant with an EIA id gives back its reported tonnes, from short tons', async () => {
+  test('a US plant with an EIA id has its reported tonnes, from short tons', async () => {
     const [plant] = (
       await buildFromTables({ 'gem-oil-gas': [createUsGasUnit()], egrid })
     ).findByName('Gas');

@@ -14,20 +14,20 @@ import {
 import { buildFromTables } from './helpers';
 
 describe('units', () => {
-  const unit = (site: number, Status: string, mw: number, start: number, cells: Cells = {}) =>
+  const createUnit = (site: number, Status: string, mw: number, start: number, cells: Cells = {}) =>
     createCoalRow(site, 'Mine', { Status, 'Capacity (MW)': mw, 'Start year': start, ...cells });
 
   test('the best status among them decides which make up capacity and age', async () => {
     const { findByName } = await buildFromTables({
       'gem-coal': [
-        unit(1, 'retired', 50, 1960, { 'Retired year': 2000 }),
-        unit(1, 'operating', 300, 1990, { 'Planned retirement': 2030 }),
-        unit(1, 'operating', 300, 1990, { 'Planned retirement': 2030 }),
-        unit(1, 'mothballed', 70, 1970),
-        unit(2, 'mothballed', 70, 1970),
-        unit(2, 'retired', 50, 1960, { 'Retired year': 2000 }),
-        unit(3, 'retired', 50, 1960, { 'Retired year': 2000 }),
-        unit(3, 'retired', 60, 1965, { 'Retired year': 2012 }),
+        createUnit(1, 'retired', 50, 1960, { 'Retired year': 2000 }),
+        createUnit(1, 'operating', 300, 1990, { 'Planned retirement': 2030 }),
+        createUnit(1, 'operating', 300, 1990, { 'Planned retirement': 2030 }),
+        createUnit(1, 'mothballed', 70, 1970),
+        createUnit(2, 'mothballed', 70, 1970),
+        createUnit(2, 'retired', 50, 1960, { 'Retired year': 2000 }),
+        createUnit(3, 'retired', 50, 1960, { 'Retired year': 2000 }),
+        createUnit(3, 'retired', 60, 1965, { 'Retired year': 2012 }),
       ],
     });
 
@@ -36,7 +36,7 @@ describe('units', () => {
       { status: 'mothballed', capacityMw: 70, commissionYear: 1970, retiredYear: null },
       { status: 'retired', capacityMw: 110, commissionYear: 1960, retiredYear: 2012 },
     ]);
-    expect(findByName('Mine')[0].units.map((each) => each.announcedYear)).toEqual([
+    expect(findByName('Mine')[0].units.map((unit) => unit.announcedYear)).toEqual([
       null,
       null,
       2030,
@@ -58,21 +58,30 @@ describe('units', () => {
     expect(findByName('East')[0].units).toMatchObject([{ announcedYear: null, retiredYear: null }]);
   });
 
-  test('a name that a spreadsheet made a date is restored, and "not found" is no year', async () => {
-    const cells = { 'Unit name': new Date('2026-02-01T00:00Z'), 'Start year': 'not found' };
+  test.each([
+    [
+      'a unit name stored as a date',
+      { 'Unit name': new Date('2026-02-01T00:00Z') },
+      { name: '2-1' },
+    ],
+    ['the start year "not found"', { 'Start year': 'not found' }, { startYear: null }],
+  ])('%s is normalised', async (_cell, cells, expectedUnit) => {
     const { findByName } = await buildFromTables({
       'gem-oil-gas': [createOilGasRow(2, 'Blue', cells)],
     });
 
-    expect(findByName('Blue')[0].units).toMatchObject([{ name: '2-1', startYear: null }]);
+    expect(findByName('Blue')[0].units).toMatchObject([expectedUnit]);
   });
 
   test("owners' shares are weighted by unit, and what is no company is left out", async () => {
     const { findByName } = await buildFromTables({
       'gem-coal': [
-        unit(1, 'operating', 300, 1990, { Owner: 'A [40%]; B [50%]; unknown [10%]', Parent: 'P' }),
-        unit(1, 'operating', 100, 1990, { Owner: 'A [test] [100%]', Parent: 'other [100%]' }),
-        unit(1, 'retired', 100, 1950, { Owner: 'Gone [100%]' }),
+        createUnit(1, 'operating', 300, 1990, {
+          Owner: 'A [40%]; B [50%]; unknown [10%]',
+          Parent: 'P',
+        }),
+        createUnit(1, 'operating', 100, 1990, { Owner: 'A [test] [100%]', Parent: 'other [100%]' }),
+        createUnit(1, 'retired', 100, 1950, { Owner: 'Gone [100%]' }),
       ],
       wri: [createWriRow('WRI1', 'Juniper', { owner: 'C (80%) / D (20%)' })],
     });

@@ -42,7 +42,7 @@ test("GEM's own workbooks replace the shortened files by being named in the mani
   expect(after.dataset.sources.map(({ id }) => id)).not.toContain('gem-hydro-lookup');
 });
 
-test('a bioenergy plant that had no id keeps answering to its old one, even in a new data folder', async () => {
+test('a bioenergy plant that had no id still resolves by its generated id, even in a new data directory', async () => {
   const [{ id: oldId }] = (await (await createSmallSources()).build()).findByName('Ivywood');
   const sources = await createSmallSources();
   await sources.writeSource(

@@ -7,7 +7,7 @@ import { capacityMwOf, type Draft } from '../plants/assemble';
 import type { UnitRecord } from '../read/record';
 import { MODEL, cycleOf, emissionFactorOf, meritOf, type Model, type RangeGroup } from './model';
 import { FOSSIL_FUELS, MAX_CAPACITY_FACTOR, nationalCapacityFactor } from './national';
-import { emitsCo2, reportedFactors, type ReportedSite } from './reportedSites';
+import { emitsCo2, getReportedFactors, type ReportedSite } from './reportedSites';
 
 export type Statistics = ReadonlyMap<string, NationalStatistics>;
 
@@ -22,7 +22,7 @@ export function assignFactors(
   estimateFactors(drafts, statistics, MODEL);
   for (const site of sites) {
     const { plant } = site.operating[0];
-    plant.factors = reportedFactors(site) ?? plant.factors;
+    plant.factors = getReportedFactors(site) ?? plant.factors;
   }
 }
 

@@ -4,7 +4,7 @@ import { FUEL_PROFILES, type Fuel } from '../../../domain/fuels';
 import { sumOf } from '../../../domain/sum';
 import { groupBy } from '../collections';
 import { capacityMwOf, type Draft } from '../plants/assemble';
-import { nearbyFinder } from '../plants/geography';
+import { createNearbyFinder } from '../plants/geography';
 import { REPORTED_YEAR, type SiteReport } from '../read/egrid';
 import type { UnitRecord } from '../read/record';
 import type { SourceData } from '../read/sources';
@@ -39,7 +39,7 @@ export function linkReports(
 ): ReportedSite[] {
   const reporting = wriPlants.filter(({ siteId }) => reports.has(siteId));
   const wriFuels = new Map(reporting.map(({ siteId, fuel }) => [siteId, fuel]));
-  const near = nearbyFinder(reporting);
+  const near = createNearbyFinder(reporting);
   const inUsa = drafts.filter(({ plant }) => plant.countryCode === 'USA');
 
   const claims = [...groupBy(inUsa, ({ records }) => records[0].siteId).values()].flatMap(
@@ -95,7 +95,7 @@ function isUnchanged({ status, startYear, retiredYear }: UnitRecord): boolean {
 }
 
 /** The factors that give the site's reported figures, where these belong to one plant and are plausible. */
-export function reportedFactors(site: ReportedSite): Factors | undefined {
+export function getReportedFactors(site: ReportedSite): Factors | undefined {
   if (site.operating.length > 1 || !site.isUnchanged) return undefined;
   const { fuel, capacityMw, factors } = site.operating[0].plant;
   const capacityFactor = site.generationMwh / capacityMw / HOURS_PER_YEAR;
@@ -109,7 +109,7 @@ export function reportedFactors(site: ReportedSite): Factors | undefined {
   } as const;
   if (!emitsCo2(fuel)) return { ...factors, ...output };
   const emissionFactor = Number((site.co2T / site.generationMwh).toPrecision(4));
-  const floor = FOSSIL_FUELS.includes(fuel) ? MIN_FOSSIL_EMISSION_FACTOR : 0;
-  if (emissionFactor <= floor || emissionFactor > MAX_EMISSION_FACTOR) return undefined;
+  const minEmissionFactor = FOSSIL_FUELS.includes(fuel) ? MIN_FOSSIL_EMISSION_FACTOR : 0;
+  if (emissionFactor <= minEmissionFactor || emissionFactor > MAX_EMISSION_FACTOR) return undefined;
   return { ...output, emissionFactor, emissionFactorBasis: 'reported' };
 }

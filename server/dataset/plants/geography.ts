@@ -18,24 +18,24 @@ export function distanceKm(a: Point, b: Point): number {
 }
 
 /** Finds the items within a distance of a point, by way of a grid of one-degree cells. */
-export function nearbyFinder<Item extends Point>(
+export function createNearbyFinder<Item extends Point>(
   items: readonly Item[],
 ): (point: Point, withinKm: number) => Item[] {
-  const cellAt = (lat: number, lon: number): number =>
+  const getCellKey = (lat: number, lon: number): number =>
     Math.floor(lat) * 360 + wrapLon(Math.floor(lon));
-  const cells = groupBy(items, ({ lat, lon }) => cellAt(lat, lon));
+  const cells = groupBy(items, ({ lat, lon }) => getCellKey(lat, lon));
   return (point, withinKm) => {
-    const latReach = withinKm / KM_PER_DEGREE;
-    const polewardLat = Math.min(Math.abs(point.lat) + latReach, 89);
-    const lonReach = withinKm / kmPerDegreeLon(polewardLat);
-    const found: Item[] = [];
-    for (let lat = Math.floor(point.lat - latReach); lat <= point.lat + latReach; lat++) {
-      for (let lon = Math.floor(point.lon - lonReach); lon <= point.lon + lonReach; lon++) {
-        const cell = cells.get(cellAt(lat, lon)) ?? [];
-        found.push(...cell.filter((item) => distanceKm(item, point) <= withinKm));
+    const latRadius = withinKm / KM_PER_DEGREE;
+    const polewardLat = Math.min(Math.abs(point.lat) + latRadius, 89);
+    const lonRadius = withinKm / kmPerDegreeLon(polewardLat);
+    const nearbyItems: Item[] = [];
+    for (let lat = Math.floor(point.lat - latRadius); lat <= point.lat + latRadius; lat++) {
+      for (let lon = Math.floor(point.lon - lonRadius); lon <= point.lon + lonRadius; lon++) {
+        const cell = cells.get(getCellKey(lat, lon)) ?? [];
+        nearbyItems.push(...cell.filter((item) => distanceKm(item, point) <= withinKm));
       }
     }
-    return found;
+    return nearbyItems;
   };
 }
 

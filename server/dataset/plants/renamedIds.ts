@@ -15,19 +15,19 @@ const LIKENESSES: ((plant: Plant) => string)[] = [
  * Extends the content's `renamedIds` to the ids that the served dataset knows and the content does
  * not, so that saved items keep their plants. An id is followed only to a sole match among new ids.
  */
-export function renamedIdsSince(served: Dataset, content: DatasetContent): Record<string, string> {
+export function findRenamedIds(served: Dataset, content: DatasetContent): Record<string, string> {
   const ids = new Set(content.plants.map(({ id }) => id));
   const renamed = new Map(Object.entries(content.renamedIds));
 
   const servedIds = unpackText(served.ids);
-  const wasServed = new Set(servedIds);
-  const arrivals = content.plants.filter(({ id }) => !wasServed.has(id));
-  const departures = servedIds.flatMap((id, row) => (ids.has(id) ? [] : served.plantAt(row)));
+  const servedIdSet = new Set(servedIds);
+  const addedPlants = content.plants.filter(({ id }) => !servedIdSet.has(id));
+  const removedPlants = servedIds.flatMap((id, row) => (ids.has(id) ? [] : served.plantAt(row)));
   for (const likenessOf of LIKENESSES) {
     const keyOf = (plant: Plant): string =>
       `${plant.sourceId} ${plant.countryCode} ${likenessOf(plant)}`;
-    const candidates = groupBy(arrivals, keyOf);
-    for (const plant of departures.filter(({ id }) => !renamed.has(id))) {
+    const candidates = groupBy(addedPlants, keyOf);
+    for (const plant of removedPlants.filter(({ id }) => !renamed.has(id))) {
       const matches = candidates.get(keyOf(plant));
       if (matches?.length === 1) renamed.set(plant.id, matches[0].id);
     }

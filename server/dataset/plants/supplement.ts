@@ -2,7 +2,7 @@ import type { Fuel } from '../../../domain/fuels';
 import { fold } from '../../../domain/search/fold';
 import { groupBy } from '../collections';
 import type { RowResult, UnitRecord } from '../read/record';
-import { distanceKm, nearbyFinder } from './geography';
+import { distanceKm, createNearbyFinder } from './geography';
 
 // WRI overlaps GEM almost entirely and is older, so it adds only what GEM does not track.
 
@@ -70,7 +70,7 @@ function gemMatcher(gem: readonly UnitRecord[]): (plant: UnitRecord) => boolean 
   const families = new Map(
     [...groupBy(gem, (unit) => familyOf(unit.fuel))].map(([family, units]) => [
       family,
-      { ids: new Set(units.flatMap((unit) => unit.wriIds)), near: nearbyFinder(units) },
+      { ids: new Set(units.flatMap((unit) => unit.wriIds)), near: createNearbyFinder(units) },
     ]),
   );
   return (plant) => {

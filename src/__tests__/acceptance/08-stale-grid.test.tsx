@@ -2,7 +2,7 @@ import { screen } from '@testing-library/react-native';
 import { createSnapshot } from '../../../test/fixtures/grid';
 import { openLiveGrid, createServicesWithGrids } from '../../../test/liveGrid';
 
-test('in airplane mode after one fetch, the last chart shows with its time and a stale label', async () => {
+test('check 8: in airplane mode after one fetch, the last chart shows with its time and a stale label', async () => {
   const services = createServicesWithGrids(createSnapshot('DEU'));
   const online = await openLiveGrid(services, 'Germany');
   expect(screen.queryByText(/Stale/)).toBeNull();

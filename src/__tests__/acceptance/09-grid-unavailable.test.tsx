@@ -5,7 +5,7 @@ import { openLiveGrid, createServicesWithGrids } from '../../../test/liveGrid';
 
 const UNAVAILABLE = 'Live data unavailable, try again';
 
-test('in airplane mode with no snapshot, a country is unavailable until a retry works', async () => {
+test('check 9: in airplane mode with no snapshot, a country is unavailable until a retry works', async () => {
   const services = createServicesWithGrids(createSnapshot('DEU'));
   await openLiveGrid(services);
 
@@ -18,7 +18,7 @@ test('in airplane mode with no snapshot, a country is unavailable until a retry 
   expect(await screen.findByTestId('figure:Carbon intensity')).toHaveTextContent(/^300 g\/kWh/);
 });
 
-test('so is the list, if it was never fetched', async () => {
+test('in airplane mode, a list that was never fetched is unavailable', async () => {
   const services = createServicesWithGrids(createSnapshot('DEU'));
   await launchApp(services);
 

@@ -3,7 +3,7 @@ import { aPlant } from '../../../test/fixtures/plants';
 import { launchApp, press } from '../../../test/launchApp';
 import { standInServices } from '../../../test/standIns/services';
 
-test('with a 5-year horizon, each listed plant retires within 5 years of now', async () => {
+test('check 10: with a 5-year horizon, each listed plant retires within 5 years of now', async () => {
   const plants = [2021, 2022, 2026, 2027, 2032, 2033].map((year) =>
     aPlant({ name: `Built ${year - 40}`, commissionYear: year - 40 }),
   );

@@ -3,7 +3,7 @@ import { aPlant } from '../../../test/fixtures/plants';
 import { launchApp, press } from '../../../test/launchApp';
 import { standInServices } from '../../../test/standIns/services';
 
-test('Largest has 50 rows, sorted by capacity, descending', async () => {
+test('check 11: Largest has 50 rows, sorted by capacity, descending', async () => {
   const shuffledMw = Array.from({ length: 60 }, (_, index) => 101 + ((index * 37) % 60));
   const plants = shuffledMw.map((capacityMw, index) =>
     aPlant({ name: `Plant ${index}`, capacityMw, lon: index }),

@@ -40,9 +40,9 @@ test('the stale label stays while a retry is under way', async () => {
 });
 
 test.each([
-  ['cut short', (text: string) => text.slice(0, -20)],
+  ['truncated', (text: string) => text.slice(0, -20)],
   ['of another shape', () => '{"countryCode":"DEU","points":null}'],
-])('a cache that is %s counts as none, and the next fetch mends it', async (_, damage) => {
+])('a cache that is %s is ignored until the next fetch replaces it', async (_, damage) => {
   const services = await createServicesWithCache();
   const { texts } = services.files;
   texts.forEach((text, name) => name.includes('DEU') && texts.set(name, damage(text)));

@@ -27,30 +27,45 @@ test('a row gives intensity, renewable share, the main fuels and the age of its 
   }
 });
 
-test('the list sorts and searches, and a country with no data ends every ranking', async () => {
-  const services = createServicesWithGrids();
-  const countries = [
-    toListEntry('FRA', FRANCE),
-    toListEntry('DEU', GERMANY),
-    toListEntry('PER', null),
-    toListEntry('GBR', BRITAIN),
-  ];
-  jest.spyOn(services.api, 'getGridList').mockResolvedValue({ countries, notice: null });
-  await openLiveGrid(services);
-  expect(getListedNames()).toEqual(['France', 'Germany', 'Peru', 'United Kingdom']);
-  expect(getRow('Peru')).toHaveTextContent(/No data yet$/);
+describe('a list in which Peru has no data', () => {
+  beforeEach(async () => {
+    const services = createServicesWithGrids();
+    const countries = [
+      toListEntry('FRA', FRANCE),
+      toListEntry('DEU', GERMANY),
+      toListEntry('PER', null),
+      toListEntry('GBR', BRITAIN),
+    ];
+    jest.spyOn(services.api, 'getGridList').mockResolvedValue({ countries, notice: null });
+    await openLiveGrid(services);
+  });
 
-  await press('Cleanest');
-  expect(getListedNames()).toEqual(['France', 'Germany', 'United Kingdom', 'Peru']);
-  await press('Dirtiest');
-  expect(getListedNames()).toEqual(['United Kingdom', 'Germany', 'France', 'Peru']);
-  await press('Renewable');
-  expect(getListedNames()).toEqual(['Germany', 'United Kingdom', 'France', 'Peru']);
+  test('says so on its row', () => {
+    expect(getRow('Peru')).toHaveTextContent(/No data yet$/);
+  });
 
-  fireEvent.changeText(screen.getByLabelText('Search countries'), ' uk');
-  expect(getListedNames()).toEqual(['United Kingdom']);
-  fireEvent.changeText(screen.getByLabelText('Search countries'), 'china');
-  expect(screen.getByText('No live grid matches')).toBeVisible();
+  test.each([
+    ['A–Z', ['France', 'Germany', 'Peru', 'United Kingdom']],
+    ['Cleanest', ['France', 'Germany', 'United Kingdom', 'Peru']],
+    ['Dirtiest', ['United Kingdom', 'Germany', 'France', 'Peru']],
+    ['Renewable', ['Germany', 'United Kingdom', 'France', 'Peru']],
+  ])('sorts by %s', async (order, expectedNames) => {
+    await press(order);
+
+    expect(getListedNames()).toEqual(expectedNames);
+  });
+
+  test('finds a country by its abbreviation', () => {
+    fireEvent.changeText(screen.getByLabelText('Search countries'), ' uk');
+
+    expect(getListedNames()).toEqual(['United Kingdom']);
+  });
+
+  test('shows an empty state for a country that is not covered', () => {
+    fireEvent.changeText(screen.getByLabelText('Search countries'), 'china');
+
+    expect(screen.getByText('No live grid matches')).toBeVisible();
+  });
 });
 
 test('late data, unknown fuel and a partial area are marked on their own rows', async () => {

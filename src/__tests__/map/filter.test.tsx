@@ -40,7 +40,7 @@ describe('the filter sheet', () => {
     expect(getMarkerNames()).toEqual(['Arctic Coal', 'Rhine Coal']);
   });
 
-  test('waits for a year to be finished before it filters or complains', async () => {
+  test('validates an incomplete year only on blur', async () => {
     fireEvent(screen.getByLabelText('To year'), 'focus');
     await typeText('To year', '19');
     expect(screen.queryByText('Enter a year, such as 1990')).toBeNull();
@@ -50,21 +50,32 @@ describe('the filter sheet', () => {
     expect(screen.getByText('Show 5 plants')).toBeOnTheScreen();
   });
 
-  test('explains a wrong range, and Reset clears it', async () => {
+  test('shows an error for a capacity that is not a number', async () => {
     await typeText('Minimum MW', 'lots');
+
+    expect(screen.getByText('Enter a number, such as 500')).toBeOnTheScreen();
+  });
+
+  test('shows an error for a reversed range', async () => {
     await typeText('From year', '2000');
     await typeText('To year', '1990');
-    expect(screen.getByText('Enter a number, such as 500')).toBeOnTheScreen();
+
     expect(screen.getByText('This is before the first year')).toBeOnTheScreen();
     expect(screen.getByText('No plants match')).toBeOnTheScreen();
+  });
+
+  test('clears valid and invalid text on Reset', async () => {
+    await typeText('Minimum MW', 'lots');
+    await typeText('From year', '2000');
 
     await press('Reset');
+
     expect(screen.getByLabelText('Minimum MW')).toHaveDisplayValue('');
     expect(screen.getByText('Show 5 plants')).toBeOnTheScreen();
   });
 });
 
-test('a filter that matches nothing offers a way back', async () => {
+test('a filter that matches nothing can be reset from the map', async () => {
   await launchApp(standInServices(SCATTERED_PLANTS));
   await press('Add filter: Nuclear');
   expect(getMarkerNames()).toEqual([]);

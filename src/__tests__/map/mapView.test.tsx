@@ -104,7 +104,7 @@ describe.each([phone, preview])('the $name’s MapView', (host) => {
     expect(host.getHtml()).toBe(HTML);
   });
 
-  test('hands on each of the page’s events', () => {
+  test('forwards each of the page’s events', () => {
     const { props, emitPageEvent } = renderMapView(host);
     emitPageEvent('ready');
     emitPageEvent('viewport', { viewport });
@@ -132,8 +132,8 @@ describe.each([phone, preview])('the $name’s MapView', (host) => {
   });
 
   test.each([
-    ['fails if the page never speaks', [], 1],
-    ['does not fail if the page has spoken', ['listening'], 0],
+    ['times out if the page sends no message', [], 1],
+    ['does not time out once the page is listening', ['listening'], 0],
   ])('%s', (_name, events, errorCount) => {
     jest.useFakeTimers();
     const { props, emitPageEvent } = renderMapView(host);
@@ -163,7 +163,7 @@ describe.each(['onContentProcessDidTerminate', 'onRenderProcessGone'])(
       expect(props.onError).not.toHaveBeenCalled();
     });
 
-    test('a page that keeps dying before it draws is given up', () => {
+    test('a page that is terminated four times before it is ready reports an error', () => {
       const { props } = renderMapView(phone);
       for (let restartIndex = 0; restartIndex < 4; restartIndex++) terminateProcess();
       expect(props.onError).toHaveBeenCalledTimes(1);
@@ -171,7 +171,7 @@ describe.each(['onContentProcessDidTerminate', 'onRenderProcessGone'])(
   },
 );
 
-test('the WebView loads its own page and goes nowhere else', () => {
+test('the WebView blocks navigation away from its page', () => {
   renderMapView(phone);
   const { source, onShouldStartLoadWithRequest: allows } = getWebView().props;
   const urls = [source.baseUrl, `${source.baseUrl}x`, 'https://example.test/', 'tel:1'];

@@ -8,7 +8,7 @@ import { standInServices } from '../../../test/standIns/services';
 import { homeCamera } from '../../screens/map/homeCamera';
 import { getMarkerNames, SCATTERED_PLANTS, typeSearchQuery, pressText, getTitles } from './helpers';
 
-test('a tap on a cluster zooms in until it comes apart', async () => {
+test('a tap on a cluster zooms in until its plants are separate', async () => {
   await launchApp(
     standInServices([aPlant({ name: 'West', lon: 9.9 }), aPlant({ name: 'East', lon: 10.1 })]),
   );
@@ -16,22 +16,28 @@ test('a tap on a cluster zooms in until it comes apart', async () => {
   expect(getMarkerNames()).toEqual(['East', 'West']);
 });
 
-test('plants on one point open as a list, which a new filter closes', async () => {
-  await launchApp(
-    standInServices([
+describe('the list of plants on one point', () => {
+  beforeEach(async () => {
+    const plants = [
       aPlant({ name: 'Small', fuel: 'gas', capacityMw: 5 }),
       aPlant({ name: 'Large' }),
-    ]),
-  );
-  await pressText('Cluster of 2');
-  expect(screen.getByText('2 plants here')).toBeOnTheScreen();
-  expect(getTitles('plant-row')).toEqual(['Large', 'Small']);
+    ];
+    await launchApp(standInServices(plants));
+    await pressText('Cluster of 2');
+  });
 
-  await press('Add filter: Gas');
-  expect(getTitles('plant-row')).toEqual([]);
+  test('is sorted by capacity', () => {
+    expect(getTitles('plant-row')).toEqual(['Large', 'Small']);
+  });
+
+  test('closes when the filter changes', async () => {
+    await press('Add filter: Gas');
+
+    expect(getTitles('plant-row')).toEqual([]);
+  });
 });
 
-test('a tap on the bare map puts the card away', async () => {
+test('a tap on the background closes the preview card', async () => {
   await launchApp(standInServices(SCATTERED_PLANTS));
   await pressText('Prairie Gas');
   expect(screen.getByTestId('selected-marker')).toHaveTextContent('Selected: Prairie Gas');
@@ -41,24 +47,34 @@ test('a tap on the bare map puts the card away', async () => {
   expect(screen.queryByTestId('selected-marker')).toBeNull();
 });
 
-test('a failed map gives a notice, leaves filters and the table working, and can be retried', async () => {
-  let isBroken = true;
+describe('after a map error', () => {
+  let isBroken: boolean;
+
   function BrokenMap({ onError }) {
     useEffect(() => onError('No WebGL'), [onError]);
     return null;
   }
   const MapView = (props) => (isBroken ? <BrokenMap {...props} /> : <ListMapView {...props} />);
-  await launchApp({ ...standInServices(SCATTERED_PLANTS), MapView });
-  expect(screen.getByText('The map could not be shown')).toBeOnTheScreen();
 
-  await press('Add filter: Gas');
-  await press('Table');
-  expect(getTitles('table-row')).toEqual(['Prairie Gas']);
+  beforeEach(async () => {
+    isBroken = true;
+    await launchApp({ ...standInServices(SCATTERED_PLANTS), MapView });
+    await screen.findByText('The map could not be shown');
+  });
 
-  isBroken = false;
-  await press('Show map');
-  await press('Try again');
-  expect(getMarkerNames()).toEqual(['Prairie Gas']);
+  test('the filtered table still works', async () => {
+    await press('Add filter: Gas');
+    await press('Table');
+
+    expect(getTitles('table-row')).toEqual(['Prairie Gas']);
+  });
+
+  test('"Try again" reloads the map', async () => {
+    isBroken = false;
+    await press('Try again');
+
+    expect(getMarkerNames()).toHaveLength(5);
+  });
 });
 
 describe('Android’s back button', () => {

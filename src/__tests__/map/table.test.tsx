@@ -15,16 +15,19 @@ beforeEach(async () => {
   await press('Table');
 });
 
-test('each column sorts the table, and a second tap turns it round', async () => {
-  expect(getRowOrder()).toEqual(['Yangtze', 'Prairie', 'Rhine', 'Atlantic', 'Arctic']);
-  await press('Sort by CO₂');
-  expect(getRowOrder()).toEqual(['Yangtze', 'Rhine', 'Prairie', 'Arctic', 'Atlantic']);
-  await press('Sort by name');
-  expect(getRowOrder()).toEqual(['Arctic', 'Atlantic', 'Prairie', 'Rhine', 'Yangtze']);
-  await press('Sort by age');
-  expect(getRowOrder()).toEqual(['Rhine', 'Arctic', 'Prairie', 'Atlantic', 'Yangtze']);
-  await press('Sort by age, now descending');
-  expect(getRowOrder()).toEqual(['Atlantic', 'Prairie', 'Arctic', 'Rhine', 'Yangtze']);
+test.each([
+  [[], ['Yangtze', 'Prairie', 'Rhine', 'Atlantic', 'Arctic']],
+  [['Sort by CO₂'], ['Yangtze', 'Rhine', 'Prairie', 'Arctic', 'Atlantic']],
+  [['Sort by name'], ['Arctic', 'Atlantic', 'Prairie', 'Rhine', 'Yangtze']],
+  [['Sort by age'], ['Rhine', 'Arctic', 'Prairie', 'Atlantic', 'Yangtze']],
+  [
+    ['Sort by age', 'Sort by age, now descending'],
+    ['Atlantic', 'Prairie', 'Arctic', 'Rhine', 'Yangtze'],
+  ],
+])('after pressing %j the order is %j', async (buttonNames, expectedOrder) => {
+  for (const name of buttonNames) await press(name);
+
+  expect(getRowOrder()).toEqual(expectedOrder);
 });
 
 test('the totals follow the filter and count operating plants only', async () => {
