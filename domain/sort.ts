@@ -75,7 +75,8 @@ function sortByNumber(rows: readonly number[], getValue: (row: number) => number
   });
 
   const sorted = new Array<number>(count);
-  for (let index = 0; index < count; index++)
+  for (let index = 0; index < count; index++) {
     sorted[nextOffsets[bucketByIndex[index]]++] = rows[index];
+  }
   return sorted;
 }

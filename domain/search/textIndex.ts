@@ -87,7 +87,7 @@ export function narrowIndex(index: TextIndex, phrase: string): TextIndex {
 /** Returns `index` with only the pages that contain every needle. */
 export function filterPages({ pages, weights }: TextIndex, needles: readonly string[]): TextIndex {
   for (const needle of needles) {
-    // A scan is several times slower when the needle's first character is as common as a space.
+    // Scanning for a leading space is several times slower, so the rest of the needle is found first.
     const trimmedNeedle = needle.trimStart();
     pages = pages.filter(({ text }) => {
       const position = text.indexOf(trimmedNeedle);

@@ -7,7 +7,7 @@ import { enlargeText } from './largeText';
 /** Longer than the fade and slide animations, during which contrast and positions are wrong. */
 const ANIMATION_MS = 500;
 
-test.describe.configure({ timeout: 600_000 });
+test.describe.configure({ mode: 'parallel', timeout: 600_000 });
 
 /** Runs `findProblems` on every screen, and returns its results prefixed with the screen's name. */
 async function auditScreens(page: Page, findProblems: (page: Page) => Promise<string[]>) {

@@ -45,6 +45,17 @@ describe('searching plants', () => {
     expect(namesFor('grain')).toEqual(['Grain', 'Isle of Grain', 'Medway', 'Grainger', 'Ingrain']);
   });
 
+  it('treats a single character as a prefix, not as a whole word', () => {
+    const plants = datasetOf([
+      aPlant({ name: 'Unit T', capacityMw: 1 }),
+      aPlant({ name: 'Turów' }),
+    ]);
+
+    const [{ row }] = searchPlants(plants, 't', 1);
+
+    expect(plants.plantAt(row).name).toBe('Turów');
+  });
+
   it('puts the largest of equal matches first', () => {
     expect(namesFor('afsin')).toEqual(['Afşin-Elbistan power station', 'Afsin solar farm']);
   });
