@@ -5,9 +5,13 @@ export async function typeText(label: string | RegExp, text: string) {
   await act(async () => fireEvent.changeText(screen.getByLabelText(label), text));
 }
 
+export function typeSearchQuery(query: string) {
+  return typeText('Search plants, owners and countries', query);
+}
+
 /** Searches the map for `plantName` and opens the profile of the first result. */
 export async function openPlantProfile(plantName: string) {
-  await typeText('Search plants, owners and countries', plantName);
+  await typeSearchQuery(plantName);
   fireEvent.press(screen.getAllByTestId('plant-row')[0]);
   fireEvent.press(within(screen.getByTestId('preview-card')).getByText(plantName));
   await screen.findByText('Plant Profile');

@@ -4,6 +4,7 @@ import { aPlant, contentOf, IN } from '../../test/fixtures/plants';
 import { launchApp, press, returnToForeground } from '../../test/launchApp';
 import { readCsv } from '../../test/readCsv';
 import { standInServices } from '../../test/standIns/services';
+import { typeSearchQuery } from '../../test/userActions';
 
 const createStakes = (sharePct: number | null, name = 'Acme SA') => [{ name, sharePct }];
 
@@ -23,7 +24,7 @@ const PLANTS = [
 async function openAcme(plants: Plant[] = PLANTS) {
   const services = standInServices(plants);
   await launchApp(services);
-  fireEvent.changeText(screen.getByRole('searchbox'), 'acme');
+  await typeSearchQuery('acme');
   await press('Acme SA');
   return services;
 }

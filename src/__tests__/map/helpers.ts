@@ -1,7 +1,6 @@
 import { act, fireEvent, screen, within } from '@testing-library/react-native';
 import { Text } from 'react-native';
 import { aPlant, IN } from '../../../test/fixtures/plants';
-import { typeText } from '../../../test/userActions';
 
 /** Far enough apart to be drawn one by one on the opening view. */
 export const SCATTERED_PLANTS = [
@@ -28,6 +27,3 @@ export const getMarkerNames = () => getTitles('plant-marker').sort();
 export async function pressText(text: string | RegExp) {
   await act(async () => fireEvent.press(screen.getByText(text)));
 }
-
-export const typeSearchQuery = (query: string) =>
-  typeText('Search plants, owners and countries', query);

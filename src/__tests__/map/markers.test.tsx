@@ -5,8 +5,9 @@ import { aPlant, IN } from '../../../test/fixtures/plants';
 import { launchApp, press } from '../../../test/launchApp';
 import { ListMapView } from '../../../test/standIns/ListMapView';
 import { standInServices } from '../../../test/standIns/services';
+import { typeSearchQuery } from '../../../test/userActions';
 import { homeCamera } from '../../screens/map/homeCamera';
-import { getMarkerNames, SCATTERED_PLANTS, typeSearchQuery, pressText, getTitles } from './helpers';
+import { getMarkerNames, SCATTERED_PLANTS, pressText, getTitles } from './helpers';
 
 test('a tap on a cluster zooms in until its plants are separate', async () => {
   await launchApp(

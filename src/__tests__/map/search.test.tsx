@@ -3,7 +3,8 @@ import { aPlant, IN } from '../../../test/fixtures/plants';
 import { launchApp, press } from '../../../test/launchApp';
 import { ListMapView } from '../../../test/standIns/ListMapView';
 import { standInServices } from '../../../test/standIns/services';
-import { getMarkerNames, SCATTERED_PLANTS, typeSearchQuery, pressText, getTitles } from './helpers';
+import { typeSearchQuery } from '../../../test/userActions';
+import { getMarkerNames, SCATTERED_PLANTS, pressText, getTitles } from './helpers';
 
 const owned = aPlant({
   name: 'São Simão',

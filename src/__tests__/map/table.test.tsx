@@ -2,7 +2,8 @@ import { screen } from '@testing-library/react-native';
 import { aCountry } from '../../../test/fixtures/plants';
 import { launchApp, press } from '../../../test/launchApp';
 import { standInServices } from '../../../test/standIns/services';
-import { SCATTERED_PLANTS, typeSearchQuery, getTitles } from './helpers';
+import { typeSearchQuery } from '../../../test/userActions';
+import { SCATTERED_PLANTS, getTitles } from './helpers';
 
 let services: ReturnType<typeof standInServices>;
 const getRowOrder = () => getTitles('table-row').map((name) => name.split(' ')[0]);
