@@ -1,4 +1,4 @@
-import type { Fuel } from '../domain/fuels';
+import type { Fuel } from '../domain/model/fuels';
 import type { Bounds, Camera, Marker, PlantMarker, Viewport } from '../domain/map/markers';
 
 export interface MapColors {

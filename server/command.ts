@@ -1,4 +1,4 @@
-import { messageOf } from '../domain/errors';
+import { messageOf } from '../domain/util/errors';
 
 /** Runs a command-line entry point. A failure prints its cause, without a stack, and exits with 1. */
 export function runCommand(command: () => Promise<void>): void {

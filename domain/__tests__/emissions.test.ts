@@ -7,7 +7,7 @@ import {
   equivalentsOf,
   lifetimeCo2ByUnitT,
   lifetimeCo2T,
-} from '../emissions';
+} from '../emissions/emissions';
 
 const ANNUAL_T = 4_380_000;
 const unit = (capacityMw: number, commissionYear: number) =>

@@ -5,8 +5,8 @@ import { csvChunks } from '../export/csv';
 import { fileNameFor } from '../export/fileName';
 import { plantTable, type ExtraColumns } from '../export/plantTable';
 import { RANK_COLUMN, tableOf, type Cell, type Table } from '../export/table';
-import { defaultFactors } from '../factors';
-import type { Plant } from '../plant';
+import { defaultFactors } from '../model/factors';
+import type { Plant } from '../model/plant';
 
 const serializeTable = (table: Table) => [...csvChunks(table)].join('');
 const serializeRanking = (cells: Cell[]) =>

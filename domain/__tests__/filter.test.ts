@@ -1,9 +1,9 @@
 import * as fc from 'fast-check';
 import { anyFilter, anyPlants } from '../../test/fixtures/anyPlants';
 import { aPlant, datasetOf, IN } from '../../test/fixtures/plants';
-import { DEFAULT_FILTER, selectRows, type Filter } from '../filter';
-import type { Plant } from '../plant';
-import { totalsOf } from '../totals';
+import { DEFAULT_FILTER, selectRows, type Filter } from '../query/filter';
+import type { Plant } from '../model/plant';
+import { totalsOf } from '../query/totals';
 
 const dataset = datasetOf([
   aPlant({ id: 'lignite', capacityMw: 2000, commissionYear: 1975 }),

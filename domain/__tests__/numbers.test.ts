@@ -8,8 +8,8 @@ import {
   formatNumber,
   formatPct,
   formatPower,
-} from '../format';
-import { parseAmount, parseDecimal } from '../typedNumber';
+} from '../format/format';
+import { parseAmount, parseDecimal } from '../format/typedNumber';
 
 describe('showing a figure', () => {
   test.each([

@@ -1,9 +1,9 @@
 import * as fc from 'fast-check';
 import { anyFilter, anyPlants } from '../../test/fixtures/anyPlants';
 import { aPlant, datasetOf } from '../../test/fixtures/plants';
-import { selectRows } from '../filter';
-import { fold } from '../search/fold';
-import { sortRows, type SortKey } from '../sort';
+import { selectRows } from '../query/filter';
+import { fold } from '../util/fold';
+import { sortRows, type SortKey } from '../query/sort';
 
 describe('sorting plants', () => {
   const dataset = datasetOf([

@@ -1,5 +1,5 @@
-import type { Continent } from '../continents';
-import type { Plant } from '../plant';
+import type { Continent } from '../model/continents';
+import type { Plant } from '../model/plant';
 
 /** A publication that the dataset draws on, with what its licence asks us to show. */
 export interface Source {

@@ -1,4 +1,4 @@
-import type { Plant } from '../plant';
+import type { Plant } from '../model/plant';
 import type { CountryFacts, Source } from './content';
 import { DATASET_FORMAT, type DatasetFile } from './format';
 import { idFinder } from './idFinder';

@@ -1,8 +1,8 @@
-import { CONTINENTS } from '../continents';
-import type { Factors } from '../factors';
-import { FUELS } from '../fuels';
-import { mapOrderKey } from '../map/order';
-import { STATUSES, type Plant, type Stake, type Unit } from '../plant';
+import { CONTINENTS } from '../model/continents';
+import type { Factors } from '../model/factors';
+import { FUELS } from '../model/fuels';
+import { mapOrderKey } from './mapOrder';
+import { STATUSES, type Plant, type Stake, type Unit } from '../model/plant';
 import { toColumns, toDifferences } from './columns';
 import type { DatasetContent } from './content';
 import {

@@ -1,5 +1,5 @@
 import { z } from 'zod';
-import type { Factors } from '../factors';
+import type { Factors } from '../model/factors';
 import type { DatasetHeader } from './content';
 import type { TextColumn } from './textColumn';
 

@@ -1,4 +1,4 @@
-import type { Plant, Unit } from '../plant';
+import type { Plant, Unit } from '../model/plant';
 
 // What the file leaves out because it follows from the rest. The encoder and the reader share these.
 

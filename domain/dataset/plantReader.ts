@@ -1,6 +1,6 @@
-import { CONTINENTS } from '../continents';
-import { FUELS } from '../fuels';
-import { STATUSES, retiredYearOf, type Plant, type Stake, type Unit } from '../plant';
+import { CONTINENTS } from '../model/continents';
+import { FUELS } from '../model/fuels';
+import { STATUSES, retiredYearOf, type Plant, type Stake, type Unit } from '../model/plant';
 import { positionsOf, rowAt } from './columns';
 import { NO_YEAR, STEPS_PER_DEGREE, type DatasetFile, type PlantExtras } from './format';
 import { impliedUnit, impliedUrl } from './implied';

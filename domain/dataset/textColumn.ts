@@ -1,4 +1,4 @@
-import { oncePer } from '../memo';
+import { oncePer } from '../util/memo';
 
 /**
  * A column of one-line texts, joined into pages. A few hundred long strings parse several times

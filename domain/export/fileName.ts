@@ -1,4 +1,4 @@
-import { fold } from '../search/fold';
+import { fold } from '../util/fold';
 
 /** At four bytes a letter, a name still fits the 255 bytes that file systems allow. */
 const MAX_TITLE_LETTERS = 50;

@@ -1,7 +1,7 @@
 import { citationOf, sourceOf, type Dataset } from '../dataset/dataset';
-import { currentAnnualCo2T, likelyAnnualCo2T } from '../emissions';
-import { CAPACITY_FACTOR_BASES, EMISSION_FACTOR_BASES } from '../factors';
-import { ownerOf, type Plant } from '../plant';
+import { currentAnnualCo2T, likelyAnnualCo2T } from '../emissions/emissions';
+import { CAPACITY_FACTOR_BASES, EMISSION_FACTOR_BASES } from '../model/factors';
+import { ownerOf, type Plant } from '../model/plant';
 import { lazyTableOf, rounded, type ExportColumns, type Table } from './table';
 
 /** Columns that one kind of export adds on either side of those that every plant export has. */

@@ -1,4 +1,7 @@
-import type { Place } from './sun';
+export interface Place {
+  lat: number;
+  lon: number;
+}
 
 /** Its place is roughly the middle of the grid, and serves only to tell day from night. */
 interface GridCountry extends Place {

@@ -1,4 +1,4 @@
-import { FUEL_PROFILES, type Fuel } from '../fuels';
+import { FUEL_PROFILES, type Fuel } from '../model/fuels';
 
 /** What a grid operator can report as generation, in legend order. Storage is not generation. */
 export const GRID_FUELS = [

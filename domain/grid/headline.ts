@@ -1,4 +1,4 @@
-import { formatCount, formatDate } from '../format';
+import { formatCount, formatDate } from '../format/format';
 import { fuelsOf, totalMwOf, type GridFuel } from './fuels';
 import { staleReason, type StaleReason } from './staleness';
 import { DAY_MS, HOUR_MS, MINUTE_MS, toInstant } from './time';

@@ -1,6 +1,6 @@
 import type { Dataset } from '../dataset/dataset';
 import type { PlantColumns } from '../dataset/plantColumns';
-import { FUELS } from '../fuels';
+import { FUELS } from '../model/fuels';
 import type { Run } from './runs';
 
 const BLOCK_SIZE = 32;

@@ -1,6 +1,6 @@
 import type { Dataset } from '../dataset/dataset';
-import { selectRows, type Filter } from '../filter';
-import { oncePer } from '../memo';
+import { selectRows, type Filter } from '../query/filter';
+import { oncePer } from '../util/memo';
 import { createFuelSummer } from './fuelSums';
 import { layoutOf, type Layout } from './layout';
 import { MAX_ZOOM, MIN_ZOOM } from './markerSize';

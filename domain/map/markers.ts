@@ -1,5 +1,5 @@
-import type { Fuel } from '../fuels';
-import type { Status } from '../plant';
+import type { Fuel } from '../model/fuels';
+import type { Status } from '../model/plant';
 
 /** In degrees. `west` and `east` run past ±180 where the view crosses the antimeridian. */
 export interface Bounds {

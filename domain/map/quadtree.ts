@@ -1,5 +1,5 @@
 import type { Dataset } from '../dataset/dataset';
-import { getMiddleLatSteps, getMiddleLonSteps } from './order';
+import { getMiddleLatSteps, getMiddleLonSteps } from '../dataset/mapOrder';
 import type { Run } from './runs';
 
 /** One of the 2^level × 2^level squares of the map, and the run of rows that lie in it. */

@@ -1,5 +1,5 @@
 import type { Dataset } from '../dataset/dataset';
-import { currentAnnualCo2T } from '../emissions';
+import { currentAnnualCo2T } from '../emissions/emissions';
 import { plantTable } from '../export/plantTable';
 import { rounded, type Cell, type Table } from '../export/table';
 import type { Holding } from './holdings';

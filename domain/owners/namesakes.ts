@@ -1,5 +1,5 @@
 import type { Dataset } from '../dataset/dataset';
-import { companyKey, fold } from '../search/fold';
+import { companyKey, fold } from '../util/fold';
 import { searchCompanies } from '../search/search';
 
 const MAX_NAMESAKES = 6;

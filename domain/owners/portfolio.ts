@@ -1,10 +1,10 @@
 import type { CountryFacts } from '../dataset/content';
 import type { Dataset } from '../dataset/dataset';
 import { textReader } from '../dataset/textColumn';
-import type { Filter } from '../filter';
-import { OPERATING } from '../plant';
+import type { Filter } from '../query/filter';
+import { OPERATING } from '../model/plant';
 import { spellingsOf } from '../search/search';
-import { co2TPerMw, totalsOf, type Totals } from '../totals';
+import { co2TPerMw, totalsOf, type Totals } from '../query/totals';
 import { holdingsOf, type Holding } from './holdings';
 
 type Sums = Omit<Totals, 'mwByFuel'>;

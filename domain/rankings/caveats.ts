@@ -1,6 +1,6 @@
-import { formatCo2, formatPct, formatPower } from '../format';
-import { FUEL_PROFILES, FUELS } from '../fuels';
-import { sharePct } from '../sum';
+import { formatCo2, formatPct, formatPower } from '../format/format';
+import { FUEL_PROFILES, FUELS } from '../model/fuels';
+import { sharePct } from '../util/sum';
 import { mwOf, type Country } from './countries';
 import { coverageOf, generationSharesOf, type Coverage } from './national';
 

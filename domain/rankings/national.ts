@@ -1,6 +1,6 @@
 import { GENERATION_FUELS, type CountryFacts, type GenerationFuel } from '../dataset/content';
-import { FUEL_PROFILES, FUELS } from '../fuels';
-import { sharePct, sumOf } from '../sum';
+import { FUEL_PROFILES, FUELS } from '../model/fuels';
+import { sharePct, sumOf } from '../util/sum';
 import { mwOf, type Country } from './countries';
 
 const FOSSIL_GROUPS: GenerationFuel[] = ['coal', 'gas', 'other_fossil'];

@@ -1,13 +1,13 @@
 import type { Dataset } from '../dataset/dataset';
 import { NO_YEAR } from '../dataset/format';
-import { DEFAULT_FILTER, selectRows } from '../filter';
-import { FUEL_PROFILES, FUELS, type Fuel } from '../fuels';
-import { oncePer } from '../memo';
-import { OPERATING } from '../plant';
-import { announcementTiming, estimateTiming } from '../retirement';
-import { sumOf } from '../sum';
-import { oncePerDataset } from './once';
-import { forEachUnit, operatingRows, type CountedUnit } from './walk';
+import { DEFAULT_FILTER, selectRows } from '../query/filter';
+import { FUEL_PROFILES, FUELS, type Fuel } from '../model/fuels';
+import { oncePer } from '../util/memo';
+import { OPERATING } from '../model/plant';
+import { announcementTiming, estimateTiming } from '../timeline/retirement';
+import { sumOf } from '../util/sum';
+import { oncePerDataset } from '../dataset/once';
+import { forEachUnit, operatingRows, type CountedUnit } from '../query/walk';
 
 export const HORIZONS_YEARS = [1, 5, 10];
 

@@ -1,9 +1,9 @@
 import type { Dataset } from '../dataset/dataset';
 import { NO_YEAR } from '../dataset/format';
-import { FUEL_PROFILES, type Fuel } from '../fuels';
-import { sumOf } from '../sum';
+import { FUEL_PROFILES, type Fuel } from '../model/fuels';
+import { sumOf } from '../util/sum';
 import { RENEWABLE_FUELS } from './countries';
-import { oncePerDataset } from './once';
+import { oncePerDataset } from '../dataset/once';
 import { vintagesOf, type Vintage } from './vintages';
 
 /** Where the yearly charts begin. */

@@ -1,11 +1,11 @@
-import { CONTINENTS, type Continent } from '../continents';
+import { CONTINENTS, type Continent } from '../model/continents';
 import type { Dataset } from '../dataset/dataset';
-import { FUELS, rankFuels, toMwByFuel } from '../fuels';
-import { oncePer } from '../memo';
-import { sumOf } from '../sum';
-import { totalsOf, type Totals } from '../totals';
+import { FUELS, rankFuels, toMwByFuel } from '../model/fuels';
+import { oncePer } from '../util/memo';
+import { sumOf } from '../util/sum';
+import { totalsOf, type Totals } from '../query/totals';
 import { countriesOf } from './countries';
-import { operatingRows } from './walk';
+import { operatingRows } from '../query/walk';
 
 export interface ContinentTotals extends Totals {
   continent: Continent;

@@ -1,4 +1,4 @@
-import { formatNumber } from '../format';
+import { formatNumber } from '../format/format';
 
 // Android's AsyncStorage holds 6 MB in all, and writes an entry over 2 MB that it cannot read back.
 // These limits leave a margin below both for SQLite's overhead and for rewriting one record.

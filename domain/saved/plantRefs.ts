@@ -1,6 +1,6 @@
 import type { Dataset } from '../dataset/dataset';
 import { textReader } from '../dataset/textColumn';
-import { totalsOf, type Totals } from '../totals';
+import { totalsOf, type Totals } from '../query/totals';
 import type { PlantRef } from './items';
 
 type Renames = Pick<Dataset, 'currentId'>;

@@ -1,5 +1,5 @@
 import { z } from 'zod';
-import { parseJson } from '../json';
+import { parseJson } from '../util/json';
 import { savedItemSchema, type SavedItem } from './items';
 
 /** Raised whenever an older app could misread or strip a record. See docs/stored-formats.md. */

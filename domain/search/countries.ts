@@ -1,5 +1,5 @@
 import { packText } from '../dataset/textColumn';
-import { oncePer } from '../memo';
+import { oncePer } from '../util/memo';
 import { findBestMatches } from './ranking';
 import { indexText } from './textIndex';
 

@@ -1,4 +1,4 @@
-import { fold } from './fold';
+import { fold } from '../util/fold';
 import { filterPages, heaviestRows, narrowIndex, type TextIndex } from './textIndex';
 
 export interface Match {

@@ -1,12 +1,13 @@
 import type { CountryFacts } from '../dataset/content';
 import type { Dataset } from '../dataset/dataset';
 import { ROWS_PER_PAGE, splitCells, textReader } from '../dataset/textColumn';
-import { oncePer } from '../memo';
-import { OPERATING } from '../plant';
+import { oncePer } from '../util/memo';
+import { OPERATING } from '../model/plant';
 import { matchCountries } from './countries';
-import { companyKey, fold } from './fold';
+import { companyKey, fold } from '../util/fold';
 import { findBestMatches } from './ranking';
-import { foldedPagesOf, foldPagesInBatches, forLinesHolding, indexText } from './textIndex';
+import { forLinesHolding, indexText } from './textIndex';
+import { foldedPagesOf, foldPagesInBatches } from '../dataset/foldedText';
 
 export interface PlantMatch {
   row: number;

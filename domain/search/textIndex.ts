@@ -1,41 +1,6 @@
 import { ROWS_PER_PAGE, type TextColumn } from '../dataset/textColumn';
-import { oncePer } from '../memo';
-import { foldLines } from './fold';
-
-/** Gives a page after `foldLines`, which it runs when the page is first asked for. */
-const pageFolderOf = oncePer((column: TextColumn) => {
-  const folded = new Array<string>(column.length);
-  return (page: number): string => (folded[page] ??= foldLines(column[page]));
-});
-
-export function foldedPagesOf(column: TextColumn): string[] {
-  const foldedPage = pageFolderOf(column);
-  return column.map((_, page) => foldedPage(page));
-}
-
-const PAGES_PER_BATCH = 128;
-
-/** Folds and caches every page of `column`, yielding after each batch. */
-export function* foldPagesInBatches(column: TextColumn): Generator<void> {
-  const getFoldedPage = pageFolderOf(column);
-  for (let page = 0; page < column.length; page++) {
-    getFoldedPage(page);
-    if ((page + 1) % PAGES_PER_BATCH === 0) yield;
-  }
-}
-
-/** Reads the folded text of rows, quickest in ascending order. */
-export function foldedTextReader(column: TextColumn): (row: number) => string {
-  const foldedPage = pageFolderOf(column);
-  let openPage = -1;
-  let lines: string[] = [];
-  return (row) => {
-    const page = Math.floor(row / ROWS_PER_PAGE);
-    if (page !== openPage) lines = foldedPage((openPage = page)).split('\n');
-    // A folded page also begins with a line break.
-    return lines[(row % ROWS_PER_PAGE) + 1];
-  };
-}
+import { oncePer } from '../util/memo';
+import { foldedPagesOf } from '../dataset/foldedText';
 
 interface Page {
   text: string;

@@ -1,6 +1,6 @@
 import type { Feature, MultiPolygon, Point, Polygon, Position } from 'geojson';
 import polylabel from 'polylabel';
-import { xOf, yOf } from '../../domain/map/projection';
+import { xOf, yOf } from '../../domain/util/projection';
 import { areaOf, flattenPolygon } from './flatten';
 
 /** `zoom` is the first zoom level at which the name is shown, and its rank where names collide. */

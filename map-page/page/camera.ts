@@ -1,7 +1,7 @@
 import { LngLat, type Map } from 'maplibre-gl';
 import type { Viewport } from '../../domain/map/markers';
 import { MAX_ZOOM, MIN_ZOOM } from '../../domain/map/markerSize';
-import { WORLD_POINTS } from '../../domain/map/projection';
+import { WORLD_POINTS } from '../../domain/util/projection';
 import type { CameraTarget, Insets } from '../protocol';
 import type { Point, Shape } from './shapes';
 

@@ -1,4 +1,4 @@
-import { messageOf } from '../../domain/errors';
+import { messageOf } from '../../domain/util/errors';
 import { decodeScene, type PageEvent, type Scene } from '../protocol';
 
 declare global {

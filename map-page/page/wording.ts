@@ -1,7 +1,7 @@
-import { formatCount, formatMw } from '../../domain/format';
-import { FUEL_PROFILES } from '../../domain/fuels';
+import { formatCount, formatMw } from '../../domain/format/format';
+import { FUEL_PROFILES } from '../../domain/model/fuels';
 import type { Marker } from '../../domain/map/markers';
-import { getShortName } from '../../domain/shortName';
+import { getShortName } from '../../domain/format/shortName';
 
 const MAX_NAME_LENGTH = 28;
 

@@ -1,8 +1,8 @@
 import { DateTime } from 'luxon';
 import type { CountryFacts, DatasetContent, Source } from '../../domain/dataset/content';
-import { currentAnnualCo2T } from '../../domain/emissions';
-import type { Plant } from '../../domain/plant';
-import { sumOf } from '../../domain/sum';
+import { currentAnnualCo2T } from '../../domain/emissions/emissions';
+import type { Plant } from '../../domain/model/plant';
+import { sumOf } from '../../domain/util/sum';
 import { assignFactors } from './co2/estimate';
 import { conflictingCo2T } from './co2/national';
 import { linkReports } from './co2/reportedSites';

@@ -2,7 +2,7 @@ import { pipeline } from 'node:stream/promises';
 import { openDataset } from '../../domain/dataset/dataset';
 import { csvChunks } from '../../domain/export/csv';
 import { plantTable } from '../../domain/export/plantTable';
-import { sortRows } from '../../domain/sort';
+import { sortRows } from '../../domain/query/sort';
 import { runCommand } from '../command';
 import { readSettings } from '../settings';
 import { readPublishedDataset } from './store';

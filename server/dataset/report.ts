@@ -1,7 +1,7 @@
 import type { DatasetContent } from '../../domain/dataset/content';
-import { formatCount, formatNumber } from '../../domain/format';
-import { FUELS } from '../../domain/fuels';
-import type { Plant } from '../../domain/plant';
+import { formatCount, formatNumber } from '../../domain/format/format';
+import { FUELS } from '../../domain/model/fuels';
+import type { Plant } from '../../domain/model/plant';
 import { groupBy } from './collections';
 import { totalCo2T } from './compose';
 import { capacityMwOf } from './plants/assemble';

@@ -5,7 +5,7 @@ import { promisify } from 'node:util';
 import { gunzip, gzip } from 'node:zlib';
 import writeFileAtomic from 'write-file-atomic';
 import { datasetMetaSchema, type DatasetMeta } from '../../domain/dataset/format';
-import { messageOf } from '../../domain/errors';
+import { messageOf } from '../../domain/util/errors';
 import { md5Of, type PackedDataset } from './pack';
 
 /** A dataset as it lies under `DATA_DIR`. */

@@ -1,8 +1,8 @@
-import { messageOf } from '../../domain/errors';
+import { messageOf } from '../../domain/util/errors';
 import { GRID_COUNTRIES } from '../../domain/grid/coverage';
-import { toHours } from '../../domain/grid/hours';
-import { mergeReadings, toReadings, type Reading } from '../../domain/grid/readings';
-import type { FeedReport } from '../../domain/grid/snapshot';
+import { toHours } from './ingest/hours';
+import { mergeReadings, toReadings, type Reading } from './ingest/readings';
+import type { FeedReport } from './ingest/snapshot';
 import { unexpected } from './reply';
 import { keyOf, type Feed, type GridSource, type Requester } from './source';
 

@@ -1,5 +1,5 @@
 import { DateTime } from 'luxon';
-import type { Sample } from '../../domain/grid/readings';
+import type { Sample } from './ingest/readings';
 import { isNotFound } from './http';
 import { unexpected } from './reply';
 import type { ReadContext } from './source';

@@ -1,4 +1,4 @@
-import type { FeedReport } from '../../domain/grid/snapshot';
+import type { FeedReport } from './ingest/snapshot';
 import { MINUTE_MS } from '../../domain/grid/time';
 import { describeFailure, describeUnknown, readFeed, reportOf, type History } from './feed';
 import { httpRequester, type Fetch } from './http';

@@ -1,7 +1,7 @@
 import type { CountryFacts } from '../../domain/dataset/content';
 import { GRID_COUNTRY_CODES, type GridCountryCode } from '../../domain/grid/coverage';
-import { thermalGPerKwhOf } from '../../domain/grid/figures';
-import { buildSnapshot, toListEntry, type FeedReport } from '../../domain/grid/snapshot';
+import { thermalGPerKwhOf } from './ingest/figures';
+import { buildSnapshot, toListEntry, type FeedReport } from './ingest/snapshot';
 import { HOUR_MS } from '../../domain/grid/time';
 import type { GridList, GridListEntry, GridSnapshot } from '../../domain/grid/wire';
 import type { Feed } from './source';

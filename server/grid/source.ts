@@ -1,5 +1,5 @@
 import type { GridCountryCode } from '../../domain/grid/coverage';
-import type { Sample, SeriesFuels } from '../../domain/grid/readings';
+import type { Sample, SeriesFuels } from './ingest/readings';
 import type { Reply } from './reply';
 
 /** Resolves with a successful reply and rejects with anything else. */

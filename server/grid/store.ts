@@ -3,7 +3,7 @@ import { readdir, readFile, rm } from 'node:fs/promises';
 import path from 'node:path';
 import writeFileAtomic from 'write-file-atomic';
 import { z } from 'zod';
-import { messageOf } from '../../domain/errors';
+import { messageOf } from '../../domain/util/errors';
 import { NO_HISTORY, type History } from './feed';
 import { keyOf, type Feed, type GridSource } from './source';
 

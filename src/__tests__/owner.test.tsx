@@ -1,5 +1,5 @@
 import { fireEvent, screen } from '@testing-library/react-native';
-import type { Plant } from '../../domain/plant';
+import type { Plant } from '../../domain/model/plant';
 import { aPlant, contentOf, IN } from '../../test/fixtures/plants';
 import { launchApp, press, returnToForeground } from '../../test/launchApp';
 import { readCsv } from '../../test/readCsv';

@@ -1,8 +1,8 @@
 import { screen } from '@testing-library/react-native';
 import { Linking } from 'react-native';
-import { defaultFactors } from '../../domain/factors';
-import type { Plant, Unit } from '../../domain/plant';
-import * as retirement from '../../domain/retirement';
+import { defaultFactors } from '../../domain/model/factors';
+import type { Plant, Unit } from '../../domain/model/plant';
+import * as retirement from '../../domain/timeline/retirement';
 import { aPlant, IN } from '../../test/fixtures/plants';
 import { launchApp, press } from '../../test/launchApp';
 import { standInServices } from '../../test/standIns/services';

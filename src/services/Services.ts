@@ -1,6 +1,6 @@
 import type { AsyncStorageStatic } from '@react-native-async-storage/async-storage';
 import { createContext, useContext } from 'react';
-import { oncePer } from '../../domain/memo';
+import { oncePer } from '../../domain/util/memo';
 import type { Api } from './api/Api';
 import type { FileStore } from './files/FileStore';
 import type { MapView } from './map/MapView';

@@ -1,5 +1,5 @@
 import { createStore, useStore } from 'zustand';
-import { DEFAULT_FILTER, type Filter } from '../../domain/filter';
+import { DEFAULT_FILTER, type Filter } from '../../domain/query/filter';
 import { perApp } from './Services';
 
 /** What another screen has asked the map to bring into view. Each request is a new object. */

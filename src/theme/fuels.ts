@@ -1,5 +1,5 @@
 import type MaterialCommunityIcons from '@expo/vector-icons/MaterialCommunityIcons';
-import type { Fuel } from '../../domain/fuels';
+import type { Fuel } from '../../domain/model/fuels';
 import type { Scheme } from './colors';
 
 export type IconName = keyof typeof MaterialCommunityIcons.glyphMap;

@@ -1,8 +1,8 @@
 import type { Theme as NavigationTheme } from '@react-navigation/native';
 import type { StyleSheet } from 'react-native';
 import { MD3DarkTheme, MD3LightTheme, useTheme, type MD3Theme } from 'react-native-paper';
-import type { Fuel } from '../../domain/fuels';
-import { oncePer } from '../../domain/memo';
+import type { Fuel } from '../../domain/model/fuels';
+import { oncePer } from '../../domain/util/memo';
 import { colorRoles, type ColorRoles, type Scheme } from './colors';
 import { fuelColors } from './fuels';
 import { mapColors, type MapColors } from './mapColors';

@@ -1,6 +1,6 @@
 import { readFile } from 'node:fs/promises';
 import { test as base, expect, type Page } from '@playwright/test';
-import type { Plant } from '../../domain/plant';
+import type { Plant } from '../../domain/model/plant';
 import { packDataset } from '../../server/dataset/pack';
 import { contentOf } from '../fixtures/plants';
 

@@ -1,4 +1,4 @@
-import { formatNumber } from '../../domain/format';
+import { formatNumber } from '../../domain/format/format';
 import { expect, openApp, openTab, press, test } from './app';
 
 const SERVER = /\/(dataset\/|grid\b)/;

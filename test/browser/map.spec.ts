@@ -1,6 +1,6 @@
 import type { Page } from '@playwright/test';
 import { sampleContent } from '../../dev/sample/sampleContent';
-import { sumOf } from '../../domain/sum';
+import { sumOf } from '../../domain/util/sum';
 import { fuelColors } from '../../src/theme/fuels';
 import { mapColors } from '../../src/theme/mapColors';
 import { aPlant } from '../fixtures/plants';

@@ -1,8 +1,8 @@
 import { sampleContent } from '../../dev/sample/sampleContent';
 import { findPlant } from '../../domain/dataset/dataset';
-import { DEFAULT_FILTER } from '../../domain/filter';
+import { DEFAULT_FILTER } from '../../domain/query/filter';
 import { markersFor } from '../../domain/map/cluster';
-import type { Plant } from '../../domain/plant';
+import type { Plant } from '../../domain/model/plant';
 import { coalPhaseOutOf } from '../../domain/rankings/coal';
 import { countriesOf, countryOf } from '../../domain/rankings/countries';
 import {
@@ -11,9 +11,9 @@ import {
   mostPollutingCountries,
 } from '../../domain/rankings/leaderboards';
 import { worldOf } from '../../domain/rankings/world';
-import { announcedClosuresOf } from '../../domain/retirement';
+import { announcedClosuresOf } from '../../domain/timeline/retirement';
 import { searchPlants } from '../../domain/search/search';
-import { sumOf } from '../../domain/sum';
+import { sumOf } from '../../domain/util/sum';
 import { buildDataset, SHARED_SOURCES_DIR } from '../../server/dataset/build';
 import { MANIFEST } from '../../server/dataset/manifest';
 import { openPublished } from '../fixtures/sourceFiles';

@@ -1,7 +1,7 @@
 import { readFile } from 'node:fs/promises';
 import path from 'node:path';
 import { readSheet } from 'read-excel-file/node';
-import { sumOf } from '../../domain/sum';
+import { sumOf } from '../../domain/util/sum';
 import { SHARED_SOURCES_DIR } from '../../server/dataset/build';
 import { readBioenergy } from '../../server/dataset/read/bioenergy';
 import { readHydro } from '../../server/dataset/read/hydro';

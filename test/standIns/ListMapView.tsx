@@ -1,7 +1,7 @@
 import { useEffect, useEffectEvent } from 'react';
 import { Pressable, Text, View } from 'react-native';
 import type { Marker, Viewport } from '../../domain/map/markers';
-import { WORLD_POINTS } from '../../domain/map/projection';
+import { WORLD_POINTS } from '../../domain/util/projection';
 import type { CameraTarget } from '../../map-page/protocol';
 import type { MapViewProps } from '../../src/services/map/MapView';
 

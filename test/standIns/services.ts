@@ -1,5 +1,5 @@
 import type { DatasetContent } from '../../domain/dataset/content';
-import type { Plant } from '../../domain/plant';
+import type { Plant } from '../../domain/model/plant';
 import type { Services } from '../../src/services/Services';
 import { contentOf } from '../fixtures/plants';
 import { ListMapView } from './ListMapView';

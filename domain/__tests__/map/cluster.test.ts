@@ -8,10 +8,10 @@ import {
   plantsCountedBy,
   worldViewAt,
 } from '../../../test/fixtures/viewports';
-import { DEFAULT_FILTER, selectRows } from '../../filter';
+import { DEFAULT_FILTER, selectRows } from '../../query/filter';
 import { markersFor, plantMarker, tapCluster } from '../../map/cluster';
 import { MAX_ZOOM } from '../../map/markerSize';
-import { totalsOf } from '../../totals';
+import { totalsOf } from '../../query/totals';
 
 const anyDataset = anyPlants.filter((plants) => plants.length > 0).map((all) => datasetOf(all));
 const anyZoom = fc.integer({ min: -20, max: 130 }).map((tenths) => tenths / 10);

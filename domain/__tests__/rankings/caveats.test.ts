@@ -1,7 +1,7 @@
 import { createFleet, createStatistics } from '../../../test/fixtures/fleets';
 import { aCountry, datasetOf } from '../../../test/fixtures/plants';
 import type { CountryFacts } from '../../dataset/content';
-import type { Plant } from '../../plant';
+import type { Plant } from '../../model/plant';
 import { allCaveatsOf } from '../../rankings/caveats';
 import { countryOf } from '../../rankings/countries';
 

@@ -2,7 +2,7 @@ import * as fc from 'fast-check';
 import { anyPlants } from '../../../test/fixtures/anyPlants';
 import { createFleet } from '../../../test/fixtures/fleets';
 import { aPlant, datasetOf, IN } from '../../../test/fixtures/plants';
-import { currentAnnualCo2T } from '../../emissions';
+import { currentAnnualCo2T } from '../../emissions/emissions';
 import { countriesOf, countryOf, formatCo2PerKwh, type Country } from '../../rankings/countries';
 import {
   cleanestCountries,
@@ -12,7 +12,7 @@ import {
   oldestRows,
 } from '../../rankings/leaderboards';
 import { worldOf } from '../../rankings/world';
-import { sumOf } from '../../sum';
+import { sumOf } from '../../util/sum';
 
 const getCodes = (countries: Country[]) => countries.map(({ code }) => code);
 

@@ -1,15 +1,15 @@
 import * as fc from 'fast-check';
 import { createPlantFromUnits, createFleet } from '../../../test/fixtures/fleets';
 import { aPlant, datasetOf, IN } from '../../../test/fixtures/plants';
-import type { Plant } from '../../plant';
+import type { Plant } from '../../model/plant';
 import { coalPhaseOutOf } from '../../rankings/coal';
 import {
   DEFAULT_RETIREMENT_QUERY,
   retirementsOf,
   type RetirementQuery,
 } from '../../rankings/retiringSoon';
-import { announcedClosuresOf, estimatedRetirementOf } from '../../retirement';
-import { sumOf } from '../../sum';
+import { announcedClosuresOf, estimatedRetirementOf } from '../../timeline/retirement';
+import { sumOf } from '../../util/sum';
 
 const YEAR = 2027;
 

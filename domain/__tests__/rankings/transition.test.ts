@@ -1,6 +1,6 @@
 import { createPlantFromUnits, createFleet } from '../../../test/fixtures/fleets';
 import { datasetOf } from '../../../test/fixtures/plants';
-import type { Plant } from '../../plant';
+import type { Plant } from '../../model/plant';
 import { transitionRanking, transitionsOf } from '../../rankings/transition';
 import { countryTrendByDecade, worldTrendByDecade, worldTrendByYear } from '../../rankings/trend';
 

@@ -1,5 +1,5 @@
 import * as fc from 'fast-check';
-import { companyKey, fold, foldLines } from '../../search/fold';
+import { companyKey, fold, foldLines } from '../../util/fold';
 
 describe('folding', () => {
   it.each([

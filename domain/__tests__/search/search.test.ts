@@ -3,7 +3,7 @@ import { anyPlants } from '../../../test/fixtures/anyPlants';
 import { aPlant, datasetOf, IN } from '../../../test/fixtures/plants';
 import { unpackText } from '../../dataset/textColumn';
 import { matchCountries } from '../../search/countries';
-import { fold } from '../../search/fold';
+import { fold } from '../../util/fold';
 import { searchCompanies, searchCountries, searchPlants, spellingsOf } from '../../search/search';
 
 const ownedBy = (name: string) => [{ name, sharePct: null }];

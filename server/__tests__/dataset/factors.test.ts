@@ -1,7 +1,7 @@
 import * as fc from 'fast-check';
 import { findCountry } from '../../../domain/dataset/dataset';
-import { currentAnnualCo2T } from '../../../domain/emissions';
-import { sumOf } from '../../../domain/sum';
+import { currentAnnualCo2T } from '../../../domain/emissions/emissions';
+import { sumOf } from '../../../domain/util/sum';
 import {
   createCoalRow,
   createEgridRow,

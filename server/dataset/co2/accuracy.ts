@@ -1,5 +1,5 @@
-import { defaultFactors } from '../../../domain/factors';
-import { sumOf } from '../../../domain/sum';
+import { defaultFactors } from '../../../domain/model/factors';
+import { sumOf } from '../../../domain/util/sum';
 import { draftPlants, totalCo2T } from '../compose';
 import { capacityMwOf, type Draft } from '../plants/assemble';
 import { selectRows } from '../plants/select';

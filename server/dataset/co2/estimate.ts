@@ -1,7 +1,7 @@
 import type { NationalStatistics } from '../../../domain/dataset/content';
-import { defaultFactors, type Factors } from '../../../domain/factors';
-import type { Plant } from '../../../domain/plant';
-import { sumOf } from '../../../domain/sum';
+import { defaultFactors, type Factors } from '../../../domain/model/factors';
+import type { Plant } from '../../../domain/model/plant';
+import { sumOf } from '../../../domain/util/sum';
 import { groupBy, maxBy, roundTo } from '../collections';
 import { capacityMwOf, type Draft } from '../plants/assemble';
 import type { UnitRecord } from '../read/record';

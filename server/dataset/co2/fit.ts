@@ -1,4 +1,4 @@
-import { sumOf } from '../../../domain/sum';
+import { sumOf } from '../../../domain/util/sum';
 import { roundTo } from '../collections';
 import { estimatedT, isLargeFossil, isOnePlant, METHODS, scoreOf, type Trial } from './accuracy';
 import { estimateFactors, getRangeGroup } from './estimate';

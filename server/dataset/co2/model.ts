@@ -1,4 +1,4 @@
-import { FUEL_PROFILES } from '../../../domain/fuels';
+import { FUEL_PROFILES } from '../../../domain/model/fuels';
 import type { UnitRecord } from '../read/record';
 
 type Cycle = 'combinedCycle' | 'gasTurbine' | 'steam' | 'engine';

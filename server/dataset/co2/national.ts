@@ -1,8 +1,8 @@
 import type { GenerationFuel, NationalStatistics } from '../../../domain/dataset/content';
-import { HOURS_PER_YEAR } from '../../../domain/emissions';
-import type { Factors } from '../../../domain/factors';
-import { FUEL_PROFILES, type Fuel } from '../../../domain/fuels';
-import { sumOf } from '../../../domain/sum';
+import { HOURS_PER_YEAR } from '../../../domain/emissions/emissions';
+import type { Factors } from '../../../domain/model/factors';
+import { FUEL_PROFILES, type Fuel } from '../../../domain/model/fuels';
+import { sumOf } from '../../../domain/util/sum';
 
 /** Ember's group for each fuel that makes up most of one. */
 const GROUPS: Partial<Record<Fuel, GenerationFuel>> = {

@@ -1,7 +1,7 @@
-import { HOURS_PER_YEAR } from '../../../domain/emissions';
-import type { Factors } from '../../../domain/factors';
-import { FUEL_PROFILES, type Fuel } from '../../../domain/fuels';
-import { sumOf } from '../../../domain/sum';
+import { HOURS_PER_YEAR } from '../../../domain/emissions/emissions';
+import type { Factors } from '../../../domain/model/factors';
+import { FUEL_PROFILES, type Fuel } from '../../../domain/model/fuels';
+import { sumOf } from '../../../domain/util/sum';
 import { groupBy } from '../collections';
 import { capacityMwOf, type Draft } from '../plants/assemble';
 import { createNearbyFinder } from '../plants/geography';

@@ -1,6 +1,6 @@
-import { defaultFactors } from '../../../domain/factors';
-import { STATUSES, retiredYearOf, type Plant, type Stake, type Unit } from '../../../domain/plant';
-import { sumOf } from '../../../domain/sum';
+import { defaultFactors } from '../../../domain/model/factors';
+import { STATUSES, retiredYearOf, type Plant, type Stake, type Unit } from '../../../domain/model/plant';
+import { sumOf } from '../../../domain/util/sum';
 import { compareNames, groupBy, maxBy, roundTo } from '../collections';
 import { continentAt, countryNameOf } from '../countries';
 import type { UnitRecord } from '../read/record';

@@ -1,7 +1,7 @@
 import type { DatasetContent } from '../../../domain/dataset/content';
 import type { Dataset } from '../../../domain/dataset/dataset';
 import { unpackText } from '../../../domain/dataset/textColumn';
-import type { Plant } from '../../../domain/plant';
+import type { Plant } from '../../../domain/model/plant';
 import { groupBy } from '../collections';
 
 /** Ways to know a plant of the same source and country again, surest first. */

@@ -1,5 +1,5 @@
-import type { Fuel } from '../../../domain/fuels';
-import { fold } from '../../../domain/search/fold';
+import type { Fuel } from '../../../domain/model/fuels';
+import { fold } from '../../../domain/util/fold';
 import { groupBy } from '../collections';
 import type { RowResult, UnitRecord } from '../read/record';
 import { distanceKm, createNearbyFinder } from './geography';

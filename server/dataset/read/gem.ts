@@ -1,5 +1,5 @@
 import { unescape } from 'node:querystring';
-import { STATUSES, type Status } from '../../../domain/plant';
+import { STATUSES, type Status } from '../../../domain/model/plant';
 import { parseStakes } from './owners';
 import { capacityMwIn, pointIn, wriIdOf, type RowResult, type UnitRecord } from './record';
 import type { Layout, Row } from './table';

@@ -1,4 +1,4 @@
-import type { Stake } from '../../../domain/plant';
+import type { Stake } from '../../../domain/model/plant';
 
 const SHARE = /\[\s*(\d+(?:[.,]\d+)?)\s*%\s*\]$/;
 

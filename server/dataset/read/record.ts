@@ -1,5 +1,5 @@
-import type { Fuel } from '../../../domain/fuels';
-import type { Stake, Unit } from '../../../domain/plant';
+import type { Fuel } from '../../../domain/model/fuels';
+import type { Stake, Unit } from '../../../domain/model/plant';
 import { roundTo } from '../collections';
 import { countryCodeOf, type Point } from '../countries';
 import type { Row } from './table';

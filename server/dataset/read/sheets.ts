@@ -1,7 +1,7 @@
 import { gunzipSync } from 'node:zlib';
 import Papa from 'papaparse';
 import readWorkbook from 'read-excel-file/node';
-import { messageOf } from '../../../domain/errors';
+import { messageOf } from '../../../domain/util/errors';
 
 export interface FileFormat {
   /** An .xlsx workbook, or CSV, which may be gzipped (.gz). */

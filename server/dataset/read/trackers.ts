@@ -1,4 +1,4 @@
-import type { Fuel } from '../../../domain/fuels';
+import type { Fuel } from '../../../domain/model/fuels';
 import {
   WORKBOOK_COLUMNS,
   firstFuelIn,

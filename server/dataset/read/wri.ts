@@ -1,4 +1,4 @@
-import { FUELS, FUEL_PROFILES } from '../../../domain/fuels';
+import { FUELS, FUEL_PROFILES } from '../../../domain/model/fuels';
 import { parseStakes } from './owners';
 import { capacityMwIn, countryIn, pointIn, type RowResult } from './record';
 import type { TableReader } from './table';

@@ -1,5 +1,5 @@
 import { z } from 'zod';
-import type { Sample } from '../../../domain/grid/readings';
+import type { Sample } from '../ingest/readings';
 import { timeIn } from '../localTime';
 import { jsonOf } from '../reply';
 import { whereBothReport, wideRow } from '../samples';

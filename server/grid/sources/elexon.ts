@@ -1,5 +1,5 @@
 import { z } from 'zod';
-import type { Sample } from '../../../domain/grid/readings';
+import type { Sample } from '../ingest/readings';
 import { MINUTE_MS } from '../../../domain/grid/time';
 import { parseTimeMs, windowOf } from '../localTime';
 import { jsonOf, checkedCsv, textOf } from '../reply';

@@ -1,5 +1,5 @@
 import { z } from 'zod';
-import type { Sample } from '../../../domain/grid/readings';
+import type { Sample } from '../ingest/readings';
 import { parseTimeMs, windowOf } from '../localTime';
 import { checked, jsonOf, unexpected } from '../reply';
 import { megawatts, samplesAt, sumUnits, whereBothReport } from '../samples';

@@ -1,5 +1,5 @@
 import { z } from 'zod';
-import type { Sample } from '../../../domain/grid/readings';
+import type { Sample } from '../ingest/readings';
 import { isNotFound } from '../http';
 import { parseTimeMs, windowOf } from '../localTime';
 import { checked, jsonOf } from '../reply';

@@ -1,5 +1,5 @@
 import { z } from 'zod';
-import type { Sample, SeriesFuels } from '../../../domain/grid/readings';
+import type { Sample, SeriesFuels } from '../ingest/readings';
 import { DAY_MS, MINUTE_MS } from '../../../domain/grid/time';
 import { parseTimeMs, windowOf } from '../localTime';
 import { repeated, unexpected, xmlOf } from '../reply';

@@ -1,5 +1,5 @@
 import { z } from 'zod';
-import type { Sample, SeriesFuels } from '../../../domain/grid/readings';
+import type { Sample, SeriesFuels } from '../ingest/readings';
 import { MINUTE_MS } from '../../../domain/grid/time';
 import { parseTimeMs, readEach, timeIn } from '../localTime';
 import { extract, checkedCsv, textOf, type Reply } from '../reply';

@@ -1,6 +1,6 @@
 import { parse as parseHtml } from 'node-html-parser';
 import { z } from 'zod';
-import type { SeriesFuels } from '../../../domain/grid/readings';
+import type { SeriesFuels } from '../ingest/readings';
 import { parseTimeMs } from '../localTime';
 import { checked, jsonOf } from '../reply';
 import { megawatts, sumUnits } from '../samples';

@@ -1,7 +1,7 @@
 import type { DateTime } from 'luxon';
 import { parse as parseHtml } from 'node-html-parser';
 import { z } from 'zod';
-import type { Sample } from '../../../domain/grid/readings';
+import type { Sample } from '../ingest/readings';
 import { HOUR_MS } from '../../../domain/grid/time';
 import { parseTimeMs, readYesterdayAndToday } from '../localTime';
 import { checked, elementOf, extract, checkedJson, textOf, unexpected, type Reply } from '../reply';

@@ -1,6 +1,6 @@
 import { act, fireEvent, screen, within } from '@testing-library/react-native';
 import { RefreshControl } from 'react-native';
-import { toListEntry } from '../../../domain/grid/snapshot';
+import { toListEntry } from '../../../server/grid/ingest/snapshot';
 import type { GridListEntry } from '../../../domain/grid/wire';
 import { repeatForDay, createSnapshot } from '../../../test/fixtures/grid';
 import { press, returnToForeground } from '../../../test/launchApp';

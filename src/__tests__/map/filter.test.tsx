@@ -1,5 +1,5 @@
 import { fireEvent, screen } from '@testing-library/react-native';
-import { DEFAULT_FILTER } from '../../../domain/filter';
+import { DEFAULT_FILTER } from '../../../domain/query/filter';
 import { datasetOf } from '../../../test/fixtures/plants';
 import { launchApp, press } from '../../../test/launchApp';
 import { standInServices } from '../../../test/standIns/services';

@@ -1,12 +1,12 @@
 import type { ReactElement } from 'react';
 import { StyleSheet } from 'react-native';
-import type { FactorName } from '../../../domain/calculator';
+import type { FactorName } from '../../../domain/saved/calculator';
 import {
   CAPACITY_FACTOR_BASES,
   EMISSION_FACTOR_BASES,
   type Factors,
-} from '../../../domain/factors';
-import { parseDecimal } from '../../../domain/typedNumber';
+} from '../../../domain/model/factors';
+import { parseDecimal } from '../../../domain/format/typedNumber';
 import { space, useAppTheme } from '../../theme';
 import { IconButton } from '../shared/Button';
 import { Muted } from '../shared/Muted';

@@ -6,8 +6,8 @@ import {
   likelyRangeNote,
   unitHint,
   type FactorName,
-} from '../../../domain/calculator';
-import type { Plant } from '../../../domain/plant';
+} from '../../../domain/saved/calculator';
+import type { Plant } from '../../../domain/model/plant';
 import type { Calculation } from '../../../domain/saved/items';
 import { refOf } from '../../../domain/saved/plantRefs';
 import { useCurrentYear } from '../../services/clock';

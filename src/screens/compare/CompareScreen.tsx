@@ -1,5 +1,5 @@
 import { useState, type ReactElement } from 'react';
-import { messageOf } from '../../../domain/errors';
+import { messageOf } from '../../../domain/util/errors';
 import { MIN_COMPARED, type Comparison } from '../../../domain/saved/items';
 import { useCompareSet } from '../../services/compareSet';
 import { useSavedActions, useSavedItem } from '../../services/saved/useSaved';

@@ -1,12 +1,12 @@
 import type { ReactElement } from 'react';
 import { ScrollView, useWindowDimensions, View } from 'react-native';
 import { Text } from 'react-native-paper';
-import { comparePlants, type ComparedRow } from '../../../domain/compare';
-import { FUEL_PROFILES } from '../../../domain/fuels';
-import { STATUS_LABELS, type Plant } from '../../../domain/plant';
-import { placeOf } from '../../../domain/plantWords';
+import { comparePlants, type ComparedRow } from '../../../domain/saved/compare';
+import { FUEL_PROFILES } from '../../../domain/model/fuels';
+import { STATUS_LABELS, type Plant } from '../../../domain/model/plant';
+import { placeOf } from '../../../domain/format/plantWords';
 import type { PlantRef } from '../../../domain/saved/items';
-import { getShortName } from '../../../domain/shortName';
+import { getShortName } from '../../../domain/format/shortName';
 import { useCurrentYear } from '../../services/clock';
 import { useDataset } from '../../services/dataset/useDataset';
 import { hairline, makeStyles, space, useAppTheme } from '../../theme';

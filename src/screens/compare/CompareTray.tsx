@@ -1,10 +1,10 @@
 import { useMemo, type ReactElement } from 'react';
 import { View } from 'react-native';
 import { Text } from 'react-native-paper';
-import { formatCount } from '../../../domain/format';
+import { formatCount } from '../../../domain/format/format';
 import { MIN_COMPARED } from '../../../domain/saved/items';
 import { locate } from '../../../domain/saved/plantRefs';
-import { getShortName } from '../../../domain/shortName';
+import { getShortName } from '../../../domain/format/shortName';
 import { useCompareSet } from '../../services/compareSet';
 import { useDataset } from '../../services/dataset/useDataset';
 import { column, makeStyles, space, useAppTheme } from '../../theme';

@@ -1,10 +1,10 @@
 import { useMemo, useState, type ReactElement, type ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { compareSetProblem, titleOf } from '../../../domain/compare';
-import { lifetimeCo2T, yearsInService } from '../../../domain/emissions';
+import { compareSetProblem, titleOf } from '../../../domain/saved/compare';
+import { lifetimeCo2T, yearsInService } from '../../../domain/emissions/emissions';
 import { plantTable } from '../../../domain/export/plantTable';
 import { rounded, type ExportColumns } from '../../../domain/export/table';
-import type { Plant } from '../../../domain/plant';
+import type { Plant } from '../../../domain/model/plant';
 import { MAX_COMPARED, MIN_COMPARED, type PlantRef } from '../../../domain/saved/items';
 import { locate, withoutPlant, withPlants } from '../../../domain/saved/plantRefs';
 import { useCurrentYear } from '../../services/clock';

@@ -4,7 +4,7 @@ import { coalPhaseOutOf } from '../../../domain/rankings/coal';
 import { countryOf, MIN_RANKED_MW, type Country } from '../../../domain/rankings/countries';
 import { transitionRanking, transitionsOf } from '../../../domain/rankings/transition';
 import { countryTrendByDecade } from '../../../domain/rankings/trend';
-import { formatPct, power } from '../../../domain/format';
+import { formatPct, power } from '../../../domain/format/format';
 import { useCurrentYear } from '../../services/clock';
 import { useDataset } from '../../services/dataset/useDataset';
 import type { ScreenProps } from '../navigation/routes';

@@ -4,8 +4,8 @@ import {
   type CountryFacts,
   type GenerationFuel,
 } from '../../../domain/dataset/content';
-import { formatNumber } from '../../../domain/format';
-import type { Fuel } from '../../../domain/fuels';
+import { formatNumber } from '../../../domain/format/format';
+import type { Fuel } from '../../../domain/model/fuels';
 import { yearsBetween } from '../../../domain/rankings/trend';
 import { useAppTheme } from '../../theme';
 import { Card } from '../shared/Card';

@@ -1,5 +1,5 @@
 import type { ReactElement } from 'react';
-import { formatCo2, formatNumber, formatPct, formatPower } from '../../../domain/format';
+import { formatCo2, formatNumber, formatPct, formatPower } from '../../../domain/format/format';
 import { conflictingCo2 } from '../../../domain/rankings/caveats';
 import { formatCo2PerKwh, type Country } from '../../../domain/rankings/countries';
 import { coverageOf, generationSharesOf } from '../../../domain/rankings/national';

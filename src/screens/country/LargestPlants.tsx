@@ -1,6 +1,6 @@
 import type { ReactElement } from 'react';
-import { formatMw } from '../../../domain/format';
-import { FUEL_PROFILES } from '../../../domain/fuels';
+import { formatMw } from '../../../domain/format/format';
+import { FUEL_PROFILES } from '../../../domain/model/fuels';
 import { largestPlantsIn } from '../../../domain/rankings/leaderboards';
 import { useDataset } from '../../services/dataset/useDataset';
 import { RowsCard } from '../shared/Card';

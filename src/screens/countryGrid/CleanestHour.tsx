@@ -1,6 +1,6 @@
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { formatNumber, formatPct } from '../../../domain/format';
+import { formatNumber, formatPct } from '../../../domain/format/format';
 import type { GridDay } from '../../../domain/grid/day';
 import { HOUR_MS } from '../../../domain/grid/time';
 import type { WallClock } from '../../../domain/grid/wallClock';

@@ -1,5 +1,5 @@
 import { memo } from 'react';
-import { formatCount, formatMw } from '../../../domain/format';
+import { formatCount, formatMw } from '../../../domain/format/format';
 import type { GridDay } from '../../../domain/grid/day';
 import { GRID_FUEL_PROFILES, type GridFuel } from '../../../domain/grid/fuels';
 import type { WallClock } from '../../../domain/grid/wallClock';

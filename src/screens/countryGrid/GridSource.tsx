@@ -1,7 +1,7 @@
 import type { ReactElement } from 'react';
 import { findCountry } from '../../../domain/dataset/dataset';
-import { formatNumber } from '../../../domain/format';
-import { FUEL_PROFILES } from '../../../domain/fuels';
+import { formatNumber } from '../../../domain/format/format';
+import { FUEL_PROFILES } from '../../../domain/model/fuels';
 import { GRID_FUEL_PROFILES } from '../../../domain/grid/fuels';
 import type { WallClock } from '../../../domain/grid/wallClock';
 import type { GridSnapshot } from '../../../domain/grid/wire';

@@ -1,7 +1,7 @@
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { Text } from 'react-native-paper';
-import { formatNumber, formatPct, power } from '../../../domain/format';
+import { formatNumber, formatPct, power } from '../../../domain/format/format';
 import { totalMwOf } from '../../../domain/grid/fuels';
 import { describeArea, formatAge, staleReasonOnDevice } from '../../../domain/grid/headline';
 import type { WallClock } from '../../../domain/grid/wallClock';

@@ -1,5 +1,5 @@
 import type { ReactElement } from 'react';
-import { formatMw, formatPct } from '../../../domain/format';
+import { formatMw, formatPct } from '../../../domain/format/format';
 import { GRID_FUEL_PROFILES } from '../../../domain/grid/fuels';
 import { sharesOf } from '../../../domain/grid/headline';
 import type { WallClock } from '../../../domain/grid/wallClock';

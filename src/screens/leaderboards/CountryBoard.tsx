@@ -1,5 +1,5 @@
 import type { ReactElement } from 'react';
-import { formatCo2, formatPct, formatPower } from '../../../domain/format';
+import { formatCo2, formatPct, formatPower } from '../../../domain/format/format';
 import { co2CaveatsOf } from '../../../domain/rankings/caveats';
 import { formatCo2PerKwh, MIN_RANKED_MW, type Country } from '../../../domain/rankings/countries';
 import { cleanestCountries, mostPollutingCountries } from '../../../domain/rankings/leaderboards';

@@ -1,11 +1,11 @@
 import { useMemo, type ReactElement } from 'react';
-import { yearsInService } from '../../../domain/emissions';
+import { yearsInService } from '../../../domain/emissions/emissions';
 import { plantTable } from '../../../domain/export/plantTable';
 import { RANK_COLUMN } from '../../../domain/export/table';
-import { formatCount, formatMw } from '../../../domain/format';
-import type { Plant } from '../../../domain/plant';
+import { formatCount, formatMw } from '../../../domain/format/format';
+import type { Plant } from '../../../domain/model/plant';
 import { largestRows, oldestRows } from '../../../domain/rankings/leaderboards';
-import { getShortName } from '../../../domain/shortName';
+import { getShortName } from '../../../domain/format/shortName';
 import { useCurrentYear } from '../../services/clock';
 import { useDataset } from '../../services/dataset/useDataset';
 import { useAppTheme } from '../../theme';

@@ -1,6 +1,6 @@
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { formatPct } from '../../../domain/format';
+import { formatPct } from '../../../domain/format/format';
 import { hasMuchUnknownFuel } from '../../../domain/grid/headline';
 import type { StaleReason } from '../../../domain/grid/staleness';
 import type { GridHeadline } from '../../../domain/grid/wire';

@@ -1,6 +1,6 @@
 import { memo, type ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { formatPct } from '../../../domain/format';
+import { formatPct } from '../../../domain/format/format';
 import { GRID_FUEL_PROFILES } from '../../../domain/grid/fuels';
 import {
   describeArea,

@@ -1,7 +1,7 @@
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { Text } from 'react-native-paper';
-import { formatNumber } from '../../../domain/format';
+import { formatNumber } from '../../../domain/format/format';
 import { inkOn, radius, space, tabular, useAppTheme } from '../../theme';
 import { INTENSITY_BANDS, intensityColor } from '../../theme/gridColors';
 import { MixBar } from '../shared/Bars';

@@ -1,7 +1,7 @@
 import type { ReactElement, ReactNode } from 'react';
 import { ScrollView, StyleSheet, View } from 'react-native';
 import { Text } from 'react-native-paper';
-import { FUEL_PROFILES, FUELS } from '../../../domain/fuels';
+import { FUEL_PROFILES, FUELS } from '../../../domain/model/fuels';
 import { space, useIsLargeText } from '../../theme';
 import { FuelIcon } from '../shared/FuelIcon';
 import { Muted } from '../shared/Muted';

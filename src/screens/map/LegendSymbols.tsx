@@ -2,7 +2,7 @@ import { arc, pie, type PieArcDatum } from 'd3-shape';
 import type { ReactElement, ReactNode } from 'react';
 import Svg, { Circle, Path, Text } from 'react-native-svg';
 import type { ClusterMarker } from '../../../domain/map/markers';
-import type { Status } from '../../../domain/plant';
+import type { Status } from '../../../domain/model/plant';
 import { faces, useAppTheme } from '../../theme';
 
 type Share = ClusterMarker['mix'][number];

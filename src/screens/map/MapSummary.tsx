@@ -1,8 +1,8 @@
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { Text } from 'react-native-paper';
-import { DEFAULT_FILTER } from '../../../domain/filter';
-import { formatCount, formatPower } from '../../../domain/format';
+import { DEFAULT_FILTER } from '../../../domain/query/filter';
+import { formatCount, formatPower } from '../../../domain/format/format';
 import { useSession } from '../../services/session';
 import { space } from '../../theme';
 import { FuelMixBar } from '../shared/Bars';

@@ -1,6 +1,6 @@
 import type { ReactElement } from 'react';
 import { FlatList, StyleSheet, useWindowDimensions } from 'react-native';
-import { formatCount } from '../../../domain/format';
+import { formatCount } from '../../../domain/format/format';
 import { useDataset } from '../../services/dataset/useDataset';
 import { space } from '../../theme';
 import { IconButton } from '../shared/Button';

@@ -1,10 +1,10 @@
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { Text } from 'react-native-paper';
-import { currentAnnualCo2T } from '../../../domain/emissions';
-import { formatCo2, formatMw } from '../../../domain/format';
-import type { Plant } from '../../../domain/plant';
-import { fuelAndPlaceOf } from '../../../domain/plantWords';
+import { currentAnnualCo2T } from '../../../domain/emissions/emissions';
+import { formatCo2, formatMw } from '../../../domain/format/format';
+import type { Plant } from '../../../domain/model/plant';
+import { fuelAndPlaceOf } from '../../../domain/format/plantWords';
 import { useDataset } from '../../services/dataset/useDataset';
 import { space, TOUCH_TARGET, useAppTheme } from '../../theme';
 import { useGoTo } from '../navigation/useGoTo';

@@ -1,6 +1,6 @@
 import { useMemo } from 'react';
-import { selectRows } from '../../../domain/filter';
-import { totalsOf, type Totals } from '../../../domain/totals';
+import { selectRows } from '../../../domain/query/filter';
+import { totalsOf, type Totals } from '../../../domain/query/totals';
 import { useDataset } from '../../services/dataset/useDataset';
 import { useSession } from '../../services/session';
 

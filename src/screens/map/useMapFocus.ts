@@ -1,5 +1,5 @@
 import { useMemo, useState } from 'react';
-import { selectRows, type Filter } from '../../../domain/filter';
+import { selectRows, type Filter } from '../../../domain/query/filter';
 import { boundsOf } from '../../../domain/map/bounds';
 import { plantMarker, tapCluster } from '../../../domain/map/cluster';
 import type { ClusterMarker, PlantMarker } from '../../../domain/map/markers';

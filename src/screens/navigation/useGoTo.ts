@@ -1,7 +1,7 @@
 import { useNavigation } from '@react-navigation/native';
 import type { StackNavigationProp } from '@react-navigation/stack';
 import { useMemo } from 'react';
-import type { Filter } from '../../../domain/filter';
+import type { Filter } from '../../../domain/query/filter';
 import { useSession } from '../../services/session';
 import type { Routes, TabRoutes } from './routes';
 

@@ -1,5 +1,5 @@
 import type { ReactElement } from 'react';
-import { formatPct } from '../../../domain/format';
+import { formatPct } from '../../../domain/format/format';
 import type { Holding } from '../../../domain/owners/holdings';
 import { useDataset } from '../../services/dataset/useDataset';
 import { PlantRow } from '../shared/PlantRow';

@@ -1,7 +1,7 @@
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { Text } from 'react-native-paper';
-import { co2, formatCount, formatPower, power } from '../../../domain/format';
+import { co2, formatCount, formatPower, power } from '../../../domain/format/format';
 import type { Portfolio } from '../../../domain/owners/portfolio';
 import { space } from '../../theme';
 import { RowsCard } from '../shared/Card';

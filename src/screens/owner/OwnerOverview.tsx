@@ -1,5 +1,5 @@
 import { useMemo, type ReactElement } from 'react';
-import { formatCo2, formatCount, formatPower } from '../../../domain/format';
+import { formatCo2, formatCount, formatPower } from '../../../domain/format/format';
 import { namesakesOf } from '../../../domain/owners/namesakes';
 import { filterOf, type Portfolio } from '../../../domain/owners/portfolio';
 import { useDataset } from '../../services/dataset/useDataset';

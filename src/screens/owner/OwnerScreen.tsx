@@ -1,6 +1,6 @@
 import { useMemo, useState, type ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { formatNumber } from '../../../domain/format';
+import { formatNumber } from '../../../domain/format/format';
 import { portfolioOf } from '../../../domain/owners/portfolio';
 import { useDataset } from '../../services/dataset/useDataset';
 import { space } from '../../theme';

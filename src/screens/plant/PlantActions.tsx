@@ -1,6 +1,6 @@
 import { useMemo, useState, type ReactElement } from 'react';
-import { compareSetProblem } from '../../../domain/compare';
-import type { Plant } from '../../../domain/plant';
+import { compareSetProblem } from '../../../domain/saved/compare';
+import type { Plant } from '../../../domain/model/plant';
 import { MAX_COMPARED } from '../../../domain/saved/items';
 import { isAmong, withPlants } from '../../../domain/saved/plantRefs';
 import { useCompareSet } from '../../services/compareSet';

@@ -5,10 +5,10 @@ import {
   lifetimeCo2ByUnitT,
   lifetimeCo2T,
   likelyAnnualCo2T,
-} from '../../../domain/emissions';
-import { CAPACITY_FACTOR_BASES, EMISSION_FACTOR_BASES } from '../../../domain/factors';
-import { formatCo2, formatCo2Range, formatNumber } from '../../../domain/format';
-import type { Plant } from '../../../domain/plant';
+} from '../../../domain/emissions/emissions';
+import { CAPACITY_FACTOR_BASES, EMISSION_FACTOR_BASES } from '../../../domain/model/factors';
+import { formatCo2, formatCo2Range, formatNumber } from '../../../domain/format/format';
+import type { Plant } from '../../../domain/model/plant';
 import { useCurrentYear } from '../../services/clock';
 import { useDataset } from '../../services/dataset/useDataset';
 import { RowsCard } from '../shared/Card';

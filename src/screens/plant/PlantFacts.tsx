@@ -1,7 +1,7 @@
 import type { ReactElement } from 'react';
 import { findCountry } from '../../../domain/dataset/dataset';
-import { formatCoordinates, formatMw, formatPct } from '../../../domain/format';
-import type { Plant, Stake } from '../../../domain/plant';
+import { formatCoordinates, formatMw, formatPct } from '../../../domain/format/format';
+import type { Plant, Stake } from '../../../domain/model/plant';
 import { useDataset } from '../../services/dataset/useDataset';
 import { useGoTo } from '../navigation/useGoTo';
 import { RowsCard } from '../shared/Card';

@@ -1,10 +1,10 @@
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { Text } from 'react-native-paper';
-import { currentAnnualCo2T, yearsInService } from '../../../domain/emissions';
-import { co2, megawatts } from '../../../domain/format';
-import type { Plant } from '../../../domain/plant';
-import { fuelAndPlaceOf } from '../../../domain/plantWords';
+import { currentAnnualCo2T, yearsInService } from '../../../domain/emissions/emissions';
+import { co2, megawatts } from '../../../domain/format/format';
+import type { Plant } from '../../../domain/model/plant';
+import { fuelAndPlaceOf } from '../../../domain/format/plantWords';
 import { useCurrentYear } from '../../services/clock';
 import { useDataset } from '../../services/dataset/useDataset';
 import { space } from '../../theme';

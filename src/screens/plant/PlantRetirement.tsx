@@ -1,12 +1,12 @@
 import type { ReactElement } from 'react';
-import { formatCount, formatMw } from '../../../domain/format';
-import { FUEL_PROFILES } from '../../../domain/fuels';
-import type { Plant } from '../../../domain/plant';
+import { formatCount, formatMw } from '../../../domain/format/format';
+import { FUEL_PROFILES } from '../../../domain/model/fuels';
+import type { Plant } from '../../../domain/model/plant';
 import {
   announcedClosuresOf,
   estimatedRetirementOf,
   formatYearsRemaining,
-} from '../../../domain/retirement';
+} from '../../../domain/timeline/retirement';
 import { useCurrentYear } from '../../services/clock';
 import { RowsCard } from '../shared/Card';
 import { Fact } from '../shared/Fact';

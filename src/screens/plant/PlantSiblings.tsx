@@ -1,6 +1,6 @@
 import type { ReactElement } from 'react';
 import { findPlant } from '../../../domain/dataset/dataset';
-import type { Plant } from '../../../domain/plant';
+import type { Plant } from '../../../domain/model/plant';
 import { useDataset } from '../../services/dataset/useDataset';
 import { RowsCard } from '../shared/Card';
 import { PlantRow } from '../shared/PlantRow';

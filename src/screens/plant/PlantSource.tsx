@@ -1,6 +1,6 @@
 import type { ReactElement } from 'react';
 import { sourceOf } from '../../../domain/dataset/dataset';
-import type { Plant } from '../../../domain/plant';
+import type { Plant } from '../../../domain/model/plant';
 import { useDataset } from '../../services/dataset/useDataset';
 import { useGoTo } from '../navigation/useGoTo';
 import { Button } from '../shared/Button';

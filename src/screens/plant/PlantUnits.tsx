@@ -1,6 +1,6 @@
 import { useState, type ReactElement } from 'react';
-import { formatMw } from '../../../domain/format';
-import { STATUS_LABELS, STATUSES, type Plant, type Unit } from '../../../domain/plant';
+import { formatMw } from '../../../domain/format/format';
+import { STATUS_LABELS, STATUSES, type Plant, type Unit } from '../../../domain/model/plant';
 import { Button } from '../shared/Button';
 import { RowsCard } from '../shared/Card';
 import { ListRow } from '../shared/ListRow';

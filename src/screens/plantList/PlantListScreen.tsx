@@ -1,8 +1,8 @@
 import { useMemo, useState, type ReactElement } from 'react';
-import { formatCount } from '../../../domain/format';
+import { formatCount } from '../../../domain/format/format';
 import type { PlantList, PlantRef } from '../../../domain/saved/items';
 import { locate, withoutPlant, withPlants } from '../../../domain/saved/plantRefs';
-import { sortRows } from '../../../domain/sort';
+import { sortRows } from '../../../domain/query/sort';
 import { useDataset } from '../../services/dataset/useDataset';
 import { useSavedActions, useSavedItem } from '../../services/saved/useSaved';
 import type { ScreenProps } from '../navigation/routes';

@@ -1,8 +1,8 @@
 import { useState, type ReactElement, type ReactNode } from 'react';
 import { ScrollView, StyleSheet, View } from 'react-native';
 import { findCountry } from '../../../domain/dataset/dataset';
-import { formatCount } from '../../../domain/format';
-import { FUEL_PROFILES } from '../../../domain/fuels';
+import { formatCount } from '../../../domain/format/format';
+import { FUEL_PROFILES } from '../../../domain/model/fuels';
 import { HORIZONS_YEARS, type RetirementQuery } from '../../../domain/rankings/retiringSoon';
 import { useDataset } from '../../services/dataset/useDataset';
 import { space } from '../../theme';

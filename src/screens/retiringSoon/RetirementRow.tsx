@@ -1,9 +1,9 @@
 import type { ReactElement } from 'react';
-import { formatMw, megawatts } from '../../../domain/format';
-import type { Plant } from '../../../domain/plant';
-import { fuelAndPlaceOf } from '../../../domain/plantWords';
+import { formatMw, megawatts } from '../../../domain/format/format';
+import type { Plant } from '../../../domain/model/plant';
+import { fuelAndPlaceOf } from '../../../domain/format/plantWords';
 import type { Retirement, RetirementQuery } from '../../../domain/rankings/retiringSoon';
-import { formatYearsRemaining } from '../../../domain/retirement';
+import { formatYearsRemaining } from '../../../domain/timeline/retirement';
 import { useDataset } from '../../services/dataset/useDataset';
 import { Badge } from '../shared/Badge';
 import { PlantRow } from '../shared/PlantRow';

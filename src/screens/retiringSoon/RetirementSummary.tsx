@@ -1,7 +1,7 @@
 import type { ReactElement } from 'react';
-import { formatNumber, formatPower, power } from '../../../domain/format';
+import { formatNumber, formatPower, power } from '../../../domain/format/format';
 import type { RetirementQuery, Retirements } from '../../../domain/rankings/retiringSoon';
-import { MAX_YEARS_PAST } from '../../../domain/retirement';
+import { MAX_YEARS_PAST } from '../../../domain/timeline/retirement';
 import { Card } from '../shared/Card';
 import { Figures } from '../shared/Figures';
 import { Muted } from '../shared/Muted';

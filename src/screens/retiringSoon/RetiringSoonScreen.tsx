@@ -1,5 +1,5 @@
 import { useMemo, useState, type ReactElement } from 'react';
-import { formatPower } from '../../../domain/format';
+import { formatPower } from '../../../domain/format/format';
 import {
   DEFAULT_RETIREMENT_QUERY,
   retirementsOf,
@@ -7,7 +7,7 @@ import {
   type Retirement,
 } from '../../../domain/rankings/retiringSoon';
 import { retirementTable } from '../../../domain/rankings/tables';
-import { toggled } from '../../../domain/toggled';
+import { toggled } from '../../../domain/util/toggled';
 import { useCurrentYear } from '../../services/clock';
 import { useDataset } from '../../services/dataset/useDataset';
 import type { ScreenProps } from '../navigation/routes';

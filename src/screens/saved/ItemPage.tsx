@@ -2,7 +2,7 @@ import { useNavigation } from '@react-navigation/native';
 import { useState, type ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { Text } from 'react-native-paper';
-import { formatDate } from '../../../domain/format';
+import { formatDate } from '../../../domain/format/format';
 import type { Kind, SavedItem } from '../../../domain/saved/items';
 import { space } from '../../theme';
 import { useGoTo } from '../navigation/useGoTo';

@@ -1,9 +1,9 @@
 import type { ReactElement } from 'react';
 import type { Dataset } from '../../../domain/dataset/dataset';
-import { formatCo2, formatCount, formatDate, formatPower } from '../../../domain/format';
+import { formatCo2, formatCount, formatDate, formatPower } from '../../../domain/format/format';
 import type { SavedItem } from '../../../domain/saved/items';
 import { totalsOfLocated, type Located } from '../../../domain/saved/plantRefs';
-import { getShortName } from '../../../domain/shortName';
+import { getShortName } from '../../../domain/format/shortName';
 import { useDataset } from '../../services/dataset/useDataset';
 import { useGoTo, type GoTo } from '../navigation/useGoTo';
 import { Badge } from '../shared/Badge';

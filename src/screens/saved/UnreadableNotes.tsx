@@ -1,5 +1,5 @@
 import type { ReactElement } from 'react';
-import { formatCount } from '../../../domain/format';
+import { formatCount } from '../../../domain/format/format';
 import type { Unreadable } from '../../../domain/saved/record';
 import { useSaved } from '../../services/saved/useSaved';
 import { Note } from '../shared/Note';

@@ -1,4 +1,4 @@
-import { messageOf } from '../../../domain/errors';
+import { messageOf } from '../../../domain/util/errors';
 import type { SavedItem } from '../../../domain/saved/items';
 import { useSavedActions } from '../../services/saved/useSaved';
 import { useToast } from '../shared/Toast';

@@ -1,6 +1,6 @@
 import { useState, type ReactElement } from 'react';
 import { View } from 'react-native';
-import { messageOf } from '../../../domain/errors';
+import { messageOf } from '../../../domain/util/errors';
 import type { PlantRef } from '../../../domain/saved/items';
 import { isAmong } from '../../../domain/saved/plantRefs';
 import { useDataset } from '../../services/dataset/useDataset';

@@ -1,7 +1,7 @@
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { Text } from 'react-native-paper';
-import { STATUS_LABELS, type Status } from '../../../domain/plant';
+import { STATUS_LABELS, type Status } from '../../../domain/model/plant';
 import { radius, space } from '../../theme';
 import { useTone, type Tone } from './tone';
 

@@ -1,6 +1,6 @@
 import type { ReactElement } from 'react';
 import { View } from 'react-native';
-import { FUELS, type MwByFuel } from '../../../domain/fuels';
+import { FUELS, type MwByFuel } from '../../../domain/model/fuels';
 import { makeStyles, radius, useAppTheme } from '../../theme';
 
 // These repeat figures that stand beside them as text, so screen readers skip them.

@@ -3,7 +3,7 @@ import { useMemo, useState, type ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { Text } from 'react-native-paper';
 import { matchCountries } from '../../../domain/search/countries';
-import { toggled } from '../../../domain/toggled';
+import { toggled } from '../../../domain/util/toggled';
 import { listRow, space, useAppTheme } from '../../theme';
 import { Button } from './Button';
 import { EmptyState } from './EmptyState';

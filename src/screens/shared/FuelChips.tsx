@@ -1,6 +1,6 @@
 import type { ReactElement } from 'react';
-import { FUEL_PROFILES, FUELS, type Fuel } from '../../../domain/fuels';
-import { toggled } from '../../../domain/toggled';
+import { FUEL_PROFILES, FUELS, type Fuel } from '../../../domain/model/fuels';
+import { toggled } from '../../../domain/util/toggled';
 import { Chip, Chips } from './Chip';
 import { FuelIcon } from './FuelIcon';
 

@@ -1,6 +1,6 @@
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
-import type { Fuel } from '../../../domain/fuels';
+import type { Fuel } from '../../../domain/model/fuels';
 import { fuelIcons, inkOn, radius, useAppTheme } from '../../theme';
 import { Icon } from './Icon';
 

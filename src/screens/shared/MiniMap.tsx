@@ -2,7 +2,7 @@ import { useMemo, useState, type ReactElement } from 'react';
 import { Pressable, View } from 'react-native';
 import { Text } from 'react-native-paper';
 import type { Marker, PlantMarker } from '../../../domain/map/markers';
-import type { Plant } from '../../../domain/plant';
+import type { Plant } from '../../../domain/model/plant';
 import { useMapPalette } from '../../services/map/useMapPalette';
 import { useServices } from '../../services/Services';
 import { hairline, makeStyles, radius, space, useAppTheme } from '../../theme';

@@ -1,6 +1,6 @@
 import { useRef, useState, type ReactElement } from 'react';
 import { ScrollView, StyleSheet } from 'react-native';
-import { messageOf } from '../../../domain/errors';
+import { messageOf } from '../../../domain/util/errors';
 import { fitName, nameProblem } from '../../../domain/saved/name';
 import { space } from '../../theme';
 import { Button } from './Button';

@@ -1,7 +1,7 @@
 import { FlashList } from '@shopify/flash-list';
 import { useMemo, useState, type ReactElement, type ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
-import type { Plant } from '../../../domain/plant';
+import type { Plant } from '../../../domain/model/plant';
 import { plantsOf } from '../../../domain/saved/items';
 import { locate } from '../../../domain/saved/plantRefs';
 import { searchPlants, type PlantMatch } from '../../../domain/search/search';

@@ -1,7 +1,7 @@
 import type { ReactElement } from 'react';
-import { formatMw } from '../../../domain/format';
-import type { Plant } from '../../../domain/plant';
-import { fuelAndPlaceOf } from '../../../domain/plantWords';
+import { formatMw } from '../../../domain/format/format';
+import type { Plant } from '../../../domain/model/plant';
+import { fuelAndPlaceOf } from '../../../domain/format/plantWords';
 import { useDataset } from '../../services/dataset/useDataset';
 import { useGoTo } from '../navigation/useGoTo';
 import { StatusBadge } from './Badge';

@@ -1,8 +1,8 @@
 import type { ReactElement } from 'react';
 import { StyleSheet } from 'react-native';
-import { formatMw } from '../../../domain/format';
-import type { Plant } from '../../../domain/plant';
-import { fuelAndPlaceOf } from '../../../domain/plantWords';
+import { formatMw } from '../../../domain/format/format';
+import type { Plant } from '../../../domain/model/plant';
+import { fuelAndPlaceOf } from '../../../domain/format/plantWords';
 import type { PlantRef } from '../../../domain/saved/items';
 import { useDataset } from '../../services/dataset/useDataset';
 import { IconButton } from './Button';

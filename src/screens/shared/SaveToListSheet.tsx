@@ -1,7 +1,7 @@
 import { useMemo, useState, type ReactElement } from 'react';
 import { ScrollView, StyleSheet, View } from 'react-native';
-import { messageOf } from '../../../domain/errors';
-import { formatCount } from '../../../domain/format';
+import { messageOf } from '../../../domain/util/errors';
+import { formatCount } from '../../../domain/format/format';
 import type { SavedItem } from '../../../domain/saved/items';
 import { listSizeProblem } from '../../../domain/saved/limits';
 import { isAmong, refsAt, withPlants } from '../../../domain/saved/plantRefs';

@@ -1,6 +1,6 @@
 import type { ReactElement, ReactNode } from 'react';
 import { ErrorBoundary, type FallbackProps } from 'react-error-boundary';
-import { messageOf } from '../../../domain/errors';
+import { messageOf } from '../../../domain/util/errors';
 import { EmptyState } from './EmptyState';
 
 /** Keeps an exception in one screen from taking the others with it. */

@@ -1,5 +1,5 @@
 import type { ReactElement } from 'react';
-import { formatDate, formatNumber } from '../../../domain/format';
+import { formatDate, formatNumber } from '../../../domain/format/format';
 import { useDatasetState } from '../../services/dataset/useDataset';
 import { useGoTo } from '../navigation/useGoTo';
 import { DownloadProgress } from '../setup/DownloadProgress';

@@ -2,7 +2,7 @@ import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { Text } from 'react-native-paper';
 import type { Source } from '../../../domain/dataset/content';
-import { FUEL_PROFILES, FUELS } from '../../../domain/fuels';
+import { FUEL_PROFILES, FUELS } from '../../../domain/model/fuels';
 import { useDataset } from '../../services/dataset/useDataset';
 import { space } from '../../theme';
 import { RowsCard } from '../shared/Card';

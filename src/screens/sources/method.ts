@@ -1,4 +1,4 @@
-import { T_PER_YEAR } from '../../../domain/emissions';
+import { T_PER_YEAR } from '../../../domain/emissions/emissions';
 
 /** How each figure is made, for a reader who has only the app. docs/ has the detail. */
 export const METHOD: { title: string; text: string }[] = [

@@ -1,8 +1,8 @@
 import type { ReactElement } from 'react';
 import { View } from 'react-native';
-import { formatCount, formatPct } from '../../../domain/format';
+import { formatCount, formatPct } from '../../../domain/format/format';
 import type { World } from '../../../domain/rankings/world';
-import { sharePct } from '../../../domain/sum';
+import { sharePct } from '../../../domain/util/sum';
 import { useGoTo } from '../navigation/useGoTo';
 import { FuelMixBar } from '../shared/Bars';
 import { RowsCard } from '../shared/Card';

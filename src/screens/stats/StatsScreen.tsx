@@ -1,5 +1,5 @@
 import type { ReactElement } from 'react';
-import { co2, formatNumber, power } from '../../../domain/format';
+import { co2, formatNumber, power } from '../../../domain/format/format';
 import { worldOf } from '../../../domain/rankings/world';
 import { useDataset } from '../../services/dataset/useDataset';
 import { useGoTo } from '../navigation/useGoTo';

@@ -1,8 +1,8 @@
 import type { ReactElement } from 'react';
 import { View } from 'react-native';
 import { Text } from 'react-native-paper';
-import { comparePlants } from '../../../domain/compare';
-import type { Plant } from '../../../domain/plant';
+import { comparePlants } from '../../../domain/saved/compare';
+import type { Plant } from '../../../domain/model/plant';
 import { useCurrentYear } from '../../services/clock';
 import { useDataset } from '../../services/dataset/useDataset';
 import { hairline, makeStyles, space, useAppTheme } from '../../theme';

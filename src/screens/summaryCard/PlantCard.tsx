@@ -1,10 +1,10 @@
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { Text } from 'react-native-paper';
-import { comparePlants } from '../../../domain/compare';
+import { comparePlants } from '../../../domain/saved/compare';
 import type { Dataset } from '../../../domain/dataset/dataset';
-import { STATUS_LABELS, type Plant } from '../../../domain/plant';
-import { fuelAndPlaceOf } from '../../../domain/plantWords';
+import { STATUS_LABELS, type Plant } from '../../../domain/model/plant';
+import { fuelAndPlaceOf } from '../../../domain/format/plantWords';
 import { useCurrentYear } from '../../services/clock';
 import { useDataset } from '../../services/dataset/useDataset';
 import { fuelIcons, space, useAppTheme } from '../../theme';

@@ -1,7 +1,7 @@
 import { useState, type ReactElement } from 'react';
 import { COAL_HORIZON_YEARS, coalPhaseOutOf } from '../../../domain/rankings/coal';
 import { coalTable } from '../../../domain/rankings/tables';
-import { toggled } from '../../../domain/toggled';
+import { toggled } from '../../../domain/util/toggled';
 import { useCurrentYear } from '../../services/clock';
 import { useDataset } from '../../services/dataset/useDataset';
 import { useAppTheme } from '../../theme';

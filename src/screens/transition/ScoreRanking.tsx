@@ -1,11 +1,11 @@
 import { useState, type ReactElement } from 'react';
-import { formatPct, formatPower } from '../../../domain/format';
+import { formatPct, formatPower } from '../../../domain/format/format';
 import { scoreCaveatsOf } from '../../../domain/rankings/caveats';
 import { MIN_RANKED_MW } from '../../../domain/rankings/countries';
 import { countryRankingTable } from '../../../domain/rankings/tables';
 import { transitionRanking, transitionsOf } from '../../../domain/rankings/transition';
 import { matchCountries } from '../../../domain/search/countries';
-import { toggled } from '../../../domain/toggled';
+import { toggled } from '../../../domain/util/toggled';
 import { useCurrentYear } from '../../services/clock';
 import { useDataset } from '../../services/dataset/useDataset';
 import { EmptyState } from '../shared/EmptyState';

@@ -1,7 +1,7 @@
 import type { z } from 'zod';
 import { datasetMetaSchema } from '../../../domain/dataset/format';
 import { gridListSchema, gridSnapshotSchema } from '../../../domain/grid/wire';
-import { parseJson } from '../../../domain/json';
+import { parseJson } from '../../../domain/util/json';
 import type { FileStore } from '../files/FileStore';
 import { ApiError, type Api, type ApiFailure } from './Api';
 

@@ -1,7 +1,7 @@
 import { z } from 'zod';
 import { openDataset, type Dataset } from '../../../domain/dataset/dataset';
 import { DATASET_FORMAT, type DatasetMeta } from '../../../domain/dataset/format';
-import { parseJson } from '../../../domain/json';
+import { parseJson } from '../../../domain/util/json';
 import type { Services } from '../Services';
 import { UpdateError } from './UpdateError';
 

@@ -1,7 +1,7 @@
 import { useMemo } from 'react';
 import { useStore } from 'zustand';
 import { findPlant, type Dataset } from '../../../domain/dataset/dataset';
-import type { Plant } from '../../../domain/plant';
+import type { Plant } from '../../../domain/model/plant';
 import { perApp } from '../Services';
 import { createDatasetStore, type DatasetState } from './datasetStore';
 

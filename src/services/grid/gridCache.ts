@@ -1,5 +1,5 @@
 import type { z } from 'zod';
-import { parseJson } from '../../../domain/json';
+import { parseJson } from '../../../domain/util/json';
 import type { FileStore } from '../files/FileStore';
 
 /**

@@ -1,5 +1,5 @@
 import type { Locator, Page } from '@playwright/test';
-import { formatCo2, formatPower } from '../../../domain/format';
+import { formatCo2, formatPower } from '../../../domain/format/format';
 import { readCsv } from '../../readCsv';
 import { downloadFile, expect, openApp, openPlantProfile, press, test } from '../app';
 import { readCoalPlants, readCompanyPlants, readReportedCo2T, sum } from './expectedValues';

@@ -1,5 +1,5 @@
 import type { ReactElement } from 'react';
-import type { Filter } from '../../../../domain/filter';
+import type { Filter } from '../../../../domain/query/filter';
 import { Chip } from '../../shared/Chip';
 import { FuelIcon } from '../../shared/FuelIcon';
 import type { Criterion } from './criteria';

@@ -1,6 +1,6 @@
 import { useEffect, useRef, type ReactElement } from 'react';
 import { ScrollView, StyleSheet } from 'react-native';
-import { FUEL_PROFILES, FUELS, type Fuel } from '../../../../domain/fuels';
+import { FUEL_PROFILES, FUELS, type Fuel } from '../../../../domain/model/fuels';
 import { useDataset } from '../../../services/dataset/useDataset';
 import { useSession } from '../../../services/session';
 import { space } from '../../../theme';

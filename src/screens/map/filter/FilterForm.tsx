@@ -1,10 +1,10 @@
 import { BottomSheetScrollView } from '@gorhom/bottom-sheet';
 import type { ReactElement } from 'react';
 import { StyleSheet } from 'react-native';
-import { CONTINENTS } from '../../../../domain/continents';
-import type { Filter } from '../../../../domain/filter';
-import { STATUS_LABELS, STATUSES } from '../../../../domain/plant';
-import { toggled } from '../../../../domain/toggled';
+import { CONTINENTS } from '../../../../domain/model/continents';
+import type { Filter } from '../../../../domain/query/filter';
+import { STATUS_LABELS, STATUSES } from '../../../../domain/model/plant';
+import { toggled } from '../../../../domain/util/toggled';
 import { useDataset } from '../../../services/dataset/useDataset';
 import { space } from '../../../theme';
 import { Chip, Chips } from '../../shared/Chip';

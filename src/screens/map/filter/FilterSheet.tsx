@@ -1,7 +1,7 @@
 import { useState, type ReactElement } from 'react';
 import { View } from 'react-native';
-import { DEFAULT_FILTER, type Filter } from '../../../../domain/filter';
-import { formatCount } from '../../../../domain/format';
+import { DEFAULT_FILTER, type Filter } from '../../../../domain/query/filter';
+import { formatCount } from '../../../../domain/format/format';
 import { useDataset } from '../../../services/dataset/useDataset';
 import { useSession } from '../../../services/session';
 import { hairline, makeStyles, space } from '../../../theme';

@@ -1,6 +1,6 @@
 import { useRef, useState, type ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
-import type { Range } from '../../../../domain/filter';
+import type { Range } from '../../../../domain/query/filter';
 import { space } from '../../../theme';
 import { TextField } from '../../shared/TextField';
 import type { RangeRule } from './rangeRules';

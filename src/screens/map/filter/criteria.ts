@@ -1,9 +1,9 @@
 import { findCountry, type Dataset } from '../../../../domain/dataset/dataset';
-import { DEFAULT_FILTER, type Filter, type Range } from '../../../../domain/filter';
-import { formatNumber } from '../../../../domain/format';
-import { FUEL_PROFILES, type Fuel } from '../../../../domain/fuels';
-import { STATUS_LABELS, STATUSES, type Status } from '../../../../domain/plant';
-import { toggled } from '../../../../domain/toggled';
+import { DEFAULT_FILTER, type Filter, type Range } from '../../../../domain/query/filter';
+import { formatNumber } from '../../../../domain/format/format';
+import { FUEL_PROFILES, type Fuel } from '../../../../domain/model/fuels';
+import { STATUS_LABELS, STATUSES, type Status } from '../../../../domain/model/plant';
+import { toggled } from '../../../../domain/util/toggled';
 
 /** One way in which a filter differs from the default. */
 export interface Criterion {

@@ -1,6 +1,6 @@
 import { useMemo, useState, type ReactElement } from 'react';
-import { DEFAULT_FILTER } from '../../../../domain/filter';
-import { sortRows, type Sort } from '../../../../domain/sort';
+import { DEFAULT_FILTER } from '../../../../domain/query/filter';
+import { sortRows, type Sort } from '../../../../domain/query/sort';
 import { useCurrentYear } from '../../../services/clock';
 import { useDataset } from '../../../services/dataset/useDataset';
 import { useSearchIndexing } from '../../../services/dataset/useSearchIndexing';

@@ -2,7 +2,7 @@ import { useState, type ReactElement } from 'react';
 import { View } from 'react-native';
 import { Text } from 'react-native-paper';
 import { plantTable } from '../../../../domain/export/plantTable';
-import { formatCo2, formatNumber, formatPower } from '../../../../domain/format';
+import { formatCo2, formatNumber, formatPower } from '../../../../domain/format/format';
 import { useDataset } from '../../../services/dataset/useDataset';
 import { useSession } from '../../../services/session';
 import { column, hairline, makeStyles, space, useMaxFontScale } from '../../../theme';

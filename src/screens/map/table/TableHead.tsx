@@ -1,6 +1,6 @@
 import type { ReactElement } from 'react';
 import { View } from 'react-native';
-import type { Sort } from '../../../../domain/sort';
+import type { Sort } from '../../../../domain/query/sort';
 import {
   column,
   hairline,

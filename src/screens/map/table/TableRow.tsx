@@ -1,8 +1,8 @@
 import type { ReactElement } from 'react';
 import { View } from 'react-native';
 import { Text } from 'react-native-paper';
-import type { Plant } from '../../../../domain/plant';
-import { placeOf } from '../../../../domain/plantWords';
+import type { Plant } from '../../../../domain/model/plant';
+import { placeOf } from '../../../../domain/format/plantWords';
 import { useDataset } from '../../../services/dataset/useDataset';
 import { hairline, makeStyles, space, tabular, useMaxFontScale } from '../../../theme';
 import { useGoTo } from '../../navigation/useGoTo';

@@ -1,7 +1,7 @@
-import { currentAnnualCo2T } from '../../../../domain/emissions';
-import { formatCo2, formatMw } from '../../../../domain/format';
-import type { Plant } from '../../../../domain/plant';
-import type { SortKey } from '../../../../domain/sort';
+import { currentAnnualCo2T } from '../../../../domain/emissions/emissions';
+import { formatCo2, formatMw } from '../../../../domain/format/format';
+import type { Plant } from '../../../../domain/model/plant';
+import type { SortKey } from '../../../../domain/query/sort';
 
 export interface Column {
   key: SortKey;

@@ -1,9 +1,9 @@
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { Text } from 'react-native-paper';
-import { formatPct } from '../../../../domain/format';
-import { FUEL_PROFILES, rankFuels, type Fuel, type MwByFuel } from '../../../../domain/fuels';
-import { sharePct, sumOf } from '../../../../domain/sum';
+import { formatPct } from '../../../../domain/format/format';
+import { FUEL_PROFILES, rankFuels, type Fuel, type MwByFuel } from '../../../../domain/model/fuels';
+import { sharePct, sumOf } from '../../../../domain/util/sum';
 import { listRow, space, tabular, useAppTheme } from '../../../theme';
 import { RowsCard } from '../Card';
 import { FuelIcon } from '../FuelIcon';

@@ -4,8 +4,8 @@ import { StyleSheet, View } from 'react-native';
 import { Gesture, GestureDetector } from 'react-native-gesture-handler';
 import { Text } from 'react-native-paper';
 import Svg, { Path } from 'react-native-svg';
-import { formatPct } from '../../../../domain/format';
-import { sharePct, sumOf } from '../../../../domain/sum';
+import { formatPct } from '../../../../domain/format/format';
+import { sharePct, sumOf } from '../../../../domain/util/sum';
 import { useAppTheme } from '../../../theme';
 import { Muted } from '../Muted';
 

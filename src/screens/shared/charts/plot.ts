@@ -1,5 +1,5 @@
 import { scaleLinear, type ScaleLinear } from 'd3-scale';
-import { formatNumber } from '../../../../domain/format';
+import { formatNumber } from '../../../../domain/format/format';
 import { space } from '../../../theme';
 import { highestOf, stackSeries, type ChartProps, type Span } from './series';
 

@@ -1,4 +1,4 @@
-import { formatMw, formatNumber, power } from '../../../../domain/format';
+import { formatMw, formatNumber, power } from '../../../../domain/format/format';
 import { highestOf, stackSeries, type ChartProps, type Series, type Step } from './series';
 
 function formatGw(mw: number): string {

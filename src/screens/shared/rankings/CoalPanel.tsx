@@ -1,11 +1,11 @@
 import type { ReactElement } from 'react';
-import { FUEL_PROFILES } from '../../../../domain/fuels';
+import { FUEL_PROFILES } from '../../../../domain/model/fuels';
 import {
   COAL_HORIZON_YEARS,
   coalPhaseOutOf,
   type CountryCoal,
 } from '../../../../domain/rankings/coal';
-import { MAX_YEARS_PAST } from '../../../../domain/retirement';
+import { MAX_YEARS_PAST } from '../../../../domain/timeline/retirement';
 import { useCurrentYear } from '../../../services/clock';
 import { useDataset } from '../../../services/dataset/useDataset';
 import { useAppTheme } from '../../../theme';

@@ -1,5 +1,5 @@
 import type { ReactElement } from 'react';
-import { formatPct, formatPower } from '../../../../domain/format';
+import { formatPct, formatPower } from '../../../../domain/format/format';
 import {
   pointsOf,
   SCORE_PARTS,

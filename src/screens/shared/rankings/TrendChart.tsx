@@ -1,6 +1,6 @@
 import type { ReactElement } from 'react';
-import { formatPower } from '../../../../domain/format';
-import { FUEL_PROFILES } from '../../../../domain/fuels';
+import { formatPower } from '../../../../domain/format/format';
+import { FUEL_PROFILES } from '../../../../domain/model/fuels';
 import type { RenewableTrend } from '../../../../domain/rankings/trend';
 import { useAppTheme } from '../../../theme';
 import { Card } from '../Card';

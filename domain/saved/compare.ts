@@ -4,11 +4,11 @@ import {
   lifetimeCo2T,
   likelyAnnualCo2T,
   yearsInService,
-} from './emissions';
-import { co2, formatCo2, formatCo2Range, formatNumber, megawatts, type Quantity } from './format';
-import type { Plant } from './plant';
-import { MAX_COMPARED, type PlantRef } from './saved/items';
-import { getShortName } from './shortName';
+} from '../emissions/emissions';
+import { co2, formatCo2, formatCo2Range, formatNumber, megawatts, type Quantity } from '../format/format';
+import type { Plant } from '../model/plant';
+import { MAX_COMPARED, type PlantRef } from './items';
+import { getShortName } from '../format/shortName';
 
 /** Why no plant can join these, or null if one can. */
 export function compareSetProblem(plants: readonly PlantRef[]): string | null {

@@ -1,6 +1,6 @@
 import { DateTime } from 'luxon';
-import { GRID_COUNTRIES, hasLiveGrid } from '../../grid/coverage';
-import { sunHeight } from '../../grid/sun';
+import { GRID_COUNTRIES, hasLiveGrid } from '../../../../domain/grid/coverage';
+import { sunHeight } from '../../../grid/ingest/sun';
 
 it('knows which countries have a live grid', () => {
   expect(['DEU', 'XKX', 'CHN', 'constructor'].map(hasLiveGrid)).toEqual([true, true, false, false]);

@@ -1,6 +1,6 @@
-import { findCountry, type Dataset } from './dataset/dataset';
-import { FUEL_PROFILES } from './fuels';
-import type { Plant } from './plant';
+import { findCountry, type Dataset } from '../dataset/dataset';
+import { FUEL_PROFILES } from '../model/fuels';
+import type { Plant } from '../model/plant';
 
 /** "Poland", or "Brazil and Paraguay" for a binational dam. */
 export function placeOf(dataset: Dataset, { countryName, sharedWith }: Plant): string {

@@ -1,9 +1,9 @@
-import { holds } from './dataset/columns';
-import type { Dataset } from './dataset/dataset';
-import { annualCo2T } from './emissions';
-import { FUELS, toMwByFuel, type MwByFuel } from './fuels';
-import { oncePer } from './memo';
-import { OPERATING } from './plant';
+import { holds } from '../dataset/columns';
+import type { Dataset } from '../dataset/dataset';
+import { annualCo2T } from '../emissions/emissions';
+import { FUELS, toMwByFuel, type MwByFuel } from '../model/fuels';
+import { oncePer } from '../util/memo';
+import { OPERATING } from '../model/plant';
 
 /** Sums over operating plants. */
 export interface Totals {

@@ -1,6 +1,6 @@
-import { fuelsOf } from './fuels';
+import { fuelsOf } from '../../../domain/grid/fuels';
 import { latestComplete, toMix, type GridHour } from './hours';
-import { HOUR_MS } from './time';
+import { HOUR_MS } from '../../../domain/grid/time';
 
 const MAX_LAG_MS = 6 * HOUR_MS;
 

@@ -1,9 +1,5 @@
-import { DAY_MS } from './time';
-
-export interface Place {
-  lat: number;
-  lon: number;
-}
+import type { Place } from '../../../domain/grid/coverage';
+import { DAY_MS } from '../../../domain/grid/time';
 
 const TURN = 2 * Math.PI;
 const RADIANS_PER_DEGREE = TURN / 360;

@@ -1,5 +1,5 @@
-import type { Factors } from './factors';
-import type { Plant } from './plant';
+import type { Factors } from '../model/factors';
+import type { Plant } from '../model/plant';
 
 export const HOURS_PER_YEAR = 8760;
 

@@ -1,7 +1,7 @@
 import * as fc from 'fast-check';
-import { GRID_FUELS } from '../../grid/fuels';
-import { staleReason } from '../../grid/staleness';
-import { gridSnapshotSchema } from '../../grid/wire';
+import { GRID_FUELS } from '../../../../domain/grid/fuels';
+import { staleReason } from '../../../../domain/grid/staleness';
+import { gridSnapshotSchema } from '../../../../domain/grid/wire';
 import { instantAt, reportOf, snapshotAt, steady, type Row } from './reports';
 
 const MIX = { coal: 300, gas: 200, wind: 500 };

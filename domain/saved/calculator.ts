@@ -6,11 +6,11 @@ import {
   likelyAnnualCo2T,
   yearsInService,
   type FactorValues,
-} from './emissions';
-import { formatCo2Range } from './format';
-import type { Plant } from './plant';
-import type { Calculation, Content } from './saved/items';
-import { parseDecimal } from './typedNumber';
+} from '../emissions/emissions';
+import { formatCo2Range } from '../format/format';
+import type { Plant } from '../model/plant';
+import type { Calculation, Content } from './items';
+import { parseDecimal } from '../format/typedNumber';
 
 export type FactorName = keyof FactorValues;
 

@@ -1,6 +1,6 @@
 import type { Dataset } from '../dataset/dataset';
 import { NO_YEAR, type UnitRow } from '../dataset/format';
-import { DEFAULT_FILTER, selectRows } from '../filter';
+import { DEFAULT_FILTER, selectRows } from './filter';
 
 // Both walks take rows that ascend.
 

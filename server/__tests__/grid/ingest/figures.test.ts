@@ -1,4 +1,4 @@
-import { carbonIntensityOf, renewablePctOf, thermalGPerKwhOf } from '../../grid/figures';
+import { carbonIntensityOf, renewablePctOf, thermalGPerKwhOf } from '../../../grid/ingest/figures';
 import { reportOf, snapshotAt, type Row } from './reports';
 
 const figuresOf = (mw: Row[1]) => snapshotAt(1, reportOf([[0, mw]]));

@@ -1,8 +1,9 @@
-import { sumOf } from '../sum';
-import { totalMwOf, type GridFuel, type GridMix } from './fuels';
+import { sumOf } from '../../../domain/util/sum';
+import { totalMwOf, type GridFuel, type GridMix } from '../../../domain/grid/fuels';
 import type { Reading, SeriesFuels } from './readings';
-import { sunHeight, type Place } from './sun';
-import { HOUR_MS, hourOf } from './time';
+import { sunHeight } from './sun';
+import { HOUR_MS, hourOf } from '../../../domain/grid/time';
+import type { Place } from '../../../domain/grid/coverage';
 
 /** The mean generation of one UTC hour. */
 export interface GridHour {
