@@ -5,12 +5,12 @@ import { useColorScheme } from 'react-native';
 import { GestureHandlerRootView } from 'react-native-gesture-handler';
 import { PaperProvider, Portal } from 'react-native-paper';
 import { SafeAreaProvider } from 'react-native-safe-area-context';
-import { Navigator } from './screens/navigation/Navigator';
+import { Navigator } from './screens/Navigator';
 import { DatasetGate } from './screens/setup/DatasetGate';
-import { AndroidKeyboardInset } from './screens/shared/AndroidKeyboardInset';
-import { Icon } from './screens/shared/Icon';
-import { ScreenBoundary } from './screens/shared/ScreenBoundary';
-import { ToastHost } from './screens/shared/Toast';
+import { AndroidKeyboardInset } from './screens/shared/ui/AndroidKeyboardInset';
+import { Icon } from './screens/shared/ui/Icon';
+import { ScreenBoundary } from './screens/shared/navigation/ScreenBoundary';
+import { ToastHost } from './screens/shared/navigation/Toast';
 import { ServicesContext, type Services } from './services/Services';
 import { fontAssets, themes, type IconName } from './theme';
 

@@ -5,7 +5,7 @@ import type { GridListEntry } from '../../../domain/grid/wire';
 import { repeatForDay, createSnapshot } from '../../../test/fixtures/grid';
 import { press, returnToForeground } from '../../../test/launchApp';
 import { openLiveGrid, createServicesWithGrids } from '../../../test/liveGrid';
-import { ListScreen } from '../../screens/shared/Screen';
+import { ListScreen } from '../../screens/shared/ui/Screen';
 
 const FRANCE = createSnapshot('FRA', [{ nuclear: 800, hydro: 100, gas: 100 }]);
 const GERMANY = createSnapshot('DEU');

@@ -8,9 +8,9 @@ import {
 } from '../../../domain/model/factors';
 import { parseDecimal } from '../../../domain/format/typedNumber';
 import { space, useAppTheme } from '../../theme';
-import { IconButton } from '../shared/Button';
-import { Muted } from '../shared/Muted';
-import { TextField } from '../shared/TextField';
+import { IconButton } from '../shared/ui/Button';
+import { Muted } from '../shared/ui/Muted';
+import { TextField } from '../shared/ui/TextField';
 
 const FIELDS: Record<
   FactorName,

@@ -5,11 +5,11 @@ import type { Estimate } from '../../../domain/saved/calculator';
 import { equivalentsOf, HOURS_PER_YEAR, T_PER_YEAR } from '../../../domain/emissions/emissions';
 import { formatCount, formatNumber } from '../../../domain/format/format';
 import { tabular } from '../../theme';
-import { Card, RowsCard } from '../shared/Card';
-import { IconTile } from '../shared/IconTile';
-import { ListRow } from '../shared/ListRow';
-import { Muted } from '../shared/Muted';
-import { Section } from '../shared/Section';
+import { Card, RowsCard } from '../shared/ui/Card';
+import { IconTile } from '../shared/ui/IconTile';
+import { ListRow } from '../shared/ui/ListRow';
+import { Muted } from '../shared/ui/Muted';
+import { Section } from '../shared/ui/Section';
 
 /** Null while a factor is not valid. */
 type Props = { estimate: Estimate | null };

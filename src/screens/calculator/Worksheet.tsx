@@ -13,9 +13,9 @@ import { refOf } from '../../../domain/saved/plantRefs';
 import { useCurrentYear } from '../../services/clock';
 import { useDataset } from '../../services/dataset/useDataset';
 import { space } from '../../theme';
-import { SaveSheet } from '../saved/SaveSheet';
-import { Button } from '../shared/Button';
-import { Note } from '../shared/Note';
+import { SaveSheet } from '../shared/saved/SaveSheet';
+import { Button } from '../shared/ui/Button';
+import { Note } from '../shared/ui/Note';
 import { FactorField } from './FactorField';
 import { Equivalents, Results } from './Results';
 

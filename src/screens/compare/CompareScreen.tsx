@@ -3,11 +3,11 @@ import { messageOf } from '../../../domain/util/errors';
 import { MIN_COMPARED, type Comparison } from '../../../domain/saved/items';
 import { useCompareSet } from '../../services/compareSet';
 import { useSavedActions, useSavedItem } from '../../services/saved/useSaved';
-import type { ScreenProps } from '../navigation/routes';
-import { ItemGone, ItemHeading } from '../saved/ItemPage';
-import { Button } from '../shared/Button';
-import { Screen } from '../shared/Screen';
-import { useClearToastOnMount, useToast } from '../shared/Toast';
+import type { ScreenProps } from '../shared/navigation/routes';
+import { ItemGone, ItemHeading } from '../shared/saved/ItemPage';
+import { Button } from '../shared/ui/Button';
+import { Screen } from '../shared/ui/Screen';
+import { useClearToastOnMount, useToast } from '../shared/navigation/Toast';
 import { SideBySide } from './SideBySide';
 
 export function CompareScreen({ route }: ScreenProps<'Compare'>): ReactElement {

@@ -10,12 +10,12 @@ import { getShortName } from '../../../domain/format/shortName';
 import { useCurrentYear } from '../../services/clock';
 import { useDataset } from '../../services/dataset/useDataset';
 import { hairline, makeStyles, space, useAppTheme } from '../../theme';
-import { useGoTo } from '../navigation/useGoTo';
-import { RowsCard } from '../shared/Card';
-import { FuelIcon } from '../shared/FuelIcon';
-import { Muted } from '../shared/Muted';
-import { RemoveButton } from '../shared/RemovableRows';
-import { Tappable } from '../shared/Tappable';
+import { useGoTo } from '../shared/navigation/useGoTo';
+import { RowsCard } from '../shared/ui/Card';
+import { FuelIcon } from '../shared/plant/FuelIcon';
+import { Muted } from '../shared/ui/Muted';
+import { RemoveButton } from '../shared/saved/RemovableRows';
+import { Tappable } from '../shared/ui/Tappable';
 
 /** Four of these fit a 320-point screen. With large text they grow, and the table scrolls sideways. */
 const MIN_COLUMN_WIDTH = 68;

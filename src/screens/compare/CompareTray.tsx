@@ -8,11 +8,11 @@ import { getShortName } from '../../../domain/format/shortName';
 import { useCompareSet } from '../../services/compareSet';
 import { useDataset } from '../../services/dataset/useDataset';
 import { column, makeStyles, space, useAppTheme } from '../../theme';
-import { useGoTo } from '../navigation/useGoTo';
-import { IconButton } from '../shared/Button';
-import { FuelIcon } from '../shared/FuelIcon';
-import { Tappable } from '../shared/Tappable';
-import { useToast } from '../shared/Toast';
+import { useGoTo } from '../shared/navigation/useGoTo';
+import { IconButton } from '../shared/ui/Button';
+import { FuelIcon } from '../shared/plant/FuelIcon';
+import { Tappable } from '../shared/ui/Tappable';
+import { useToast } from '../shared/navigation/Toast';
 
 /** Keeps the Compare set in sight above the tab bar. */
 export function CompareTray(): ReactElement | null {

@@ -11,17 +11,17 @@ import { useCurrentYear } from '../../services/clock';
 import type { CompareSet } from '../../services/compareSet';
 import { useDataset } from '../../services/dataset/useDataset';
 import { space } from '../../theme';
-import { SaveSheet } from '../saved/SaveSheet';
-import { ActionTile, ActionTiles } from '../shared/ActionTiles';
-import { AddPlantsSheet } from '../shared/AddPlantsSheet';
-import { RowsCard } from '../shared/Card';
-import { EmptyState } from '../shared/EmptyState';
-import { Muted } from '../shared/Muted';
-import { MissingPlantRow, RemovablePlantRow } from '../shared/RemovableRows';
-import { useToast } from '../shared/Toast';
-import { useCsvExport } from '../shared/useCsvExport';
-import { ComparisonCard } from '../summaryCard/ComparisonCard';
-import { ShareSheet } from '../summaryCard/ShareSheet';
+import { SaveSheet } from '../shared/saved/SaveSheet';
+import { ActionTile, ActionTiles } from '../shared/ui/ActionTiles';
+import { AddPlantsSheet } from '../shared/saved/AddPlantsSheet';
+import { RowsCard } from '../shared/ui/Card';
+import { EmptyState } from '../shared/ui/EmptyState';
+import { Muted } from '../shared/ui/Muted';
+import { MissingPlantRow, RemovablePlantRow } from '../shared/saved/RemovableRows';
+import { useToast } from '../shared/navigation/Toast';
+import { useCsvExport } from '../shared/share/useCsvExport';
+import { ComparisonCard } from './ComparisonCard';
+import { ShareSheet } from '../shared/share/ShareSheet';
 import { CompareTable } from './CompareTable';
 
 interface SideBySideProps extends CompareSet {

@@ -1,8 +1,8 @@
 import type { ReactElement } from 'react';
 import { hasLiveGrid } from '../../../domain/grid/coverage';
 import type { Country } from '../../../domain/rankings/countries';
-import { useGoTo } from '../navigation/useGoTo';
-import { ActionTile, ActionTiles } from '../shared/ActionTiles';
+import { useGoTo } from '../shared/navigation/useGoTo';
+import { ActionTile, ActionTiles } from '../shared/ui/ActionTiles';
 
 export function CountryLinks({ country }: { country: Country }): ReactElement {
   const goTo = useGoTo();

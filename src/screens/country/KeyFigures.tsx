@@ -3,10 +3,10 @@ import { formatCo2, formatNumber, formatPct, formatPower } from '../../../domain
 import { conflictingCo2 } from '../../../domain/rankings/caveats';
 import { formatCo2PerKwh, type Country } from '../../../domain/rankings/countries';
 import { coverageOf, generationSharesOf } from '../../../domain/rankings/national';
-import { RowsCard } from '../shared/Card';
-import { Fact } from '../shared/Fact';
+import { RowsCard } from '../shared/ui/Card';
+import { Fact } from '../shared/ui/Fact';
 import { CaveatNote } from '../shared/rankings/Caveats';
-import { Section } from '../shared/Section';
+import { Section } from '../shared/ui/Section';
 
 export function KeyFigures({ country }: { country: Country }): ReactElement {
   const coverage = coverageOf(country);

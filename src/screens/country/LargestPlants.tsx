@@ -3,9 +3,9 @@ import { formatMw } from '../../../domain/format/format';
 import { FUEL_PROFILES } from '../../../domain/model/fuels';
 import { largestPlantsIn } from '../../../domain/rankings/leaderboards';
 import { useDataset } from '../../services/dataset/useDataset';
-import { RowsCard } from '../shared/Card';
-import { PlantRow } from '../shared/PlantRow';
-import { Section } from '../shared/Section';
+import { RowsCard } from '../shared/ui/Card';
+import { PlantRow } from '../shared/plant/PlantRow';
+import { Section } from '../shared/ui/Section';
 
 export function LargestPlants({ countryCode }: { countryCode: string }): ReactElement {
   const plants = largestPlantsIn(useDataset(), countryCode);

@@ -5,11 +5,11 @@ import type { GridDay } from '../../../domain/grid/day';
 import { HOUR_MS } from '../../../domain/grid/time';
 import type { WallClock } from '../../../domain/grid/wallClock';
 import { space, useAppTheme } from '../../theme';
-import { IntensityTile } from '../liveGrid/Intensity';
-import { RowsCard } from '../shared/Card';
-import { ListRow } from '../shared/ListRow';
-import { Muted } from '../shared/Muted';
-import { Section } from '../shared/Section';
+import { IntensityTile } from '../shared/grid/Intensity';
+import { RowsCard } from '../shared/ui/Card';
+import { ListRow } from '../shared/ui/ListRow';
+import { Muted } from '../shared/ui/Muted';
+import { Section } from '../shared/ui/Section';
 
 interface CleanestHourProps {
   day: GridDay;

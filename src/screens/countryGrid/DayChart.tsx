@@ -5,10 +5,10 @@ import { GRID_FUEL_PROFILES, type GridFuel } from '../../../domain/grid/fuels';
 import type { WallClock } from '../../../domain/grid/wallClock';
 import { useAppTheme } from '../../theme';
 import { gridFuelColor } from '../../theme/gridColors';
-import { Card } from '../shared/Card';
+import { Card } from '../shared/ui/Card';
 import { AreaChart } from '../shared/charts/AreaChart';
-import { Muted } from '../shared/Muted';
-import { Section } from '../shared/Section';
+import { Muted } from '../shared/ui/Muted';
+import { Section } from '../shared/ui/Section';
 
 /** A layer's swings bend all those above it, so steady fuels lie lowest and the weather's on top. */
 const LAYERS: Partial<Record<GridFuel, number>> = {

@@ -6,12 +6,12 @@ import { GRID_FUEL_PROFILES } from '../../../domain/grid/fuels';
 import type { WallClock } from '../../../domain/grid/wallClock';
 import type { GridSnapshot } from '../../../domain/grid/wire';
 import { useDataset } from '../../services/dataset/useDataset';
-import { useGoTo } from '../navigation/useGoTo';
-import { Button } from '../shared/Button';
-import { RowsCard } from '../shared/Card';
-import { Fact } from '../shared/Fact';
-import { Note } from '../shared/Note';
-import { Section } from '../shared/Section';
+import { useGoTo } from '../shared/navigation/useGoTo';
+import { Button } from '../shared/ui/Button';
+import { RowsCard } from '../shared/ui/Card';
+import { Fact } from '../shared/ui/Fact';
+import { Note } from '../shared/ui/Note';
+import { Section } from '../shared/ui/Section';
 
 interface GridSourceProps {
   snapshot: GridSnapshot;

@@ -9,11 +9,11 @@ import type { GridSnapshot } from '../../../domain/grid/wire';
 import { useNowMs } from '../../services/clock';
 import type { Live } from '../../services/grid/useGrid';
 import { space } from '../../theme';
-import { Cautions } from '../liveGrid/Cautions';
-import { LiveNotes } from '../liveGrid/LiveStatus';
-import { Card } from '../shared/Card';
-import { Figures } from '../shared/Figures';
-import { Muted } from '../shared/Muted';
+import { Cautions } from '../shared/grid/Cautions';
+import { LiveNotes } from '../shared/grid/LiveStatus';
+import { Card } from '../shared/ui/Card';
+import { Figures } from '../shared/ui/Figures';
+import { Muted } from '../shared/ui/Muted';
 
 interface HeadlineProps {
   snapshot: GridSnapshot;

@@ -6,11 +6,11 @@ import type { WallClock } from '../../../domain/grid/wallClock';
 import type { GridSnapshot } from '../../../domain/grid/wire';
 import { useAppTheme } from '../../theme';
 import { gridFuelColor } from '../../theme/gridColors';
-import { ProportionBar } from '../shared/Bars';
-import { RowsCard } from '../shared/Card';
-import { FuelIcon } from '../shared/FuelIcon';
-import { ListRow } from '../shared/ListRow';
-import { Section } from '../shared/Section';
+import { ProportionBar } from '../shared/ui/Bars';
+import { RowsCard } from '../shared/ui/Card';
+import { FuelIcon } from '../shared/plant/FuelIcon';
+import { ListRow } from '../shared/ui/ListRow';
+import { Section } from '../shared/ui/Section';
 
 interface OutputByFuelProps {
   snapshot: GridSnapshot;

@@ -1,6 +1,6 @@
 import { useState, type ReactElement } from 'react';
 import { ListIntro } from '../shared/rankings/ListIntro';
-import { Segments } from '../shared/Segments';
+import { Segments } from '../shared/ui/Segments';
 import { CountryBoard } from './CountryBoard';
 import { PlantBoard } from './PlantBoard';
 

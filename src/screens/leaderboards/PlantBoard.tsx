@@ -9,12 +9,12 @@ import { getShortName } from '../../../domain/format/shortName';
 import { useCurrentYear } from '../../services/clock';
 import { useDataset } from '../../services/dataset/useDataset';
 import { useAppTheme } from '../../theme';
-import { ProportionBar } from '../shared/Bars';
-import { EmptyState } from '../shared/EmptyState';
-import { HeaderExport } from '../shared/HeaderExport';
-import { PlantRow } from '../shared/PlantRow';
+import { ProportionBar } from '../shared/ui/Bars';
+import { EmptyState } from '../shared/ui/EmptyState';
+import { HeaderExport } from '../shared/share/HeaderExport';
+import { PlantRow } from '../shared/plant/PlantRow';
 import { ListHeading } from '../shared/rankings/ListIntro';
-import { ListScreen } from '../shared/Screen';
+import { ListScreen } from '../shared/ui/Screen';
 
 const BOARDS = {
   largest: {

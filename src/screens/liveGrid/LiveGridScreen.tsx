@@ -5,15 +5,15 @@ import { listGrids, type GridOrder } from '../../../domain/grid/list';
 import { useNowMs } from '../../services/clock';
 import { useGridList } from '../../services/grid/useGrid';
 import { space } from '../../theme';
-import { EmptyState } from '../shared/EmptyState';
-import { Muted } from '../shared/Muted';
-import { ListScreen, Screen } from '../shared/Screen';
-import { SearchField } from '../shared/SearchField';
-import { Segments } from '../shared/Segments';
+import { EmptyState } from '../shared/ui/EmptyState';
+import { Muted } from '../shared/ui/Muted';
+import { ListScreen, Screen } from '../shared/ui/Screen';
+import { SearchField } from '../shared/ui/SearchField';
+import { Segments } from '../shared/ui/Segments';
 import { GridRow } from './GridRow';
-import { IntensityScale } from './Intensity';
-import { LiveNotes, NoLiveData } from './LiveStatus';
-import { useLiveControls } from './useLiveControls';
+import { IntensityScale } from '../shared/grid/Intensity';
+import { LiveNotes, NoLiveData } from '../shared/grid/LiveStatus';
+import { useLiveControls } from '../shared/grid/useLiveControls';
 
 const ORDERS: { value: GridOrder; label: string }[] = [
   { value: 'name', label: 'A–Z' },

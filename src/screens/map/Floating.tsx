@@ -1,7 +1,7 @@
 import type { ReactElement } from 'react';
 import { View, type ViewProps } from 'react-native';
 import { hairline, makeStyles, radius, useAppTheme, type IconName } from '../../theme';
-import { IconButton } from '../shared/Button';
+import { IconButton } from '../shared/ui/Button';
 
 /** A surface that floats over the map. */
 export function Floating({

@@ -5,11 +5,11 @@ import { DEFAULT_FILTER } from '../../../domain/query/filter';
 import { formatCount, formatPower } from '../../../domain/format/format';
 import { useSession } from '../../services/session';
 import { space } from '../../theme';
-import { FuelMixBar } from '../shared/Bars';
-import { Button } from '../shared/Button';
-import { Muted } from '../shared/Muted';
+import { Button } from '../shared/ui/Button';
+import { Muted } from '../shared/ui/Muted';
 import { Floating } from './Floating';
 import { useFilteredRows, useFilteredTotals } from './useFiltered';
+import { FuelMixBar } from '../shared/plant/FuelMixBar';
 
 /** What the filter comes to, and the way to its table. */
 export function MapSummary({ onShowTable }: { onShowTable(): void }): ReactElement {

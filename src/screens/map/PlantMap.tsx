@@ -8,7 +8,7 @@ import { useMapPalette } from '../../services/map/useMapPalette';
 import { useServices } from '../../services/Services';
 import { useSession } from '../../services/session';
 import { makeStyles } from '../../theme';
-import { EmptyState } from '../shared/EmptyState';
+import { EmptyState } from '../shared/ui/EmptyState';
 import type { MapFocus } from './useMapFocus';
 
 /** The filtered plants on the map, or a notice where the map cannot be drawn. */

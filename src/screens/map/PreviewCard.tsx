@@ -7,14 +7,14 @@ import type { Plant } from '../../../domain/model/plant';
 import { fuelAndPlaceOf } from '../../../domain/format/plantWords';
 import { useDataset } from '../../services/dataset/useDataset';
 import { space, TOUCH_TARGET, useAppTheme } from '../../theme';
-import { useGoTo } from '../navigation/useGoTo';
-import { StatusBadge } from '../shared/Badge';
-import { IconButton } from '../shared/Button';
-import { FuelIcon } from '../shared/FuelIcon';
-import { Icon } from '../shared/Icon';
-import { Muted } from '../shared/Muted';
-import { Tappable } from '../shared/Tappable';
+import { useGoTo } from '../shared/navigation/useGoTo';
+import { IconButton } from '../shared/ui/Button';
+import { FuelIcon } from '../shared/plant/FuelIcon';
+import { Icon } from '../shared/ui/Icon';
+import { Muted } from '../shared/ui/Muted';
+import { Tappable } from '../shared/ui/Tappable';
 import { Floating } from './Floating';
+import { StatusBadge } from '../shared/plant/StatusBadge';
 
 /** The selected plant in brief. The whole card leads to its profile. */
 export function PreviewCard({ row, onClose }: { row: number; onClose(): void }): ReactElement {

@@ -2,10 +2,10 @@ import { useMemo, useState, type ReactElement } from 'react';
 import { holdingsTable } from '../../../domain/owners/holdingsTable';
 import { filterOf, type Portfolio } from '../../../domain/owners/portfolio';
 import { useDataset } from '../../services/dataset/useDataset';
-import { useGoTo } from '../navigation/useGoTo';
-import { ActionTile, ActionTiles } from '../shared/ActionTiles';
-import { SaveToListSheet } from '../shared/SaveToListSheet';
-import { useCsvExport } from '../shared/useCsvExport';
+import { useGoTo } from '../shared/navigation/useGoTo';
+import { ActionTile, ActionTiles } from '../shared/ui/ActionTiles';
+import { SaveToListSheet } from '../shared/saved/SaveToListSheet';
+import { useCsvExport } from '../shared/share/useCsvExport';
 
 export function OwnerActions({ portfolio }: { portfolio: Portfolio }): ReactElement {
   const { name, holdings } = portfolio;

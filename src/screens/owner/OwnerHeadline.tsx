@@ -4,10 +4,10 @@ import { Text } from 'react-native-paper';
 import { co2, formatCount, formatPower, power } from '../../../domain/format/format';
 import type { Portfolio } from '../../../domain/owners/portfolio';
 import { space } from '../../theme';
-import { RowsCard } from '../shared/Card';
-import { Figures } from '../shared/Figures';
-import { Muted } from '../shared/Muted';
-import { Note } from '../shared/Note';
+import { RowsCard } from '../shared/ui/Card';
+import { Figures } from '../shared/ui/Figures';
+import { Muted } from '../shared/ui/Muted';
+import { Note } from '../shared/ui/Note';
 
 export function OwnerHeadline({ portfolio }: { portfolio: Portfolio }): ReactElement {
   const { name, whole, byShare, withoutShare } = portfolio;

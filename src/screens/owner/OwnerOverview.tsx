@@ -3,14 +3,14 @@ import { formatCo2, formatCount, formatPower } from '../../../domain/format/form
 import { namesakesOf } from '../../../domain/owners/namesakes';
 import { filterOf, type Portfolio } from '../../../domain/owners/portfolio';
 import { useDataset } from '../../services/dataset/useDataset';
-import { useGoTo } from '../navigation/useGoTo';
-import { FuelMixBar } from '../shared/Bars';
-import { RowsCard } from '../shared/Card';
-import { CapacityByFuel } from '../shared/charts/CapacityByFuel';
-import { Chip, Chips } from '../shared/Chip';
-import { ListRow } from '../shared/ListRow';
-import { Muted } from '../shared/Muted';
-import { Section } from '../shared/Section';
+import { useGoTo } from '../shared/navigation/useGoTo';
+import { RowsCard } from '../shared/ui/Card';
+import { CapacityByFuel } from '../shared/rankings/CapacityByFuel';
+import { Chip, Chips } from '../shared/ui/Chip';
+import { ListRow } from '../shared/ui/ListRow';
+import { Muted } from '../shared/ui/Muted';
+import { Section } from '../shared/ui/Section';
+import { FuelMixBar } from '../shared/plant/FuelMixBar';
 
 export function OwnerOverview({ portfolio }: { portfolio: Portfolio }): ReactElement {
   const { name, whole, countries } = portfolio;

@@ -5,12 +5,12 @@ import { MAX_COMPARED } from '../../../domain/saved/items';
 import { isAmong, withPlants } from '../../../domain/saved/plantRefs';
 import { useCompareSet } from '../../services/compareSet';
 import { useDataset } from '../../services/dataset/useDataset';
-import { useGoTo } from '../navigation/useGoTo';
-import { ActionTile, ActionTiles } from '../shared/ActionTiles';
-import { SaveToListSheet } from '../shared/SaveToListSheet';
-import { useToast } from '../shared/Toast';
-import { PlantCard } from '../summaryCard/PlantCard';
-import { ShareSheet } from '../summaryCard/ShareSheet';
+import { useGoTo } from '../shared/navigation/useGoTo';
+import { ActionTile, ActionTiles } from '../shared/ui/ActionTiles';
+import { SaveToListSheet } from '../shared/saved/SaveToListSheet';
+import { useToast } from '../shared/navigation/Toast';
+import { PlantCard } from '../shared/plant/PlantCard';
+import { ShareSheet } from '../shared/share/ShareSheet';
 
 export function PlantActions({ plant }: { plant: Plant }): ReactElement {
   const dataset = useDataset();

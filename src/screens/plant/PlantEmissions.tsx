@@ -11,10 +11,10 @@ import { formatCo2, formatCo2Range, formatNumber } from '../../../domain/format/
 import type { Plant } from '../../../domain/model/plant';
 import { useCurrentYear } from '../../services/clock';
 import { useDataset } from '../../services/dataset/useDataset';
-import { RowsCard } from '../shared/Card';
-import { Fact } from '../shared/Fact';
-import { Note } from '../shared/Note';
-import { Section } from '../shared/Section';
+import { RowsCard } from '../shared/ui/Card';
+import { Fact } from '../shared/ui/Fact';
+import { Note } from '../shared/ui/Note';
+import { Section } from '../shared/ui/Section';
 
 /** Names the eGRID edition, and so the year, that the plant's CO₂ was reported in, if it was. */
 function describeReport({ sources }: Dataset, { factors }: Plant): string | undefined {

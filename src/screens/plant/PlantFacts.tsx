@@ -3,10 +3,10 @@ import { findCountry } from '../../../domain/dataset/dataset';
 import { formatCoordinates, formatMw, formatPct } from '../../../domain/format/format';
 import type { Plant, Stake } from '../../../domain/model/plant';
 import { useDataset } from '../../services/dataset/useDataset';
-import { useGoTo } from '../navigation/useGoTo';
-import { RowsCard } from '../shared/Card';
-import { Fact } from '../shared/Fact';
-import { Section } from '../shared/Section';
+import { useGoTo } from '../shared/navigation/useGoTo';
+import { RowsCard } from '../shared/ui/Card';
+import { Fact } from '../shared/ui/Fact';
+import { Section } from '../shared/ui/Section';
 
 export function PlantFacts({ plant }: { plant: Plant }): ReactElement {
   const goTo = useGoTo();

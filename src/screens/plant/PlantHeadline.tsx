@@ -8,10 +8,10 @@ import { fuelAndPlaceOf } from '../../../domain/format/plantWords';
 import { useCurrentYear } from '../../services/clock';
 import { useDataset } from '../../services/dataset/useDataset';
 import { space } from '../../theme';
-import { StatusBadge } from '../shared/Badge';
-import { Figures, type Figure } from '../shared/Figures';
-import { FuelIcon } from '../shared/FuelIcon';
-import { Muted } from '../shared/Muted';
+import { Figures, type Figure } from '../shared/ui/Figures';
+import { FuelIcon } from '../shared/plant/FuelIcon';
+import { Muted } from '../shared/ui/Muted';
+import { StatusBadge } from '../shared/plant/StatusBadge';
 
 function figuresOf(plant: Plant, currentYear: number): Figure[] {
   const annualT = currentAnnualCo2T(plant);

@@ -8,9 +8,9 @@ import {
   formatYearsRemaining,
 } from '../../../domain/timeline/retirement';
 import { useCurrentYear } from '../../services/clock';
-import { RowsCard } from '../shared/Card';
-import { Fact } from '../shared/Fact';
-import { Section } from '../shared/Section';
+import { RowsCard } from '../shared/ui/Card';
+import { Fact } from '../shared/ui/Fact';
+import { Section } from '../shared/ui/Section';
 
 export function PlantRetirement({ plant }: { plant: Plant }): ReactElement {
   const currentYear = useCurrentYear();

@@ -1,11 +1,11 @@
 import type { ReactElement } from 'react';
 import { usePlant } from '../../services/dataset/useDataset';
-import type { ScreenProps } from '../navigation/routes';
-import { useGoTo } from '../navigation/useGoTo';
-import { EmptyState } from '../shared/EmptyState';
-import { MiniMap } from '../shared/MiniMap';
-import { PLANT_GONE } from '../shared/RemovableRows';
-import { Screen } from '../shared/Screen';
+import type { ScreenProps } from '../shared/navigation/routes';
+import { useGoTo } from '../shared/navigation/useGoTo';
+import { EmptyState } from '../shared/ui/EmptyState';
+import { MiniMap } from '../shared/plant/MiniMap';
+import { PLANT_GONE } from '../shared/saved/RemovableRows';
+import { Screen } from '../shared/ui/Screen';
 import { PlantActions } from './PlantActions';
 import { PlantEmissions } from './PlantEmissions';
 import { PlantFacts } from './PlantFacts';

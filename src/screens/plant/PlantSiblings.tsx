@@ -2,9 +2,9 @@ import type { ReactElement } from 'react';
 import { findPlant } from '../../../domain/dataset/dataset';
 import type { Plant } from '../../../domain/model/plant';
 import { useDataset } from '../../services/dataset/useDataset';
-import { RowsCard } from '../shared/Card';
-import { PlantRow } from '../shared/PlantRow';
-import { Section } from '../shared/Section';
+import { RowsCard } from '../shared/ui/Card';
+import { PlantRow } from '../shared/plant/PlantRow';
+import { Section } from '../shared/ui/Section';
 
 export function PlantSiblings({ plant }: { plant: Plant }): ReactElement | null {
   const dataset = useDataset();

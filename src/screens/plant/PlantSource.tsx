@@ -2,11 +2,11 @@ import type { ReactElement } from 'react';
 import { sourceOf } from '../../../domain/dataset/dataset';
 import type { Plant } from '../../../domain/model/plant';
 import { useDataset } from '../../services/dataset/useDataset';
-import { useGoTo } from '../navigation/useGoTo';
-import { Button } from '../shared/Button';
-import { RowsCard } from '../shared/Card';
-import { Section } from '../shared/Section';
-import { SourceRow } from '../shared/SourceRow';
+import { useGoTo } from '../shared/navigation/useGoTo';
+import { Button } from '../shared/ui/Button';
+import { RowsCard } from '../shared/ui/Card';
+import { Section } from '../shared/ui/Section';
+import { SourceRow } from '../shared/share/SourceRow';
 
 export function PlantSource({ plant }: { plant: Plant }): ReactElement {
   const goTo = useGoTo();

@@ -1,10 +1,10 @@
 import { useState, type ReactElement } from 'react';
 import { formatMw } from '../../../domain/format/format';
 import { STATUS_LABELS, STATUSES, type Plant, type Unit } from '../../../domain/model/plant';
-import { Button } from '../shared/Button';
-import { RowsCard } from '../shared/Card';
-import { ListRow } from '../shared/ListRow';
-import { Section } from '../shared/Section';
+import { Button } from '../shared/ui/Button';
+import { RowsCard } from '../shared/ui/Card';
+import { ListRow } from '../shared/ui/ListRow';
+import { Section } from '../shared/ui/Section';
 
 const SHOWN_AT_FIRST = 6;
 

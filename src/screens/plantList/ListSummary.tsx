@@ -9,15 +9,15 @@ import { totalsOfLocated, type Located } from '../../../domain/saved/plantRefs';
 import type { Totals } from '../../../domain/query/totals';
 import { useDataset } from '../../services/dataset/useDataset';
 import { space } from '../../theme';
-import { useGoTo } from '../navigation/useGoTo';
-import { ItemHeading } from '../saved/ItemPage';
-import { ActionTile, ActionTiles } from '../shared/ActionTiles';
-import { FuelMixBar } from '../shared/Bars';
-import { Card } from '../shared/Card';
-import { Figures } from '../shared/Figures';
-import { FuelIcon } from '../shared/FuelIcon';
-import { Muted } from '../shared/Muted';
-import { useCsvExport } from '../shared/useCsvExport';
+import { useGoTo } from '../shared/navigation/useGoTo';
+import { ItemHeading } from '../shared/saved/ItemPage';
+import { ActionTile, ActionTiles } from '../shared/ui/ActionTiles';
+import { Card } from '../shared/ui/Card';
+import { Figures } from '../shared/ui/Figures';
+import { FuelIcon } from '../shared/plant/FuelIcon';
+import { Muted } from '../shared/ui/Muted';
+import { useCsvExport } from '../shared/share/useCsvExport';
+import { FuelMixBar } from '../shared/plant/FuelMixBar';
 
 interface ListSummaryProps {
   list: PlantList;

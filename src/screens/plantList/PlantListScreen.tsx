@@ -5,13 +5,13 @@ import { locate, withoutPlant, withPlants } from '../../../domain/saved/plantRef
 import { sortRows } from '../../../domain/query/sort';
 import { useDataset } from '../../services/dataset/useDataset';
 import { useSavedActions, useSavedItem } from '../../services/saved/useSaved';
-import type { ScreenProps } from '../navigation/routes';
-import { ItemGone, ItemHeading } from '../saved/ItemPage';
-import { useUndoable } from '../saved/useUndoable';
-import { AddPlantsSheet } from '../shared/AddPlantsSheet';
-import { EmptyState } from '../shared/EmptyState';
-import { MissingPlantRow, RemovablePlantRow } from '../shared/RemovableRows';
-import { ListScreen, Screen } from '../shared/Screen';
+import type { ScreenProps } from '../shared/navigation/routes';
+import { ItemGone, ItemHeading } from '../shared/saved/ItemPage';
+import { useUndoable } from '../shared/saved/useUndoable';
+import { AddPlantsSheet } from '../shared/saved/AddPlantsSheet';
+import { EmptyState } from '../shared/ui/EmptyState';
+import { MissingPlantRow, RemovablePlantRow } from '../shared/saved/RemovableRows';
+import { ListScreen, Screen } from '../shared/ui/Screen';
 import { ListSummary } from './ListSummary';
 
 export function PlantListScreen({ route }: ScreenProps<'PlantList'>): ReactElement {

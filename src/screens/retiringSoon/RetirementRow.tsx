@@ -5,8 +5,8 @@ import { fuelAndPlaceOf } from '../../../domain/format/plantWords';
 import type { Retirement, RetirementQuery } from '../../../domain/rankings/retiringSoon';
 import { formatYearsRemaining } from '../../../domain/timeline/retirement';
 import { useDataset } from '../../services/dataset/useDataset';
-import { Badge } from '../shared/Badge';
-import { PlantRow } from '../shared/PlantRow';
+import { Badge } from '../shared/ui/Badge';
+import { PlantRow } from '../shared/plant/PlantRow';
 
 interface RetirementRowProps {
   retirement: Retirement;

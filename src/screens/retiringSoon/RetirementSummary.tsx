@@ -2,9 +2,9 @@ import type { ReactElement } from 'react';
 import { formatNumber, formatPower, power } from '../../../domain/format/format';
 import type { RetirementQuery, Retirements } from '../../../domain/rankings/retiringSoon';
 import { MAX_YEARS_PAST } from '../../../domain/timeline/retirement';
-import { Card } from '../shared/Card';
-import { Figures } from '../shared/Figures';
-import { Muted } from '../shared/Muted';
+import { Card } from '../shared/ui/Card';
+import { Figures } from '../shared/ui/Figures';
+import { Muted } from '../shared/ui/Muted';
 
 interface RetirementSummaryProps {
   query: RetirementQuery;

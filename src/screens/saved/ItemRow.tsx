@@ -5,13 +5,13 @@ import type { SavedItem } from '../../../domain/saved/items';
 import { totalsOfLocated, type Located } from '../../../domain/saved/plantRefs';
 import { getShortName } from '../../../domain/format/shortName';
 import { useDataset } from '../../services/dataset/useDataset';
-import { useGoTo, type GoTo } from '../navigation/useGoTo';
-import { Badge } from '../shared/Badge';
-import { FuelMixBar } from '../shared/Bars';
-import { IconTile } from '../shared/IconTile';
-import { ListRow, type ListRowProps } from '../shared/ListRow';
-import { PLANT_GONE } from '../shared/RemovableRows';
-import { ItemButton } from './ItemSheet';
+import { useGoTo, type GoTo } from '../shared/navigation/useGoTo';
+import { Badge } from '../shared/ui/Badge';
+import { IconTile } from '../shared/ui/IconTile';
+import { ListRow, type ListRowProps } from '../shared/ui/ListRow';
+import { PLANT_GONE } from '../shared/saved/RemovableRows';
+import { ItemButton } from '../shared/saved/ItemSheet';
+import { FuelMixBar } from '../shared/plant/FuelMixBar';
 
 interface ItemRowProps {
   item: SavedItem;

@@ -2,7 +2,7 @@ import type { ReactElement } from 'react';
 import { formatCount } from '../../../domain/format/format';
 import type { Unreadable } from '../../../domain/saved/record';
 import { useSaved } from '../../services/saved/useSaved';
-import { Note } from '../shared/Note';
+import { Note } from '../shared/ui/Note';
 
 const REASONS: Record<Unreadable, string> = {
   newer: 'can only be opened by a newer version of Wattglobe. Update the app.',

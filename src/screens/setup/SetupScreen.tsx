@@ -5,12 +5,12 @@ import { SafeAreaView } from 'react-native-safe-area-context';
 import type { DatasetActivity } from '../../services/dataset/datasetStore';
 import { useDatasetState } from '../../services/dataset/useDataset';
 import { space, tabular } from '../../theme';
-import { EmptyState } from '../shared/EmptyState';
-import { Logo } from '../shared/Logo';
-import { Muted } from '../shared/Muted';
-import { Note } from '../shared/Note';
-import { DownloadProgress } from './DownloadProgress';
-import { UPDATE_MESSAGES } from './updateMessages';
+import { EmptyState } from '../shared/ui/EmptyState';
+import { Logo } from '../shared/ui/Logo';
+import { Muted } from '../shared/ui/Muted';
+import { Note } from '../shared/ui/Note';
+import { DownloadProgress } from '../shared/ui/DownloadProgress';
+import { UPDATE_MESSAGES } from '../../services/dataset/updateMessages';
 
 /** What the app shows until it has a dataset. */
 export function SetupScreen(): ReactElement {

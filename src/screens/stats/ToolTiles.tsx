@@ -2,10 +2,10 @@ import type { ReactElement } from 'react';
 import { useWindowDimensions, View } from 'react-native';
 import { Text } from 'react-native-paper';
 import { hairline, makeStyles, radius, space } from '../../theme';
-import { useGoTo } from '../navigation/useGoTo';
-import { IconTile } from '../shared/IconTile';
-import { Muted } from '../shared/Muted';
-import { Tappable } from '../shared/Tappable';
+import { useGoTo } from '../shared/navigation/useGoTo';
+import { IconTile } from '../shared/ui/IconTile';
+import { Muted } from '../shared/ui/Muted';
+import { Tappable } from '../shared/ui/Tappable';
 
 const TOOLS = [
   { route: 'Transition', title: 'Transition', text: 'Scores and coal', icon: 'sprout-outline' },

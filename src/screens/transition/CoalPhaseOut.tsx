@@ -5,15 +5,15 @@ import { toggled } from '../../../domain/util/toggled';
 import { useCurrentYear } from '../../services/clock';
 import { useDataset } from '../../services/dataset/useDataset';
 import { useAppTheme } from '../../theme';
-import { useGoTo } from '../navigation/useGoTo';
-import { ProportionBar } from '../shared/Bars';
+import { useGoTo } from '../shared/navigation/useGoTo';
+import { ProportionBar } from '../shared/ui/Bars';
 import { powerFormatFor } from '../shared/charts/scales';
-import { Chip, Chips } from '../shared/Chip';
-import { HeaderExport } from '../shared/HeaderExport';
+import { Chip, Chips } from '../shared/ui/Chip';
+import { HeaderExport } from '../shared/share/HeaderExport';
 import { CoalPanel } from '../shared/rankings/CoalPanel';
 import { ListHeading, ListIntro } from '../shared/rankings/ListIntro';
-import { ListScreen } from '../shared/Screen';
-import { Section } from '../shared/Section';
+import { ListScreen } from '../shared/ui/Screen';
+import { Section } from '../shared/ui/Section';
 import { OpeningRow } from './OpeningRow';
 
 export function CoalPhaseOut(): ReactElement {

@@ -3,10 +3,10 @@ import { StyleSheet, View } from 'react-native';
 import { Text } from 'react-native-paper';
 import type { Country } from '../../../domain/rankings/countries';
 import { radius, space, tabular, TOUCH_TARGET, useAppTheme } from '../../theme';
-import { useGoTo } from '../navigation/useGoTo';
-import { Icon } from '../shared/Icon';
-import { ListRow, type ListRowProps } from '../shared/ListRow';
-import { Tappable } from '../shared/Tappable';
+import { useGoTo } from '../shared/navigation/useGoTo';
+import { Icon } from '../shared/ui/Icon';
+import { ListRow, type ListRowProps } from '../shared/ui/ListRow';
+import { Tappable } from '../shared/ui/Tappable';
 
 interface OpeningRowProps extends Pick<ListRowProps, 'rank' | 'subtitle' | 'children'> {
   country: Country;

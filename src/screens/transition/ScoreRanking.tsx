@@ -8,13 +8,13 @@ import { matchCountries } from '../../../domain/search/countries';
 import { toggled } from '../../../domain/util/toggled';
 import { useCurrentYear } from '../../services/clock';
 import { useDataset } from '../../services/dataset/useDataset';
-import { EmptyState } from '../shared/EmptyState';
-import { HeaderExport } from '../shared/HeaderExport';
+import { EmptyState } from '../shared/ui/EmptyState';
+import { HeaderExport } from '../shared/share/HeaderExport';
 import { CaveatBadges } from '../shared/rankings/Caveats';
 import { ListHeading } from '../shared/rankings/ListIntro';
 import { formatScore, ScoreBar, ScoreParts } from '../shared/rankings/ScoreParts';
-import { ListScreen } from '../shared/Screen';
-import { SearchField } from '../shared/SearchField';
+import { ListScreen } from '../shared/ui/Screen';
+import { SearchField } from '../shared/ui/SearchField';
 import { OpeningRow } from './OpeningRow';
 
 export function ScoreRanking(): ReactElement {

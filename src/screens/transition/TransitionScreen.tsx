@@ -2,11 +2,11 @@ import { useState, type ReactElement } from 'react';
 import { worldTrendByDecade, worldTrendByYear } from '../../../domain/rankings/trend';
 import { useCurrentYear } from '../../services/clock';
 import { useDataset } from '../../services/dataset/useDataset';
-import { Note } from '../shared/Note';
+import { Note } from '../shared/ui/Note';
 import { ListIntro } from '../shared/rankings/ListIntro';
 import { TrendChart } from '../shared/rankings/TrendChart';
-import { Screen } from '../shared/Screen';
-import { Segments } from '../shared/Segments';
+import { Screen } from '../shared/ui/Screen';
+import { Segments } from '../shared/ui/Segments';
 import { CoalPhaseOut } from './CoalPhaseOut';
 import { ScoreRanking } from './ScoreRanking';
 

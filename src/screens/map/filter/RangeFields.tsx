@@ -2,7 +2,7 @@ import { useRef, useState, type ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import type { Range } from '../../../../domain/query/filter';
 import { space } from '../../../theme';
-import { TextField } from '../../shared/TextField';
+import { TextField } from '../../shared/ui/TextField';
 import type { RangeRule } from './rangeRules';
 
 interface RangeProps {

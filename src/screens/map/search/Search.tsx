@@ -1,8 +1,8 @@
 import { useRef, useState, type ReactElement, type ReactNode } from 'react';
 import { View, type TextInput, type ViewProps } from 'react-native';
 import { column, makeStyles, space } from '../../../theme';
-import { Button } from '../../shared/Button';
-import { SearchField } from '../../shared/SearchField';
+import { Button } from '../../shared/ui/Button';
+import { SearchField } from '../../shared/ui/SearchField';
 import { Floating } from '../Floating';
 import { useBackButton } from '../useBackButton';
 import { SearchResults } from './SearchResults';

@@ -3,15 +3,15 @@ import { Keyboard, StyleSheet } from 'react-native';
 import { useDataset } from '../../../services/dataset/useDataset';
 import { useSearchIndexing } from '../../../services/dataset/useSearchIndexing';
 import { space } from '../../../theme';
-import { useGoTo } from '../../navigation/useGoTo';
-import { IconButton } from '../../shared/Button';
-import { EmptyState } from '../../shared/EmptyState';
-import { IconTile } from '../../shared/IconTile';
-import { ListRow } from '../../shared/ListRow';
-import { Muted } from '../../shared/Muted';
-import { PlantRow } from '../../shared/PlantRow';
-import { ListScreen } from '../../shared/Screen';
-import { useScrollReset } from '../../shared/useScrollReset';
+import { useGoTo } from '../../shared/navigation/useGoTo';
+import { IconButton } from '../../shared/ui/Button';
+import { EmptyState } from '../../shared/ui/EmptyState';
+import { IconTile } from '../../shared/ui/IconTile';
+import { ListRow } from '../../shared/ui/ListRow';
+import { Muted } from '../../shared/ui/Muted';
+import { PlantRow } from '../../shared/plant/PlantRow';
+import { ListScreen } from '../../shared/ui/Screen';
+import { useScrollReset } from '../../shared/ui/useScrollReset';
 import { resultsFor, type Result } from './results';
 
 interface SearchResultsProps {

@@ -3,7 +3,7 @@ import { StyleSheet, View } from 'react-native';
 import { useDataset } from '../../../services/dataset/useDataset';
 import { useSession } from '../../../services/session';
 import { space } from '../../../theme';
-import { Note } from '../../shared/Note';
+import { Note } from '../../shared/ui/Note';
 
 /** Warns where the filter names a country whose CO₂ total is in doubt. */
 export function ConflictNote(): ReactElement | null {

@@ -10,9 +10,9 @@ import {
   useAppTheme,
   useMaxFontScale,
 } from '../../../theme';
-import { Icon } from '../../shared/Icon';
-import { Muted } from '../../shared/Muted';
-import { Tappable } from '../../shared/Tappable';
+import { Icon } from '../../shared/ui/Icon';
+import { Muted } from '../../shared/ui/Muted';
+import { Tappable } from '../../shared/ui/Tappable';
 import { FIGURE_COLUMNS, NAME_COLUMN } from './columns';
 
 /** A tap sorts by a column, figures largest first, and another turns the order round. */

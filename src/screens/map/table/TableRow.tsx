@@ -5,12 +5,12 @@ import type { Plant } from '../../../../domain/model/plant';
 import { placeOf } from '../../../../domain/format/plantWords';
 import { useDataset } from '../../../services/dataset/useDataset';
 import { hairline, makeStyles, space, tabular, useMaxFontScale } from '../../../theme';
-import { useGoTo } from '../../navigation/useGoTo';
-import { StatusBadge } from '../../shared/Badge';
-import { FuelIcon } from '../../shared/FuelIcon';
-import { Muted } from '../../shared/Muted';
-import { Tappable } from '../../shared/Tappable';
+import { useGoTo } from '../../shared/navigation/useGoTo';
+import { FuelIcon } from '../../shared/plant/FuelIcon';
+import { Muted } from '../../shared/ui/Muted';
+import { Tappable } from '../../shared/ui/Tappable';
 import { FIGURE_COLUMNS, NAME_COLUMN } from './columns';
+import { StatusBadge } from '../../shared/plant/StatusBadge';
 
 /** The name has a line to itself, so that three columns of figures fit the narrowest phone. */
 export function TableRow({

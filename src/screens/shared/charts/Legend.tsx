@@ -2,7 +2,7 @@ import type { ReactElement } from 'react';
 import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import { Text } from 'react-native-paper';
 import { space, tabular } from '../../../theme';
-import { Muted } from '../Muted';
+import { Muted } from '../ui/Muted';
 
 const MIN_COLUMN_WIDTH = 150;
 

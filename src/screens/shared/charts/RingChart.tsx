@@ -7,7 +7,7 @@ import Svg, { Path } from 'react-native-svg';
 import { formatPct } from '../../../../domain/format/format';
 import { sharePct, sumOf } from '../../../../domain/util/sum';
 import { useAppTheme } from '../../../theme';
-import { Muted } from '../Muted';
+import { Muted } from '../ui/Muted';
 
 const RADIUS = 96;
 const HOLE_RADIUS = 68;

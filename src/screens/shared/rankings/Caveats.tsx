@@ -2,8 +2,8 @@ import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import type { Caveat } from '../../../../domain/rankings/caveats';
 import { space } from '../../../theme';
-import { Badge } from '../Badge';
-import { Note } from '../Note';
+import { Badge } from '../ui/Badge';
+import { Note } from '../ui/Note';
 
 interface CaveatsProps {
   caveats: readonly Caveat[];

@@ -1,7 +1,7 @@
 import type { ReactElement, ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { column, space } from '../../../theme';
-import { Section } from '../Section';
+import { Section } from '../ui/Section';
 
 /** Gives what stands above a list's rows the margins of a page. */
 export function ListIntro({ children }: { children: ReactNode }): ReactElement {

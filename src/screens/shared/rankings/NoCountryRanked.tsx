@@ -1,6 +1,6 @@
 import type { ReactElement } from 'react';
 import { MIN_RANKED_MW } from '../../../../domain/rankings/countries';
-import { EmptyState } from '../EmptyState';
+import { EmptyState } from '../ui/EmptyState';
 
 export function NoCountryRanked(): ReactElement {
   return (

@@ -8,9 +8,9 @@ import {
   type Transition,
 } from '../../../../domain/rankings/transition';
 import { useAppTheme } from '../../../theme';
-import { MixBar, ProportionBar } from '../Bars';
-import { RowsCard } from '../Card';
-import { ListRow } from '../ListRow';
+import { MixBar, ProportionBar } from '../ui/Bars';
+import { RowsCard } from '../ui/Card';
+import { ListRow } from '../ui/ListRow';
 
 const TITLES: Record<ScorePart, string> = {
   renewable: 'Renewables',

@@ -3,12 +3,12 @@ import { formatPower } from '../../../../domain/format/format';
 import { FUEL_PROFILES } from '../../../../domain/model/fuels';
 import type { RenewableTrend } from '../../../../domain/rankings/trend';
 import { useAppTheme } from '../../../theme';
-import { Card } from '../Card';
+import { Card } from '../ui/Card';
 import { BarChart } from '../charts/BarChart';
 import { inPowerUnits, yearStep } from '../charts/scales';
 import type { Step } from '../charts/series';
-import { Muted } from '../Muted';
-import { Section } from '../Section';
+import { Muted } from '../ui/Muted';
+import { Section } from '../ui/Section';
 
 interface TrendChartProps {
   trend: RenewableTrend;

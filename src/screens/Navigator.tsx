@@ -1,0 +1,69 @@
+import { NavigationContainer } from '@react-navigation/native';
+import { createStackNavigator, type StackNavigationOptions } from '@react-navigation/stack';
+import type { ReactElement } from 'react';
+import { navigationThemeOf, useAppTheme } from '../theme';
+import { CalculatorScreen } from './calculator/CalculatorScreen';
+import { CompareScreen } from './compare/CompareScreen';
+import { CountryScreen } from './country/CountryScreen';
+import { CountryGridScreen } from './countryGrid/CountryGridScreen';
+import { OwnerScreen } from './owner/OwnerScreen';
+import { PlantScreen } from './plant/PlantScreen';
+import { PlantListScreen } from './plantList/PlantListScreen';
+import { RetiringSoonScreen } from './retiringSoon/RetiringSoonScreen';
+import { SourcesScreen } from './sources/SourcesScreen';
+import { TransitionScreen } from './transition/TransitionScreen';
+import { Header } from './shared/navigation/Header';
+import type { Routes } from './shared/navigation/routes';
+import { ScreenBoundary } from './shared/navigation/ScreenBoundary';
+import { Tabs } from './Tabs';
+
+const Stack = createStackNavigator<Routes>();
+
+const screenOptions: StackNavigationOptions = {
+  headerMode: 'screen',
+  header: ({ navigation, options, route }) => (
+    <Header
+      title={options.title ?? route.name}
+      onBack={navigation.goBack}
+      actions={options.headerRight?.({})}
+    />
+  ),
+  // A long list that loses its height under another screen renders every row it has.
+  detachPreviousScreen: false,
+  cardStyle: { flex: 1 },
+};
+
+export function Navigator(): ReactElement {
+  return (
+    <NavigationContainer
+      theme={navigationThemeOf(useAppTheme())}
+      documentTitle={{ enabled: false }}
+    >
+      <Stack.Navigator screenLayout={ScreenBoundary} screenOptions={screenOptions}>
+        <Stack.Screen name="Tabs" component={Tabs} options={{ headerShown: false }} />
+        <Stack.Screen name="Plant" component={PlantScreen} options={{ title: 'Plant Profile' }} />
+        <Stack.Screen name="Country" component={CountryScreen} />
+        <Stack.Screen name="Owner" component={OwnerScreen} />
+        <Stack.Screen
+          name="CountryGrid"
+          component={CountryGridScreen}
+          options={{ title: 'Country Grid' }}
+        />
+        <Stack.Screen name="Transition" component={TransitionScreen} />
+        <Stack.Screen
+          name="RetiringSoon"
+          component={RetiringSoonScreen}
+          options={{ title: 'Retiring Soon' }}
+        />
+        <Stack.Screen name="Calculator" component={CalculatorScreen} />
+        <Stack.Screen name="Compare" component={CompareScreen} />
+        <Stack.Screen name="PlantList" component={PlantListScreen} options={{ title: 'List' }} />
+        <Stack.Screen
+          name="Sources"
+          component={SourcesScreen}
+          options={{ title: 'Sources and method' }}
+        />
+      </Stack.Navigator>
+    </NavigationContainer>
+  );
+}

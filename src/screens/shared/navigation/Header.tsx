@@ -1,0 +1,49 @@
+import type { ReactElement, ReactNode } from 'react';
+import { View } from 'react-native';
+import { Text } from 'react-native-paper';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { column, makeStyles, space } from '../../../theme';
+import { IconButton } from '../ui/Button';
+
+interface HeaderProps {
+  title: string;
+  /** Absent on a tab, whose title is set larger. */
+  onBack?(): void;
+  actions?: ReactNode;
+}
+
+/** One header for tabs and pages on both platforms. It grows with large text. */
+export function Header({ title, onBack, actions }: HeaderProps): ReactElement {
+  const styles = useStyles();
+  const { top } = useSafeAreaInsets();
+  return (
+    <View style={[styles.header, { paddingTop: top }]}>
+      <View style={styles.bar}>
+        {onBack && <IconButton icon="arrow-left" label="Back" size={24} onPress={() => onBack()} />}
+        <Text
+          variant={onBack ? 'titleLarge' : 'headlineMedium'}
+          role="heading"
+          numberOfLines={1}
+          maxFontSizeMultiplier={1.4}
+          style={[styles.title, !onBack && styles.tabTitle]}
+        >
+          {title}
+        </Text>
+        {actions}
+      </View>
+    </View>
+  );
+}
+
+const useStyles = makeStyles(({ colors }) => ({
+  header: { backgroundColor: colors.background },
+  bar: {
+    ...column,
+    flexDirection: 'row',
+    alignItems: 'center',
+    minHeight: 56,
+    paddingHorizontal: space.xs,
+  },
+  title: { flex: 1, paddingHorizontal: space.xs },
+  tabTitle: { paddingHorizontal: space.md },
+}));

@@ -1,0 +1,20 @@
+import type { ReactElement, ReactNode } from 'react';
+import { ErrorBoundary, type FallbackProps } from 'react-error-boundary';
+import { messageOf } from '../../../../domain/util/errors';
+import { EmptyState } from '../ui/EmptyState';
+
+/** Keeps an exception in one screen from taking the others with it. */
+export function ScreenBoundary({ children }: { children: ReactNode }): ReactElement {
+  return <ErrorBoundary FallbackComponent={BrokenScreen}>{children}</ErrorBoundary>;
+}
+
+function BrokenScreen({ error, resetErrorBoundary }: FallbackProps): ReactElement {
+  return (
+    <EmptyState
+      icon="alert-circle-outline"
+      title="This screen could not be shown"
+      text={`Your saved items are safe, and the other screens still work. Cause: ${messageOf(error)}`}
+      action={{ label: 'Try again', onPress: resetErrorBoundary }}
+    />
+  );
+}

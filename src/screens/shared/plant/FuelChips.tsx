@@ -1,0 +1,27 @@
+import type { ReactElement } from 'react';
+import { FUEL_PROFILES, FUELS, type Fuel } from '../../../../domain/model/fuels';
+import { toggled } from '../../../../domain/util/toggled';
+import { Chip, Chips } from '../ui/Chip';
+import { FuelIcon } from './FuelIcon';
+
+interface FuelChipsProps {
+  chosen: readonly Fuel[];
+  onChange(fuels: Fuel[]): void;
+}
+
+/** A choice of any of the fuels. */
+export function FuelChips({ chosen, onChange }: FuelChipsProps): ReactElement {
+  return (
+    <Chips>
+      {FUELS.map((fuel) => (
+        <Chip
+          key={fuel}
+          label={FUEL_PROFILES[fuel].label}
+          leading={<FuelIcon fuel={fuel} size={22} />}
+          selected={chosen.includes(fuel)}
+          onPress={() => onChange(toggled(chosen, fuel))}
+        />
+      ))}
+    </Chips>
+  );
+}

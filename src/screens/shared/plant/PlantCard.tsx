@@ -1,0 +1,52 @@
+import type { ReactElement } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { Text } from 'react-native-paper';
+import { comparePlants } from '../../../../domain/saved/compare';
+import type { Dataset } from '../../../../domain/dataset/dataset';
+import { STATUS_LABELS, type Plant } from '../../../../domain/model/plant';
+import { fuelAndPlaceOf } from '../../../../domain/format/plantWords';
+import { useCurrentYear } from '../../../services/clock';
+import { useDataset } from '../../../services/dataset/useDataset';
+import { fuelIcons, space, useAppTheme } from '../../../theme';
+import { Muted } from '../ui/Muted';
+import { SummaryCard } from '../share/SummaryCard';
+
+/** Such as "Coal · Poland", with the status of a plant that is not operating. */
+export function formatCaption(dataset: Dataset, plant: Plant): string {
+  const caption = fuelAndPlaceOf(dataset, plant);
+  return plant.status === 'operating' ? caption : `${caption} · ${STATUS_LABELS[plant.status]}`;
+}
+
+export function PlantCard({ plant }: { plant: Plant }): ReactElement {
+  const { colors } = useAppTheme();
+  const dataset = useDataset();
+  const rows = comparePlants([plant], useCurrentYear());
+  return (
+    <SummaryCard
+      title={plant.name}
+      subtitle={formatCaption(dataset, plant)}
+      color={colors.fuel[plant.fuel]}
+      icon={fuelIcons[plant.fuel]}
+      plants={[plant]}
+    >
+      <View style={styles.figures}>
+        {rows.map(({ label, isEstimate, absent, cells: [{ quantity, aside }] }) => (
+          <View key={label} style={styles.figure}>
+            <Muted variant="labelMedium">{label}</Muted>
+            <Text variant="headlineMedium">
+              {quantity?.value}
+              <Muted variant="labelLarge">{quantity ? ` ${quantity.unit}` : absent}</Muted>
+            </Text>
+            {quantity && isEstimate && <Muted>estimated</Muted>}
+            {aside !== null && <Muted>{aside}</Muted>}
+          </View>
+        ))}
+      </View>
+    </SummaryCard>
+  );
+}
+
+const styles = StyleSheet.create({
+  figures: { flexDirection: 'row', flexWrap: 'wrap', columnGap: space.sm, rowGap: space.lg },
+  figure: { flexBasis: '40%', flexGrow: 1 },
+});

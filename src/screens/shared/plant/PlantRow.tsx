@@ -1,0 +1,33 @@
+import type { ReactElement } from 'react';
+import { formatMw } from '../../../../domain/format/format';
+import type { Plant } from '../../../../domain/model/plant';
+import { fuelAndPlaceOf } from '../../../../domain/format/plantWords';
+import { useDataset } from '../../../services/dataset/useDataset';
+import { useGoTo } from '../navigation/useGoTo';
+import { FuelIcon } from './FuelIcon';
+import { ListRow, type ListRowProps } from '../ui/ListRow';
+import { StatusBadge } from './StatusBadge';
+
+/** A plant in a list. Unless told otherwise, it shows its capacity and leads to its profile. */
+export function PlantRow({
+  plant,
+  children,
+  ...props
+}: { plant: Plant } & Partial<ListRowProps>): ReactElement {
+  const goTo = useGoTo();
+  const dataset = useDataset();
+  return (
+    <ListRow
+      testID="plant-row"
+      leading={<FuelIcon fuel={plant.fuel} />}
+      title={plant.name}
+      subtitle={fuelAndPlaceOf(dataset, plant)}
+      value={formatMw(plant.capacityMw)}
+      onPress={() => goTo.plant(plant.id)}
+      {...props}
+    >
+      <StatusBadge status={plant.status} />
+      {children}
+    </ListRow>
+  );
+}

@@ -1,0 +1,32 @@
+import type { ReactElement } from 'react';
+import type { Content } from '../../../../domain/saved/items';
+import { useSavedActions } from '../../../services/saved/useSaved';
+import { useGoTo } from '../navigation/useGoTo';
+import { NameForm } from './NameForm';
+import { Sheet } from '../navigation/Sheet';
+import { useToast } from '../navigation/Toast';
+
+interface SaveSheetProps {
+  content: Content;
+  suggestedName: string;
+  onClose(): void;
+}
+
+/** Names what is on screen and saves it as a new item. */
+export function SaveSheet({ content, suggestedName, onClose }: SaveSheetProps): ReactElement {
+  const { create } = useSavedActions();
+  const goTo = useGoTo();
+  const toast = useToast();
+
+  async function save(name: string): Promise<void> {
+    const item = await create(name, content);
+    onClose();
+    toast(`Saved “${item.name}”`, { label: 'View', onPress: () => goTo.tab('Saved') });
+  }
+
+  return (
+    <Sheet title={`Save this ${content.kind}`} onClose={onClose}>
+      <NameForm suggestion={suggestedName} submitLabel={`Save ${content.kind}`} onSubmit={save} />
+    </Sheet>
+  );
+}

@@ -1,0 +1,46 @@
+import type { ReactElement } from 'react';
+import { View } from 'react-native';
+import { Text } from 'react-native-paper';
+import { makeStyles, space, TOUCH_TARGET } from '../../../theme';
+import { Muted } from './Muted';
+import { Tappable } from './Tappable';
+
+interface FactProps {
+  label: string;
+  value: string;
+  /** What the value rests on. */
+  basis?: string;
+  onPress?(): void;
+}
+
+/** A labelled value, as a row of a `RowsCard`. A long value moves to a line of its own. */
+export function Fact({ label, value, basis, onPress }: FactProps): ReactElement {
+  const styles = useStyles();
+  return (
+    <Tappable style={styles.fact} onPress={onPress} testID={`fact:${label}`}>
+      <View style={styles.line}>
+        <Text variant="bodyMedium">{label}</Text>
+        <Text
+          variant="labelLarge"
+          style={[styles.value, onPress && styles.link]}
+          selectable={!onPress}
+        >
+          {value}
+        </Text>
+      </View>
+      {basis ? <Muted>{basis}</Muted> : null}
+    </Tappable>
+  );
+}
+
+const useStyles = makeStyles(({ colors }) => ({
+  fact: { gap: 2, minHeight: TOUCH_TARGET, paddingHorizontal: space.lg, paddingVertical: space.md },
+  line: {
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    justifyContent: 'space-between',
+    columnGap: space.lg,
+  },
+  value: { flexShrink: 1 },
+  link: { color: colors.primary },
+}));
