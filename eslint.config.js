@@ -1,32 +1,15 @@
 const { defineConfig, globalIgnores } = require('eslint/config');
 const expo = require('eslint-config-expo/flat');
-
-/** Forbids the files to import from the named folders of this project. */
-const keepOut = (files, folders) => ({
-  files,
-  ignores: ['**/__tests__/**'],
-  rules: {
-    'no-restricted-imports': [
-      'error',
-      {
-        patterns: [
-          {
-            regex: `^(\\.\\.?/)+(${[...folders, 'dev', 'test', 'bench'].join('|')})/`,
-            message: 'Imports run screens → services → domain ← server, never into dev/ or test/.',
-          },
-        ],
-      },
-    ],
-    'no-restricted-globals': [
-      'error',
-      { name: '__DEV__', message: 'Hand stand-ins in from dev/.' },
-    ],
-  },
-});
+const layout = require('./eslint.layout');
 
 module.exports = defineConfig([
   globalIgnores(['**/dist', '**/.expo', '.data', 'map-page/html.js', 'test-results']),
   expo,
+  {
+    rules: {
+      'import/order': ['error', { alphabetize: { order: 'asc', caseInsensitive: true } }],
+    },
+  },
   {
     files: ['**/*.ts', '**/*.tsx'],
     ignores: ['**/__tests__/**', 'test/**'],
@@ -48,9 +31,5 @@ module.exports = defineConfig([
       ],
     },
   },
-  keepOut(['index.ts', 'src/**'], ['server']),
-  keepOut(['src/services/**', 'src/theme/**'], ['server', 'screens']),
-  keepOut(['domain/**'], ['src', 'server', 'map-page']),
-  keepOut(['server/**'], ['src', 'map-page']),
-  keepOut(['map-page/**'], ['src', 'server']),
+  layout,
 ]);

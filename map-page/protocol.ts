@@ -1,5 +1,5 @@
-import type { Fuel } from '../domain/model/fuels';
 import type { Bounds, Camera, Marker, PlantMarker, Viewport } from '../domain/map/markers';
+import type { Fuel } from '../domain/model/fuels';
 
 export interface MapColors {
   water: string;

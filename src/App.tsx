@@ -7,10 +7,10 @@ import { PaperProvider, Portal } from 'react-native-paper';
 import { SafeAreaProvider } from 'react-native-safe-area-context';
 import { Navigator } from './screens/Navigator';
 import { DatasetGate } from './screens/setup/DatasetGate';
-import { AndroidKeyboardInset } from './screens/shared/ui/AndroidKeyboardInset';
-import { Icon } from './screens/shared/ui/Icon';
 import { ScreenBoundary } from './screens/shared/navigation/ScreenBoundary';
 import { ToastHost } from './screens/shared/navigation/Toast';
+import { AndroidKeyboardInset } from './screens/shared/ui/AndroidKeyboardInset';
+import { Icon } from './screens/shared/ui/Icon';
 import { ServicesContext, type Services } from './services/Services';
 import { fontAssets, themes, type IconName } from './theme';
 

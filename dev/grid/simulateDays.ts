@@ -1,9 +1,9 @@
 import { GRID_COUNTRIES, type GridCountryCode, type Place } from '../../domain/grid/coverage';
 import { fuelsOf, totalMwOf, type GridFuel, type GridMix } from '../../domain/grid/fuels';
-import type { Sample } from '../../server/grid/ingest/readings';
-import { sunHeight } from '../../server/grid/ingest/sun';
 import { HOUR_MS, hourOf } from '../../domain/grid/time';
 import { sumOf } from '../../domain/util/sum';
+import type { Sample } from '../../server/grid/ingest/readings';
+import { sunHeight } from '../../server/grid/ingest/sun';
 import { samplesAt } from '../../server/grid/samples';
 
 const HOURS = 48;

@@ -4,12 +4,12 @@ import {
   type NationalStatistics,
 } from '../../domain/dataset/content';
 import { findCountry, type Dataset } from '../../domain/dataset/dataset';
-import { DEFAULT_FILTER, selectRows } from '../../domain/query/filter';
-import { FUEL_PROFILES, rankFuels } from '../../domain/model/fuels';
 import { GRID_COUNTRY_CODES, type GridCountryCode } from '../../domain/grid/coverage';
 import { GRID_FUELS, totalMwOf, type GridFuel, type GridMix } from '../../domain/grid/fuels';
-import { toMix } from '../../server/grid/ingest/hours';
+import { FUEL_PROFILES, rankFuels } from '../../domain/model/fuels';
+import { DEFAULT_FILTER, selectRows } from '../../domain/query/filter';
 import { totalsOf } from '../../domain/query/totals';
+import { toMix } from '../../server/grid/ingest/hours';
 import type { GridSource } from '../../server/grid/source';
 import { simulateDays } from './simulateDays';
 

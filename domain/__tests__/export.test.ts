@@ -1,6 +1,6 @@
 import * as fc from 'fast-check';
-import { readCsv } from '../../test/readCsv';
 import { aPlant, datasetOf, IN } from '../../test/fixtures/plants';
+import { readCsv } from '../../test/readCsv';
 import { csvChunks } from '../export/csv';
 import { fileNameFor } from '../export/fileName';
 import { plantTable, type ExtraColumns } from '../export/plantTable';

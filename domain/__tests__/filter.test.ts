@@ -1,8 +1,8 @@
 import * as fc from 'fast-check';
 import { anyFilter, anyPlants } from '../../test/fixtures/anyPlants';
 import { aPlant, datasetOf, IN } from '../../test/fixtures/plants';
-import { DEFAULT_FILTER, selectRows, type Filter } from '../query/filter';
 import type { Plant } from '../model/plant';
+import { DEFAULT_FILTER, selectRows, type Filter } from '../query/filter';
 import { totalsOf } from '../query/totals';
 
 const dataset = datasetOf([

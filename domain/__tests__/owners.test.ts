@@ -1,8 +1,8 @@
 import * as fc from 'fast-check';
 import { aPlant, datasetOf, IN } from '../../test/fixtures/plants';
-import { namesakesOf } from '../owners/namesakes';
-import { portfolioOf } from '../owners/portfolio';
 import { STATUSES, type Plant } from '../model/plant';
+import { portfolioOf } from '../owners/portfolio';
+import { namesakesOf } from '../search/namesakes';
 
 const createStake = (name: string, sharePct: number | null = null) => ({ name, sharePct });
 const getAcmePortfolio = (plants: Partial<Plant>[]) =>

@@ -2,8 +2,8 @@ import * as fc from 'fast-check';
 import { anyFilter, anyPlants } from '../../test/fixtures/anyPlants';
 import { aPlant, datasetOf } from '../../test/fixtures/plants';
 import { selectRows } from '../query/filter';
-import { fold } from '../util/fold';
 import { sortRows, type SortKey } from '../query/sort';
+import { fold } from '../util/fold';
 
 describe('sorting plants', () => {
   const dataset = datasetOf([

@@ -1,7 +1,6 @@
 import { CONTINENTS } from '../model/continents';
 import type { Factors } from '../model/factors';
 import { FUELS } from '../model/fuels';
-import { mapOrderKey } from './mapOrder';
 import { STATUSES, type Plant, type Stake, type Unit } from '../model/plant';
 import { toColumns, toDifferences } from './columns';
 import type { DatasetContent } from './content';
@@ -14,6 +13,7 @@ import {
   type PlantExtras,
 } from './format';
 import { impliedUnit, impliedUrl } from './implied';
+import { mapOrderKey } from './mapOrder';
 import { joinCells, packText } from './textColumn';
 
 type Ownership = [owners: Stake[], parents: Stake[]];

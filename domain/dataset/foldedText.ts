@@ -36,3 +36,30 @@ export function foldedTextReader(column: TextColumn): (row: number) => string {
     return lines[(row % ROWS_PER_PAGE) + 1];
   };
 }
+
+/** Leaps each time to the line of the furthest needle, so the rarest one sets the pace. */
+export function forLinesHolding(
+  page: string,
+  needles: readonly string[],
+  visit: (line: number) => void,
+): void {
+  let start = page.indexOf('\n');
+  let countedTo = start;
+  let line = 0;
+  for (;;) {
+    let furthest = start;
+    for (let at = 0; at < needles.length; at++) {
+      const found = page.indexOf(needles[at], start);
+      if (found < 0) return;
+      if (found > furthest) furthest = found;
+    }
+    const end = page.indexOf('\n', start + 1);
+    if (furthest >= end) {
+      start = page.lastIndexOf('\n', furthest);
+      continue;
+    }
+    for (; countedTo < start; line++) countedTo = page.indexOf('\n', countedTo + 1);
+    visit(line);
+    start = end;
+  }
+}

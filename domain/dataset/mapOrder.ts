@@ -1,5 +1,5 @@
-import { STEPS_PER_DEGREE } from './format';
 import { latOf, lonOf } from '../util/projection';
+import { STEPS_PER_DEGREE } from './format';
 
 // Map order is a Z-order curve: the map is cut into quarters again and again, and the quarters of
 // each cell come north-west, north-east, south-west, south-east. So a cell is one run of rows.

@@ -1,5 +1,5 @@
-import type { Dataset } from './dataset';
 import { oncePer } from '../util/memo';
+import type { Dataset } from './dataset';
 
 /** Computes a value once for each dataset and further arguments, such as the year. */
 export function oncePerDataset<Args extends (string | number)[], Value extends object>(

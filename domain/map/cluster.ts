@@ -2,14 +2,14 @@ import { lowerBound } from '../dataset/columns';
 import type { Dataset } from '../dataset/dataset';
 import { STEPS_PER_DEGREE } from '../dataset/format';
 import { textReader } from '../dataset/textColumn';
-import type { Filter } from '../query/filter';
 import { FUELS } from '../model/fuels';
 import { STATUSES } from '../model/plant';
+import type { Filter } from '../query/filter';
 import { sortRows } from '../query/sort';
+import { latOf, WORLD_POINTS, xOf, yOf } from '../util/projection';
 import { boundsOf } from './bounds';
 import { mapIndexOf, STEP_COUNT, stepOf, zoomOf } from './mapIndex';
 import type { Bounds, Camera, ClusterMarker, Marker, PlantMarker, Viewport } from './markers';
-import { latOf, WORLD_POINTS, xOf, yOf } from '../util/projection';
 import { countIn, without, type Run } from './runs';
 
 /**

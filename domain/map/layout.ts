@@ -1,8 +1,8 @@
 import type { Dataset } from '../dataset/dataset';
 import { STEPS_PER_DEGREE } from '../dataset/format';
+import { WORLD_POINTS, xOf, yOf } from '../util/projection';
 import type { Bounds } from './markers';
 import { CLUSTER_SPACING } from './markerSize';
-import { WORLD_POINTS, xOf, yOf } from '../util/projection';
 import type { Cell, Quadtree } from './quadtree';
 
 /** The plants of one cell, and the point at which a marker for them would stand. */

@@ -1,11 +1,11 @@
 import type { CountryFacts } from '../dataset/content';
 import type { Dataset } from '../dataset/dataset';
 import { textReader } from '../dataset/textColumn';
-import type { Filter } from '../query/filter';
 import { OPERATING } from '../model/plant';
-import { spellingsOf } from '../search/search';
+import type { Filter } from '../query/filter';
 import { co2TPerMw, totalsOf, type Totals } from '../query/totals';
 import { holdingsOf, type Holding } from './holdings';
+import { spellingsOf } from './spellings';
 
 type Sums = Omit<Totals, 'mwByFuel'>;
 

@@ -1,9 +1,9 @@
-import { CONTINENTS, type Continent } from '../model/continents';
 import type { Dataset } from '../dataset/dataset';
 import { NO_YEAR } from '../dataset/format';
+import { CONTINENTS, type Continent } from '../model/continents';
 import { FUELS, type Fuel } from '../model/fuels';
-import { oncePer } from '../util/memo';
 import { STATUSES, type Status } from '../model/plant';
+import { oncePer } from '../util/memo';
 
 /** Inclusive. Null leaves that end open. */
 export interface Range {

@@ -1,11 +1,11 @@
 import { NO_YEAR } from '../dataset/format';
-import { DEFAULT_FILTER, selectRows, type Filter } from '../query/filter';
+import { oncePerDataset } from '../dataset/once';
 import { STATUSES } from '../model/plant';
+import { DEFAULT_FILTER, selectRows, type Filter } from '../query/filter';
+import { forEachUnit, type CountedUnit } from '../query/walk';
 import { announcementTiming, estimateTiming, retirementYearOf } from '../timeline/retirement';
 import { countriesOf, type Country } from './countries';
-import { oncePerDataset } from '../dataset/once';
 import { FIRST_CHART_YEAR, yearsBetween } from './trend';
-import { forEachUnit, type CountedUnit } from '../query/walk';
 
 export const COAL_HORIZON_YEARS = 5;
 

@@ -3,10 +3,10 @@ import type { Dataset } from '../dataset/dataset';
 import { HOURS_PER_YEAR } from '../emissions/emissions';
 import { formatNumber } from '../format/format';
 import { FUEL_PROFILES, FUELS, toMwByFuel, type Fuel, type MwByFuel } from '../model/fuels';
-import { oncePer } from '../util/memo';
-import { sharePct, sumOf } from '../util/sum';
 import { co2TPerMw } from '../query/totals';
 import { forEachSide, operatingRows } from '../query/walk';
+import { oncePer } from '../util/memo';
+import { sharePct, sumOf } from '../util/sum';
 
 /** A smaller country is in no ranking: one solar farm would put it at the top. */
 export const MIN_RANKED_MW = 100;

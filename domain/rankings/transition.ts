@@ -1,7 +1,7 @@
+import { oncePerDataset } from '../dataset/once';
 import { FUEL_PROFILES } from '../model/fuels';
 import { sharePct, sumOf } from '../util/sum';
 import { countriesOf, rankCountries, type Country } from './countries';
-import { oncePerDataset } from '../dataset/once';
 import { vintagesOf, type Vintage } from './vintages';
 
 export const SCORE_PARTS = ['renewable', 'notCoal', 'newRenewable'] as const;

@@ -1,9 +1,9 @@
 import type { Dataset } from '../dataset/dataset';
 import { NO_YEAR } from '../dataset/format';
+import { oncePerDataset } from '../dataset/once';
 import { FUEL_PROFILES, type Fuel } from '../model/fuels';
 import { sumOf } from '../util/sum';
 import { RENEWABLE_FUELS } from './countries';
-import { oncePerDataset } from '../dataset/once';
 import { vintagesOf, type Vintage } from './vintages';
 
 /** Where the yearly charts begin. */

@@ -1,11 +1,11 @@
-import { CONTINENTS, type Continent } from '../model/continents';
 import type { Dataset } from '../dataset/dataset';
+import { CONTINENTS, type Continent } from '../model/continents';
 import { FUELS, rankFuels, toMwByFuel } from '../model/fuels';
+import { totalsOf, type Totals } from '../query/totals';
+import { operatingRows } from '../query/walk';
 import { oncePer } from '../util/memo';
 import { sumOf } from '../util/sum';
-import { totalsOf, type Totals } from '../query/totals';
 import { countriesOf } from './countries';
-import { operatingRows } from '../query/walk';
 
 export interface ContinentTotals extends Totals {
   continent: Continent;

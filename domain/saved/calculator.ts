@@ -8,9 +8,9 @@ import {
   type FactorValues,
 } from '../emissions/emissions';
 import { formatCo2Range } from '../format/format';
+import { parseDecimal } from '../format/typedNumber';
 import type { Plant } from '../model/plant';
 import type { Calculation, Content } from './items';
-import { parseDecimal } from '../format/typedNumber';
 
 export type FactorName = keyof FactorValues;
 

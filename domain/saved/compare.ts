@@ -5,10 +5,17 @@ import {
   likelyAnnualCo2T,
   yearsInService,
 } from '../emissions/emissions';
-import { co2, formatCo2, formatCo2Range, formatNumber, megawatts, type Quantity } from '../format/format';
+import {
+  co2,
+  formatCo2,
+  formatCo2Range,
+  formatNumber,
+  megawatts,
+  type Quantity,
+} from '../format/format';
+import { getShortName } from '../format/shortName';
 import type { Plant } from '../model/plant';
 import { MAX_COMPARED, type PlantRef } from './items';
-import { getShortName } from '../format/shortName';
 
 /** Why no plant can join these, or null if one can. */
 export function compareSetProblem(plants: readonly PlantRef[]): string | null {

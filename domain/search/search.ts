@@ -1,13 +1,13 @@
 import type { CountryFacts } from '../dataset/content';
 import type { Dataset } from '../dataset/dataset';
-import { ROWS_PER_PAGE, splitCells, textReader } from '../dataset/textColumn';
-import { oncePer } from '../util/memo';
+import { foldPagesInBatches } from '../dataset/foldedText';
+import { splitCells, textReader } from '../dataset/textColumn';
 import { OPERATING } from '../model/plant';
-import { matchCountries } from './countries';
 import { companyKey, fold } from '../util/fold';
+import { oncePer } from '../util/memo';
+import { matchCountries } from './countries';
 import { findBestMatches } from './ranking';
-import { forLinesHolding, indexText } from './textIndex';
-import { foldedPagesOf, foldPagesInBatches } from '../dataset/foldedText';
+import { indexText } from './textIndex';
 
 export interface PlantMatch {
   row: number;
@@ -93,18 +93,4 @@ export function searchCompanies(dataset: Dataset, query: string, limit: number):
 export function searchCountries(dataset: Dataset, query: string, limit: number): CountryFacts[] {
   if (query.trim() === '') return [];
   return matchCountries(largestCountriesOf(dataset), query).slice(0, limit);
-}
-
-const companyKeyPagesOf = oncePer(({ companies }: Dataset) =>
-  foldedPagesOf(companies).map((page) => page.split(' ').join('')),
-);
-
-/** The positions in `dataset.companies` of every spelling of this company. */
-export function spellingsOf(dataset: Dataset, name: string): number[] {
-  const needles = [`\n${companyKey(name)}\n`];
-  const positions: number[] = [];
-  companyKeyPagesOf(dataset).forEach((keys, page) =>
-    forLinesHolding(keys, needles, (line) => positions.push(page * ROWS_PER_PAGE + line)),
-  );
-  return positions;
 }

@@ -1,6 +1,6 @@
+import { foldedPagesOf, forLinesHolding } from '../dataset/foldedText';
 import { ROWS_PER_PAGE, type TextColumn } from '../dataset/textColumn';
 import { oncePer } from '../util/memo';
-import { foldedPagesOf } from '../dataset/foldedText';
 
 interface Page {
   text: string;
@@ -83,31 +83,4 @@ export function heaviestRows(
     });
   }
   return best;
-}
-
-/** Leaps each time to the line of the furthest needle, so the rarest one sets the pace. */
-export function forLinesHolding(
-  page: string,
-  needles: readonly string[],
-  visit: (line: number) => void,
-): void {
-  let start = page.indexOf('\n');
-  let countedTo = start;
-  let line = 0;
-  for (;;) {
-    let furthest = start;
-    for (let at = 0; at < needles.length; at++) {
-      const found = page.indexOf(needles[at], start);
-      if (found < 0) return;
-      if (found > furthest) furthest = found;
-    }
-    const end = page.indexOf('\n', start + 1);
-    if (furthest >= end) {
-      start = page.lastIndexOf('\n', furthest);
-      continue;
-    }
-    for (; countedTo < start; line++) countedTo = page.indexOf('\n', countedTo + 1);
-    visit(line);
-    start = end;
-  }
 }

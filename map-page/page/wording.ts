@@ -1,7 +1,7 @@
 import { formatCount, formatMw } from '../../domain/format/format';
-import { FUEL_PROFILES } from '../../domain/model/fuels';
-import type { Marker } from '../../domain/map/markers';
 import { getShortName } from '../../domain/format/shortName';
+import type { Marker } from '../../domain/map/markers';
+import { FUEL_PROFILES } from '../../domain/model/fuels';
 
 const MAX_NAME_LENGTH = 28;
 

@@ -3,8 +3,8 @@ import { existsSync } from 'node:fs';
 import { mkdir } from 'node:fs/promises';
 import path from 'node:path';
 import writeFileAtomic from 'write-file-atomic';
-import { messageOf } from '../../domain/util/errors';
 import { formatCount } from '../../domain/format/format';
+import { messageOf } from '../../domain/util/errors';
 import type { Download, Manifest, SourceFile } from './manifest';
 import { readTable } from './read/table';
 

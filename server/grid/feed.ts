@@ -1,5 +1,5 @@
-import { messageOf } from '../../domain/util/errors';
 import { GRID_COUNTRIES } from '../../domain/grid/coverage';
+import { messageOf } from '../../domain/util/errors';
 import { toHours } from './ingest/hours';
 import { mergeReadings, toReadings, type Reading } from './ingest/readings';
 import type { FeedReport } from './ingest/snapshot';

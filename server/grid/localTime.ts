@@ -1,6 +1,6 @@
 import { DateTime } from 'luxon';
-import type { Sample } from './ingest/readings';
 import { isNotFound } from './http';
+import type { Sample } from './ingest/readings';
 import { unexpected } from './reply';
 import type { ReadContext } from './source';
 

@@ -1,7 +1,7 @@
-import type { FeedReport } from './ingest/snapshot';
 import { MINUTE_MS } from '../../domain/grid/time';
 import { describeFailure, describeUnknown, readFeed, reportOf, type History } from './feed';
 import { httpRequester, type Fetch } from './http';
+import type { FeedReport } from './ingest/snapshot';
 import { paced, sleep } from './pace';
 import type { Feed, GridSource, Requester } from './source';
 import { sourceStore, type Log } from './store';

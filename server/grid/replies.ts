@@ -1,9 +1,9 @@
 import type { CountryFacts } from '../../domain/dataset/content';
 import { GRID_COUNTRY_CODES, type GridCountryCode } from '../../domain/grid/coverage';
-import { thermalGPerKwhOf } from './ingest/figures';
-import { buildSnapshot, toListEntry, type FeedReport } from './ingest/snapshot';
 import { HOUR_MS } from '../../domain/grid/time';
 import type { GridList, GridListEntry, GridSnapshot } from '../../domain/grid/wire';
+import { thermalGPerKwhOf } from './ingest/figures';
+import { buildSnapshot, toListEntry, type FeedReport } from './ingest/snapshot';
 import type { Feed } from './source';
 
 export type NationalFacts = readonly Pick<CountryFacts, 'code' | 'national'>[];

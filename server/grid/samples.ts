@@ -1,6 +1,6 @@
 import { z } from 'zod';
-import type { Sample } from './ingest/readings';
 import { HOUR_MS } from '../../domain/grid/time';
+import type { Sample } from './ingest/readings';
 import { parseTimeMs } from './localTime';
 
 const MISSING = ['', '-', 'N/A'];

@@ -10,12 +10,12 @@ import { OwnerScreen } from './owner/OwnerScreen';
 import { PlantScreen } from './plant/PlantScreen';
 import { PlantListScreen } from './plantList/PlantListScreen';
 import { RetiringSoonScreen } from './retiringSoon/RetiringSoonScreen';
-import { SourcesScreen } from './sources/SourcesScreen';
-import { TransitionScreen } from './transition/TransitionScreen';
 import { Header } from './shared/navigation/Header';
 import type { Routes } from './shared/navigation/routes';
 import { ScreenBoundary } from './shared/navigation/ScreenBoundary';
+import { SourcesScreen } from './sources/SourcesScreen';
 import { Tabs } from './Tabs';
+import { TransitionScreen } from './transition/TransitionScreen';
 
 const Stack = createStackNavigator<Routes>();
 

@@ -12,11 +12,11 @@ import { LeaderboardsScreen } from './leaderboards/LeaderboardsScreen';
 import { LiveGridScreen } from './liveGrid/LiveGridScreen';
 import { MapScreen } from './map/MapScreen';
 import { SavedScreen } from './saved/SavedScreen';
-import { Icon } from './shared/ui/Icon';
-import { StatsScreen } from './stats/StatsScreen';
 import { Header } from './shared/navigation/Header';
 import type { TabRoutes } from './shared/navigation/routes';
 import { ScreenBoundary } from './shared/navigation/ScreenBoundary';
+import { Icon } from './shared/ui/Icon';
+import { StatsScreen } from './stats/StatsScreen';
 
 const Tab = createBottomTabNavigator<TabRoutes>();
 

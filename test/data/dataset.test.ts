@@ -1,8 +1,8 @@
 import { sampleContent } from '../../dev/sample/sampleContent';
 import { findPlant } from '../../domain/dataset/dataset';
-import { DEFAULT_FILTER } from '../../domain/query/filter';
 import { markersFor } from '../../domain/map/cluster';
 import type { Plant } from '../../domain/model/plant';
+import { DEFAULT_FILTER } from '../../domain/query/filter';
 import { coalPhaseOutOf } from '../../domain/rankings/coal';
 import { countriesOf, countryOf } from '../../domain/rankings/countries';
 import {
@@ -11,8 +11,8 @@ import {
   mostPollutingCountries,
 } from '../../domain/rankings/leaderboards';
 import { worldOf } from '../../domain/rankings/world';
-import { announcedClosuresOf } from '../../domain/timeline/retirement';
 import { searchPlants } from '../../domain/search/search';
+import { announcedClosuresOf } from '../../domain/timeline/retirement';
 import { sumOf } from '../../domain/util/sum';
 import { buildDataset, SHARED_SOURCES_DIR } from '../../server/dataset/build';
 import { MANIFEST } from '../../server/dataset/manifest';

@@ -8,9 +8,9 @@ import {
   plantsCountedBy,
   worldViewAt,
 } from '../../../test/fixtures/viewports';
-import { DEFAULT_FILTER, selectRows } from '../../query/filter';
 import { markersFor, plantMarker, tapCluster } from '../../map/cluster';
 import { MAX_ZOOM } from '../../map/markerSize';
+import { DEFAULT_FILTER, selectRows } from '../../query/filter';
 import { totalsOf } from '../../query/totals';
 
 const anyDataset = anyPlants.filter((plants) => plants.length > 0).map((all) => datasetOf(all));

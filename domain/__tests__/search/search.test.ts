@@ -2,9 +2,10 @@ import * as fc from 'fast-check';
 import { anyPlants } from '../../../test/fixtures/anyPlants';
 import { aPlant, datasetOf, IN } from '../../../test/fixtures/plants';
 import { unpackText } from '../../dataset/textColumn';
+import { spellingsOf } from '../../owners/spellings';
 import { matchCountries } from '../../search/countries';
+import { searchCompanies, searchCountries, searchPlants } from '../../search/search';
 import { fold } from '../../util/fold';
-import { searchCompanies, searchCountries, searchPlants, spellingsOf } from '../../search/search';
 
 const ownedBy = (name: string) => [{ name, sharePct: null }];
 

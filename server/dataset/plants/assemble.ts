@@ -1,5 +1,11 @@
 import { defaultFactors } from '../../../domain/model/factors';
-import { STATUSES, retiredYearOf, type Plant, type Stake, type Unit } from '../../../domain/model/plant';
+import {
+  STATUSES,
+  retiredYearOf,
+  type Plant,
+  type Stake,
+  type Unit,
+} from '../../../domain/model/plant';
 import { sumOf } from '../../../domain/util/sum';
 import { compareNames, groupBy, maxBy, roundTo } from '../collections';
 import { continentAt, countryNameOf } from '../countries';

@@ -1,7 +1,13 @@
 import type { NationalStatistics } from '../../../domain/dataset/content';
+import {
+  fuelsOf,
+  GRID_FUEL_PROFILES,
+  totalMwOf,
+  type GridFuel,
+  type GridMix,
+} from '../../../domain/grid/fuels';
 import { FUEL_PROFILES, type FuelProfile } from '../../../domain/model/fuels';
 import { sumOf } from '../../../domain/util/sum';
-import { fuelsOf, GRID_FUEL_PROFILES, totalMwOf, type GridFuel, type GridMix } from '../../../domain/grid/fuels';
 
 const profileOf = (fuel: GridFuel): FuelProfile =>
   FUEL_PROFILES[GRID_FUEL_PROFILES[fuel].plantFuel];

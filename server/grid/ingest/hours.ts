@@ -1,9 +1,9 @@
-import { sumOf } from '../../../domain/util/sum';
+import type { Place } from '../../../domain/grid/coverage';
 import { totalMwOf, type GridFuel, type GridMix } from '../../../domain/grid/fuels';
+import { HOUR_MS, hourOf } from '../../../domain/grid/time';
+import { sumOf } from '../../../domain/util/sum';
 import type { Reading, SeriesFuels } from './readings';
 import { sunHeight } from './sun';
-import { HOUR_MS, hourOf } from '../../../domain/grid/time';
-import type { Place } from '../../../domain/grid/coverage';
 
 /** The mean generation of one UTC hour. */
 export interface GridHour {

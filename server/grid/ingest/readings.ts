@@ -1,6 +1,6 @@
-import { sumOf } from '../../../domain/util/sum';
 import type { GridFuel } from '../../../domain/grid/fuels';
 import { DAY_MS, hourOf } from '../../../domain/grid/time';
+import { sumOf } from '../../../domain/util/sum';
 
 /** One value of a feed: the shape that every source turns its replies into. */
 export interface Sample {

@@ -1,6 +1,6 @@
 import { fuelsOf } from '../../../domain/grid/fuels';
-import { latestComplete, toMix, type GridHour } from './hours';
 import { HOUR_MS } from '../../../domain/grid/time';
+import { latestComplete, toMix, type GridHour } from './hours';
 
 const MAX_LAG_MS = 6 * HOUR_MS;
 

@@ -1,11 +1,15 @@
 import { GRID_COUNTRIES, type GridCountryCode } from '../../../domain/grid/coverage';
-import { carbonIntensityOf, renewablePctOf, unknownPctOf } from './figures';
 import { fuelsOf, type GridFuel, type GridMix } from '../../../domain/grid/fuels';
-import { latestComplete, toMix, type GridHour } from './hours';
-import { addRegions, timelyRegions } from './regions';
 import { staleReason } from '../../../domain/grid/staleness';
 import { DAY_MS, HOUR_MS, toInstant } from '../../../domain/grid/time';
-import { gridHeadlineSchema, type GridListEntry, type GridSnapshot } from '../../../domain/grid/wire';
+import {
+  gridHeadlineSchema,
+  type GridListEntry,
+  type GridSnapshot,
+} from '../../../domain/grid/wire';
+import { carbonIntensityOf, renewablePctOf, unknownPctOf } from './figures';
+import { latestComplete, toMix, type GridHour } from './hours';
+import { addRegions, timelyRegions } from './regions';
 
 /** What one feed has reported about a country. It has no hours before its first success. */
 export interface FeedReport {

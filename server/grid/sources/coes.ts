@@ -1,6 +1,6 @@
 import { z } from 'zod';
-import type { Sample } from '../ingest/readings';
 import { MINUTE_MS } from '../../../domain/grid/time';
+import type { Sample } from '../ingest/readings';
 import { parseTimeMs, readYesterdayAndToday } from '../localTime';
 import { jsonOf } from '../reply';
 import { megawatts } from '../samples';

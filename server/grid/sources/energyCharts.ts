@@ -1,6 +1,6 @@
 import { z } from 'zod';
-import type { Sample } from '../ingest/readings';
 import { isNotFound } from '../http';
+import type { Sample } from '../ingest/readings';
 import { parseTimeMs, windowOf } from '../localTime';
 import { checked, jsonOf } from '../reply';
 import { samplesAt } from '../samples';

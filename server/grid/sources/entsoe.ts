@@ -1,6 +1,6 @@
 import { z } from 'zod';
-import type { Sample, SeriesFuels } from '../ingest/readings';
 import { DAY_MS, MINUTE_MS } from '../../../domain/grid/time';
+import type { Sample, SeriesFuels } from '../ingest/readings';
 import { parseTimeMs, windowOf } from '../localTime';
 import { repeated, unexpected, xmlOf } from '../reply';
 import { megawatts } from '../samples';

@@ -1,6 +1,6 @@
 import { z } from 'zod';
-import type { Sample, SeriesFuels } from '../ingest/readings';
 import { MINUTE_MS } from '../../../domain/grid/time';
+import type { Sample, SeriesFuels } from '../ingest/readings';
 import { parseTimeMs, readEach, timeIn } from '../localTime';
 import { extract, checkedCsv, textOf, type Reply } from '../reply';
 import { megawatts, samplesAt } from '../samples';

@@ -1,8 +1,8 @@
 import type { DateTime } from 'luxon';
 import { parse as parseHtml } from 'node-html-parser';
 import { z } from 'zod';
-import type { Sample } from '../ingest/readings';
 import { HOUR_MS } from '../../../domain/grid/time';
+import type { Sample } from '../ingest/readings';
 import { parseTimeMs, readYesterdayAndToday } from '../localTime';
 import { checked, elementOf, extract, checkedJson, textOf, unexpected, type Reply } from '../reply';
 import { finishedHours, megawatts } from '../samples';

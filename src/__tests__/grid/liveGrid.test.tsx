@@ -1,7 +1,7 @@
 import { act, fireEvent, screen, within } from '@testing-library/react-native';
 import { RefreshControl } from 'react-native';
-import { toListEntry } from '../../../server/grid/ingest/snapshot';
 import type { GridListEntry } from '../../../domain/grid/wire';
+import { toListEntry } from '../../../server/grid/ingest/snapshot';
 import { repeatForDay, createSnapshot } from '../../../test/fixtures/grid';
 import { press, returnToForeground } from '../../../test/launchApp';
 import { openLiveGrid, createServicesWithGrids } from '../../../test/liveGrid';

@@ -1,12 +1,12 @@
 import type { ReactElement } from 'react';
 import { StyleSheet } from 'react-native';
-import type { FactorName } from '../../../domain/saved/calculator';
+import { parseDecimal } from '../../../domain/format/typedNumber';
 import {
   CAPACITY_FACTOR_BASES,
   EMISSION_FACTOR_BASES,
   type Factors,
 } from '../../../domain/model/factors';
-import { parseDecimal } from '../../../domain/format/typedNumber';
+import type { FactorName } from '../../../domain/saved/calculator';
 import { space, useAppTheme } from '../../theme';
 import { IconButton } from '../shared/ui/Button';
 import { Muted } from '../shared/ui/Muted';

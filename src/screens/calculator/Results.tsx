@@ -1,9 +1,9 @@
 import { useState, type ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { Divider, Text } from 'react-native-paper';
-import type { Estimate } from '../../../domain/saved/calculator';
 import { equivalentsOf, HOURS_PER_YEAR, T_PER_YEAR } from '../../../domain/emissions/emissions';
 import { formatCount, formatNumber } from '../../../domain/format/format';
+import type { Estimate } from '../../../domain/saved/calculator';
 import { tabular } from '../../theme';
 import { Card, RowsCard } from '../shared/ui/Card';
 import { IconTile } from '../shared/ui/IconTile';

@@ -1,5 +1,6 @@
 import { useState, type ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
+import type { Plant } from '../../../domain/model/plant';
 import {
   calculate,
   isSameEstimate,
@@ -7,7 +8,6 @@ import {
   unitHint,
   type FactorName,
 } from '../../../domain/saved/calculator';
-import type { Plant } from '../../../domain/model/plant';
 import type { Calculation } from '../../../domain/saved/items';
 import { refOf } from '../../../domain/saved/plantRefs';
 import { useCurrentYear } from '../../services/clock';

@@ -1,13 +1,13 @@
 import { useState, type ReactElement } from 'react';
-import { messageOf } from '../../../domain/util/errors';
 import { MIN_COMPARED, type Comparison } from '../../../domain/saved/items';
+import { messageOf } from '../../../domain/util/errors';
 import { useCompareSet } from '../../services/compareSet';
 import { useSavedActions, useSavedItem } from '../../services/saved/useSaved';
 import type { ScreenProps } from '../shared/navigation/routes';
+import { useClearToastOnMount, useToast } from '../shared/navigation/Toast';
 import { ItemGone, ItemHeading } from '../shared/saved/ItemPage';
 import { Button } from '../shared/ui/Button';
 import { Screen } from '../shared/ui/Screen';
-import { useClearToastOnMount, useToast } from '../shared/navigation/Toast';
 import { SideBySide } from './SideBySide';
 
 export function CompareScreen({ route }: ScreenProps<'Compare'>): ReactElement {

@@ -1,20 +1,20 @@
 import type { ReactElement } from 'react';
 import { ScrollView, useWindowDimensions, View } from 'react-native';
 import { Text } from 'react-native-paper';
-import { comparePlants, type ComparedRow } from '../../../domain/saved/compare';
+import { placeOf } from '../../../domain/format/plantWords';
+import { getShortName } from '../../../domain/format/shortName';
 import { FUEL_PROFILES } from '../../../domain/model/fuels';
 import { STATUS_LABELS, type Plant } from '../../../domain/model/plant';
-import { placeOf } from '../../../domain/format/plantWords';
+import { comparePlants, type ComparedRow } from '../../../domain/saved/compare';
 import type { PlantRef } from '../../../domain/saved/items';
-import { getShortName } from '../../../domain/format/shortName';
 import { useCurrentYear } from '../../services/clock';
 import { useDataset } from '../../services/dataset/useDataset';
 import { hairline, makeStyles, space, useAppTheme } from '../../theme';
 import { useGoTo } from '../shared/navigation/useGoTo';
-import { RowsCard } from '../shared/ui/Card';
 import { FuelIcon } from '../shared/plant/FuelIcon';
-import { Muted } from '../shared/ui/Muted';
 import { RemoveButton } from '../shared/saved/RemovableRows';
+import { RowsCard } from '../shared/ui/Card';
+import { Muted } from '../shared/ui/Muted';
 import { Tappable } from '../shared/ui/Tappable';
 
 /** Four of these fit a 320-point screen. With large text they grow, and the table scrolls sideways. */

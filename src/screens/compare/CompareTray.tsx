@@ -2,17 +2,17 @@ import { useMemo, type ReactElement } from 'react';
 import { View } from 'react-native';
 import { Text } from 'react-native-paper';
 import { formatCount } from '../../../domain/format/format';
+import { getShortName } from '../../../domain/format/shortName';
 import { MIN_COMPARED } from '../../../domain/saved/items';
 import { locate } from '../../../domain/saved/plantRefs';
-import { getShortName } from '../../../domain/format/shortName';
 import { useCompareSet } from '../../services/compareSet';
 import { useDataset } from '../../services/dataset/useDataset';
 import { column, makeStyles, space, useAppTheme } from '../../theme';
-import { useGoTo } from '../shared/navigation/useGoTo';
-import { IconButton } from '../shared/ui/Button';
-import { FuelIcon } from '../shared/plant/FuelIcon';
-import { Tappable } from '../shared/ui/Tappable';
 import { useToast } from '../shared/navigation/Toast';
+import { useGoTo } from '../shared/navigation/useGoTo';
+import { FuelIcon } from '../shared/plant/FuelIcon';
+import { IconButton } from '../shared/ui/Button';
+import { Tappable } from '../shared/ui/Tappable';
 
 /** Keeps the Compare set in sight above the tab bar. */
 export function CompareTray(): ReactElement | null {

@@ -1,16 +1,16 @@
 import type { ReactElement } from 'react';
 import { View } from 'react-native';
 import { Text } from 'react-native-paper';
-import { comparePlants } from '../../../domain/saved/compare';
 import type { Plant } from '../../../domain/model/plant';
+import { comparePlants } from '../../../domain/saved/compare';
 import { useCurrentYear } from '../../services/clock';
 import { useDataset } from '../../services/dataset/useDataset';
 import { hairline, makeStyles, space, useAppTheme } from '../../theme';
-import { ProportionBar } from '../shared/ui/Bars';
 import { FuelIcon } from '../shared/plant/FuelIcon';
-import { Muted } from '../shared/ui/Muted';
 import { formatCaption } from '../shared/plant/PlantCard';
 import { SummaryCard } from '../shared/share/SummaryCard';
+import { ProportionBar } from '../shared/ui/Bars';
+import { Muted } from '../shared/ui/Muted';
 
 interface ComparisonCardProps {
   title?: string;

@@ -1,28 +1,28 @@
 import { useMemo, useState, type ReactElement, type ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { compareSetProblem, titleOf } from '../../../domain/saved/compare';
 import { lifetimeCo2T, yearsInService } from '../../../domain/emissions/emissions';
 import { plantTable } from '../../../domain/export/plantTable';
 import { rounded, type ExportColumns } from '../../../domain/export/table';
 import type { Plant } from '../../../domain/model/plant';
+import { compareSetProblem, titleOf } from '../../../domain/saved/compare';
 import { MAX_COMPARED, MIN_COMPARED, type PlantRef } from '../../../domain/saved/items';
 import { locate, withoutPlant, withPlants } from '../../../domain/saved/plantRefs';
 import { useCurrentYear } from '../../services/clock';
 import type { CompareSet } from '../../services/compareSet';
 import { useDataset } from '../../services/dataset/useDataset';
 import { space } from '../../theme';
-import { SaveSheet } from '../shared/saved/SaveSheet';
-import { ActionTile, ActionTiles } from '../shared/ui/ActionTiles';
+import { useToast } from '../shared/navigation/Toast';
 import { AddPlantsSheet } from '../shared/saved/AddPlantsSheet';
+import { MissingPlantRow, RemovablePlantRow } from '../shared/saved/RemovableRows';
+import { SaveSheet } from '../shared/saved/SaveSheet';
+import { ShareSheet } from '../shared/share/ShareSheet';
+import { useCsvExport } from '../shared/share/useCsvExport';
+import { ActionTile, ActionTiles } from '../shared/ui/ActionTiles';
 import { RowsCard } from '../shared/ui/Card';
 import { EmptyState } from '../shared/ui/EmptyState';
 import { Muted } from '../shared/ui/Muted';
-import { MissingPlantRow, RemovablePlantRow } from '../shared/saved/RemovableRows';
-import { useToast } from '../shared/navigation/Toast';
-import { useCsvExport } from '../shared/share/useCsvExport';
-import { ComparisonCard } from './ComparisonCard';
-import { ShareSheet } from '../shared/share/ShareSheet';
 import { CompareTable } from './CompareTable';
+import { ComparisonCard } from './ComparisonCard';
 
 interface SideBySideProps extends CompareSet {
   /** The name under which exactly these plants are saved, if they are. */

@@ -1,27 +1,27 @@
 import { useLayoutEffect, type ReactElement } from 'react';
+import { formatPct, power } from '../../../domain/format/format';
 import { scoreCaveatsOf } from '../../../domain/rankings/caveats';
 import { coalPhaseOutOf } from '../../../domain/rankings/coal';
 import { countryOf, MIN_RANKED_MW, type Country } from '../../../domain/rankings/countries';
 import { transitionRanking, transitionsOf } from '../../../domain/rankings/transition';
 import { countryTrendByDecade } from '../../../domain/rankings/trend';
-import { formatPct, power } from '../../../domain/format/format';
 import { useCurrentYear } from '../../services/clock';
 import { useDataset } from '../../services/dataset/useDataset';
 import type { ScreenProps } from '../shared/navigation/routes';
 import { useGoTo } from '../shared/navigation/useGoTo';
 import { CapacityByFuel } from '../shared/rankings/CapacityByFuel';
-import { EmptyState } from '../shared/ui/EmptyState';
-import { Figures } from '../shared/ui/Figures';
-import { Note } from '../shared/ui/Note';
 import { CaveatNote } from '../shared/rankings/Caveats';
 import { CoalPanel } from '../shared/rankings/CoalPanel';
 import { formatScore, ScoreParts } from '../shared/rankings/ScoreParts';
 import { TrendChart } from '../shared/rankings/TrendChart';
+import { EmptyState } from '../shared/ui/EmptyState';
+import { Figures } from '../shared/ui/Figures';
+import { Note } from '../shared/ui/Note';
 import { Screen } from '../shared/ui/Screen';
 import { Section } from '../shared/ui/Section';
-import { KeyFigures } from './KeyFigures';
 import { CountryLinks } from './CountryLinks';
 import { GenerationChart } from './GenerationChart';
+import { KeyFigures } from './KeyFigures';
 import { LargestPlants } from './LargestPlants';
 
 export function CountryScreen({ navigation, route }: ScreenProps<'Country'>): ReactElement {

@@ -8,9 +8,9 @@ import { formatNumber } from '../../../domain/format/format';
 import type { Fuel } from '../../../domain/model/fuels';
 import { yearsBetween } from '../../../domain/rankings/trend';
 import { useAppTheme } from '../../theme';
-import { Card } from '../shared/ui/Card';
 import { AreaChart } from '../shared/charts/AreaChart';
 import { yearStep } from '../shared/charts/scales';
+import { Card } from '../shared/ui/Card';
 import { Section } from '../shared/ui/Section';
 
 const GROUPS: Record<GenerationFuel, [label: string, colouredAs: Fuel]> = {

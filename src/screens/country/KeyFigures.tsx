@@ -3,9 +3,9 @@ import { formatCo2, formatNumber, formatPct, formatPower } from '../../../domain
 import { conflictingCo2 } from '../../../domain/rankings/caveats';
 import { formatCo2PerKwh, type Country } from '../../../domain/rankings/countries';
 import { coverageOf, generationSharesOf } from '../../../domain/rankings/national';
+import { CaveatNote } from '../shared/rankings/Caveats';
 import { RowsCard } from '../shared/ui/Card';
 import { Fact } from '../shared/ui/Fact';
-import { CaveatNote } from '../shared/rankings/Caveats';
 import { Section } from '../shared/ui/Section';
 
 export function KeyFigures({ country }: { country: Country }): ReactElement {

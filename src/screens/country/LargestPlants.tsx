@@ -3,8 +3,8 @@ import { formatMw } from '../../../domain/format/format';
 import { FUEL_PROFILES } from '../../../domain/model/fuels';
 import { largestPlantsIn } from '../../../domain/rankings/leaderboards';
 import { useDataset } from '../../services/dataset/useDataset';
-import { RowsCard } from '../shared/ui/Card';
 import { PlantRow } from '../shared/plant/PlantRow';
+import { RowsCard } from '../shared/ui/Card';
 import { Section } from '../shared/ui/Section';
 
 export function LargestPlants({ countryCode }: { countryCode: string }): ReactElement {

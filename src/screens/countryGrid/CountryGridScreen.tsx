@@ -1,3 +1,4 @@
+import { useIsFocused } from '@react-navigation/native';
 import { useLayoutEffect, useMemo, type ReactElement } from 'react';
 import { GRID_COUNTRIES, hasLiveGrid } from '../../../domain/grid/coverage';
 import { dayOf } from '../../../domain/grid/day';
@@ -16,7 +17,7 @@ import { OutputByFuel } from './OutputByFuel';
 
 export function CountryGridScreen({ navigation, route }: ScreenProps<'CountryGrid'>): ReactElement {
   const { countryCode } = route.params;
-  const live = useGridSnapshot(countryCode);
+  const live = useGridSnapshot(countryCode, useIsFocused());
   const refreshControl = useLiveControls(live);
 
   // A newer server can cover countries that this version of the app does not list.

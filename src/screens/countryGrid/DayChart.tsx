@@ -5,8 +5,8 @@ import { GRID_FUEL_PROFILES, type GridFuel } from '../../../domain/grid/fuels';
 import type { WallClock } from '../../../domain/grid/wallClock';
 import { useAppTheme } from '../../theme';
 import { gridFuelColor } from '../../theme/gridColors';
-import { Card } from '../shared/ui/Card';
 import { AreaChart } from '../shared/charts/AreaChart';
+import { Card } from '../shared/ui/Card';
 import { Muted } from '../shared/ui/Muted';
 import { Section } from '../shared/ui/Section';
 

@@ -1,10 +1,10 @@
 import type { ReactElement } from 'react';
 import { findCountry } from '../../../domain/dataset/dataset';
 import { formatNumber } from '../../../domain/format/format';
-import { FUEL_PROFILES } from '../../../domain/model/fuels';
 import { GRID_FUEL_PROFILES } from '../../../domain/grid/fuels';
 import type { WallClock } from '../../../domain/grid/wallClock';
 import type { GridSnapshot } from '../../../domain/grid/wire';
+import { FUEL_PROFILES } from '../../../domain/model/fuels';
 import { useDataset } from '../../services/dataset/useDataset';
 import { useGoTo } from '../shared/navigation/useGoTo';
 import { Button } from '../shared/ui/Button';

@@ -6,9 +6,9 @@ import type { WallClock } from '../../../domain/grid/wallClock';
 import type { GridSnapshot } from '../../../domain/grid/wire';
 import { useAppTheme } from '../../theme';
 import { gridFuelColor } from '../../theme/gridColors';
+import { FuelIcon } from '../shared/plant/FuelIcon';
 import { ProportionBar } from '../shared/ui/Bars';
 import { RowsCard } from '../shared/ui/Card';
-import { FuelIcon } from '../shared/plant/FuelIcon';
 import { ListRow } from '../shared/ui/ListRow';
 import { Section } from '../shared/ui/Section';
 

@@ -8,12 +8,12 @@ import { countryRankingTable } from '../../../domain/rankings/tables';
 import { useCurrentYear } from '../../services/clock';
 import { useDataset } from '../../services/dataset/useDataset';
 import { useGoTo } from '../shared/navigation/useGoTo';
-import { ProportionBar } from '../shared/ui/Bars';
-import { HeaderExport } from '../shared/share/HeaderExport';
-import { ListRow } from '../shared/ui/ListRow';
 import { CaveatBadges } from '../shared/rankings/Caveats';
 import { ListHeading } from '../shared/rankings/ListIntro';
 import { NoCountryRanked } from '../shared/rankings/NoCountryRanked';
+import { HeaderExport } from '../shared/share/HeaderExport';
+import { ProportionBar } from '../shared/ui/Bars';
+import { ListRow } from '../shared/ui/ListRow';
 import { ListScreen } from '../shared/ui/Screen';
 
 const CUT = `Countries under ${MIN_RANKED_MW} MW are left out.`;

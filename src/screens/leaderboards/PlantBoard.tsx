@@ -3,17 +3,17 @@ import { yearsInService } from '../../../domain/emissions/emissions';
 import { plantTable } from '../../../domain/export/plantTable';
 import { RANK_COLUMN } from '../../../domain/export/table';
 import { formatCount, formatMw } from '../../../domain/format/format';
+import { getShortName } from '../../../domain/format/shortName';
 import type { Plant } from '../../../domain/model/plant';
 import { largestRows, oldestRows } from '../../../domain/rankings/leaderboards';
-import { getShortName } from '../../../domain/format/shortName';
 import { useCurrentYear } from '../../services/clock';
 import { useDataset } from '../../services/dataset/useDataset';
 import { useAppTheme } from '../../theme';
-import { ProportionBar } from '../shared/ui/Bars';
-import { EmptyState } from '../shared/ui/EmptyState';
-import { HeaderExport } from '../shared/share/HeaderExport';
 import { PlantRow } from '../shared/plant/PlantRow';
 import { ListHeading } from '../shared/rankings/ListIntro';
+import { HeaderExport } from '../shared/share/HeaderExport';
+import { ProportionBar } from '../shared/ui/Bars';
+import { EmptyState } from '../shared/ui/EmptyState';
 import { ListScreen } from '../shared/ui/Screen';
 
 const BOARDS = {

@@ -11,12 +11,12 @@ import {
 import type { GridHeadline, GridListEntry } from '../../../domain/grid/wire';
 import { radius, space, useAppTheme } from '../../theme';
 import { gridFuelColor } from '../../theme/gridColors';
+import { Cautions } from '../shared/grid/Cautions';
+import { IntensityTile } from '../shared/grid/Intensity';
 import { useGoTo } from '../shared/navigation/useGoTo';
 import { MixBar } from '../shared/ui/Bars';
 import { ListRow } from '../shared/ui/ListRow';
 import { Muted } from '../shared/ui/Muted';
-import { Cautions } from '../shared/grid/Cautions';
-import { IntensityTile } from '../shared/grid/Intensity';
 
 const FUELS_NAMED = 2;
 

@@ -1,3 +1,4 @@
+import { useIsFocused } from '@react-navigation/native';
 import { useMemo, useState, type ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { Divider } from 'react-native-paper';
@@ -5,15 +6,15 @@ import { listGrids, type GridOrder } from '../../../domain/grid/list';
 import { useNowMs } from '../../services/clock';
 import { useGridList } from '../../services/grid/useGrid';
 import { space } from '../../theme';
+import { IntensityScale } from '../shared/grid/Intensity';
+import { LiveNotes, NoLiveData } from '../shared/grid/LiveStatus';
+import { useLiveControls } from '../shared/grid/useLiveControls';
 import { EmptyState } from '../shared/ui/EmptyState';
 import { Muted } from '../shared/ui/Muted';
 import { ListScreen, Screen } from '../shared/ui/Screen';
 import { SearchField } from '../shared/ui/SearchField';
 import { Segments } from '../shared/ui/Segments';
 import { GridRow } from './GridRow';
-import { IntensityScale } from '../shared/grid/Intensity';
-import { LiveNotes, NoLiveData } from '../shared/grid/LiveStatus';
-import { useLiveControls } from '../shared/grid/useLiveControls';
 
 const ORDERS: { value: GridOrder; label: string }[] = [
   { value: 'name', label: 'A–Z' },
@@ -23,7 +24,7 @@ const ORDERS: { value: GridOrder; label: string }[] = [
 ];
 
 export function LiveGridScreen(): ReactElement {
-  const live = useGridList();
+  const live = useGridList(useIsFocused());
   const refreshControl = useLiveControls(live);
   const nowMs = useNowMs();
   const [query, setQuery] = useState('');

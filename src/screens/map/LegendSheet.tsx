@@ -3,9 +3,9 @@ import { ScrollView, StyleSheet, View } from 'react-native';
 import { Text } from 'react-native-paper';
 import { FUEL_PROFILES, FUELS } from '../../../domain/model/fuels';
 import { space, useIsLargeText } from '../../theme';
+import { Sheet } from '../shared/navigation/Sheet';
 import { FuelIcon } from '../shared/plant/FuelIcon';
 import { Muted } from '../shared/ui/Muted';
-import { Sheet } from '../shared/navigation/Sheet';
 import { Group } from './Group';
 import { DotSymbol, RingSymbol } from './LegendSymbols';
 

@@ -1,15 +1,15 @@
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { Text } from 'react-native-paper';
-import { DEFAULT_FILTER } from '../../../domain/query/filter';
 import { formatCount, formatPower } from '../../../domain/format/format';
+import { DEFAULT_FILTER } from '../../../domain/query/filter';
 import { useSession } from '../../services/session';
 import { space } from '../../theme';
+import { FuelMixBar } from '../shared/plant/FuelMixBar';
 import { Button } from '../shared/ui/Button';
 import { Muted } from '../shared/ui/Muted';
 import { Floating } from './Floating';
 import { useFilteredRows, useFilteredTotals } from './useFiltered';
-import { FuelMixBar } from '../shared/plant/FuelMixBar';
 
 /** What the filter comes to, and the way to its table. */
 export function MapSummary({ onShowTable }: { onShowTable(): void }): ReactElement {

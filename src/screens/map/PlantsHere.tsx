@@ -3,8 +3,8 @@ import { FlatList, StyleSheet, useWindowDimensions } from 'react-native';
 import { formatCount } from '../../../domain/format/format';
 import { useDataset } from '../../services/dataset/useDataset';
 import { space } from '../../theme';
-import { IconButton } from '../shared/ui/Button';
 import { PlantRow } from '../shared/plant/PlantRow';
+import { IconButton } from '../shared/ui/Button';
 import { Floating } from './Floating';
 import { PanelHeader } from './PanelHeader';
 

@@ -3,18 +3,18 @@ import { StyleSheet, View } from 'react-native';
 import { Text } from 'react-native-paper';
 import { currentAnnualCo2T } from '../../../domain/emissions/emissions';
 import { formatCo2, formatMw } from '../../../domain/format/format';
-import type { Plant } from '../../../domain/model/plant';
 import { fuelAndPlaceOf } from '../../../domain/format/plantWords';
+import type { Plant } from '../../../domain/model/plant';
 import { useDataset } from '../../services/dataset/useDataset';
 import { space, TOUCH_TARGET, useAppTheme } from '../../theme';
 import { useGoTo } from '../shared/navigation/useGoTo';
-import { IconButton } from '../shared/ui/Button';
 import { FuelIcon } from '../shared/plant/FuelIcon';
+import { StatusBadge } from '../shared/plant/StatusBadge';
+import { IconButton } from '../shared/ui/Button';
 import { Icon } from '../shared/ui/Icon';
 import { Muted } from '../shared/ui/Muted';
 import { Tappable } from '../shared/ui/Tappable';
 import { Floating } from './Floating';
-import { StatusBadge } from '../shared/plant/StatusBadge';
 
 /** The selected plant in brief. The whole card leads to its profile. */
 export function PreviewCard({ row, onClose }: { row: number; onClose(): void }): ReactElement {

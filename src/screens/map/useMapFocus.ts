@@ -1,8 +1,8 @@
 import { useMemo, useState } from 'react';
-import { selectRows, type Filter } from '../../../domain/query/filter';
 import { boundsOf } from '../../../domain/map/bounds';
 import { plantMarker, tapCluster } from '../../../domain/map/cluster';
 import type { ClusterMarker, PlantMarker } from '../../../domain/map/markers';
+import { selectRows, type Filter } from '../../../domain/query/filter';
 import type { CameraTarget } from '../../../map-page/protocol';
 import { useDataset } from '../../services/dataset/useDataset';
 import { useServices } from '../../services/Services';

@@ -3,9 +3,9 @@ import { holdingsTable } from '../../../domain/owners/holdingsTable';
 import { filterOf, type Portfolio } from '../../../domain/owners/portfolio';
 import { useDataset } from '../../services/dataset/useDataset';
 import { useGoTo } from '../shared/navigation/useGoTo';
-import { ActionTile, ActionTiles } from '../shared/ui/ActionTiles';
 import { SaveToListSheet } from '../shared/saved/SaveToListSheet';
 import { useCsvExport } from '../shared/share/useCsvExport';
+import { ActionTile, ActionTiles } from '../shared/ui/ActionTiles';
 
 export function OwnerActions({ portfolio }: { portfolio: Portfolio }): ReactElement {
   const { name, holdings } = portfolio;

@@ -1,16 +1,16 @@
 import { useMemo, type ReactElement } from 'react';
 import { formatCo2, formatCount, formatPower } from '../../../domain/format/format';
-import { namesakesOf } from '../../../domain/owners/namesakes';
 import { filterOf, type Portfolio } from '../../../domain/owners/portfolio';
+import { namesakesOf } from '../../../domain/search/namesakes';
 import { useDataset } from '../../services/dataset/useDataset';
 import { useGoTo } from '../shared/navigation/useGoTo';
-import { RowsCard } from '../shared/ui/Card';
+import { FuelMixBar } from '../shared/plant/FuelMixBar';
 import { CapacityByFuel } from '../shared/rankings/CapacityByFuel';
+import { RowsCard } from '../shared/ui/Card';
 import { Chip, Chips } from '../shared/ui/Chip';
 import { ListRow } from '../shared/ui/ListRow';
 import { Muted } from '../shared/ui/Muted';
 import { Section } from '../shared/ui/Section';
-import { FuelMixBar } from '../shared/plant/FuelMixBar';
 
 export function OwnerOverview({ portfolio }: { portfolio: Portfolio }): ReactElement {
   const { name, whole, countries } = portfolio;

@@ -1,16 +1,16 @@
 import { useMemo, useState, type ReactElement } from 'react';
-import { compareSetProblem } from '../../../domain/saved/compare';
 import type { Plant } from '../../../domain/model/plant';
+import { compareSetProblem } from '../../../domain/saved/compare';
 import { MAX_COMPARED } from '../../../domain/saved/items';
 import { isAmong, withPlants } from '../../../domain/saved/plantRefs';
 import { useCompareSet } from '../../services/compareSet';
 import { useDataset } from '../../services/dataset/useDataset';
-import { useGoTo } from '../shared/navigation/useGoTo';
-import { ActionTile, ActionTiles } from '../shared/ui/ActionTiles';
-import { SaveToListSheet } from '../shared/saved/SaveToListSheet';
 import { useToast } from '../shared/navigation/Toast';
+import { useGoTo } from '../shared/navigation/useGoTo';
 import { PlantCard } from '../shared/plant/PlantCard';
+import { SaveToListSheet } from '../shared/saved/SaveToListSheet';
 import { ShareSheet } from '../shared/share/ShareSheet';
+import { ActionTile, ActionTiles } from '../shared/ui/ActionTiles';
 
 export function PlantActions({ plant }: { plant: Plant }): ReactElement {
   const dataset = useDataset();

@@ -6,8 +6,8 @@ import {
   lifetimeCo2T,
   likelyAnnualCo2T,
 } from '../../../domain/emissions/emissions';
-import { CAPACITY_FACTOR_BASES, EMISSION_FACTOR_BASES } from '../../../domain/model/factors';
 import { formatCo2, formatCo2Range, formatNumber } from '../../../domain/format/format';
+import { CAPACITY_FACTOR_BASES, EMISSION_FACTOR_BASES } from '../../../domain/model/factors';
 import type { Plant } from '../../../domain/model/plant';
 import { useCurrentYear } from '../../services/clock';
 import { useDataset } from '../../services/dataset/useDataset';

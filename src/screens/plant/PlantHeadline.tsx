@@ -3,15 +3,15 @@ import { StyleSheet, View } from 'react-native';
 import { Text } from 'react-native-paper';
 import { currentAnnualCo2T, yearsInService } from '../../../domain/emissions/emissions';
 import { co2, megawatts } from '../../../domain/format/format';
-import type { Plant } from '../../../domain/model/plant';
 import { fuelAndPlaceOf } from '../../../domain/format/plantWords';
+import type { Plant } from '../../../domain/model/plant';
 import { useCurrentYear } from '../../services/clock';
 import { useDataset } from '../../services/dataset/useDataset';
 import { space } from '../../theme';
-import { Figures, type Figure } from '../shared/ui/Figures';
 import { FuelIcon } from '../shared/plant/FuelIcon';
-import { Muted } from '../shared/ui/Muted';
 import { StatusBadge } from '../shared/plant/StatusBadge';
+import { Figures, type Figure } from '../shared/ui/Figures';
+import { Muted } from '../shared/ui/Muted';
 
 function figuresOf(plant: Plant, currentYear: number): Figure[] {
   const annualT = currentAnnualCo2T(plant);

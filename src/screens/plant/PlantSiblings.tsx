@@ -2,8 +2,8 @@ import type { ReactElement } from 'react';
 import { findPlant } from '../../../domain/dataset/dataset';
 import type { Plant } from '../../../domain/model/plant';
 import { useDataset } from '../../services/dataset/useDataset';
-import { RowsCard } from '../shared/ui/Card';
 import { PlantRow } from '../shared/plant/PlantRow';
+import { RowsCard } from '../shared/ui/Card';
 import { Section } from '../shared/ui/Section';
 
 export function PlantSiblings({ plant }: { plant: Plant }): ReactElement | null {

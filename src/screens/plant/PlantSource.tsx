@@ -3,10 +3,10 @@ import { sourceOf } from '../../../domain/dataset/dataset';
 import type { Plant } from '../../../domain/model/plant';
 import { useDataset } from '../../services/dataset/useDataset';
 import { useGoTo } from '../shared/navigation/useGoTo';
+import { SourceRow } from '../shared/share/SourceRow';
 import { Button } from '../shared/ui/Button';
 import { RowsCard } from '../shared/ui/Card';
 import { Section } from '../shared/ui/Section';
-import { SourceRow } from '../shared/share/SourceRow';
 
 export function PlantSource({ plant }: { plant: Plant }): ReactElement {
   const goTo = useGoTo();

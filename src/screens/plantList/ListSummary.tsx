@@ -4,20 +4,20 @@ import { Text } from 'react-native-paper';
 import { plantTable } from '../../../domain/export/plantTable';
 import { co2, formatCount, formatNumber, formatPct, power } from '../../../domain/format/format';
 import { FUEL_PROFILES, FUELS } from '../../../domain/model/fuels';
+import type { Totals } from '../../../domain/query/totals';
 import type { PlantList } from '../../../domain/saved/items';
 import { totalsOfLocated, type Located } from '../../../domain/saved/plantRefs';
-import type { Totals } from '../../../domain/query/totals';
 import { useDataset } from '../../services/dataset/useDataset';
 import { space } from '../../theme';
 import { useGoTo } from '../shared/navigation/useGoTo';
+import { FuelIcon } from '../shared/plant/FuelIcon';
+import { FuelMixBar } from '../shared/plant/FuelMixBar';
 import { ItemHeading } from '../shared/saved/ItemPage';
+import { useCsvExport } from '../shared/share/useCsvExport';
 import { ActionTile, ActionTiles } from '../shared/ui/ActionTiles';
 import { Card } from '../shared/ui/Card';
 import { Figures } from '../shared/ui/Figures';
-import { FuelIcon } from '../shared/plant/FuelIcon';
 import { Muted } from '../shared/ui/Muted';
-import { useCsvExport } from '../shared/share/useCsvExport';
-import { FuelMixBar } from '../shared/plant/FuelMixBar';
 
 interface ListSummaryProps {
   list: PlantList;

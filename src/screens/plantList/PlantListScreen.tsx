@@ -1,16 +1,16 @@
 import { useMemo, useState, type ReactElement } from 'react';
 import { formatCount } from '../../../domain/format/format';
+import { sortRows } from '../../../domain/query/sort';
 import type { PlantList, PlantRef } from '../../../domain/saved/items';
 import { locate, withoutPlant, withPlants } from '../../../domain/saved/plantRefs';
-import { sortRows } from '../../../domain/query/sort';
 import { useDataset } from '../../services/dataset/useDataset';
 import { useSavedActions, useSavedItem } from '../../services/saved/useSaved';
 import type { ScreenProps } from '../shared/navigation/routes';
-import { ItemGone, ItemHeading } from '../shared/saved/ItemPage';
-import { useUndoable } from '../shared/saved/useUndoable';
 import { AddPlantsSheet } from '../shared/saved/AddPlantsSheet';
-import { EmptyState } from '../shared/ui/EmptyState';
+import { ItemGone, ItemHeading } from '../shared/saved/ItemPage';
 import { MissingPlantRow, RemovablePlantRow } from '../shared/saved/RemovableRows';
+import { useUndoable } from '../shared/saved/useUndoable';
+import { EmptyState } from '../shared/ui/EmptyState';
 import { ListScreen, Screen } from '../shared/ui/Screen';
 import { ListSummary } from './ListSummary';
 

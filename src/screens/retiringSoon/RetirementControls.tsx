@@ -6,12 +6,12 @@ import { FUEL_PROFILES } from '../../../domain/model/fuels';
 import { HORIZONS_YEARS, type RetirementQuery } from '../../../domain/rankings/retiringSoon';
 import { useDataset } from '../../services/dataset/useDataset';
 import { space } from '../../theme';
-import { Button } from '../shared/ui/Button';
-import { Chip, Chips } from '../shared/ui/Chip';
+import { Sheet } from '../shared/navigation/Sheet';
 import { CountryPicker } from '../shared/plant/CountryPicker';
 import { FuelChips } from '../shared/plant/FuelChips';
+import { Button } from '../shared/ui/Button';
+import { Chip, Chips } from '../shared/ui/Chip';
 import { Segments } from '../shared/ui/Segments';
-import { Sheet } from '../shared/navigation/Sheet';
 
 const BASES = [
   { value: 'estimated', label: 'Estimated' },

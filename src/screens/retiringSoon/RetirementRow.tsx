@@ -1,12 +1,12 @@
 import type { ReactElement } from 'react';
 import { formatMw, megawatts } from '../../../domain/format/format';
-import type { Plant } from '../../../domain/model/plant';
 import { fuelAndPlaceOf } from '../../../domain/format/plantWords';
+import type { Plant } from '../../../domain/model/plant';
 import type { Retirement, RetirementQuery } from '../../../domain/rankings/retiringSoon';
 import { formatYearsRemaining } from '../../../domain/timeline/retirement';
 import { useDataset } from '../../services/dataset/useDataset';
-import { Badge } from '../shared/ui/Badge';
 import { PlantRow } from '../shared/plant/PlantRow';
+import { Badge } from '../shared/ui/Badge';
 
 interface RetirementRowProps {
   retirement: Retirement;

@@ -1,17 +1,17 @@
 import type { ReactElement } from 'react';
 import type { Dataset } from '../../../domain/dataset/dataset';
 import { formatCo2, formatCount, formatDate, formatPower } from '../../../domain/format/format';
+import { getShortName } from '../../../domain/format/shortName';
 import type { SavedItem } from '../../../domain/saved/items';
 import { totalsOfLocated, type Located } from '../../../domain/saved/plantRefs';
-import { getShortName } from '../../../domain/format/shortName';
 import { useDataset } from '../../services/dataset/useDataset';
 import { useGoTo, type GoTo } from '../shared/navigation/useGoTo';
+import { FuelMixBar } from '../shared/plant/FuelMixBar';
+import { ItemButton } from '../shared/saved/ItemSheet';
+import { PLANT_GONE } from '../shared/saved/RemovableRows';
 import { Badge } from '../shared/ui/Badge';
 import { IconTile } from '../shared/ui/IconTile';
 import { ListRow, type ListRowProps } from '../shared/ui/ListRow';
-import { PLANT_GONE } from '../shared/saved/RemovableRows';
-import { ItemButton } from '../shared/saved/ItemSheet';
-import { FuelMixBar } from '../shared/plant/FuelMixBar';
 
 interface ItemRowProps {
   item: SavedItem;

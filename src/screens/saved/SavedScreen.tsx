@@ -5,14 +5,14 @@ import type { SavedItem } from '../../../domain/saved/items';
 import { useDataset } from '../../services/dataset/useDataset';
 import { useSaved, useSavedActions } from '../../services/saved/useSaved';
 import { space } from '../../theme';
+import { Sheet } from '../shared/navigation/Sheet';
 import { useGoTo } from '../shared/navigation/useGoTo';
+import { ItemSheet } from '../shared/saved/ItemSheet';
+import { NameForm } from '../shared/saved/NameForm';
 import { ActionTile, ActionTiles } from '../shared/ui/ActionTiles';
 import { EmptyState } from '../shared/ui/EmptyState';
-import { NameForm } from '../shared/saved/NameForm';
 import { ListScreen, Screen } from '../shared/ui/Screen';
-import { Sheet } from '../shared/navigation/Sheet';
 import { ItemRow } from './ItemRow';
-import { ItemSheet } from '../shared/saved/ItemSheet';
 import { savedRows } from './savedRows';
 import { UnreadableNotes } from './UnreadableNotes';
 

@@ -3,14 +3,14 @@ import { ScrollView, StyleSheet, View } from 'react-native';
 import { Text } from 'react-native-paper';
 import { SafeAreaView } from 'react-native-safe-area-context';
 import type { DatasetActivity } from '../../services/dataset/datasetStore';
+import { UPDATE_MESSAGES } from '../../services/dataset/updateMessages';
 import { useDatasetState } from '../../services/dataset/useDataset';
 import { space, tabular } from '../../theme';
+import { DownloadProgress } from '../shared/ui/DownloadProgress';
 import { EmptyState } from '../shared/ui/EmptyState';
 import { Logo } from '../shared/ui/Logo';
 import { Muted } from '../shared/ui/Muted';
 import { Note } from '../shared/ui/Note';
-import { DownloadProgress } from '../shared/ui/DownloadProgress';
-import { UPDATE_MESSAGES } from '../../services/dataset/updateMessages';
 
 /** What the app shows until it has a dataset. */
 export function SetupScreen(): ReactElement {

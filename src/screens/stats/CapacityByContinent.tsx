@@ -3,11 +3,11 @@ import { View } from 'react-native';
 import { formatCount, formatPct } from '../../../domain/format/format';
 import type { World } from '../../../domain/rankings/world';
 import { sharePct } from '../../../domain/util/sum';
-import { useGoTo } from '../shared/navigation/useGoTo';
-import { RowsCard } from '../shared/ui/Card';
 import { powerFormatFor } from '../shared/charts/scales';
-import { ListRow } from '../shared/ui/ListRow';
+import { useGoTo } from '../shared/navigation/useGoTo';
 import { FuelMixBar } from '../shared/plant/FuelMixBar';
+import { RowsCard } from '../shared/ui/Card';
+import { ListRow } from '../shared/ui/ListRow';
 
 export function CapacityByContinent({ world }: { world: World }): ReactElement {
   const goTo = useGoTo();

@@ -1,10 +1,10 @@
 import type { ReactElement } from 'react';
 import { formatDate, formatNumber } from '../../../domain/format/format';
+import { UPDATE_MESSAGES } from '../../services/dataset/updateMessages';
 import { useDatasetState } from '../../services/dataset/useDataset';
 import { useGoTo } from '../shared/navigation/useGoTo';
-import { DownloadProgress } from '../shared/ui/DownloadProgress';
-import { UPDATE_MESSAGES } from '../../services/dataset/updateMessages';
 import { RowsCard } from '../shared/ui/Card';
+import { DownloadProgress } from '../shared/ui/DownloadProgress';
 import { Fact } from '../shared/ui/Fact';
 import { Icon } from '../shared/ui/Icon';
 import { ListRow } from '../shared/ui/ListRow';

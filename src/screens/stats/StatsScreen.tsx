@@ -3,15 +3,15 @@ import { co2, formatNumber, power } from '../../../domain/format/format';
 import { worldOf } from '../../../domain/rankings/world';
 import { useDataset } from '../../services/dataset/useDataset';
 import { useGoTo } from '../shared/navigation/useGoTo';
-import { Card, RowsCard } from '../shared/ui/Card';
 import { CapacityByFuel } from '../shared/rankings/CapacityByFuel';
+import { Card, RowsCard } from '../shared/ui/Card';
 import { Fact } from '../shared/ui/Fact';
 import { Figures } from '../shared/ui/Figures';
 import { Muted } from '../shared/ui/Muted';
 import { Screen } from '../shared/ui/Screen';
 import { Section } from '../shared/ui/Section';
-import { DatasetCard } from './DatasetCard';
 import { CapacityByContinent } from './CapacityByContinent';
+import { DatasetCard } from './DatasetCard';
 import { ToolTiles } from './ToolTiles';
 
 export function StatsScreen(): ReactElement {

@@ -1,5 +1,5 @@
-import type { UpdateFailure } from './UpdateError';
 import type { IconName } from '../../theme';
+import type { UpdateFailure } from './UpdateError';
 
 interface UpdateMessage {
   icon: IconName;

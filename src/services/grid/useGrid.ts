@@ -1,4 +1,3 @@
-import { useIsFocused } from '@react-navigation/native';
 import { QueryClient, useQuery } from '@tanstack/react-query';
 import { useCallback, useEffect } from 'react';
 import type { z } from 'zod';
@@ -38,12 +37,12 @@ const useQueryClient = perApp(
     }),
 );
 
-export function useGridList(): Live<GridList> {
-  return useLive('list', gridListSchema, (api) => api.getGridList());
+export function useGridList(isFocused: boolean): Live<GridList> {
+  return useLive('list', gridListSchema, isFocused, (api) => api.getGridList());
 }
 
-export function useGridSnapshot(countryCode: string): Live<GridSnapshot> {
-  return useLive(countryCode, gridSnapshotSchema, (api) => api.getGrid(countryCode));
+export function useGridSnapshot(countryCode: string, isFocused: boolean): Live<GridSnapshot> {
+  return useLive(countryCode, gridSnapshotSchema, isFocused, (api) => api.getGrid(countryCode));
 }
 
 /**
@@ -53,11 +52,11 @@ export function useGridSnapshot(countryCode: string): Live<GridSnapshot> {
 function useLive<Reply>(
   key: string,
   schema: z.ZodType<Reply>,
+  isFocused: boolean,
   request: (api: Api) => Promise<Reply>,
 ): Live<Reply> {
   const { api, files } = useServices();
   const client = useQueryClient();
-  const isFocused = useIsFocused();
 
   const cached = useQuery(
     {

@@ -1,6 +1,6 @@
 import * as fc from 'fast-check';
-import { mergeReadings, toReadings } from '../../../grid/ingest/readings';
 import { DAY_MS, MINUTE_MS } from '../../../../domain/grid/time';
+import { mergeReadings, toReadings } from '../../../grid/ingest/readings';
 
 const FUELS = { coal: 'coal', wind: 'wind', pumping: null } as const;
 const NOON = Date.parse('2025-06-01T12:00:00Z');

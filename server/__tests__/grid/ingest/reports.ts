@@ -1,9 +1,9 @@
 import { GRID_COUNTRIES } from '../../../../domain/grid/coverage';
 import { GRID_FUELS } from '../../../../domain/grid/fuels';
+import { HOUR_MS, toInstant } from '../../../../domain/grid/time';
 import { toHours } from '../../../grid/ingest/hours';
 import { toReadings, type SeriesFuels } from '../../../grid/ingest/readings';
 import { buildSnapshot, type FeedReport } from '../../../grid/ingest/snapshot';
-import { HOUR_MS, toInstant } from '../../../../domain/grid/time';
 
 const MIDNIGHT = Date.parse('2025-06-01T00:00:00Z');
 

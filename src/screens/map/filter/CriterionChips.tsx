@@ -1,7 +1,7 @@
 import type { ReactElement } from 'react';
 import type { Filter } from '../../../../domain/query/filter';
-import { Chip } from '../../shared/ui/Chip';
 import { FuelIcon } from '../../shared/plant/FuelIcon';
+import { Chip } from '../../shared/ui/Chip';
 import type { Criterion } from './criteria';
 
 interface CriterionChipsProps {

@@ -4,8 +4,8 @@ import { FUEL_PROFILES, FUELS, type Fuel } from '../../../../domain/model/fuels'
 import { useDataset } from '../../../services/dataset/useDataset';
 import { useSession } from '../../../services/session';
 import { space } from '../../../theme';
-import { Chip } from '../../shared/ui/Chip';
 import { FuelIcon } from '../../shared/plant/FuelIcon';
+import { Chip } from '../../shared/ui/Chip';
 import { criteriaOf } from './criteria';
 import { CriterionChips } from './CriterionChips';
 

@@ -1,12 +1,12 @@
 import { useState, type ReactElement } from 'react';
 import { View } from 'react-native';
-import { DEFAULT_FILTER, type Filter } from '../../../../domain/query/filter';
 import { formatCount } from '../../../../domain/format/format';
+import { DEFAULT_FILTER, type Filter } from '../../../../domain/query/filter';
 import { useDataset } from '../../../services/dataset/useDataset';
 import { useSession } from '../../../services/session';
 import { hairline, makeStyles, space } from '../../../theme';
-import { Button, IconButton } from '../../shared/ui/Button';
 import { CountryPicker } from '../../shared/plant/CountryPicker';
+import { Button, IconButton } from '../../shared/ui/Button';
 import { PanelHeader } from '../PanelHeader';
 import { useFilteredRows } from '../useFiltered';
 import { FilterForm } from './FilterForm';

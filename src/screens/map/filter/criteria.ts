@@ -1,8 +1,8 @@
 import { findCountry, type Dataset } from '../../../../domain/dataset/dataset';
-import { DEFAULT_FILTER, type Filter, type Range } from '../../../../domain/query/filter';
 import { formatNumber } from '../../../../domain/format/format';
 import { FUEL_PROFILES, type Fuel } from '../../../../domain/model/fuels';
 import { STATUS_LABELS, STATUSES, type Status } from '../../../../domain/model/plant';
+import { DEFAULT_FILTER, type Filter, type Range } from '../../../../domain/query/filter';
 import { toggled } from '../../../../domain/util/toggled';
 
 /** One way in which a filter differs from the default. */

@@ -6,10 +6,10 @@ import { formatCo2, formatNumber, formatPower } from '../../../../domain/format/
 import { useDataset } from '../../../services/dataset/useDataset';
 import { useSession } from '../../../services/session';
 import { column, hairline, makeStyles, space, useMaxFontScale } from '../../../theme';
-import { Button } from '../../shared/ui/Button';
-import { Muted } from '../../shared/ui/Muted';
 import { SaveToListSheet } from '../../shared/saved/SaveToListSheet';
 import { useCsvExport } from '../../shared/share/useCsvExport';
+import { Button } from '../../shared/ui/Button';
+import { Muted } from '../../shared/ui/Muted';
 import { titleOf } from '../filter/criteria';
 import { useFilteredTotals } from '../useFiltered';
 

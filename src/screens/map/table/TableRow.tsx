@@ -1,16 +1,16 @@
 import type { ReactElement } from 'react';
 import { View } from 'react-native';
 import { Text } from 'react-native-paper';
-import type { Plant } from '../../../../domain/model/plant';
 import { placeOf } from '../../../../domain/format/plantWords';
+import type { Plant } from '../../../../domain/model/plant';
 import { useDataset } from '../../../services/dataset/useDataset';
 import { hairline, makeStyles, space, tabular, useMaxFontScale } from '../../../theme';
 import { useGoTo } from '../../shared/navigation/useGoTo';
 import { FuelIcon } from '../../shared/plant/FuelIcon';
+import { StatusBadge } from '../../shared/plant/StatusBadge';
 import { Muted } from '../../shared/ui/Muted';
 import { Tappable } from '../../shared/ui/Tappable';
 import { FIGURE_COLUMNS, NAME_COLUMN } from './columns';
-import { StatusBadge } from '../../shared/plant/StatusBadge';
 
 /** The name has a line to itself, so that three columns of figures fit the narrowest phone. */
 export function TableRow({

@@ -5,11 +5,11 @@ import { Text } from 'react-native-paper';
 import { matchCountries } from '../../../../domain/search/countries';
 import { toggled } from '../../../../domain/util/toggled';
 import { listRow, space, useAppTheme } from '../../../theme';
+import { Sheet } from '../navigation/Sheet';
 import { Button } from '../ui/Button';
 import { EmptyState } from '../ui/EmptyState';
 import { Icon } from '../ui/Icon';
 import { SearchField } from '../ui/SearchField';
-import { Sheet } from '../navigation/Sheet';
 import { Tappable } from '../ui/Tappable';
 
 interface CountryPickerProps {

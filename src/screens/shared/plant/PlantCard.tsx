@@ -1,15 +1,15 @@
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { Text } from 'react-native-paper';
-import { comparePlants } from '../../../../domain/saved/compare';
 import type { Dataset } from '../../../../domain/dataset/dataset';
-import { STATUS_LABELS, type Plant } from '../../../../domain/model/plant';
 import { fuelAndPlaceOf } from '../../../../domain/format/plantWords';
+import { STATUS_LABELS, type Plant } from '../../../../domain/model/plant';
+import { comparePlants } from '../../../../domain/saved/compare';
 import { useCurrentYear } from '../../../services/clock';
 import { useDataset } from '../../../services/dataset/useDataset';
 import { fuelIcons, space, useAppTheme } from '../../../theme';
-import { Muted } from '../ui/Muted';
 import { SummaryCard } from '../share/SummaryCard';
+import { Muted } from '../ui/Muted';
 
 /** Such as "Coal · Poland", with the status of a plant that is not operating. */
 export function formatCaption(dataset: Dataset, plant: Plant): string {

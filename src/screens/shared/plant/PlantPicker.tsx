@@ -10,13 +10,13 @@ import { useDataset } from '../../../services/dataset/useDataset';
 import { useSearchIndexing } from '../../../services/dataset/useSearchIndexing';
 import { useSaved } from '../../../services/saved/useSaved';
 import { space } from '../../../theme';
+import { Sheet } from '../navigation/Sheet';
 import { EmptyState } from '../ui/EmptyState';
 import type { ListRowProps } from '../ui/ListRow';
 import { Muted } from '../ui/Muted';
-import { PlantRow } from './PlantRow';
 import { SearchField } from '../ui/SearchField';
-import { Sheet } from '../navigation/Sheet';
 import { useScrollReset } from '../ui/useScrollReset';
+import { PlantRow } from './PlantRow';
 
 const MAX_MATCHES = 50;
 const MAX_SUGGESTIONS = 8;

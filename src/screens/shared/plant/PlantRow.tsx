@@ -1,11 +1,11 @@
 import type { ReactElement } from 'react';
 import { formatMw } from '../../../../domain/format/format';
-import type { Plant } from '../../../../domain/model/plant';
 import { fuelAndPlaceOf } from '../../../../domain/format/plantWords';
+import type { Plant } from '../../../../domain/model/plant';
 import { useDataset } from '../../../services/dataset/useDataset';
 import { useGoTo } from '../navigation/useGoTo';
-import { FuelIcon } from './FuelIcon';
 import { ListRow, type ListRowProps } from '../ui/ListRow';
+import { FuelIcon } from './FuelIcon';
 import { StatusBadge } from './StatusBadge';
 
 /** A plant in a list. Unless told otherwise, it shows its capacity and leads to its profile. */

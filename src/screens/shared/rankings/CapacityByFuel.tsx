@@ -5,12 +5,12 @@ import { formatPct } from '../../../../domain/format/format';
 import { FUEL_PROFILES, rankFuels, type Fuel, type MwByFuel } from '../../../../domain/model/fuels';
 import { sharePct, sumOf } from '../../../../domain/util/sum';
 import { listRow, space, tabular, useAppTheme } from '../../../theme';
-import { RowsCard } from '../ui/Card';
-import { FuelIcon } from '../plant/FuelIcon';
-import { Muted } from '../ui/Muted';
-import { Tappable } from '../ui/Tappable';
 import { RingChart } from '../charts/RingChart';
 import { powerFormatFor } from '../charts/scales';
+import { FuelIcon } from '../plant/FuelIcon';
+import { RowsCard } from '../ui/Card';
+import { Muted } from '../ui/Muted';
+import { Tappable } from '../ui/Tappable';
 
 interface CapacityByFuelProps {
   mwByFuel: MwByFuel;

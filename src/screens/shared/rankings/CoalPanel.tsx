@@ -9,9 +9,9 @@ import { MAX_YEARS_PAST } from '../../../../domain/timeline/retirement';
 import { useCurrentYear } from '../../../services/clock';
 import { useDataset } from '../../../services/dataset/useDataset';
 import { useAppTheme } from '../../../theme';
-import { Card, RowsCard } from '../ui/Card';
 import { BarChart } from '../charts/BarChart';
 import { inPowerUnits, powerFormatFor, yearStep } from '../charts/scales';
+import { Card, RowsCard } from '../ui/Card';
 import { Fact } from '../ui/Fact';
 
 const LIFE_YEARS = FUEL_PROFILES.coal.typicalLifetimeYears;

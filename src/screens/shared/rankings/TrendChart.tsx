@@ -3,10 +3,10 @@ import { formatPower } from '../../../../domain/format/format';
 import { FUEL_PROFILES } from '../../../../domain/model/fuels';
 import type { RenewableTrend } from '../../../../domain/rankings/trend';
 import { useAppTheme } from '../../../theme';
-import { Card } from '../ui/Card';
 import { BarChart } from '../charts/BarChart';
 import { inPowerUnits, yearStep } from '../charts/scales';
 import type { Step } from '../charts/series';
+import { Card } from '../ui/Card';
 import { Muted } from '../ui/Muted';
 import { Section } from '../ui/Section';
 

@@ -1,15 +1,15 @@
 import { useState, type ReactElement } from 'react';
 import { View } from 'react-native';
-import { messageOf } from '../../../../domain/util/errors';
 import type { PlantRef } from '../../../../domain/saved/items';
 import { isAmong } from '../../../../domain/saved/plantRefs';
+import { messageOf } from '../../../../domain/util/errors';
 import { useDataset } from '../../../services/dataset/useDataset';
 import { hairline, makeStyles, space } from '../../../theme';
+import { PlantPicker } from '../plant/PlantPicker';
 import { Button } from '../ui/Button';
 import { IconTile } from '../ui/IconTile';
 import { Muted } from '../ui/Muted';
 import { Note } from '../ui/Note';
-import { PlantPicker } from '../plant/PlantPicker';
 import { RemoveButton } from './RemovableRows';
 
 /** If it throws, the reason is shown in the sheet. */

@@ -3,11 +3,11 @@ import { StyleSheet, View } from 'react-native';
 import type { SavedItem } from '../../../../domain/saved/items';
 import { useSavedActions } from '../../../services/saved/useSaved';
 import { space } from '../../../theme';
+import { Sheet } from '../navigation/Sheet';
 import { IconButton } from '../ui/Button';
 import { IconTile } from '../ui/IconTile';
 import { ListRow } from '../ui/ListRow';
 import { NameForm } from './NameForm';
-import { Sheet } from '../navigation/Sheet';
 import { useDeleteItem } from './useUndoable';
 
 /** Opens an `ItemSheet`. */

@@ -1,7 +1,7 @@
 import { useRef, useState, type ReactElement } from 'react';
 import { ScrollView, StyleSheet } from 'react-native';
-import { messageOf } from '../../../../domain/util/errors';
 import { fitName, nameProblem } from '../../../../domain/saved/name';
+import { messageOf } from '../../../../domain/util/errors';
 import { space } from '../../../theme';
 import { Button } from '../ui/Button';
 import { TextField } from '../ui/TextField';

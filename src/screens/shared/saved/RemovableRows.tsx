@@ -1,14 +1,14 @@
 import type { ReactElement } from 'react';
 import { StyleSheet } from 'react-native';
 import { formatMw } from '../../../../domain/format/format';
-import type { Plant } from '../../../../domain/model/plant';
 import { fuelAndPlaceOf } from '../../../../domain/format/plantWords';
+import type { Plant } from '../../../../domain/model/plant';
 import type { PlantRef } from '../../../../domain/saved/items';
 import { useDataset } from '../../../services/dataset/useDataset';
+import { PlantRow } from '../plant/PlantRow';
 import { IconButton } from '../ui/Button';
 import { IconTile } from '../ui/IconTile';
 import { ListRow } from '../ui/ListRow';
-import { PlantRow } from '../plant/PlantRow';
 
 interface RemovableProps<Shown> {
   plant: Shown;

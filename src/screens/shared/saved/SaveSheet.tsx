@@ -1,10 +1,10 @@
 import type { ReactElement } from 'react';
 import type { Content } from '../../../../domain/saved/items';
 import { useSavedActions } from '../../../services/saved/useSaved';
-import { useGoTo } from '../navigation/useGoTo';
-import { NameForm } from './NameForm';
 import { Sheet } from '../navigation/Sheet';
 import { useToast } from '../navigation/Toast';
+import { useGoTo } from '../navigation/useGoTo';
+import { NameForm } from './NameForm';
 
 interface SaveSheetProps {
   content: Content;

@@ -1,20 +1,20 @@
 import { useMemo, useState, type ReactElement } from 'react';
 import { ScrollView, StyleSheet, View } from 'react-native';
-import { messageOf } from '../../../../domain/util/errors';
 import { formatCount } from '../../../../domain/format/format';
 import type { SavedItem } from '../../../../domain/saved/items';
 import { listSizeProblem } from '../../../../domain/saved/limits';
 import { isAmong, refsAt, withPlants } from '../../../../domain/saved/plantRefs';
+import { messageOf } from '../../../../domain/util/errors';
 import { useDataset } from '../../../services/dataset/useDataset';
 import { useSaved, useSavedActions, useSavedItems } from '../../../services/saved/useSaved';
 import { space } from '../../../theme';
+import { Sheet } from '../navigation/Sheet';
+import { useToast } from '../navigation/Toast';
 import { useGoTo } from '../navigation/useGoTo';
 import { IconTile } from '../ui/IconTile';
 import { ListRow } from '../ui/ListRow';
-import { NameForm } from './NameForm';
 import { Note } from '../ui/Note';
-import { Sheet } from '../navigation/Sheet';
-import { useToast } from '../navigation/Toast';
+import { NameForm } from './NameForm';
 
 interface SaveToListSheetProps {
   rows: readonly number[];

@@ -1,5 +1,5 @@
-import { messageOf } from '../../../../domain/util/errors';
 import type { SavedItem } from '../../../../domain/saved/items';
+import { messageOf } from '../../../../domain/util/errors';
 import { useSavedActions } from '../../../services/saved/useSaved';
 import { useToast } from '../navigation/Toast';
 

@@ -3,9 +3,9 @@ import { ScrollView, View } from 'react-native';
 import { fileNameFor } from '../../../../domain/export/fileName';
 import { useServices } from '../../../services/Services';
 import { hairline, makeStyles, radius, space } from '../../../theme';
+import { Sheet } from '../navigation/Sheet';
 import { Button } from '../ui/Button';
 import { Note } from '../ui/Note';
-import { Sheet } from '../navigation/Sheet';
 
 interface ShareSheetProps {
   /** What the picture shows. It names the file. */

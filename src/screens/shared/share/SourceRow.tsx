@@ -1,9 +1,9 @@
 import type { ReactElement } from 'react';
 import type { Source } from '../../../../domain/dataset/content';
 import { useAppTheme } from '../../../theme';
+import { useOpenLink } from '../navigation/useOpenLink';
 import { Icon } from '../ui/Icon';
 import { ListRow } from '../ui/ListRow';
-import { useOpenLink } from '../navigation/useOpenLink';
 
 /** Credits a source by name and release, and opens its page. */
 export function SourceRow({ source }: { source: Source }): ReactElement {

@@ -1,8 +1,8 @@
 import type { ReactElement, ReactNode } from 'react';
 import { View } from 'react-native';
 import { Text } from 'react-native-paper';
-import { sourceOf } from '../../../../domain/dataset/dataset';
 import type { Source } from '../../../../domain/dataset/content';
+import { sourceOf } from '../../../../domain/dataset/dataset';
 import { formatDate } from '../../../../domain/format/format';
 import type { Plant } from '../../../../domain/model/plant';
 import { useNowMs } from '../../../services/clock';

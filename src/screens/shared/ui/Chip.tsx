@@ -1,7 +1,14 @@
 import type { ReactElement, ReactNode } from 'react';
 import { Pressable, View } from 'react-native';
 import { Text } from 'react-native-paper';
-import { makeStyles, radius, space, TOUCH_TARGET, useAppTheme, type IconName } from '../../../theme';
+import {
+  makeStyles,
+  radius,
+  space,
+  TOUCH_TARGET,
+  useAppTheme,
+  type IconName,
+} from '../../../theme';
 import { Icon } from './Icon';
 
 interface ChipProps {

@@ -1,5 +1,5 @@
-import { FlashList, type FlashListProps, type FlashListRef } from '@shopify/flash-list';
 import { BottomTabBarHeightContext } from '@react-navigation/bottom-tabs';
+import { FlashList, type FlashListProps, type FlashListRef } from '@shopify/flash-list';
 import { useContext, type ReactElement, type RefAttributes } from 'react';
 import { ScrollView, StyleSheet, View, type ScrollViewProps } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';

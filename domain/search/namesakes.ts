@@ -1,6 +1,6 @@
 import type { Dataset } from '../dataset/dataset';
 import { companyKey, fold } from '../util/fold';
-import { searchCompanies } from '../search/search';
+import { searchCompanies } from './search';
 
 const MAX_NAMESAKES = 6;
 
