@@ -4,7 +4,6 @@ import fastifyStatic from '@fastify/static';
 import closeWithGrace from 'close-with-grace';
 import getPort from 'get-port';
 import { pino } from 'pino';
-import { openDataset } from '../domain/dataset/dataset';
 import { buildApp } from '../server/app';
 import { runCommand } from '../server/command';
 import { openLiveGrid } from '../server/grid/liveGrid';
@@ -35,10 +34,8 @@ runCommand(async () => {
   const dataset = flags.sample ? sampleDataset() : await bestDataset(settings, log);
   const grid = await openLiveGrid({
     dataDir: settings.dataDir,
-    sources: flags.live
-      ? realSources(settings)
-      : simulatedSources(openDataset(dataset.current().plain.toString())),
-    countries: () => dataset.current().countries,
+    sources: flags.live ? realSources(settings) : simulatedSources(dataset.current().dataset),
+    countries: () => dataset.current().dataset.countries,
     log,
   });
   if (settings.pollGrid || !flags.live) grid.start();

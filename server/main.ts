@@ -14,7 +14,7 @@ runCommand(async () => {
   const grid = await openLiveGrid({
     dataDir: settings.dataDir,
     sources: realSources(settings),
-    countries: () => dataset.current().countries,
+    countries: () => dataset.current().dataset.countries,
     log,
   });
   const app = buildApp({ dataset, grid, log });

@@ -10,12 +10,6 @@ export function toColumns<Item, Row>(
   return table;
 }
 
-export function rowAt<Row>(table: Columns<Row>, index: number): Row {
-  const row = {} as Row;
-  for (const field in table) row[field] = table[field][index];
-  return row;
-}
-
 /** The first position in an ascending column whose value is at least `value`. */
 export function lowerBound(column: readonly number[], value: number): number {
   let low = 0;

@@ -32,11 +32,13 @@ export type GenerationFuel = (typeof GENERATION_FUELS)[number];
 
 /** Ember's figures for a whole country, rooftop solar and small plants included. */
 export interface NationalStatistics {
+  /** The latest year with capacity figures, which `capacityMw` describes. */
   capacityYear: number | null;
   capacityMw: Partial<Record<GenerationFuel, number>>;
-  /** Ascending. Each series in `generationTwh` has one value a year, null where it is missing. */
+  /** Ascending. Each series below has one value a year, null where it is missing. */
   years: number[];
   generationTwh: Partial<Record<GenerationFuel, (number | null)[]>>;
+  capacityMwByYear: Partial<Record<GenerationFuel, (number | null)[]>>;
 }
 
 /** What the sources say about a country or area, beyond its plants. */
@@ -51,6 +53,14 @@ export interface CountryFacts {
   conflictingCo2T: number | null;
 }
 
+/** A group of countries, such as the EU. */
+export interface CountryGroup {
+  /** Stable between releases and safe in a URL path. */
+  id: string;
+  name: string;
+  countryCodes: string[];
+}
+
 /** What a dataset says about itself. */
 export interface DatasetHeader {
   /** The date of the newest source release, as YYYY-MM-DD. */
@@ -58,8 +68,13 @@ export interface DatasetHeader {
   /** A line that the app shows above every screen while it uses this dataset. */
   notice: string | null;
   sources: Source[];
+  /** Optional sources that the build could not get. */
+  missingSources: Source[];
   /** In alphabetical order of name. */
   countries: CountryFacts[];
+  countryGroups: CountryGroup[];
+  /** The countries for which a national list of batteries was read. */
+  batteryCountryCodes: string[];
   /** Ids of earlier releases, each with the id that the plant has now. */
   renamedIds: Record<string, string>;
 }

@@ -1,18 +1,20 @@
 import type { Plant } from '../model/plant';
 import type { CountryFacts, Source } from './content';
-import { DATASET_FORMAT, type DatasetFile } from './format';
 import { idFinder } from './idFinder';
-import { openPlantColumns, type PlantColumns } from './plantColumns';
-import { plantReader } from './plantReader';
+import { openPlantColumns } from './plantColumns';
+import { parseDatasetFile } from './parse';
+import { decodeEnumerations, decodeProvenance } from './enumerations';
+import { createPlantReader, type DatasetTables } from './plantReader';
 
 /**
  * An open plant file. Work on many plants loops over the columns and passes rows around;
  * `plantAt` makes an object only for a plant that is shown. Rows change between versions, ids do
  * not.
  */
-export interface Dataset extends Omit<DatasetFile, 'plants'> {
+export interface Dataset extends DatasetTables {
+  /** The format that the file had before migration. */
+  storedFormat: number;
   count: number;
-  plants: PlantColumns;
   plantAt(row: number): Plant;
   /** The id that a plant of an earlier release has now. */
   currentId(id: string): string;
@@ -22,21 +24,26 @@ export interface Dataset extends Omit<DatasetFile, 'plants'> {
   rowsOf(ids: readonly string[]): (number | undefined)[];
 }
 
-/** Opens the text of a plant file. Its checksum vouches for the values, so only the shape is checked. */
+/** Opens the text of a plant file. Pass a file that is new to the caller to `validateDataset` too. */
 export function openDataset(text: string): Dataset {
-  const file = JSON.parse(text) as DatasetFile;
-  if (file?.format !== DATASET_FORMAT) {
-    throw new Error(`The plant file has format ${file?.format}, not ${DATASET_FORMAT}`);
-  }
-  const opened = { ...file, plants: openPlantColumns(file) };
+  const { file, storedFormat } = parseDatasetFile(text);
+  const { kinds, units } = decodeEnumerations(file);
+  const tables: DatasetTables = {
+    ...file,
+    kinds,
+    units,
+    plants: openPlantColumns(file.plants, kinds),
+    provenances: file.provenances.map(decodeProvenance),
+  };
   const findRows = idFinder(file.ids);
   const renamedIds = new Map(Object.entries(file.renamedIds));
   const currentId = (id: string): string => renamedIds.get(id) ?? id;
 
   return {
-    ...opened,
-    count: opened.plants.kind.length,
-    plantAt: plantReader(opened),
+    ...tables,
+    storedFormat,
+    count: tables.plants.kind.length,
+    plantAt: createPlantReader(tables),
     currentId,
     rowOf: (id) => findRows([currentId(id)])[0],
     rowsOf: (ids) => findRows(ids.map(currentId)),

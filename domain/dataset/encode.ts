@@ -1,20 +1,25 @@
 import { CONTINENTS } from '../model/continents';
-import type { Factors } from '../model/factors';
 import { FUELS } from '../model/fuels';
-import { STATUSES, type Plant, type Stake, type Unit } from '../model/plant';
+import type { Plant, Region, Stake, Unit } from '../model/plant';
 import { toColumns, toDifferences } from './columns';
 import type { DatasetContent } from './content';
 import {
   DATASET_FORMAT,
+  NO_REGION,
   NO_YEAR,
   STEPS_PER_DEGREE,
   type DatasetFile,
+  type FactorsRow,
   type KindRow,
   type PlantExtras,
 } from './format';
 import { impliedUnit, impliedUrl } from './implied';
 import { mapOrderKey } from './mapOrder';
 import { joinCells, packText } from './textColumn';
+import { STATUSES } from '../model/status';
+import { Dictionary } from './Dictionary';
+import { encodeCo2History } from './co2History';
+import type { Provenance } from '../model/factors';
 
 type Ownership = [owners: Stake[], parents: Stake[]];
 
@@ -26,7 +31,10 @@ export function encodeDataset(content: DatasetContent): Omit<DatasetFile, 'versi
   const sourceOf = positionIn(header.sources.map(({ id }) => id));
   const urlPrefixes = header.sources.map(({ id }) => urlPrefixOf(plants, id));
   const kinds = new Dictionary<KindRow>();
-  const factors = new Dictionary<Factors>();
+  const factors = new Dictionary<FactorsRow>();
+  const provenances = new Dictionary<Provenance>();
+  const regions = new Dictionary<Region>();
+  const technologySets = new Dictionary<string[]>();
   const ownerships = new Dictionary<Ownership>();
 
   const columns = toColumns(plants, {
@@ -39,15 +47,20 @@ export function encodeDataset(content: DatasetContent): Omit<DatasetFile, 'versi
         country: countryOf(plant.countryCode),
         secondCountry: countryOf((plant.sharedWith ?? plant).countryCode),
         continent: CONTINENTS.indexOf(plant.continent),
-        factors: factors.add(plant.factors),
         source: sourceOf(plant.sourceId),
       }),
     ownership: (plant) => ownerships.add([plant.owners, plant.parents]),
+    factors: ({ factors: { capacityFactor, emissionFactor, ...provenance } }) =>
+      factors.add({ capacityFactor, emissionFactor, provenance: provenances.add(provenance) }),
+    region: ({ region }) => (region ? regions.add(region) : NO_REGION),
+    technologySet: (plant) => technologySets.add(plant.technologies),
+    isLocationApproximate: (plant) => Number(plant.isLocationApproximate),
   });
 
   return {
     format: DATASET_FORMAT,
     ...header,
+    enumerations: { fuel: [...FUELS], status: [...STATUSES] },
     plants: {
       latSteps: toDifferences(plants.map((plant) => toSteps(plant.lat))),
       lonSteps: toDifferences(plants.map((plant) => toSteps(plant.lon))),
@@ -59,25 +72,27 @@ export function encodeDataset(content: DatasetContent): Omit<DatasetFile, 'versi
       country: (kind) => kind.country,
       secondCountry: (kind) => kind.secondCountry,
       continent: (kind) => kind.continent,
-      factors: (kind) => kind.factors,
       source: (kind) => kind.source,
     }),
     ids: packText(plants.map((plant) => plant.id)),
     names: packText(plants.map((plant) => plant.name)),
     otherNames: packText(plants.map((plant) => joinCells(plant.otherNames))),
-    extras: packText(plants.map((plant) => extrasOf(plant, urlPrefixes[sourceOf(plant.sourceId)]))),
+    extras: packText(
+      plants.map((plant) => encodeExtras(plant, urlPrefixes[sourceOf(plant.sourceId)])),
+    ),
     urlPrefixes,
     borderShares: plants.flatMap(({ sharedWith: side }, row) =>
       side ? [{ row, country: countryOf(side.countryCode), capacityMw: side.capacityMw }] : [],
     ),
     factors: toColumns(factors.values, {
       capacityFactor: (entry) => entry.capacityFactor,
-      capacityFactorBasis: (entry) => entry.capacityFactorBasis,
       emissionFactor: (entry) => entry.emissionFactor,
-      emissionFactorBasis: (entry) => entry.emissionFactorBasis,
-      likelyRange: (entry) => entry.likelyRange,
+      provenance: (entry) => entry.provenance,
     }),
-    ...encodeUnits(plants),
+    provenances: provenances.values,
+    regions: regions.values,
+    ...encodeUnits(plants, technologySets),
+    technologySets: technologySets.values,
     ...encodeStakes(ownerships.values),
   };
 }
@@ -93,7 +108,10 @@ function inMapOrder(plants: readonly Plant[]): Plant[] {
     .map(({ plant }) => plant);
 }
 
-function encodeUnits(plants: readonly Plant[]): Pick<DatasetFile, 'units' | 'unitNames'> {
+function encodeUnits(
+  plants: readonly Plant[],
+  technologySets: Dictionary<string[]>,
+): Pick<DatasetFile, 'units' | 'unitNames'> {
   const units = plants.flatMap((plant, row) =>
     hasOnlyImpliedUnit(plant) ? [] : plant.units.map((unit) => ({ ...unit, row })),
   );
@@ -102,6 +120,7 @@ function encodeUnits(plants: readonly Plant[]): Pick<DatasetFile, 'units' | 'uni
       row: (unit) => unit.row,
       capacityMw: (unit) => unit.capacityMw,
       status: (unit) => STATUSES.indexOf(unit.status),
+      technologySet: (unit) => technologySets.add(unit.technologies),
       startYear: (unit) => unit.startYear ?? NO_YEAR,
       retiredYear: (unit) => unit.retiredYear ?? NO_YEAR,
       announcedYear: (unit) => unit.announcedYear ?? NO_YEAR,
@@ -113,7 +132,9 @@ function encodeUnits(plants: readonly Plant[]): Pick<DatasetFile, 'units' | 'uni
 function hasOnlyImpliedUnit(plant: Plant): boolean {
   const implied = impliedUnit(plant);
   const fields = Object.keys(implied) as (keyof Unit)[];
-  return plant.units.length === 1 && fields.every((key) => plant.units[0][key] === implied[key]);
+  const isImplied = (field: keyof Unit): boolean =>
+    JSON.stringify(plant.units[0][field]) === JSON.stringify(implied[field]);
+  return plant.units.length === 1 && fields.every(isImplied);
 }
 
 function encodeStakes(ownerships: Ownership[]): Pick<DatasetFile, 'stakes' | 'companies'> {
@@ -138,9 +159,10 @@ function urlPrefixOf(plants: readonly Plant[], sourceId: string): string | null 
   return url ? url.slice(0, url.indexOf('/', 'https://'.length) + 1) : null;
 }
 
-function extrasOf(plant: Plant, urlPrefix: string | null): string {
+function encodeExtras(plant: Plant, urlPrefix: string | null): string {
   const extras: PlantExtras = {};
-  if (plant.technology !== null) extras.technology = plant.technology;
+  if (plant.storageMwh !== null) extras.storageMwh = plant.storageMwh;
+  if (plant.co2History.length > 0) extras.co2History = encodeCo2History(plant.co2History);
   if (plant.siblingIds.length > 0) extras.siblingIds = plant.siblingIds;
   if (plant.url !== impliedUrl(urlPrefix, plant.name)) extras.url = plant.url;
   return Object.keys(extras).length > 0 ? JSON.stringify(extras) : '';
@@ -153,17 +175,4 @@ function positionIn(keys: readonly string[]): (key: string) => number {
     if (position === undefined) throw new Error(`A plant refers to "${key}", which is not listed`);
     return position;
   };
-}
-
-/** Numbers distinct values in the order in which they first appear. */
-class Dictionary<Value> {
-  readonly values: Value[] = [];
-  private readonly positions = new Map<string, number>();
-
-  add(value: Value): number {
-    const key = JSON.stringify(value);
-    const position = this.positions.get(key) ?? this.values.push(value) - 1;
-    this.positions.set(key, position);
-    return position;
-  }
 }

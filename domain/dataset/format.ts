@@ -1,10 +1,11 @@
 import { z } from 'zod';
-import type { Factors } from '../model/factors';
 import type { DatasetHeader } from './content';
 import type { TextColumn } from './textColumn';
+import type { Provenance } from '../model/factors';
+import type { Region } from '../model/plant';
 
 /** Raised whenever an older app could misread the file. docs/stored-formats.md describes it. */
-export const DATASET_FORMAT = 1;
+export const DATASET_FORMAT = 2;
 
 /** Coordinates are whole numbers of this fraction of a degree, about 11 m. */
 export const STEPS_PER_DEGREE = 10_000;
@@ -12,7 +13,10 @@ export const STEPS_PER_DEGREE = 10_000;
 /** Stands for an unknown year in a column of years. */
 export const NO_YEAR = 0;
 
-/** The reply of `GET /dataset/meta`. Size and MD5 are those of the uncompressed file. */
+/** The value of the `region` column for a plant without a region. */
+export const NO_REGION = -1;
+
+/** The response of `GET /dataset/meta`. Size and MD5 are those of the uncompressed file. */
 export const datasetMetaSchema = z.object({
   // The version becomes part of a file name and an address.
   version: z.string().regex(/^[\w-]{1,64}$/),
@@ -28,7 +32,7 @@ export type DatasetMeta = z.infer<typeof datasetMetaSchema>;
 /** A table stored as one array for each field. */
 export type Columns<Row> = { [Field in keyof Row]: Row[Field][] };
 
-/** A plant's numbers. Fields without a unit are positions in the list or table of that name. */
+/** A plant's numbers. Fields without a unit are indexes into the list or table of that name. */
 export interface PlantRow {
   latSteps: number;
   lonSteps: number;
@@ -36,6 +40,10 @@ export interface PlantRow {
   commissionYear: number;
   kind: number;
   ownership: number;
+  factors: number;
+  region: number;
+  technologySet: number;
+  isLocationApproximate: number;
 }
 
 /** What many plants have in common. A few thousand kinds describe them all. */
@@ -46,7 +54,6 @@ export interface KindRow {
   /** The same as `country`, except for a binational plant. */
   secondCountry: number;
   continent: number;
-  factors: number;
   source: number;
 }
 
@@ -55,10 +62,22 @@ export interface UnitRow {
   row: number;
   capacityMw: number;
   status: number;
+  technologySet: number;
   startYear: number;
   retiredYear: number;
   announcedYear: number;
 }
+
+export interface FactorsRow {
+  capacityFactor: number;
+  emissionFactor: number;
+  provenance: number;
+}
+
+type BasisField = 'capacityFactorBasis' | 'emissionFactorBasis' | 'co2Basis';
+
+/** A `Provenance` whose bases may be unknown to this version of the app. */
+export type StoredProvenance = Omit<Provenance, BasisField> & Record<BasisField, string>;
 
 /** A company's part in every plant that has this `ownership`. */
 export interface StakeRow {
@@ -75,18 +94,29 @@ export interface BorderShare {
   capacityMw: number;
 }
 
-/** Text that few plants have. */
+/** Tonnes for consecutive years from `firstYear`, null where a year is missing. */
+export type StoredCo2Series = [
+  sourceId: string,
+  basis: string,
+  firstYear: number,
+  co2T: (number | null)[],
+];
+
+/** Details that few plants have. */
 export interface PlantExtras {
-  technology?: string;
+  storageMwh?: number;
+  co2History?: StoredCo2Series[];
   siblingIds?: string[];
   /** Absent where the address follows from the source's prefix and the plant's name. */
   url?: string | null;
 }
 
-/** The plant file. A plant's position in every plant column is its row; rows are in map order. */
+/** The plant file. A plant's index in every plant column is its row; rows are in map order. */
 export interface DatasetFile extends DatasetHeader {
-  format: number;
+  format: typeof DATASET_FORMAT;
   version: string;
+  /** The names that the `fuel` and `status` columns index. */
+  enumerations: { fuel: string[]; status: string[] };
   /** `latSteps` and `lonSteps` hold differences from the row before. */
   plants: Columns<PlantRow>;
   kinds: Columns<KindRow>;
@@ -99,7 +129,10 @@ export interface DatasetFile extends DatasetHeader {
   /** For each source, what comes before a plant's name in the address of its page. */
   urlPrefixes: (string | null)[];
   borderShares: BorderShare[];
-  factors: Columns<Factors>;
+  factors: Columns<FactorsRow>;
+  provenances: StoredProvenance[];
+  regions: Region[];
+  technologySets: string[][];
   /** Ordered by `row`. */
   units: Columns<UnitRow>;
   unitNames: TextColumn;

@@ -1,26 +1,31 @@
 import type { DatasetFile, KindRow, PlantRow } from './format';
+import { OPERATING } from '../model/status';
 
 /** A number for each plant, by row. Coordinates are absolute, and each kind is written out. */
 export type PlantColumns = Record<
-  keyof PlantRow | keyof Omit<KindRow, 'secondCountry' | 'source'>,
+  keyof PlantRow | keyof Omit<KindRow, 'secondCountry' | 'source'> | 'operatingMw',
   ArrayLike<number>
 >;
 
 /** On Hermes, typed arrays take a third of the memory of plain ones and are quicker to read. */
-export function openPlantColumns({ plants, kinds }: DatasetFile): PlantColumns {
-  const count = plants.kind.length;
-  if (Object.values(plants).some((column) => column.length !== count)) {
-    throw new Error('The columns of the plant file differ in length');
-  }
+export function openPlantColumns(
+  plants: DatasetFile['plants'],
+  kinds: DatasetFile['kinds'],
+): PlantColumns {
   const kind = new Uint32Array(plants.kind);
+  const capacityMw = new Float64Array(plants.capacityMw);
   return {
     latSteps: accumulate(plants.latSteps),
     lonSteps: accumulate(plants.lonSteps),
-    capacityMw: new Float64Array(plants.capacityMw),
+    capacityMw,
     commissionYear: new Uint16Array(plants.commissionYear),
     ownership: new Uint32Array(plants.ownership),
+    factors: new Uint32Array(plants.factors),
+    region: new Int32Array(plants.region),
+    technologySet: new Uint16Array(plants.technologySet),
+    isLocationApproximate: new Uint8Array(plants.isLocationApproximate),
     kind,
-    ...expandKinds(kinds, kind),
+    ...expandKinds(kinds, kind, capacityMw),
   };
 }
 
@@ -37,27 +42,28 @@ function accumulate(differences: readonly number[]): Int32Array {
 function expandKinds(
   kinds: DatasetFile['kinds'],
   kindByRow: Uint32Array,
+  capacityMw: Float64Array,
 ): Omit<PlantColumns, keyof PlantRow> {
   const rowCount = kindByRow.length;
   const fuelByRow = new Uint8Array(rowCount);
   const statusByRow = new Uint8Array(rowCount);
   const countryByRow = new Uint16Array(rowCount);
   const continentByRow = new Uint8Array(rowCount);
-  const factorsByRow = new Uint32Array(rowCount);
-  const { fuel, status, country, continent, factors } = kinds;
+  const operatingMw = new Float64Array(rowCount);
+  const { fuel, status, country, continent } = kinds;
   for (let row = 0; row < rowCount; row++) {
     const kind = kindByRow[row];
     fuelByRow[row] = fuel[kind];
     statusByRow[row] = status[kind];
     countryByRow[row] = country[kind];
     continentByRow[row] = continent[kind];
-    factorsByRow[row] = factors[kind];
+    if (status[kind] === OPERATING) operatingMw[row] = capacityMw[row];
   }
   return {
     fuel: fuelByRow,
     status: statusByRow,
     country: countryByRow,
     continent: continentByRow,
-    factors: factorsByRow,
+    operatingMw,
   };
 }

@@ -1,77 +1,102 @@
 import { CONTINENTS } from '../model/continents';
 import { FUELS } from '../model/fuels';
-import { STATUSES, retiredYearOf, type Plant, type Stake, type Unit } from '../model/plant';
-import { positionsOf, rowAt } from './columns';
+import { retiredYearOf, type Plant, type Stake, type Unit } from '../model/plant';
+import { positionsOf } from './columns';
 import { NO_YEAR, STEPS_PER_DEGREE, type DatasetFile, type PlantExtras } from './format';
 import { impliedUnit, impliedUrl } from './implied';
 import type { PlantColumns } from './plantColumns';
 import { splitCells, textReader } from './textColumn';
+import { STATUSES } from '../model/status';
+import { decodeCo2History } from './co2History';
+import type { Provenance } from '../model/factors';
 
-type OpenFile = Omit<DatasetFile, 'plants'> & { plants: PlantColumns };
+/** The decoded tables of a plant file. Fuel and status columns index `FUELS` and `STATUSES`. */
+export interface DatasetTables extends Omit<
+  DatasetFile,
+  'enumerations' | 'plants' | 'provenances'
+> {
+  plants: PlantColumns;
+  provenances: Provenance[];
+}
 
 /** Gathers a row's values from every column into a `Plant`. */
-export function plantReader(file: OpenFile): (row: number) => Plant {
-  const { plants, kinds, units, stakes, countries } = file;
+export function createPlantReader(file: DatasetTables): (row: number) => Plant {
+  const { plants, kinds, units, stakes, countries, factors, technologySets } = file;
   const shares = new Map(file.borderShares.map((share) => [share.row, share]));
-  const idAt = textReader(file.ids);
-  const nameAt = textReader(file.names);
-  const otherNamesAt = textReader(file.otherNames);
-  const extrasAt = textReader(file.extras);
-  const unitNameAt = textReader(file.unitNames);
-  const companyAt = textReader(file.companies);
+  const readId = textReader(file.ids);
+  const readName = textReader(file.names);
+  const readOtherNames = textReader(file.otherNames);
+  const readExtras = textReader(file.extras);
+  const readUnitName = textReader(file.unitNames);
+  const readCompany = textReader(file.companies);
 
-  const unitsOf = (row: number): Unit[] =>
-    positionsOf(units.row, row).map((at) => ({
-      name: unitNameAt(at) || null,
-      capacityMw: units.capacityMw[at],
-      status: STATUSES[units.status[at]],
-      startYear: yearOrNull(units.startYear[at]),
-      retiredYear: yearOrNull(units.retiredYear[at]),
-      announcedYear: yearOrNull(units.announcedYear[at]),
+  const readUnits = (row: number): Unit[] =>
+    positionsOf(units.row, row).map((index) => ({
+      name: readUnitName(index) || null,
+      capacityMw: units.capacityMw[index],
+      status: STATUSES[units.status[index]],
+      technologies: technologySets[units.technologySet[index]],
+      startYear: decodeYear(units.startYear[index]),
+      retiredYear: decodeYear(units.retiredYear[index]),
+      announcedYear: decodeYear(units.announcedYear[index]),
     }));
 
-  const stakesAt = (positions: number[], isParent: 0 | 1): Stake[] =>
-    positions
-      .filter((at) => stakes.isParent[at] === isParent)
-      .map((at) => ({ name: companyAt(stakes.company[at]), sharePct: stakes.sharePct[at] }));
+  const readStakes = (indexes: number[], isParent: 0 | 1): Stake[] =>
+    indexes
+      .filter((index) => stakes.isParent[index] === isParent)
+      .map((index) => ({
+        name: readCompany(stakes.company[index]),
+        sharePct: stakes.sharePct[index],
+      }));
 
   return (row) => {
-    const name = nameAt(row);
-    const extras = JSON.parse(extrasAt(row) || '{}') as PlantExtras;
+    const name = readName(row);
+    const extras = JSON.parse(readExtras(row) || '{}') as PlantExtras;
     const country = countries[plants.country[row]];
     const share = shares.get(row);
     const source = kinds.source[plants.kind[row]];
-    const stakePositions = positionsOf(stakes.ownership, plants.ownership[row]);
+    const stakeIndexes = positionsOf(stakes.ownership, plants.ownership[row]);
     const capacityMw = plants.capacityMw[row];
     const status = STATUSES[plants.status[row]];
-    const commissionYear = yearOrNull(plants.commissionYear[row]);
-    const plantUnits = unitsOf(row);
+    const commissionYear = decodeYear(plants.commissionYear[row]);
+    const technologies = technologySets[plants.technologySet[row]];
+    const factorsIndex = plants.factors[row];
+    const plantUnits = readUnits(row);
     if (plantUnits.length === 0)
-      plantUnits.push(impliedUnit({ capacityMw, status, commissionYear }));
+      plantUnits.push(impliedUnit({ capacityMw, status, technologies, commissionYear }));
     const { url = impliedUrl(file.urlPrefixes[source], name) } = extras;
 
     return {
-      id: idAt(row),
+      id: readId(row),
       name,
-      otherNames: splitCells(otherNamesAt(row)),
+      otherNames: splitCells(readOtherNames(row)),
       countryCode: country.code,
       countryName: country.name,
       continent: CONTINENTS[plants.continent[row]],
+      region: file.regions[plants.region[row]] ?? null,
       sharedWith: share
         ? { countryCode: countries[share.country].code, capacityMw: share.capacityMw }
         : null,
       lat: plants.latSteps[row] / STEPS_PER_DEGREE,
       lon: plants.lonSteps[row] / STEPS_PER_DEGREE,
+      isLocationApproximate: plants.isLocationApproximate[row] === 1,
       capacityMw,
+      operatingMw: plants.operatingMw[row],
+      storageMwh: extras.storageMwh ?? null,
       fuel: FUELS[plants.fuel[row]],
-      technology: extras.technology ?? null,
+      technologies,
       status,
       commissionYear,
       retiredYear: retiredYearOf(plantUnits),
-      owners: stakesAt(stakePositions, 0),
-      parents: stakesAt(stakePositions, 1),
+      owners: readStakes(stakeIndexes, 0),
+      parents: readStakes(stakeIndexes, 1),
       units: plantUnits,
-      factors: rowAt(file.factors, plants.factors[row]),
+      factors: {
+        capacityFactor: factors.capacityFactor[factorsIndex],
+        emissionFactor: factors.emissionFactor[factorsIndex],
+        ...file.provenances[factors.provenance[factorsIndex]],
+      },
+      co2History: extras.co2History ? decodeCo2History(extras.co2History) : [],
       siblingIds: extras.siblingIds ?? [],
       sourceId: file.sources[source].id,
       url,
@@ -79,6 +104,6 @@ export function plantReader(file: OpenFile): (row: number) => Plant {
   };
 }
 
-function yearOrNull(year: number): number | null {
+export function decodeYear(year: number): number | null {
   return year === NO_YEAR ? null : year;
 }

@@ -1,5 +1,6 @@
 import type { Factors } from '../model/factors';
 import type { Plant } from '../model/plant';
+import { STATUS_PROFILES } from '../model/status';
 
 export const HOURS_PER_YEAR = 8760;
 
@@ -16,7 +17,9 @@ export function annualCo2T(capacityMw: number, factors: FactorValues): number {
 
 /** What the plant emits in a year now: null unless it is operating. */
 export function currentAnnualCo2T(plant: Plant): number | null {
-  return plant.status === 'operating' ? annualCo2T(plant.capacityMw, plant.factors) : null;
+  return STATUS_PROFILES[plant.status].isOperating
+    ? annualCo2T(plant.operatingMw, plant.factors)
+    : null;
 }
 
 /** The range in which the plant's true annual CO₂ is likely to lie, where one was measured. */
@@ -35,8 +38,9 @@ function yearsRun(startYear: number, retiredYear: number | null, currentYear: nu
  * that closed in an unknown year did not run until today.
  */
 export function yearsInService(plant: Plant, currentYear: number): number | null {
-  if (plant.commissionYear === null) return null;
-  if (plant.status === 'retired' && plant.retiredYear === null) return null;
+  const { isCommissioned, isClosed } = STATUS_PROFILES[plant.status];
+  if (!isCommissioned || plant.commissionYear === null) return null;
+  if (isClosed && plant.retiredYear === null) return null;
   return yearsRun(plant.commissionYear, plant.retiredYear, currentYear);
 }
 

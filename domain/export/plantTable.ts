@@ -3,6 +3,7 @@ import { currentAnnualCo2T, likelyAnnualCo2T } from '../emissions/emissions';
 import { CAPACITY_FACTOR_BASES, EMISSION_FACTOR_BASES } from '../model/factors';
 import { ownerOf, type Plant } from '../model/plant';
 import { lazyTableOf, rounded, type ExportColumns, type Table } from './table';
+import { formatTechnologies } from '../format/plantWords';
 
 /** Columns that one kind of export adds on either side of those that every plant export has. */
 export interface ExtraColumns {
@@ -27,7 +28,7 @@ export function plantTable(
     lon: (plant) => plant.lon,
     capacityMw: (plant) => plant.capacityMw,
     fuel: (plant) => plant.fuel,
-    technology: (plant) => plant.technology,
+    technology: (plant) => formatTechnologies(plant.technologies),
     owner: ownerOf,
     parent: (plant) => ownerOf({ owners: plant.parents }),
     commissionYear: (plant) => plant.commissionYear,

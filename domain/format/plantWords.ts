@@ -12,3 +12,10 @@ export function placeOf(dataset: Dataset, { countryName, sharedWith }: Plant): s
 export function fuelAndPlaceOf(dataset: Dataset, plant: Plant): string {
   return `${FUEL_PROFILES[plant.fuel].label} · ${placeOf(dataset, plant)}`;
 }
+
+/** Such as "Combined cycle, gas turbine". Null if `technologies` is empty. */
+export function formatTechnologies(technologies: readonly string[]): string | null {
+  return (
+    technologies.join(', ').replace(/, [A-Z](?![A-Z])/g, (start) => start.toLowerCase()) || null
+  );
+}

@@ -1,5 +1,5 @@
 import type { Fuel } from '../model/fuels';
-import type { Status } from '../model/plant';
+import type { Status } from '../model/status';
 
 /** In degrees. `west` and `east` run past ±180 where the view crosses the antimeridian. */
 export interface Bounds {

@@ -1,4 +1,4 @@
-/** The dataset stores a continent as its position here, so the order is part of the format. */
+/** The dataset stores a continent as its index here, so the order is part of the format. */
 export const CONTINENTS = [
   'Africa',
   'Antarctica',

@@ -1,4 +1,4 @@
-/** In legend order. The dataset stores a fuel as its position here, so the order is part of the format. */
+/** In legend order. `other` also stands for any fuel that a later dataset adds. */
 export const FUELS = [
   'coal',
   'petcoke',

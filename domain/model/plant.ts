@@ -1,25 +1,16 @@
 import type { Continent } from './continents';
-import type { Factors } from './factors';
+import type { Co2Figure, Factors } from './factors';
 import type { Fuel } from './fuels';
-
-/** The dataset stores a status as its position here, so the order is part of the format. */
-export const STATUSES = ['operating', 'mothballed', 'retired'] as const;
-
-export type Status = (typeof STATUSES)[number];
-
-export const OPERATING = STATUSES.indexOf('operating');
-
-export const STATUS_LABELS: Record<Status, string> = {
-  operating: 'Operating',
-  mothballed: 'Mothballed',
-  retired: 'Retired',
-};
+import { STATUS_PROFILES, type Status } from './status';
 
 /** A generating unit, or a phase of a wind or solar farm. */
 export interface Unit {
   name: string | null;
   capacityMw: number;
   status: Status;
+  /** Labels such as "Offshore wind" or "Lignite". */
+  technologies: string[];
+  /** For a unit that is not commissioned, the expected year. */
   startYear: number | null;
   retiredYear: number | null;
   /** The year in which the unit is announced to close. */
@@ -32,6 +23,14 @@ export interface Stake {
   sharePct: number | null;
 }
 
+/** A state or province. */
+export interface Region {
+  /** Unique across countries, stable between releases and safe in a URL path. */
+  id: string;
+  name: string;
+  countryCode: string;
+}
+
 /** One site and one fuel. */
 export interface Plant {
   id: string;
@@ -41,15 +40,22 @@ export interface Plant {
   countryCode: string;
   countryName: string;
   continent: Continent;
+  region: Region | null;
   /** For a binational dam, the part of `capacityMw` that belongs to the other country. */
   sharedWith: { countryCode: string; capacityMw: number } | null;
   lat: number;
   lon: number;
+  /** The source knows only the area, such as the district. */
+  isLocationApproximate: boolean;
   /** The sum of the units that have the plant's status. */
   capacityMw: number;
+  /** The part of `capacityMw` that operates: all or none, unless a filter selects several statuses. */
+  operatingMw: number;
+  /** A battery's energy capacity, where the source gives it. */
+  storageMwh: number | null;
   fuel: Fuel;
-  /** Such as "Combined cycle", where the source gives it. */
-  technology: string | null;
+  /** Those of the units in `capacityMw`, the one with the most MW first. */
+  technologies: string[];
   status: Status;
   commissionYear: number | null;
   /** For a retired plant, the year in which its last unit closed. */
@@ -60,6 +66,8 @@ export interface Plant {
   /** Never empty. */
   units: Unit[];
   factors: Factors;
+  /** Ascending by year. A year can have a figure from each source. */
+  co2History: Co2Figure[];
   /** The plants on the same site that use another fuel. */
   siblingIds: string[];
   sourceId: string;
@@ -74,6 +82,6 @@ export function ownerOf(plant: Pick<Plant, 'owners'>): string | null {
 
 /** When a plant with these units closed: the last year in which one did, if none is left. */
 export function retiredYearOf(units: readonly Unit[]): number | null {
-  if (units.some((unit) => unit.status !== 'retired')) return null;
+  if (units.some((unit) => !STATUS_PROFILES[unit.status].isClosed)) return null;
   return Math.max(...units.map((unit) => unit.retiredYear ?? 0)) || null;
 }

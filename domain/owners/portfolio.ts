@@ -1,11 +1,11 @@
 import type { CountryFacts } from '../dataset/content';
 import type { Dataset } from '../dataset/dataset';
 import { textReader } from '../dataset/textColumn';
-import { OPERATING } from '../model/plant';
 import type { Filter } from '../query/filter';
 import { co2TPerMw, totalsOf, type Totals } from '../query/totals';
 import { holdingsOf, type Holding } from './holdings';
 import { spellingsOf } from './spellings';
+import { OPERATING } from '../model/status';
 
 type Sums = Omit<Totals, 'mwByFuel'>;
 

@@ -2,8 +2,8 @@ import type { Dataset } from '../dataset/dataset';
 import { NO_YEAR } from '../dataset/format';
 import { CONTINENTS, type Continent } from '../model/continents';
 import { FUELS, type Fuel } from '../model/fuels';
-import { STATUSES, type Status } from '../model/plant';
 import { oncePer } from '../util/memo';
+import { STATUSES, type Status } from '../model/status';
 
 /** Inclusive. Null leaves that end open. */
 export interface Range {

@@ -2,8 +2,8 @@ import { holds } from '../dataset/columns';
 import type { Dataset } from '../dataset/dataset';
 import { annualCo2T } from '../emissions/emissions';
 import { FUELS, toMwByFuel, type MwByFuel } from '../model/fuels';
-import { OPERATING } from '../model/plant';
 import { oncePer } from '../util/memo';
+import { OPERATING } from '../model/status';
 
 /** Sums over operating plants. */
 export interface Totals {

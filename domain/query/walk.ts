@@ -5,7 +5,7 @@ import { DEFAULT_FILTER, selectRows } from './filter';
 // Both walks take rows that ascend.
 
 /** A unit, with only the part of its capacity that belongs to `country`. */
-export interface CountedUnit extends UnitRow {
+export interface CountedUnit extends Omit<UnitRow, 'technologySet'> {
   country: number;
 }
 

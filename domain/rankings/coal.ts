@@ -1,11 +1,11 @@
 import { NO_YEAR } from '../dataset/format';
 import { oncePerDataset } from '../dataset/once';
-import { STATUSES } from '../model/plant';
 import { DEFAULT_FILTER, selectRows, type Filter } from '../query/filter';
 import { forEachUnit, type CountedUnit } from '../query/walk';
 import { announcementTiming, estimateTiming, retirementYearOf } from '../timeline/retirement';
 import { countriesOf, type Country } from './countries';
 import { FIRST_CHART_YEAR, yearsBetween } from './trend';
+import { STATUSES, type Status } from '../model/status';
 
 export const COAL_HORIZON_YEARS = 5;
 
@@ -51,16 +51,27 @@ const emptyFleet = (): CoalFleet => ({
   retiredMwByYear: new Map(),
 });
 
-function addUnit(fleet: CoalFleet, unit: CountedUnit, currentYear: number): void {
-  const { capacityMw, startYear, announcedYear, retiredYear } = unit;
-  const status = STATUSES[unit.status];
-  if (status === 'mothballed') fleet.mothballedMw += capacityMw;
-  if (status === 'retired' && retiredYear !== NO_YEAR) {
-    const earlierMw = fleet.retiredMwByYear.get(retiredYear) ?? 0;
-    fleet.retiredMwByYear.set(retiredYear, earlierMw + capacityMw);
-  }
-  if (status !== 'operating') return;
+type UnitAccumulator = (fleet: CoalFleet, unit: CountedUnit, currentYear: number) => void;
 
+const ACCUMULATORS: Record<Status, UnitAccumulator | null> = {
+  operating: addOperatingUnit,
+  construction: null,
+  planned: null,
+  mothballed: (fleet, unit) => (fleet.mothballedMw += unit.capacityMw),
+  retired: addRetiredUnit,
+  other: null,
+};
+
+function addRetiredUnit(
+  { retiredMwByYear }: CoalFleet,
+  { retiredYear, capacityMw }: CountedUnit,
+): void {
+  if (retiredYear === NO_YEAR) return;
+  retiredMwByYear.set(retiredYear, (retiredMwByYear.get(retiredYear) ?? 0) + capacityMw);
+}
+
+function addOperatingUnit(fleet: CoalFleet, unit: CountedUnit, currentYear: number): void {
+  const { capacityMw, startYear, announcedYear } = unit;
   fleet.operatingMw += capacityMw;
   if (startYear !== NO_YEAR) {
     const yearsRemaining = retirementYearOf('coal', startYear) - currentYear;
@@ -82,6 +93,8 @@ export const coalPhaseOutOf = oncePerDataset((dataset, currentYear: number): Coa
   const world = emptyFleet();
   const fleets: (CoalFleet | undefined)[] = [];
   forEachUnit(dataset, selectRows(dataset, ALL_COAL), (unit) => {
+    const addUnit = ACCUMULATORS[STATUSES[unit.status]];
+    if (!addUnit) return;
     addUnit(world, unit, currentYear);
     addUnit((fleets[unit.country] ??= emptyFleet()), unit, currentYear);
   });

@@ -1,5 +1,5 @@
 import { z } from 'zod';
-import { STATUSES } from '../model/plant';
+import { STATUSES } from '../model/status';
 
 export const MIN_COMPARED = 2;
 export const MAX_COMPARED = 4;

@@ -2,6 +2,7 @@ import { formatCount } from '../format/format';
 import { FUEL_PROFILES, type Fuel } from '../model/fuels';
 import type { Plant, Unit } from '../model/plant';
 import { sumOf } from '../util/sum';
+import { canRetire } from '../model/status';
 
 /** An estimate that was missed by more years than this no longer says that a plant retires soon. */
 export const MAX_YEARS_PAST = 5;
@@ -39,19 +40,19 @@ export function estimateTiming(yearsRemaining: number, horizonYears: number): Ti
   return announcementTiming(yearsRemaining, horizonYears);
 }
 
-/** Null for a plant that has no commission year or has already retired. */
+/** Null for a plant that has no commission year or cannot retire. */
 export function estimatedRetirementOf(
   plant: Plant,
   currentYear: number,
 ): RetirementEstimate | null {
-  if (plant.commissionYear === null || plant.status === 'retired') return null;
+  if (plant.commissionYear === null || !canRetire(plant.status)) return null;
   const year = retirementYearOf(plant.fuel, plant.commissionYear);
   return { year, yearsRemaining: year - currentYear };
 }
 
 /** Earliest first. */
 export function announcedClosuresOf(plant: Plant, currentYear: number): AnnouncedClosure[] {
-  const standing = plant.units.filter((unit) => unit.status !== 'retired');
+  const standing = plant.units.filter((unit) => canRetire(unit.status));
   const years = new Set(standing.flatMap((unit) => unit.announcedYear ?? []));
   return [...years]
     .sort((a, b) => a - b)

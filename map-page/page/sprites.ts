@@ -3,6 +3,7 @@ import type { MapPalette } from '../protocol';
 import { STRONG_FONT } from './fonts';
 import type { Shape } from './shapes';
 import { shortCount } from './wording';
+import { STATUS_PROFILES } from '../../domain/model/status';
 
 type Pen = CanvasRenderingContext2D;
 
@@ -77,11 +78,11 @@ function drawDot(pen: Pen, plant: PlantMarker, radius: number, palette: MapPalet
   const color = palette.fuels[plant.fuel];
   const outer = drawPlate(pen, radius, 0.75, palette);
   disc(pen, outer, color);
-  if (plant.status === 'operating') return;
+  if (STATUS_PROFILES[plant.status].isOperating) return;
 
   const width = Math.max(1.25, 0.24 * outer);
   disc(pen, outer - width, palette.markerSurface);
-  if (plant.status === 'mothballed') return;
+  if (!STATUS_PROFILES[plant.status].isClosed) return;
   const reach = (outer - width / 2) * Math.SQRT1_2;
   pen.beginPath();
   pen.moveTo(-reach, -reach);

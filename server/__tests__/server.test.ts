@@ -60,7 +60,7 @@ describe('a running server', () => {
       version: JSON.parse(plain.toString()).version,
       publishedDate: '2026-01-01',
       plantCount: 1,
-      format: 1,
+      format: 2,
       sizeBytes: plain.length,
       md5: md5Of(plain),
     });

@@ -33,7 +33,10 @@ export function composeContent(
     publishedDate: data.credits.map(releaseDateOf).sort().reverse()[0],
     notice: null,
     sources: data.credits,
+    missingSources: [],
     countries: countriesOf(plants, data),
+    countryGroups: [],
+    batteryCountryCodes: [],
     renamedIds: Object.fromEntries(renamed.sort()),
     plants,
   };

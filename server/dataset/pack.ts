@@ -2,6 +2,7 @@ import { createHash } from 'node:crypto';
 import type { DatasetContent } from '../../domain/dataset/content';
 import { encodeDataset } from '../../domain/dataset/encode';
 import type { DatasetFile, DatasetMeta } from '../../domain/dataset/format';
+import { parseDatasetFile } from '../../domain/dataset/parse';
 
 /** A plant file's text, with the meta that describes it. */
 export interface PackedDataset {
@@ -15,15 +16,24 @@ export function md5Of(data: string | Buffer): string {
 
 /** Encodes the content and names it by its hash, so the same content has the same version. */
 export function packDataset(content: DatasetContent): PackedDataset {
-  const encoded = encodeDataset(content);
+  return packFile(encodeDataset(content));
+}
+
+/** Converts the text of a plant file in an earlier format to the current one. */
+export function repackDataset(text: string): PackedDataset {
+  const { version: _previousVersion, ...encoded } = parseDatasetFile(text).file;
+  return packFile(encoded);
+}
+
+function packFile(encoded: Omit<DatasetFile, 'version'>): PackedDataset {
   const version = createHash('sha256').update(JSON.stringify(encoded)).digest('hex').slice(0, 12);
   const text = JSON.stringify({ version, ...encoded } satisfies DatasetFile);
   return {
     text,
     meta: {
       version,
-      publishedDate: content.publishedDate,
-      plantCount: content.plants.length,
+      publishedDate: encoded.publishedDate,
+      plantCount: encoded.plants.kind.length,
       format: encoded.format,
       sizeBytes: Buffer.byteLength(text),
       md5: md5Of(text),

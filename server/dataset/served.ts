@@ -1,9 +1,11 @@
 import { unwatchFile, watchFile } from 'node:fs';
 import type { FastifyBaseLogger } from 'fastify';
-import type { CountryFacts } from '../../domain/dataset/content';
-import { openDataset } from '../../domain/dataset/dataset';
-import type { DatasetMeta } from '../../domain/dataset/format';
+import { openDataset, type Dataset } from '../../domain/dataset/dataset';
+import { DATASET_FORMAT, type DatasetMeta } from '../../domain/dataset/format';
 import { metaPathOf, readPublishedDataset, type StoredDataset } from './store';
+import { gzipSync } from 'node:zlib';
+import { repackDataset } from './pack';
+import { validateDataset } from '../../domain/dataset/validate';
 
 /** One version of the dataset, ready to send. */
 export interface ServedDataset {
@@ -11,7 +13,7 @@ export interface ServedDataset {
   metaJson: string;
   plain: Buffer;
   gzipped: Buffer;
-  countries: CountryFacts[];
+  dataset: Dataset;
 }
 
 /** Where the server gets the version to serve now. */
@@ -22,9 +24,15 @@ export interface DatasetHolder {
 
 const WATCH_INTERVAL_MS = 1000;
 
+/** Validates a stored dataset, and converts it if an earlier release built it. */
 export function toServed({ meta, text, gzipped }: StoredDataset): ServedDataset {
-  const { countries } = openDataset(text);
-  return { meta, metaJson: JSON.stringify(meta), plain: Buffer.from(text), gzipped, countries };
+  const dataset = openDataset(text);
+  validateDataset(dataset);
+  if (dataset.storedFormat < DATASET_FORMAT) {
+    const packed = repackDataset(text);
+    return toServed({ ...packed, gzipped: gzipSync(packed.text) });
+  }
+  return { meta, metaJson: JSON.stringify(meta), plain: Buffer.from(text), gzipped, dataset };
 }
 
 /** Loads the published dataset and follows later builds. One that cannot be read is not served. */

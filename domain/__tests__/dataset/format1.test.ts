@@ -1,5 +1,6 @@
 import FORMAT_1_FILE from '../../../test/fixtures/plantFileFormat1.json';
 import { findPlant, openDataset } from '../../dataset/dataset';
+import { validateDataset } from '../../dataset/validate';
 
 // Devices hold files like this one. Never edit the fixture: add a migration instead.
 test('a plant file of format 1 opens with its values unchanged', () => {
@@ -13,7 +14,7 @@ test('a plant file of format 1 opens with its values unchanged', () => {
     lat: 51,
     lon: 10,
     fuel: 'coal',
-    technology: 'Subcritical',
+    technologies: ['Subcritical'],
     capacityMw: 100,
     commissionYear: 1980,
     factors: { capacityFactor: 0.5, emissionFactor: 1 },
@@ -31,5 +32,24 @@ test('a plant file of format 1 opens with its values unchanged', () => {
     status: 'mothballed',
     commissionYear: null,
     sharedWith: { countryCode: 'PRY', capacityMw: 400 },
+  });
+});
+
+test('a migrated file passes validation', () => {
+  expect(() => validateDataset(openDataset(JSON.stringify(FORMAT_1_FILE)))).not.toThrow();
+});
+
+test('a format 1 figure from eGRID is reported, in the year of its edition', () => {
+  const [source] = FORMAT_1_FILE.sources;
+  const file = {
+    ...FORMAT_1_FILE,
+    sources: [source, { ...source, id: 'egrid', title: 'eGRID2023' }],
+    factors: { ...FORMAT_1_FILE.factors, emissionFactorBasis: ['reported', 'default'] },
+  };
+
+  expect(findPlant(openDataset(JSON.stringify(file)), 'ashfield')?.factors).toMatchObject({
+    co2Basis: 'reported',
+    co2Year: 2023,
+    co2SourceId: 'egrid',
   });
 });

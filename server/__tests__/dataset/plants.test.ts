@@ -125,7 +125,11 @@ test('a site is one plant for each fuel, and they link to each other', async () 
       otherNames: ['Old Ash (A, B)', '灰田'],
       url: 'https://www.gem.wiki/Ashfield',
     },
-    { id: 'oilgas-1-gas', siblingIds: ['coal-1', 'oilgas-1-oil'], technology: 'Combined cycle' },
+    {
+      id: 'oilgas-1-gas',
+      siblingIds: ['coal-1', 'oilgas-1-oil'],
+      technologies: ['Combined cycle'],
+    },
     { id: 'oilgas-1-oil', siblingIds: ['coal-1', 'oilgas-1-gas'] },
   ]);
 });

@@ -33,8 +33,8 @@ test("GEM's own workbooks replace the shortened files by being named in the mani
   const after = await sources.build();
 
   expect(['solar-5', 'wind-6', 'hydro-7'].map((id) => findPlant(after.dataset, id))).toMatchObject([
-    { capacityMw: 200, technology: 'Photovoltaic', units: [{ name: '1' }, { name: '2' }] },
-    { technology: 'Onshore' },
+    { capacityMw: 200, technologies: ['Photovoltaic'], units: [{ name: '1' }, { name: '2' }] },
+    { technologies: ['Onshore'] },
     { fuel: 'pumped_storage' },
   ]);
   expect(after.plants.map(({ id }) => id).sort()).toEqual(before.plants.map(({ id }) => id).sort());

@@ -1,5 +1,5 @@
 import { HOURS_PER_YEAR } from '../../../domain/emissions/emissions';
-import type { Factors } from '../../../domain/model/factors';
+import { ESTIMATED_CO2, type Factors } from '../../../domain/model/factors';
 import { FUEL_PROFILES, type Fuel } from '../../../domain/model/fuels';
 import { sumOf } from '../../../domain/util/sum';
 import { groupBy } from '../collections';
@@ -90,7 +90,14 @@ function isSameSize(wriMw: number, units: readonly UnitRecord[]): boolean {
 
 /** A change with no date, such as mothballing, may have come at any time. */
 function isUnchanged({ status, startYear, retiredYear }: UnitRecord): boolean {
-  const lastChange = { operating: startYear, retired: retiredYear, mothballed: null }[status];
+  const lastChange = {
+    operating: startYear,
+    retired: retiredYear,
+    mothballed: null,
+    construction: null,
+    planned: null,
+    other: null,
+  }[status];
   return lastChange !== null && lastChange < REPORTED_YEAR;
 }
 
@@ -105,11 +112,18 @@ export function getReportedFactors(site: ReportedSite): Factors | undefined {
     // Significant digits, so that a peaker that ran for a few hours keeps its reported tonnes.
     capacityFactor: Number(capacityFactor.toPrecision(emitsCo2(fuel) ? 4 : 3)),
     capacityFactorBasis: 'reported',
-    likelyRange: null,
+    ...ESTIMATED_CO2,
   } as const;
   if (!emitsCo2(fuel)) return { ...factors, ...output };
   const emissionFactor = Number((site.co2T / site.generationMwh).toPrecision(4));
   const minEmissionFactor = FOSSIL_FUELS.includes(fuel) ? MIN_FOSSIL_EMISSION_FACTOR : 0;
   if (emissionFactor <= minEmissionFactor || emissionFactor > MAX_EMISSION_FACTOR) return undefined;
-  return { ...output, emissionFactor, emissionFactorBasis: 'reported' };
+  return {
+    ...output,
+    emissionFactor,
+    emissionFactorBasis: 'reported',
+    co2Basis: 'reported',
+    co2Year: REPORTED_YEAR,
+    co2SourceId: 'egrid',
+  };
 }

@@ -1,16 +1,11 @@
 import { defaultFactors } from '../../../domain/model/factors';
-import {
-  STATUSES,
-  retiredYearOf,
-  type Plant,
-  type Stake,
-  type Unit,
-} from '../../../domain/model/plant';
+import { retiredYearOf, type Plant, type Stake, type Unit } from '../../../domain/model/plant';
 import { sumOf } from '../../../domain/util/sum';
 import { compareNames, groupBy, maxBy, roundTo } from '../collections';
 import { continentAt, countryNameOf } from '../countries';
 import type { UnitRecord } from '../read/record';
 import type { PlantSourceId } from '../read/sources';
+import { STATUS_PROFILES } from '../../../domain/model/status';
 
 /** A plant that the build is still filling in, with the rows that it was made from. */
 export interface Draft {
@@ -45,7 +40,7 @@ export function assemble(sourceId: PlantSourceId, units: readonly UnitRecord[]):
       // Before the site had a second fuel, its bare id meant the plant that was there first.
       const formerSiteIds = position === 0 ? [siteId, records[0].formerSiteId ?? siteId] : [];
       const formerIds = formerSiteIds.map(idOf).filter((formerId) => formerId !== id);
-      const { status } = maxBy(records, (unit) => -STATUSES.indexOf(unit.status));
+      const { status } = maxBy(records, (unit) => -STATUS_PROFILES[unit.status].precedence);
       const counted = records.filter((unit) => unit.status === status);
       return { plant: plantOf(id, sourceId, records, counted), records, counted, formerIds };
     });
@@ -75,7 +70,7 @@ function plantOf(
   const capacityMw = roundTo(capacityMwOf(counted), 2);
   const partnerMw = sumOf(counted, (unit) => unit.capacityMw * (unit.partner?.share ?? 0));
   const partner = counted.find((unit) => unit.partner)?.partner;
-  const units = records.map(unitOf);
+  const units = records.map(toUnit);
   return {
     id,
     name: main.plantName,
@@ -83,14 +78,18 @@ function plantOf(
     countryCode: main.countryCode,
     countryName: countryNameOf(main.countryCode),
     continent: continentAt(main.countryCode, main),
+    region: null,
     sharedWith: partner
       ? { countryCode: partner.countryCode, capacityMw: roundTo(partnerMw, 2) }
       : null,
     lat: main.lat,
     lon: main.lon,
+    isLocationApproximate: false,
     capacityMw,
+    operatingMw: STATUS_PROFILES[main.status].isOperating ? capacityMw : 0,
+    storageMwh: null,
     fuel: main.fuel,
-    technology: technologyOf(counted),
+    technologies: listTechnologies(counted),
     status: main.status,
     commissionYear: counted[0].startYear,
     retiredYear: retiredYearOf(units),
@@ -98,14 +97,17 @@ function plantOf(
     parents: stakesOf(counted, 'parents'),
     units,
     factors: defaultFactors(main.fuel),
+    co2History: [],
     siblingIds: [],
     sourceId,
     url: main.url,
   };
 }
 
-function unitOf({ name, capacityMw, status, startYear, retiredYear, announcedYear }: Unit): Unit {
-  return { name, capacityMw, status, startYear, retiredYear, announcedYear };
+function toUnit(record: UnitRecord): Unit {
+  const { name, capacityMw, status, startYear, retiredYear, announcedYear } = record;
+  const technologies = listTechnologies([record]);
+  return { name, capacityMw, status, technologies, startYear, retiredYear, announcedYear };
 }
 
 function otherNamesOf(name: string, records: UnitRecord[]): string[] {
@@ -116,11 +118,10 @@ function otherNamesOf(name: string, records: UnitRecord[]): string[] {
 }
 
 /** The units' technologies, the one with the most MW first. */
-function technologyOf(units: UnitRecord[]): string | null {
-  const technologies = [...groupBy(units, (unit) => unit.technology)]
+function listTechnologies(units: UnitRecord[]): string[] {
+  return [...groupBy(units, (unit) => unit.technology)]
     .sort(([, a], [, b]) => capacityMwOf(b) - capacityMwOf(a))
     .flatMap(([technology]) => technology ?? []);
-  return technologies.join(', ').replace(/, ./g, (start) => start.toLowerCase()) || null;
 }
 
 /** A company's share of the plant is its share of each unit, weighted by the unit's capacity. */

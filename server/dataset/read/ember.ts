@@ -52,7 +52,13 @@ function statisticsOf(figures: Figure[]): NationalStatistics {
   const generation = figures.filter(({ measure }) => measure === GENERATION);
   const capacityYear = reportedYears(capacity).at(-1) ?? null;
   const years = reportedYears(generation);
-  const statistics: NationalStatistics = { capacityYear, capacityMw: {}, years, generationTwh: {} };
+  const statistics: NationalStatistics = {
+    capacityYear,
+    capacityMw: {},
+    years,
+    generationTwh: {},
+    capacityMwByYear: {},
+  };
 
   for (const fuel of GENERATION_FUELS) {
     const valueIn = (series: Figure[], year: number | null): number | undefined =>

@@ -5,7 +5,7 @@ import { countryCodeOf, type Point } from '../countries';
 import type { Row } from './table';
 
 /** One row of a plant source: a unit, with what the row says about its site. */
-export interface UnitRecord extends Unit, Point {
+export interface UnitRecord extends Omit<Unit, 'technologies'>, Point {
   /** The source's id for the site. */
   siteId: string;
   /** The id that the site had while its source gave none. */

@@ -17,6 +17,7 @@ import { EmptyState } from '../shared/ui/EmptyState';
 import { Screen } from '../shared/ui/Screen';
 import { Equivalents, Results } from './Results';
 import { Worksheet } from './Worksheet';
+import { STATUS_PROFILES } from '../../../domain/model/status';
 
 export function CalculatorScreen({ route }: ScreenProps<'Calculator'>): ReactElement {
   const { plantId = '', calculationId } = route.params ?? {};
@@ -99,7 +100,10 @@ function SavedCalculation({ calculation }: { calculation: Calculation }): ReactE
               onRemove={() => deleteItem(calculation, navigation.goBack)}
             />
           </RowsCard>
-          <Results estimate={calculation} isOperating={calculation.status === 'operating'} />
+          <Results
+            estimate={calculation}
+            isOperating={STATUS_PROFILES[calculation.status].isOperating}
+          />
           <Equivalents estimate={calculation} />
         </>
       )}

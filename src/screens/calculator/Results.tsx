@@ -10,6 +10,7 @@ import { IconTile } from '../shared/ui/IconTile';
 import { ListRow } from '../shared/ui/ListRow';
 import { Muted } from '../shared/ui/Muted';
 import { Section } from '../shared/ui/Section';
+import { STATUS_PROFILES } from '../../../domain/model/status';
 
 /** Null while a factor is not valid. */
 type Props = { estimate: Estimate | null };
@@ -76,10 +77,12 @@ function formulaOf({ capacityMw, capacityFactor, emissionFactor }: Estimate): st
 function lifetimeOf(estimate: Estimate): [figure: string, basis: string] {
   const { lifetimeT, lifetimeByUnitT, yearsInService, status } = estimate;
   if (lifetimeT === null || yearsInService === null) {
-    const unknown = status === 'retired' ? 'commission or closing' : 'commission';
+    const unknown = STATUS_PROFILES[status].isClosed ? 'commission or closing' : 'commission';
     return ['Lifetime unavailable', `The ${unknown} year is not known`];
   }
-  const size = status === 'retired' ? 'until it closed, at full size' : 'at today’s size';
+  const size = STATUS_PROFILES[status].isClosed
+    ? 'until it closed, at full size'
+    : 'at today’s size';
   const byUnit = lifetimeByUnitT ? `\nUnit by unit: ${tonnes(lifetimeByUnitT)}` : '';
   return [tonnes(lifetimeT), `${formatCount(yearsInService, 'year')} ${size}${byUnit}`];
 }

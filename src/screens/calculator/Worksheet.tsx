@@ -18,6 +18,7 @@ import { Button } from '../shared/ui/Button';
 import { Note } from '../shared/ui/Note';
 import { FactorField } from './FactorField';
 import { Equivalents, Results } from './Results';
+import { STATUS_PROFILES } from '../../../domain/model/status';
 
 const FACTOR_NAMES: FactorName[] = ['capacityFactor', 'emissionFactor'];
 
@@ -48,7 +49,7 @@ export function Worksheet({ plant, saved }: WorksheetProps): ReactElement {
       <View style={styles.sheet}>
         <Results
           estimate={estimate}
-          isOperating={(kept ?? plant).status === 'operating'}
+          isOperating={STATUS_PROFILES[(kept ?? plant).status].isOperating}
           trust={estimate && likelyRangeNote(plant, estimate)}
         />
         {kept && fresh && !isSameEstimate(fresh, kept) && (

@@ -4,7 +4,7 @@ import { Text } from 'react-native-paper';
 import { placeOf } from '../../../domain/format/plantWords';
 import { getShortName } from '../../../domain/format/shortName';
 import { FUEL_PROFILES } from '../../../domain/model/fuels';
-import { STATUS_LABELS, type Plant } from '../../../domain/model/plant';
+import { type Plant } from '../../../domain/model/plant';
 import { comparePlants, type ComparedRow } from '../../../domain/saved/compare';
 import type { PlantRef } from '../../../domain/saved/items';
 import { useCurrentYear } from '../../services/clock';
@@ -16,6 +16,7 @@ import { RemoveButton } from '../shared/saved/RemovableRows';
 import { RowsCard } from '../shared/ui/Card';
 import { Muted } from '../shared/ui/Muted';
 import { Tappable } from '../shared/ui/Tappable';
+import { STATUS_PROFILES } from '../../../domain/model/status';
 
 /** Four of these fit a 320-point screen. With large text they grow, and the table scrolls sideways. */
 const MIN_COLUMN_WIDTH = 68;
@@ -75,8 +76,8 @@ function ColumnHead({ plant, isNarrow }: { plant: Plant; isNarrow: boolean }): R
       <Muted numberOfLines={1} style={styles.small}>
         {placeOf(dataset, plant)}
       </Muted>
-      {plant.status !== 'operating' && (
-        <Muted style={[styles.small, styles.caution]}>{STATUS_LABELS[plant.status]}</Muted>
+      {!STATUS_PROFILES[plant.status].isOperating && (
+        <Muted style={[styles.small, styles.caution]}>{STATUS_PROFILES[plant.status].label}</Muted>
       )}
     </Tappable>
   );

@@ -2,8 +2,8 @@ import { arc, pie, type PieArcDatum } from 'd3-shape';
 import type { ReactElement, ReactNode } from 'react';
 import Svg, { Circle, Path, Text } from 'react-native-svg';
 import type { ClusterMarker } from '../../../domain/map/markers';
-import type { Status } from '../../../domain/model/plant';
 import { faces, useAppTheme } from '../../theme';
+import { STATUS_PROFILES, type Status } from '../../../domain/model/status';
 
 type Share = ClusterMarker['mix'][number];
 
@@ -42,9 +42,11 @@ export function DotSymbol({ status }: { status: Status }): ReactElement {
         r={7.75}
         stroke={color}
         strokeWidth={2}
-        fill={status === 'operating' ? color : 'none'}
+        fill={STATUS_PROFILES[status].isOperating ? color : 'none'}
       />
-      {status === 'retired' && <Path d="M-5.5 -5.5L5.5 5.5" stroke={color} strokeWidth={2} />}
+      {STATUS_PROFILES[status].isClosed && (
+        <Path d="M-5.5 -5.5L5.5 5.5" stroke={color} strokeWidth={2} />
+      )}
     </Plate>
   );
 }

@@ -15,6 +15,7 @@ import { RowsCard } from '../shared/ui/Card';
 import { Fact } from '../shared/ui/Fact';
 import { Note } from '../shared/ui/Note';
 import { Section } from '../shared/ui/Section';
+import { STATUS_PROFILES } from '../../../domain/model/status';
 
 /** Names the eGRID edition, and so the year, that the plant's CO₂ was reported in, if it was. */
 function describeReport({ sources }: Dataset, { factors }: Plant): string | undefined {
@@ -68,7 +69,7 @@ export function PlantEmissions({ plant }: { plant: Plant }): ReactElement {
             label="Lifetime"
             value={formatCo2(lifetimeT)}
             basis={
-              plant.status === 'retired'
+              STATUS_PROFILES[plant.status].isClosed
                 ? 'To its closure, at its full size'
                 : 'To date, at today’s size'
             }

@@ -7,11 +7,13 @@ import { useGoTo } from '../shared/navigation/useGoTo';
 import { RowsCard } from '../shared/ui/Card';
 import { Fact } from '../shared/ui/Fact';
 import { Section } from '../shared/ui/Section';
+import { formatTechnologies } from '../../../domain/format/plantWords';
 
 export function PlantFacts({ plant }: { plant: Plant }): ReactElement {
   const goTo = useGoTo();
   const dataset = useDataset();
   const { sharedWith, owners } = plant;
+  const technology = formatTechnologies(plant.technologies);
   const home = {
     countryCode: plant.countryCode,
     capacityMw: plant.capacityMw - (sharedWith?.capacityMw ?? 0),
@@ -42,7 +44,7 @@ export function PlantFacts({ plant }: { plant: Plant }): ReactElement {
         {owners.length > 0 ? stakeFacts('Owner', owners) : <Fact label="Owner" value="Unknown" />}
         {stakeFacts('Parent', parents)}
         <Fact label="Commissioned" value={String(plant.commissionYear ?? 'Unknown')} />
-        {plant.technology !== null && <Fact label="Technology" value={plant.technology} />}
+        {technology !== null && <Fact label="Technology" value={technology} />}
         <Fact label="Coordinates" value={formatCoordinates(plant.lat, plant.lon)} />
         {plant.otherNames.length > 0 && (
           <Fact label="Also known as" value={plant.otherNames.join(', ')} />

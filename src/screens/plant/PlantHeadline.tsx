@@ -12,6 +12,7 @@ import { FuelIcon } from '../shared/plant/FuelIcon';
 import { StatusBadge } from '../shared/plant/StatusBadge';
 import { Figures, type Figure } from '../shared/ui/Figures';
 import { Muted } from '../shared/ui/Muted';
+import { STATUS_PROFILES } from '../../../domain/model/status';
 
 function figuresOf(plant: Plant, currentYear: number): Figure[] {
   const annualT = currentAnnualCo2T(plant);
@@ -19,7 +20,7 @@ function figuresOf(plant: Plant, currentYear: number): Figure[] {
   const figures: Figure[] = [{ label: 'Capacity', ...megawatts(plant.capacityMw) }];
   if (annualT !== null) figures.push({ label: 'Estimated CO₂/yr', ...co2(annualT) });
   if (years !== null) {
-    const label = plant.status === 'retired' ? 'Age at closure' : 'Age';
+    const label = STATUS_PROFILES[plant.status].isClosed ? 'Age at closure' : 'Age';
     figures.push({ label, value: String(years), unit: 'yr' });
   }
   return figures;

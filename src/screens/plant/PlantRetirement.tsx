@@ -11,6 +11,7 @@ import { useCurrentYear } from '../../services/clock';
 import { RowsCard } from '../shared/ui/Card';
 import { Fact } from '../shared/ui/Fact';
 import { Section } from '../shared/ui/Section';
+import { STATUS_PROFILES } from '../../../domain/model/status';
 
 export function PlantRetirement({ plant }: { plant: Plant }): ReactElement {
   const currentYear = useCurrentYear();
@@ -20,7 +21,7 @@ export function PlantRetirement({ plant }: { plant: Plant }): ReactElement {
   return (
     <Section title="Retirement">
       <RowsCard>
-        {plant.status === 'retired' ? (
+        {STATUS_PROFILES[plant.status].isClosed ? (
           <Fact label="Retired" value={String(plant.retiredYear ?? 'Year unknown')} />
         ) : (
           <Fact

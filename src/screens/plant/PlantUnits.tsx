@@ -1,10 +1,11 @@
 import { useState, type ReactElement } from 'react';
 import { formatMw } from '../../../domain/format/format';
-import { STATUS_LABELS, STATUSES, type Plant, type Unit } from '../../../domain/model/plant';
+import { type Plant, type Unit } from '../../../domain/model/plant';
 import { Button } from '../shared/ui/Button';
 import { RowsCard } from '../shared/ui/Card';
 import { ListRow } from '../shared/ui/ListRow';
 import { Section } from '../shared/ui/Section';
+import { STATUS_PROFILES, STATUSES } from '../../../domain/model/status';
 
 const SHOWN_AT_FIRST = 6;
 
@@ -12,7 +13,7 @@ function yearsOf({ startYear, retiredYear, announcedYear, status }: Unit): strin
   return [
     startYear === null ? 'Start unknown' : `Started ${startYear}`,
     retiredYear !== null && `closed ${retiredYear}`,
-    announcedYear !== null && status !== 'retired' && `to close in ${announcedYear}`,
+    announcedYear !== null && !STATUS_PROFILES[status].isClosed && `to close in ${announcedYear}`,
   ]
     .filter(Boolean)
     .join(', ');
@@ -36,7 +37,7 @@ export function PlantUnits({ plant }: { plant: Plant }): ReactElement {
             title={unit.name ?? (units.length === 1 ? 'Whole plant' : 'Unnamed unit')}
             subtitle={yearsOf(unit)}
             value={formatMw(unit.capacityMw)}
-            valueCaption={STATUS_LABELS[unit.status]}
+            valueCaption={STATUS_PROFILES[unit.status].label}
           />
         ))}
         {!showsAll && (

@@ -7,6 +7,7 @@ import { formatYearsRemaining } from '../../../domain/timeline/retirement';
 import { useDataset } from '../../services/dataset/useDataset';
 import { PlantRow } from '../shared/plant/PlantRow';
 import { Badge } from '../shared/ui/Badge';
+import { STATUS_PROFILES } from '../../../domain/model/status';
 
 interface RetirementRowProps {
   retirement: Retirement;
@@ -27,7 +28,7 @@ function describePart(
     return `${part} due in ${year}${retiringMw > inYearMw ? later : ''}`;
   }
   const unitNames = plant.units.flatMap(({ name, status, announcedYear }) =>
-    name && status === 'operating' && announcedYear === year ? name : [],
+    name && STATUS_PROFILES[status].isOperating && announcedYear === year ? name : [],
   );
   return unitNames.length > 0 ? `${part}: ${unitNames.join(', ')}` : part;
 }

@@ -12,6 +12,7 @@ import { PLANT_GONE } from '../shared/saved/RemovableRows';
 import { Badge } from '../shared/ui/Badge';
 import { IconTile } from '../shared/ui/IconTile';
 import { ListRow, type ListRowProps } from '../shared/ui/ListRow';
+import { STATUS_PROFILES } from '../../../domain/model/status';
 
 interface ItemRowProps {
   item: SavedItem;
@@ -67,7 +68,7 @@ function summaryOf(
         onPress: () => goTo.screen('Compare', { comparisonId: item.id }),
       };
     case 'calculation': {
-      const period = item.status === 'operating' ? 'a year' : 'a year when it ran';
+      const period = STATUS_PROFILES[item.status].isOperating ? 'a year' : 'a year when it ran';
       return {
         leading: <IconTile icon="calculator-variant-outline" tone="accent" />,
         subtitle: `Estimated ${formatCo2(item.annualT)} CO₂ ${period} · ${formatDate(item.createdAt)}`,

@@ -2,7 +2,6 @@ import { BottomSheetScrollView } from '@gorhom/bottom-sheet';
 import type { ReactElement } from 'react';
 import { StyleSheet } from 'react-native';
 import { CONTINENTS } from '../../../../domain/model/continents';
-import { STATUS_LABELS, STATUSES } from '../../../../domain/model/plant';
 import type { Filter } from '../../../../domain/query/filter';
 import { toggled } from '../../../../domain/util/toggled';
 import { useDataset } from '../../../services/dataset/useDataset';
@@ -17,6 +16,7 @@ import { CriterionChips } from './CriterionChips';
 import { RangeFields } from './RangeFields';
 import { CAPACITY_RULE, YEAR_RULE } from './rangeRules';
 import { useKeyboardRoom } from './useKeyboardRoom';
+import { STATUS_PROFILES, STATUSES } from '../../../../domain/model/status';
 
 interface FilterFormProps {
   filter: Filter;
@@ -76,7 +76,7 @@ export function FilterForm({ filter, onChange, onPickCountries }: FilterFormProp
           {STATUSES.map((status) => (
             <Chip
               key={status}
-              label={STATUS_LABELS[status]}
+              label={STATUS_PROFILES[status].label}
               selected={statuses.includes(status)}
               onPress={() => onChange({ statuses: toggled(statuses, status) })}
             />

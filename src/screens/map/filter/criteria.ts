@@ -1,9 +1,9 @@
 import { findCountry, type Dataset } from '../../../../domain/dataset/dataset';
 import { formatNumber } from '../../../../domain/format/format';
 import { FUEL_PROFILES, type Fuel } from '../../../../domain/model/fuels';
-import { STATUS_LABELS, STATUSES, type Status } from '../../../../domain/model/plant';
 import { DEFAULT_FILTER, type Filter, type Range } from '../../../../domain/query/filter';
 import { toggled } from '../../../../domain/util/toggled';
+import { STATUS_PROFILES, STATUSES, type Status } from '../../../../domain/model/status';
 
 /** One way in which a filter differs from the default. */
 export interface Criterion {
@@ -63,5 +63,5 @@ function statusLabel(statuses: readonly Status[]): string | null {
   if (statuses.join() === DEFAULT_FILTER.statuses.join()) return null;
   if (statuses.length % STATUSES.length === 0) return 'Any status';
   const [first, ...others] = STATUSES.filter((status) => statuses.includes(status));
-  return [STATUS_LABELS[first], ...others].join(' or ');
+  return [STATUS_PROFILES[first].label, ...others].join(' or ');
 }

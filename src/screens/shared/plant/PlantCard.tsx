@@ -3,18 +3,21 @@ import { StyleSheet, View } from 'react-native';
 import { Text } from 'react-native-paper';
 import type { Dataset } from '../../../../domain/dataset/dataset';
 import { fuelAndPlaceOf } from '../../../../domain/format/plantWords';
-import { STATUS_LABELS, type Plant } from '../../../../domain/model/plant';
+import { type Plant } from '../../../../domain/model/plant';
 import { comparePlants } from '../../../../domain/saved/compare';
 import { useCurrentYear } from '../../../services/clock';
 import { useDataset } from '../../../services/dataset/useDataset';
 import { fuelIcons, space, useAppTheme } from '../../../theme';
 import { SummaryCard } from '../share/SummaryCard';
 import { Muted } from '../ui/Muted';
+import { STATUS_PROFILES } from '../../../../domain/model/status';
 
 /** Such as "Coal · Poland", with the status of a plant that is not operating. */
 export function formatCaption(dataset: Dataset, plant: Plant): string {
   const caption = fuelAndPlaceOf(dataset, plant);
-  return plant.status === 'operating' ? caption : `${caption} · ${STATUS_LABELS[plant.status]}`;
+  return STATUS_PROFILES[plant.status].isOperating
+    ? caption
+    : `${caption} · ${STATUS_PROFILES[plant.status].label}`;
 }
 
 export function PlantCard({ plant }: { plant: Plant }): ReactElement {

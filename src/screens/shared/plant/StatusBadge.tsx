@@ -1,11 +1,19 @@
 import type { ReactElement } from 'react';
-import { STATUS_LABELS, type Status } from '../../../../domain/model/plant';
 import { Badge } from '../ui/Badge';
+import { STATUS_PROFILES, type Status } from '../../../../domain/model/status';
+import type { Tone } from '../ui/tone';
+
+const TONES: Record<Status, Tone | null> = {
+  operating: null,
+  construction: 'accent',
+  planned: 'neutral',
+  mothballed: 'caution',
+  retired: 'neutral',
+  other: 'neutral',
+};
 
 /** Marks a plant or unit that is not operating. */
 export function StatusBadge({ status }: { status: Status }): ReactElement | null {
-  if (status === 'operating') return null;
-  return (
-    <Badge label={STATUS_LABELS[status]} tone={status === 'mothballed' ? 'caution' : 'neutral'} />
-  );
+  const tone = TONES[status];
+  return tone && <Badge label={STATUS_PROFILES[status].label} tone={tone} />;
 }
