@@ -7,11 +7,12 @@ import { findCountry, type Dataset } from '../../domain/dataset/dataset';
 import { GRID_COUNTRY_CODES, type GridCountryCode } from '../../domain/grid/coverage';
 import { GRID_FUELS, totalMwOf, type GridFuel, type GridMix } from '../../domain/grid/fuels';
 import { FUEL_PROFILES, rankFuels } from '../../domain/model/fuels';
-import { DEFAULT_FILTER, selectRows } from '../../domain/query/filter';
-import { totalsOf } from '../../domain/query/totals';
+import { DEFAULT_FILTER } from '../../domain/query/filter';
+import { computeTotals } from '../../domain/query/totals';
 import { toMix } from '../../server/grid/ingest/hours';
 import type { GridSource } from '../../server/grid/source';
 import { simulateDays } from './simulateDays';
+import { selectPlants } from '../../domain/query/selection';
 
 const MEAN_MW_PER_ANNUAL_TWH = 1e6 / 8760;
 
@@ -43,11 +44,13 @@ function nationalMix({ years, generationTwh }: NationalStatistics): GridMix | un
 
 function fleetMix(dataset: Dataset, countryCode: string): GridMix | undefined {
   const countryCodes = [countryCode];
-  const rows = selectRows(dataset, { ...DEFAULT_FILTER, countryCodes });
-  const parts = rankFuels(totalsOf(dataset, rows, countryCodes).mwByFuel).flatMap((plants) => {
-    const fuel = GRID_FUELS.find((gridFuel) => gridFuel === plants.fuel);
-    return fuel ? { fuel, mw: plants.mw * FUEL_PROFILES[plants.fuel].defaultCapacityFactor } : [];
-  });
+  const selection = selectPlants(dataset, { ...DEFAULT_FILTER, countryCodes });
+  const parts = rankFuels(computeTotals(selection.dataset, selection.rows).mwByFuel).flatMap(
+    (plants) => {
+      const fuel = GRID_FUELS.find((gridFuel) => gridFuel === plants.fuel);
+      return fuel ? { fuel, mw: plants.mw * FUEL_PROFILES[plants.fuel].defaultCapacityFactor } : [];
+    },
+  );
   return parts.length > 0 ? toMix(parts) : undefined;
 }
 

@@ -1,9 +1,12 @@
 import * as fc from 'fast-check';
 import { anyFilter, anyPlants } from '../../test/fixtures/anyPlants';
-import { aPlant, datasetOf, IN } from '../../test/fixtures/plants';
+import { aPlant, createPlantWithUnits, datasetOf, IN } from '../../test/fixtures/plants';
 import type { Plant } from '../model/plant';
-import { DEFAULT_FILTER, selectRows, type Filter } from '../query/filter';
-import { totalsOf } from '../query/totals';
+import { DEFAULT_FILTER, type Filter } from '../query/filter';
+import { computeTotals } from '../query/totals';
+import { selectPlants, selectRows } from '../query/selection';
+import { sumOf } from '../util/sum';
+import { currentAnnualCo2T } from '../emissions/emissions';
 
 const dataset = datasetOf([
   aPlant({ id: 'lignite', capacityMw: 2000, commissionYear: 1975 }),
@@ -47,13 +50,29 @@ describe('a filter', () => {
     const within = ({ min, max }, value) =>
       (min === null || (value !== null && value >= min)) &&
       (max === null || (value !== null && value <= max));
-    const passes = (plant: Plant, filter: Filter) =>
-      allows(filter.continents, plant.continent) &&
-      allows(filter.countryCodes, plant.countryCode, plant.sharedWith?.countryCode) &&
-      allows(filter.fuels, plant.fuel) &&
-      allows(filter.statuses, plant.status) &&
-      within(filter.capacityMw, plant.capacityMw) &&
-      within(filter.commissionYear, plant.commissionYear);
+    function getSideFraction({ sharedWith, countryCode, capacityMw }: Plant, filter: Filter) {
+      const secondFraction = (sharedWith?.capacityMw ?? 0) / capacityMw;
+      return (
+        (allows(filter.countryCodes, countryCode) ? 1 - secondFraction : 0) +
+        (allows(filter.countryCodes, sharedWith?.countryCode) ? secondFraction : 0)
+      );
+    }
+    function passes(plant: Plant, filter: Filter) {
+      const statuses = filter.statuses.length > 0 ? filter.statuses : [plant.status];
+      const units = plant.units.filter(
+        (unit) =>
+          statuses.includes(unit.status) &&
+          allows(filter.technologies, ...unit.technologies) &&
+          within(filter.commissionYear, unit.startYear),
+      );
+      const selectedMw = sumOf(units, (unit) => unit.capacityMw) * getSideFraction(plant, filter);
+      return (
+        selectedMw > 0 &&
+        allows(filter.continents, plant.continent) &&
+        allows(filter.fuels, plant.fuel) &&
+        within(filter.capacityMw, Number(selectedMw.toFixed(6)))
+      );
+    }
 
     fc.assert(
       fc.property(anyPlants, anyFilter, (plants, filter) => {
@@ -65,13 +84,60 @@ describe('a filter', () => {
   });
 });
 
+describe('unit selection', () => {
+  const site = datasetOf([
+    createPlantWithUnits([
+      { status: 'retired', capacityMw: 100, startYear: 1970, retiredYear: 2010 },
+      { capacityMw: 200, startYear: 1980 },
+      { capacityMw: 400, startYear: 2005, announcedYear: 2035, technologies: ['Lignite'] },
+      { status: 'construction', capacityMw: 800, startYear: null },
+      { status: 'planned', capacityMw: 1600, startYear: 2033 },
+    ]),
+  ]);
+
+  it.each<[Partial<Filter>, number, string]>([
+    [{}, 600, 'operating'],
+    [{ statuses: [] }, 600, 'operating'],
+    [{ statuses: ['construction'] }, 800, 'construction'],
+    [{ statuses: ['retired', 'planned'] }, 1700, 'planned'],
+    [{ technologies: ['Lignite'] }, 400, 'operating'],
+    [{ commissionYear: { min: 2000, max: null } }, 400, 'operating'],
+    [{ year: 2000 }, 300, 'operating'],
+    [{ year: 2010 }, 600, 'operating'],
+    [{ year: 2029 }, 1400, 'operating'],
+    [{ year: 2031 }, 1200, 'operating'],
+    [{ year: 2035 }, 800, 'operating'],
+    [{ year: 2035, statuses: ['operating', 'planned'] }, 2400, 'operating'],
+    [{ year: 2035, statuses: ['retired'] }, 700, 'retired'],
+  ])('%j selects %d MW that are %s', (groups, capacityMw, status) => {
+    const { dataset: projection, rows } = selectPlants(site, { ...DEFAULT_FILTER, ...groups });
+    expect(rows.map(projection.plantAt)).toMatchObject([{ capacityMw, status }]);
+  });
+});
+
 describe('totals', () => {
-  it('count operating plants only', () => {
-    expect(totalsOf(dataset, rowsPassing({ countryCodes: ['DEU'], statuses: [] }))).toMatchObject({
-      operatingCount: 2,
-      capacityMw: 2050,
+  it('equal the sum of their rows', () => {
+    fc.assert(
+      fc.property(anyPlants, anyFilter, (plants, filter) => {
+        const { dataset: projection, rows } = selectPlants(datasetOf(plants), filter);
+        const totals = computeTotals(projection, rows);
+        const shownPlants = rows.map(projection.plantAt);
+        expect(totals.capacityMw).toBeCloseTo(sumOf(shownPlants, (plant) => plant.capacityMw));
+        expect(totals.annualCo2T).toBeCloseTo(
+          sumOf(shownPlants, (plant) => currentAnnualCo2T(plant) ?? 0),
+        );
+      }),
+      { numRuns: 40 },
+    );
+  });
+
+  it('count the CO₂ of operating plants only', () => {
+    expect(
+      computeTotals(dataset, rowsPassing({ countryCodes: ['DEU'], statuses: [] })),
+    ).toMatchObject({
+      capacityMw: 3050,
+      operatingMw: 2050,
       annualCo2T: 8_760_000,
-      mwByFuel: { coal: 2000, wind: 50, gas: 0 },
     });
   });
 
@@ -81,7 +147,7 @@ describe('totals', () => {
     [['BRA', 'PRY'], 14_000],
     [[], 14_000],
   ])('give %j its side of a binational dam', (countryCodes, capacityMw) => {
-    const rows = rowsPassing({ countryCodes, fuels: ['hydro'] });
-    expect(totalsOf(dataset, rows, countryCodes).capacityMw).toBe(capacityMw);
+    const selection = selectPlants(dataset, { ...DEFAULT_FILTER, countryCodes, fuels: ['hydro'] });
+    expect(computeTotals(selection.dataset, selection.rows).capacityMw).toBe(capacityMw);
   });
 });

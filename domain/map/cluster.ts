@@ -22,7 +22,7 @@ export function markersFor(
   viewport: Viewport,
   selectedRow: number | null = null,
 ): Marker[] {
-  const { rows, layoutAt, mwByFuelIn } = mapIndexOf(dataset, filter);
+  const { dataset: projection, rows, layoutAt, mwByFuelIn } = mapIndexOf(dataset, filter);
   const step = stepOf(viewport.zoom);
   const layout = layoutAt(step);
   const selected = runOf(rows, selectedRow);
@@ -34,7 +34,7 @@ export function markersFor(
     const runs = selected && leader === selectedLeader ? without(cells, selected) : cells;
     const count = countIn(runs);
     if (count === 1) {
-      markers.push(plantMarker(dataset, rows[runs[0].start]));
+      markers.push(plantMarker(projection, rows[runs[0].start]));
     } else if (count > 1) {
       markers.push({
         kind: 'cluster',

@@ -1,11 +1,12 @@
 import type { Dataset } from '../dataset/dataset';
-import { selectRows, type Filter } from '../query/filter';
+import { type Filter } from '../query/filter';
 import { oncePer } from '../util/memo';
 import { createFuelSummer } from './fuelSums';
 import { layoutOf, type Layout } from './layout';
 import { MAX_ZOOM, MIN_ZOOM } from './markerSize';
 import { quadtreeOf } from './quadtree';
 import type { Run } from './runs';
+import { selectPlants, type Selection } from '../query/selection';
 
 /** Clusters change at every half of a zoom level. Steps count those changes from `MIN_ZOOM`. */
 const STEPS_PER_ZOOM = 2;
@@ -23,24 +24,22 @@ export function zoomOf(step: number): number {
 }
 
 /** What the map keeps about one filter's plants between views. Runs are positions in `rows`. */
-export interface MapIndex {
-  rows: readonly number[];
+export interface MapIndex extends Pick<Selection, 'dataset' | 'rows'> {
   layoutAt(step: number): Layout;
   mwByFuelIn(runs: readonly Run[]): ArrayLike<number>;
 }
 
 export function mapIndexOf(dataset: Dataset, filter: Filter): MapIndex {
-  return indexerOf(dataset)(selectRows(dataset, filter));
+  return indexSelection(selectPlants(dataset, filter));
 }
 
-const indexerOf = oncePer((dataset: Dataset) =>
-  oncePer((rows: readonly number[]): MapIndex => {
-    const tree = quadtreeOf(dataset, rows);
-    const layouts: Layout[] = [];
-    return {
-      rows,
-      layoutAt: (step) => (layouts[step] ??= layoutOf(dataset, rows, tree, zoomOf(step))),
-      mwByFuelIn: createFuelSummer(dataset, rows),
-    };
-  }),
-);
+const indexSelection = oncePer(({ dataset, rows }: Selection): MapIndex => {
+  const tree = quadtreeOf(dataset, rows);
+  const layouts: Layout[] = [];
+  return {
+    dataset,
+    rows,
+    layoutAt: (step) => (layouts[step] ??= layoutOf(dataset, rows, tree, zoomOf(step))),
+    mwByFuelIn: createFuelSummer(dataset, rows),
+  };
+});

@@ -2,10 +2,12 @@ import type { CountryFacts } from '../dataset/content';
 import type { Dataset } from '../dataset/dataset';
 import { textReader } from '../dataset/textColumn';
 import type { Filter } from '../query/filter';
-import { co2TPerMw, totalsOf, type Totals } from '../query/totals';
+import { computeTotals, type Totals } from '../query/totals';
 import { holdingsOf, type Holding } from './holdings';
 import { spellingsOf } from './spellings';
 import { OPERATING } from '../model/status';
+import { getCo2TPerMw } from '../emissions/rates';
+import { applySideFractions, computeSideFractions } from '../query/borderShares';
 
 type Sums = Omit<Totals, 'mwByFuel'>;
 
@@ -39,7 +41,7 @@ export function portfolioOf(dataset: Dataset, name: string): Portfolio {
     holdings: holdings.sort(
       (a, b) => status[a.row] - status[b.row] || capacityMw[b.row] - capacityMw[a.row],
     ),
-    whole: totalsOf(dataset, rows),
+    whole: computeTotals(dataset, rows),
     byShare: sumsOf(dataset, stated),
     withoutShare: sumsOf(dataset, unstated),
     countries: countriesOf(dataset, rows),
@@ -55,7 +57,7 @@ export function filterOf(dataset: Dataset, { name, holdings, whole }: Portfolio)
 
 function sumsOf(dataset: Dataset, holdings: Holding[]): Sums {
   const { capacityMw, factors } = dataset.plants;
-  const ratesT = co2TPerMw(dataset);
+  const ratesT = getCo2TPerMw(dataset);
   const sums = { operatingCount: holdings.length, capacityMw: 0, annualCo2T: 0 };
   for (const { row, sharePct } of holdings) {
     const mw = (capacityMw[row] * (sharePct ?? 100)) / 100;
@@ -74,7 +76,11 @@ function countriesOf(dataset: Dataset, rows: number[]): Portfolio['countries'] {
     .map((at) => {
       const country = dataset.countries[at];
       const rowsThere = sides.filter((side) => side.country === at).map(({ row }) => row);
-      return { country, totals: totalsOf(dataset, rowsThere, [country.code]) };
+      const fractions = computeSideFractions(
+        dataset,
+        dataset.countries.map((other) => other === country),
+      );
+      return { country, totals: computeTotals(applySideFractions(dataset, fractions), rowsThere) };
     })
     .sort((a, b) => b.totals.capacityMw - a.totals.capacityMw);
 }

@@ -1,8 +1,8 @@
 import type { Dataset } from '../dataset/dataset';
 import { foldedTextReader } from '../dataset/foldedText';
 import { NO_YEAR } from '../dataset/format';
-import { co2TPerMw } from './totals';
 import { OPERATING } from '../model/status';
+import { getCo2TPerMw } from '../emissions/rates';
 
 export type SortKey = 'capacity' | 'co2' | 'age' | 'name';
 
@@ -29,7 +29,7 @@ export function sortRows(
     case 'capacity':
       return sortByNumber(rows, (row) => sign * capacityMw[row]);
     case 'co2': {
-      const ratesT = co2TPerMw(dataset);
+      const ratesT = getCo2TPerMw(dataset);
       const co2Of = (row: number): number =>
         status[row] === OPERATING ? sign * capacityMw[row] * ratesT[factors[row]] : Infinity;
       return sortByNumber(largestFirst(), co2Of);

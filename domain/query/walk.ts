@@ -1,6 +1,7 @@
 import type { Dataset } from '../dataset/dataset';
 import { NO_YEAR, type UnitRow } from '../dataset/format';
-import { DEFAULT_FILTER, selectRows } from './filter';
+import { DEFAULT_FILTER } from './filter';
+import { selectRows } from './selection';
 
 // Both walks take rows that ascend.
 

@@ -3,10 +3,10 @@ import type { Dataset } from '../dataset/dataset';
 import { HOURS_PER_YEAR } from '../emissions/emissions';
 import { formatNumber } from '../format/format';
 import { FUEL_PROFILES, FUELS, toMwByFuel, type Fuel, type MwByFuel } from '../model/fuels';
-import { co2TPerMw } from '../query/totals';
 import { forEachSide, operatingRows } from '../query/walk';
 import { oncePer } from '../util/memo';
-import { sharePct, sumOf } from '../util/sum';
+import { removeFloatNoise, sharePct, sumOf } from '../util/sum';
+import { getCo2TPerMw } from '../emissions/rates';
 
 /** A smaller country is in no ranking: one solar farm would put it at the top. */
 export const MIN_RANKED_MW = 100;
@@ -36,7 +36,7 @@ export function mwOf(mwByFuel: MwByFuel, fuels: readonly Fuel[] = FUELS): number
 export const countriesOf = oncePer((dataset: Dataset): Country[] => {
   const { capacityMw, fuel, factors } = dataset.plants;
   const { capacityFactor } = dataset.factors;
-  const ratesT = co2TPerMw(dataset);
+  const ratesT = getCo2TPerMw(dataset);
   const generates = FUELS.map((id) => !FUEL_PROFILES[id].isStorage);
   const sums = dataset.countries.map(() => ({
     count: 0,
@@ -75,9 +75,6 @@ export function countryOf(dataset: Dataset, code: string): Country | undefined {
   return countriesOf(dataset).find((country) => country.code === code);
 }
 
-/** Sums of decimals come out a hair off, which must decide neither a tie nor the cut. */
-const withoutNoise = (value: number): number => Math.round(value * 1e6) / 1e6;
-
 /** The countries that are large enough and have a value, highest first, then by capacity and code. */
 export function rankCountries(
   dataset: Dataset,
@@ -85,10 +82,10 @@ export function rankCountries(
 ): Country[] {
   return countriesOf(dataset)
     .flatMap((country) => {
-      const [value, mw] = [valueOf(country), withoutNoise(country.totalMw)];
+      const [value, mw] = [valueOf(country), removeFloatNoise(country.totalMw)];
       return value === null || mw < MIN_RANKED_MW
         ? []
-        : { country, mw, value: withoutNoise(value) };
+        : { country, mw, value: removeFloatNoise(value) };
     })
     .sort((a, b) => b.value - a.value || b.mw - a.mw || (a.country.code < b.country.code ? -1 : 1))
     .map(({ country }) => country);

@@ -1,6 +1,6 @@
 import type { Dataset } from '../dataset/dataset';
 import { textReader } from '../dataset/textColumn';
-import { totalsOf, type Totals } from '../query/totals';
+import { computeTotals, type Totals } from '../query/totals';
 import type { PlantRef } from './items';
 
 type Renames = Pick<Dataset, 'currentId'>;
@@ -75,8 +75,8 @@ export function locate(dataset: Dataset, plants: readonly PlantRef[]): Located {
 }
 
 export function totalsOfLocated(dataset: Dataset, { rows }: Located): Totals {
-  return totalsOf(
+  return computeTotals(
     dataset,
-    [...rows].sort((a, b) => a - b),
+    rows.filter((row) => dataset.plants.operatingMw[row] > 0),
   );
 }

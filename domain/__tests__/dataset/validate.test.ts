@@ -4,7 +4,8 @@ import { anyPlants } from '../../../test/fixtures/anyPlants';
 import { contentOf, createPlantWithUnits, datasetOf } from '../../../test/fixtures/plants';
 import { openDataset } from '../../dataset/dataset';
 import { validateDataset } from '../../dataset/validate';
-import { DEFAULT_FILTER, selectRows } from '../../query/filter';
+import { DEFAULT_FILTER } from '../../query/filter';
+import { selectRows } from '../../query/selection';
 
 const PLANT = createPlantWithUnits([{ name: 'A' }, { name: 'B' }], {
   owners: [{ name: 'Ash AG', sharePct: null }],

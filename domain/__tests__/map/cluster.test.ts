@@ -10,8 +10,9 @@ import {
 } from '../../../test/fixtures/viewports';
 import { markersFor, plantMarker, tapCluster } from '../../map/cluster';
 import { MAX_ZOOM } from '../../map/markerSize';
-import { DEFAULT_FILTER, selectRows } from '../../query/filter';
-import { totalsOf } from '../../query/totals';
+import { DEFAULT_FILTER } from '../../query/filter';
+import { computeTotals } from '../../query/totals';
+import { selectRows } from '../../query/selection';
 
 const anyDataset = anyPlants.filter((plants) => plants.length > 0).map((all) => datasetOf(all));
 const anyZoom = fc.integer({ min: -20, max: 130 }).map((tenths) => tenths / 10);
@@ -84,7 +85,7 @@ describe('markers', () => {
         const dataset = datasetOf(crowds);
         const markers = markersFor(dataset, DEFAULT_FILTER, worldViewAt(3));
         for (const { id, mix } of clustersAmong(markers)) {
-          const totals = totalsOf(dataset, tapCluster(dataset, DEFAULT_FILTER, id).rows);
+          const totals = computeTotals(dataset, tapCluster(dataset, DEFAULT_FILTER, id).rows);
           const shares = Object.fromEntries(mix);
           expect(mix.reduce((sum, [, sharePct]) => sum + sharePct, 0)).toBe(100);
           for (const [fuel, mw] of Object.entries(totals.mwByFuel)) {

@@ -9,13 +9,13 @@ import { FuelMixBar } from '../shared/plant/FuelMixBar';
 import { Button } from '../shared/ui/Button';
 import { Muted } from '../shared/ui/Muted';
 import { Floating } from './Floating';
-import { useFilteredRows, useFilteredTotals } from './useFiltered';
+import { useSelection, useFilteredTotals } from './useFiltered';
 
 /** What the filter comes to, and the way to its table. */
 export function MapSummary({ onShowTable }: { onShowTable(): void }): ReactElement {
   const changeFilter = useSession((session) => session.changeFilter);
-  const count = useFilteredRows().length;
-  const { capacityMw, mwByFuel } = useFilteredTotals();
+  const count = useSelection().rows.length;
+  const { capacityMw, operatingMw, mwByFuel } = useFilteredTotals();
 
   if (count === 0) {
     return (
@@ -36,7 +36,8 @@ export function MapSummary({ onShowTable }: { onShowTable(): void }): ReactEleme
         <View>
           <Text variant="titleSmall">{formatCount(count, 'plant')}</Text>
           <Muted>
-            {capacityMw > 0 ? `${formatPower(capacityMw)} operating` : 'None operating'}
+            {formatPower(capacityMw)}
+            {formatPower(operatingMw) === formatPower(capacityMw) && ' operating'}
           </Muted>
         </View>
         {capacityMw > 0 && <FuelMixBar mwByFuel={mwByFuel} height={6} />}

@@ -2,12 +2,13 @@ import { useMemo, useState } from 'react';
 import { boundsOf } from '../../../domain/map/bounds';
 import { plantMarker, tapCluster } from '../../../domain/map/cluster';
 import type { ClusterMarker, PlantMarker } from '../../../domain/map/markers';
-import { selectRows, type Filter } from '../../../domain/query/filter';
+import { type Filter } from '../../../domain/query/filter';
 import type { CameraTarget } from '../../../map-page/protocol';
 import { useDataset } from '../../services/dataset/useDataset';
 import { useServices } from '../../services/Services';
 import { useSession, type MapRequest } from '../../services/session';
 import { homeCamera } from './homeCamera';
+import { selectRows } from '../../../domain/query/selection';
 
 /** Above this zoom level, an inland view often contains no river or border of the basemap. */
 const PLANT_ZOOM = 6.5;

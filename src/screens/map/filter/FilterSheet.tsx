@@ -8,7 +8,7 @@ import { hairline, makeStyles, space } from '../../../theme';
 import { CountryPicker } from '../../shared/plant/CountryPicker';
 import { Button, IconButton } from '../../shared/ui/Button';
 import { PanelHeader } from '../PanelHeader';
-import { useFilteredRows } from '../useFiltered';
+import { useSelection } from '../useFiltered';
 import { FilterForm } from './FilterForm';
 import { SlidingSheet } from './SlidingSheet';
 
@@ -25,7 +25,7 @@ export function FilterSheet({ open, onClose, onPlacesChange }: FilterSheetProps)
   const filter = useSession((session) => session.filter);
   const changeFilter = useSession((session) => session.changeFilter);
   const { countries } = useDataset();
-  const count = useFilteredRows().length;
+  const count = useSelection().rows.length;
   const [picking, setPicking] = useState(false);
   // A new form on each reset also drops text that never became part of the filter.
   const [resets, setResets] = useState(0);

@@ -1,5 +1,5 @@
 import { parseAmount } from '../../../../domain/format/typedNumber';
-import type { Range } from '../../../../domain/query/filter';
+import type { Range } from '../../../../domain/util/range';
 
 /** How the two ends of a range are typed and read. */
 export interface RangeRule {

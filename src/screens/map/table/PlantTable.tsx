@@ -2,13 +2,12 @@ import { useMemo, useState, type ReactElement } from 'react';
 import { DEFAULT_FILTER } from '../../../../domain/query/filter';
 import { sortRows, type Sort } from '../../../../domain/query/sort';
 import { useCurrentYear } from '../../../services/clock';
-import { useDataset } from '../../../services/dataset/useDataset';
 import { useSearchIndexing } from '../../../services/dataset/useSearchIndexing';
 import { useSession } from '../../../services/session';
 import { EmptyState } from '../../shared/ui/EmptyState';
 import { ListScreen } from '../../shared/ui/Screen';
 import { useScrollReset } from '../../shared/ui/useScrollReset';
-import { useFilteredRows } from '../useFiltered';
+import { useSelection } from '../useFiltered';
 import { ConflictNote } from './ConflictNote';
 import { TableFooter } from './TableFooter';
 import { TableHead } from './TableHead';
@@ -19,13 +18,12 @@ const FIRST_ROWS = 500;
 
 /** The filter's plants as a sortable table with totals. */
 export function PlantTable({ onShowMap }: { onShowMap(): void }): ReactElement {
-  const dataset = useDataset();
   const currentYear = useCurrentYear();
   const changeFilter = useSession((session) => session.changeFilter);
   const [sort, setSort] = useState<Sort>({ key: 'capacity', descending: true });
   // Sorting by name reuses the folded names of the search index.
   useSearchIndexing();
-  const filtered = useFilteredRows();
+  const { dataset, rows: filtered } = useSelection();
   const rows = useMemo(() => sortRows(dataset, filtered, sort), [dataset, filtered, sort]);
 
   const [loaded, setLoaded] = useState({ rows, rowCount: FIRST_ROWS });

@@ -3,7 +3,6 @@ import { View } from 'react-native';
 import { Text } from 'react-native-paper';
 import { plantTable } from '../../../../domain/export/plantTable';
 import { formatCo2, formatNumber, formatPower } from '../../../../domain/format/format';
-import { useDataset } from '../../../services/dataset/useDataset';
 import { useSession } from '../../../services/session';
 import { column, hairline, makeStyles, space, useMaxFontScale } from '../../../theme';
 import { SaveToListSheet } from '../../shared/saved/SaveToListSheet';
@@ -11,7 +10,7 @@ import { useCsvExport } from '../../shared/share/useCsvExport';
 import { Button } from '../../shared/ui/Button';
 import { Muted } from '../../shared/ui/Muted';
 import { titleOf } from '../filter/criteria';
-import { useFilteredTotals } from '../useFiltered';
+import { useFilteredTotals, useSelection } from '../useFiltered';
 
 interface TableFooterProps {
   /** In the table's order. */
@@ -23,18 +22,15 @@ interface TableFooterProps {
 export function TableFooter({ rows, onShowMap }: TableFooterProps): ReactElement {
   const styles = useStyles();
   const maxFontScale = useMaxFontScale();
-  const dataset = useDataset();
+  const { dataset } = useSelection();
   const filter = useSession((session) => session.filter);
   const title = titleOf(dataset, filter);
   const { exportCsv, isExporting } = useCsvExport();
   const [saving, setSaving] = useState(false);
-  const { operatingCount, capacityMw, annualCo2T } = useFilteredTotals();
+  const { capacityMw, annualCo2T } = useFilteredTotals();
   const totals = [
     [formatNumber(rows.length), rows.length === 1 ? 'Plant' : 'Plants'],
-    [
-      formatPower(capacityMw),
-      operatingCount === rows.length ? 'Capacity' : `${formatNumber(operatingCount)} operating`,
-    ],
+    [formatPower(capacityMw), 'Capacity'],
     [formatCo2(annualCo2T), 'Est. CO₂/year'],
   ];
 

@@ -1,0 +1,55 @@
+import { oncePer } from '../util/memo';
+import type { Dataset } from './dataset';
+import type { UnitRow } from './format';
+
+/** Every unit of every plant in row order, including the implied units that the file omits. */
+export interface UnitTable extends Record<keyof UnitRow, ArrayLike<number>> {
+  count: number;
+  /** The units of a row have the indexes from `offsets[row]` up to `offsets[row + 1]`. */
+  offsets: ArrayLike<number>;
+}
+
+/** Built on first use, because the default map view needs no units. */
+export const getUnitTable = oncePer(({ count: plantCount, plants, units }: Dataset): UnitTable => {
+  const count = plantCount + units.row.length - new Set(units.row).size;
+  const offsets = new Uint32Array(plantCount + 1);
+  const unitRow = new Uint32Array(count);
+  const capacityMw = new Float64Array(count);
+  const status = new Uint8Array(count);
+  const technologySet = new Uint16Array(count);
+  const startYear = new Uint16Array(count);
+  const retiredYear = new Uint16Array(count);
+  const announcedYear = new Uint16Array(count);
+
+  for (let row = 0, index = 0, stored = 0; row < plantCount; row++) {
+    if (units.row[stored] !== row) {
+      unitRow[index] = row;
+      capacityMw[index] = plants.capacityMw[row];
+      status[index] = plants.status[row];
+      technologySet[index] = plants.technologySet[row];
+      startYear[index] = plants.commissionYear[row];
+      index++;
+    }
+    for (; units.row[stored] === row; stored++, index++) {
+      unitRow[index] = row;
+      capacityMw[index] = units.capacityMw[stored];
+      status[index] = units.status[stored];
+      technologySet[index] = units.technologySet[stored];
+      startYear[index] = units.startYear[stored];
+      retiredYear[index] = units.retiredYear[stored];
+      announcedYear[index] = units.announcedYear[stored];
+    }
+    offsets[row + 1] = index;
+  }
+  return {
+    count,
+    offsets,
+    row: unitRow,
+    capacityMw,
+    status,
+    technologySet,
+    startYear,
+    retiredYear,
+    announcedYear,
+  };
+});

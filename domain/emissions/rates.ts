@@ -1,0 +1,49 @@
+import type { Dataset } from '../dataset/dataset';
+import { FUEL_PROFILES, FUELS, type Fuel } from '../model/fuels';
+import { oncePer } from '../util/memo';
+import { sumOf } from '../util/sum';
+import { annualCo2T } from './emissions';
+
+const getRates = oncePer(({ capacityFactor, emissionFactor }: Dataset['factors']): number[] =>
+  capacityFactor.map((value, index) =>
+    annualCo2T(1, { capacityFactor: value, emissionFactor: emissionFactor[index] }),
+  ),
+);
+
+/** A year's CO₂ from one operating MW, for each entry of the dataset's `factors` table. */
+export function getCo2TPerMw({ factors }: Dataset): number[] {
+  return getRates(factors);
+}
+
+/** A country's emission factor for a set of fuels, in t/MWh. */
+export type EmissionFactorLookup = (countryCode: string, fuels: readonly Fuel[]) => number;
+
+/**
+ * The mean of a country's operating plants, weighted by their output. Without such a plant it is the
+ * default of the first of `fuels`. Country pages and live grids both use it.
+ */
+export const getEmissionFactorLookup = oncePer((dataset: Dataset): EmissionFactorLookup => {
+  const { operatingMw, country, fuel, factors } = dataset.plants;
+  const { capacityFactor, emissionFactor } = dataset.factors;
+  const fuelCount = FUELS.length;
+  const outputMw = new Float64Array(dataset.countries.length * fuelCount);
+  const co2TPerHour = new Float64Array(outputMw.length);
+  for (let row = 0, count = dataset.count; row < count; row++) {
+    const factorsIndex = factors[row];
+    if (emissionFactor[factorsIndex] === 0) continue;
+    const index = country[row] * fuelCount + fuel[row];
+    const plantOutputMw = operatingMw[row] * capacityFactor[factorsIndex];
+    outputMw[index] += plantOutputMw;
+    co2TPerHour[index] += plantOutputMw * emissionFactor[factorsIndex];
+  }
+
+  return (countryCode, fuels) => {
+    const countryIndex = dataset.countries.findIndex(({ code }) => code === countryCode);
+    const indexes =
+      countryIndex < 0 ? [] : fuels.map((name) => countryIndex * fuelCount + FUELS.indexOf(name));
+    const fleetOutputMw = sumOf(indexes, (index) => outputMw[index]);
+    return fleetOutputMw > 0
+      ? sumOf(indexes, (index) => co2TPerHour[index]) / fleetOutputMw
+      : FUEL_PROFILES[fuels[0]].emissionFactorTPerMwh;
+  };
+});
