@@ -8,11 +8,11 @@ import { GRID_COUNTRY_CODES, type GridCountryCode } from '../../domain/grid/cove
 import { GRID_FUELS, totalMwOf, type GridFuel, type GridMix } from '../../domain/grid/fuels';
 import { FUEL_PROFILES, rankFuels } from '../../domain/model/fuels';
 import { DEFAULT_FILTER } from '../../domain/query/filter';
+import { selectPlants } from '../../domain/query/selection';
 import { computeTotals } from '../../domain/query/totals';
 import { toMix } from '../../server/grid/ingest/hours';
 import type { GridSource } from '../../server/grid/source';
 import { simulateDays } from './simulateDays';
-import { selectPlants } from '../../domain/query/selection';
 
 const MEAN_MW_PER_ANNUAL_TWH = 1e6 / 8760;
 

@@ -1,6 +1,6 @@
 import { md5 } from 'hash-wasm';
 import { createStore, del, get, keys, set } from 'idb-keyval';
-import type { FileStore } from '../../src/services/files/FileStore';
+import { HttpStatusError, type FileStore } from '../../src/services/files/FileStore';
 
 /** Stands in for the phone's file system with IndexedDB. */
 export function createBrowserFiles(): FileStore {
@@ -21,7 +21,7 @@ export function createBrowserFiles(): FileStore {
     remove: (name) => del(name, store),
     async download(url, name, { signal, onBytes }) {
       const response = await fetch(url, { signal, cache: 'no-store' });
-      if (!response.ok) throw new Error(`${url} answered ${response.status}`);
+      if (!response.ok) throw new HttpStatusError(url, response.status);
       let savedBytes = 0;
       const counter = new TransformStream<Uint8Array, Uint8Array>({
         transform(chunk, output) {

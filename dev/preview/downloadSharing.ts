@@ -7,12 +7,15 @@ export const downloadSharing: Sharing = {
     download(await captureRef(view, { format: 'png', result: 'data-uri' }), fileName);
   },
 
-  async shareCsv(text, fileName) {
-    const url = URL.createObjectURL(new Blob([text], { type: 'text/csv' }));
-    download(url, fileName);
-    URL.revokeObjectURL(url);
-  },
+  shareCsv: downloadText,
+  shareText: downloadText,
 };
+
+async function downloadText(text: string, fileName: string): Promise<void> {
+  const url = URL.createObjectURL(new Blob([text]));
+  download(url, fileName);
+  URL.revokeObjectURL(url);
+}
 
 function download(href: string, fileName: string): void {
   Object.assign(document.createElement('a'), { href, download: fileName }).click();

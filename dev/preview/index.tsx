@@ -4,7 +4,9 @@ import { registerRootComponent } from 'expo';
 import { mapPageHtml } from '../../map-page/html';
 import { App } from '../../src/App';
 import { createHttpApi } from '../../src/services/api/httpApi';
+import { createLogger } from '../../src/services/log/logger';
 import type { Services } from '../../src/services/Services';
+import { pickBrowserDocument } from './browserDocuments';
 import { createBrowserFiles } from './browserFiles';
 import { downloadSharing } from './downloadSharing';
 import { createIframeMap } from './IframeMapView';
@@ -12,6 +14,7 @@ import './inertScreens';
 import './phoneFrame.css';
 
 const files = createBrowserFiles();
+const now = (): Date => new Date();
 
 const services: Services = {
   // A built preview comes from the server itself.
@@ -20,7 +23,11 @@ const services: Services = {
   records: AsyncStorage,
   sharing: downloadSharing,
   MapView: createIframeMap(mapPageHtml),
-  now: () => new Date(),
+  logger: createLogger(files, now),
+  pickDocument: pickBrowserDocument,
+  openUrl: async (url) => window.open(url, '_blank', 'noopener'),
+  copyText: (text) => navigator.clipboard.writeText(text),
+  now,
 };
 
 document.body.classList.toggle('phone', !new URLSearchParams(location.search).has('tablet'));

@@ -1,12 +1,12 @@
 import * as fc from 'fast-check';
 import { anyFilter, anyPlants } from '../../test/fixtures/anyPlants';
 import { aPlant, createPlantWithUnits, datasetOf, IN } from '../../test/fixtures/plants';
+import { currentAnnualCo2T } from '../emissions/emissions';
 import type { Plant } from '../model/plant';
 import { DEFAULT_FILTER, type Filter } from '../query/filter';
-import { computeTotals } from '../query/totals';
 import { selectPlants, selectRows } from '../query/selection';
+import { computeTotals } from '../query/totals';
 import { sumOf } from '../util/sum';
-import { currentAnnualCo2T } from '../emissions/emissions';
 
 const dataset = datasetOf([
   aPlant({ id: 'lignite', capacityMw: 2000, commissionYear: 1975 }),

@@ -1,9 +1,9 @@
 import * as fc from 'fast-check';
 import { aPlant, datasetOf, IN } from '../../test/fixtures/plants';
 import { type Plant } from '../model/plant';
+import { STATUSES } from '../model/status';
 import { portfolioOf } from '../owners/portfolio';
 import { namesakesOf } from '../search/namesakes';
-import { STATUSES } from '../model/status';
 
 const createStake = (name: string, sharePct: number | null = null) => ({ name, sharePct });
 const getAcmePortfolio = (plants: Partial<Plant>[]) =>

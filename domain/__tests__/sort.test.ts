@@ -1,9 +1,9 @@
 import * as fc from 'fast-check';
 import { anyFilter, anyPlants } from '../../test/fixtures/anyPlants';
 import { aPlant, datasetOf } from '../../test/fixtures/plants';
+import { selectRows } from '../query/selection';
 import { sortRows, type SortKey } from '../query/sort';
 import { fold } from '../util/fold';
-import { selectRows } from '../query/selection';
 
 describe('sorting plants', () => {
   const dataset = datasetOf([

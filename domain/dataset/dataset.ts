@@ -1,9 +1,9 @@
 import type { Plant } from '../model/plant';
 import type { CountryFacts, Source } from './content';
-import { idFinder } from './idFinder';
-import { openPlantColumns } from './plantColumns';
-import { parseDatasetFile } from './parse';
 import { decodeEnumerations, decodeProvenance } from './enumerations';
+import { idFinder } from './idFinder';
+import { parseDatasetFile } from './parse';
+import { openPlantColumns } from './plantColumns';
 import { createPlantReader, type DatasetTables } from './plantReader';
 
 /**

@@ -1,8 +1,12 @@
 import { CONTINENTS } from '../model/continents';
+import type { Provenance } from '../model/factors';
 import { FUELS } from '../model/fuels';
 import type { Plant, Region, Stake, Unit } from '../model/plant';
+import { STATUSES } from '../model/status';
+import { encodeCo2History } from './co2History';
 import { toColumns, toDifferences } from './columns';
 import type { DatasetContent } from './content';
+import { Dictionary } from './Dictionary';
 import {
   DATASET_FORMAT,
   NO_REGION,
@@ -16,10 +20,6 @@ import {
 import { impliedUnit, impliedUrl } from './implied';
 import { mapOrderKey } from './mapOrder';
 import { joinCells, packText } from './textColumn';
-import { STATUSES } from '../model/status';
-import { Dictionary } from './Dictionary';
-import { encodeCo2History } from './co2History';
-import type { Provenance } from '../model/factors';
 
 type Ownership = [owners: Stake[], parents: Stake[]];
 

@@ -1,8 +1,8 @@
 import { z } from 'zod';
-import type { DatasetHeader } from './content';
-import type { TextColumn } from './textColumn';
 import type { Provenance } from '../model/factors';
 import type { Region } from '../model/plant';
+import type { DatasetHeader } from './content';
+import type { TextColumn } from './textColumn';
 
 /** Raised whenever an older app could misread the file. docs/stored-formats.md describes it. */
 export const DATASET_FORMAT = 2;

@@ -1,5 +1,5 @@
-import type { DatasetFile, KindRow, PlantRow } from './format';
 import { OPERATING } from '../model/status';
+import type { DatasetFile, KindRow, PlantRow } from './format';
 
 /** A number for each plant, by row. Coordinates are absolute, and each kind is written out. */
 export type PlantColumns = Record<

@@ -1,14 +1,14 @@
 import { CONTINENTS } from '../model/continents';
+import type { Provenance } from '../model/factors';
 import { FUELS } from '../model/fuels';
 import { retiredYearOf, type Plant, type Stake, type Unit } from '../model/plant';
+import { STATUSES } from '../model/status';
+import { decodeCo2History } from './co2History';
 import { positionsOf } from './columns';
 import { NO_YEAR, STEPS_PER_DEGREE, type DatasetFile, type PlantExtras } from './format';
 import { impliedUnit, impliedUrl } from './implied';
 import type { PlantColumns } from './plantColumns';
 import { splitCells, textReader } from './textColumn';
-import { STATUSES } from '../model/status';
-import { decodeCo2History } from './co2History';
-import type { Provenance } from '../model/factors';
 
 /** The decoded tables of a plant file. Fuel and status columns index `FUELS` and `STATUSES`. */
 export interface DatasetTables extends Omit<

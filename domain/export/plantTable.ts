@@ -1,9 +1,9 @@
 import { citationOf, sourceOf, type Dataset } from '../dataset/dataset';
 import { currentAnnualCo2T, likelyAnnualCo2T } from '../emissions/emissions';
+import { formatTechnologies } from '../format/plantWords';
 import { CAPACITY_FACTOR_BASES, EMISSION_FACTOR_BASES } from '../model/factors';
 import { ownerOf, type Plant } from '../model/plant';
 import { lazyTableOf, rounded, type ExportColumns, type Table } from './table';
-import { formatTechnologies } from '../format/plantWords';
 
 /** Columns that one kind of export adds on either side of those that every plant export has. */
 export interface ExtraColumns {

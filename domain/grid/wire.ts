@@ -59,9 +59,18 @@ export const gridSnapshotSchema = z.object({
   notice,
 });
 
+/** An array without the entries that fail `entrySchema`, such as those with a fuel added later. */
+function createLenientArraySchema<Entry>(entrySchema: z.ZodType<Entry>): z.ZodType<Entry[]> {
+  return z
+    .array(z.unknown())
+    .transform((entries) => entries.flatMap((entry) => entrySchema.safeParse(entry).data ?? []));
+}
+
 /** The reply of `GET /grid`: every covered country, by name. `headline` is null until it has data. */
 export const gridListSchema = z.object({
-  countries: z.array(z.object({ ...country, headline: gridHeadlineSchema.nullable() })),
+  countries: createLenientArraySchema(
+    z.object({ ...country, headline: gridHeadlineSchema.nullable() }),
+  ),
   notice,
 });
 

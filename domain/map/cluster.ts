@@ -3,6 +3,7 @@ import type { Dataset } from '../dataset/dataset';
 import { STEPS_PER_DEGREE } from '../dataset/format';
 import { textReader } from '../dataset/textColumn';
 import { FUELS } from '../model/fuels';
+import { STATUSES } from '../model/status';
 import type { Filter } from '../query/filter';
 import { sortRows } from '../query/sort';
 import { latOf, WORLD_POINTS, xOf, yOf } from '../util/projection';
@@ -10,7 +11,6 @@ import { boundsOf } from './bounds';
 import { mapIndexOf, STEP_COUNT, stepOf, zoomOf } from './mapIndex';
 import type { Bounds, Camera, ClusterMarker, Marker, PlantMarker, Viewport } from './markers';
 import { countIn, without, type Run } from './runs';
-import { STATUSES } from '../model/status';
 
 /**
  * The markers in and just around the view, each once and at its true longitude. The selected plant

@@ -1,12 +1,12 @@
 import type { Dataset } from '../dataset/dataset';
 import { type Filter } from '../query/filter';
+import { selectPlants, type Selection } from '../query/selection';
 import { oncePer } from '../util/memo';
 import { createFuelSummer } from './fuelSums';
 import { layoutOf, type Layout } from './layout';
 import { MAX_ZOOM, MIN_ZOOM } from './markerSize';
 import { quadtreeOf } from './quadtree';
 import type { Run } from './runs';
-import { selectPlants, type Selection } from '../query/selection';
 
 /** Clusters change at every half of a zoom level. Steps count those changes from `MIN_ZOOM`. */
 const STEPS_PER_ZOOM = 2;

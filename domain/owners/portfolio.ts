@@ -1,15 +1,15 @@
 import type { CountryFacts } from '../dataset/content';
 import type { Dataset } from '../dataset/dataset';
 import { textReader } from '../dataset/textColumn';
+import { getCo2TPerMw } from '../emissions/rates';
+import { OPERATING } from '../model/status';
+import { applySideFractions, computeSideFractions } from '../query/borderShares';
 import type { Filter } from '../query/filter';
 import { computeTotals, type Totals } from '../query/totals';
 import { holdingsOf, type Holding } from './holdings';
 import { spellingsOf } from './spellings';
-import { OPERATING } from '../model/status';
-import { getCo2TPerMw } from '../emissions/rates';
-import { applySideFractions, computeSideFractions } from '../query/borderShares';
 
-type Sums = Omit<Totals, 'mwByFuel'>;
+type Sums = Pick<Totals, 'operatingCount' | 'capacityMw' | 'annualCo2T'>;
 
 /** All that a company holds, as an owner or as a parent. Every sum counts operating plants only. */
 export interface Portfolio {

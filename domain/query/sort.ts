@@ -1,8 +1,8 @@
 import type { Dataset } from '../dataset/dataset';
 import { foldedTextReader } from '../dataset/foldedText';
 import { NO_YEAR } from '../dataset/format';
-import { OPERATING } from '../model/status';
 import { getCo2TPerMw } from '../emissions/rates';
+import { OPERATING } from '../model/status';
 
 export type SortKey = 'capacity' | 'co2' | 'age' | 'name';
 

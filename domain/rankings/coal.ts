@@ -1,12 +1,12 @@
 import { NO_YEAR } from '../dataset/format';
 import { oncePerDataset } from '../dataset/once';
+import { STATUSES, type Status } from '../model/status';
 import { DEFAULT_FILTER, type Filter } from '../query/filter';
+import { selectRows } from '../query/selection';
 import { forEachUnit, type CountedUnit } from '../query/walk';
 import { announcementTiming, estimateTiming, retirementYearOf } from '../timeline/retirement';
 import { countriesOf, type Country } from './countries';
 import { FIRST_CHART_YEAR, yearsBetween } from './trend';
-import { STATUSES, type Status } from '../model/status';
-import { selectRows } from '../query/selection';
 
 export const COAL_HORIZON_YEARS = 5;
 

@@ -1,12 +1,12 @@
 import type { CountryFacts } from '../dataset/content';
 import type { Dataset } from '../dataset/dataset';
 import { HOURS_PER_YEAR } from '../emissions/emissions';
+import { getCo2TPerMw } from '../emissions/rates';
 import { formatNumber } from '../format/format';
 import { FUEL_PROFILES, FUELS, toMwByFuel, type Fuel, type MwByFuel } from '../model/fuels';
 import { forEachSide, operatingRows } from '../query/walk';
 import { oncePer } from '../util/memo';
 import { removeFloatNoise, sharePct, sumOf } from '../util/sum';
-import { getCo2TPerMw } from '../emissions/rates';
 
 /** A smaller country is in no ranking: one solar farm would put it at the top. */
 export const MIN_RANKED_MW = 100;

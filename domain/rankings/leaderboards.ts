@@ -3,10 +3,10 @@ import { NO_YEAR } from '../dataset/format';
 import { oncePerDataset } from '../dataset/once';
 import type { Plant } from '../model/plant';
 import { DEFAULT_FILTER } from '../query/filter';
+import { selectRows } from '../query/selection';
 import { forEachSide, operatingRows } from '../query/walk';
 import { oncePer } from '../util/memo';
 import { rankCountries, type Country } from './countries';
-import { selectRows } from '../query/selection';
 
 const BOARD_SIZE = 50;
 const PLANTS_PER_COUNTRY = 5;

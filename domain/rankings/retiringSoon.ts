@@ -2,13 +2,13 @@ import type { Dataset } from '../dataset/dataset';
 import { NO_YEAR } from '../dataset/format';
 import { oncePerDataset } from '../dataset/once';
 import { FUEL_PROFILES, FUELS, type Fuel } from '../model/fuels';
+import { OPERATING } from '../model/status';
 import { DEFAULT_FILTER } from '../query/filter';
+import { selectRows } from '../query/selection';
 import { forEachUnit, operatingRows, type CountedUnit } from '../query/walk';
 import { announcementTiming, estimateTiming } from '../timeline/retirement';
 import { oncePer } from '../util/memo';
 import { sumOf } from '../util/sum';
-import { OPERATING } from '../model/status';
-import { selectRows } from '../query/selection';
 
 export const HORIZONS_YEARS = [1, 5, 10];
 

@@ -1,8 +1,8 @@
 import type { Dataset } from '../dataset/dataset';
 import { FUELS, type Fuel } from '../model/fuels';
+import { OPERATING } from '../model/status';
 import { forEachUnit, operatingRows } from '../query/walk';
 import { oncePer } from '../util/memo';
-import { OPERATING } from '../model/status';
 
 /** The operating capacity of one fuel that started in one year, or in `NO_YEAR`. */
 export interface Vintage {

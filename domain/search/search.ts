@@ -2,12 +2,12 @@ import type { CountryFacts } from '../dataset/content';
 import type { Dataset } from '../dataset/dataset';
 import { foldPagesInBatches } from '../dataset/foldedText';
 import { splitCells, textReader } from '../dataset/textColumn';
+import { OPERATING } from '../model/status';
 import { companyKey, fold } from '../util/fold';
 import { oncePer } from '../util/memo';
 import { matchCountries } from './countries';
 import { findBestMatches } from './ranking';
 import { indexText } from './textIndex';
-import { OPERATING } from '../model/status';
 
 export interface PlantMatch {
   row: number;

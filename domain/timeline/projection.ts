@@ -9,8 +9,8 @@ import { OPERATING, STATUS_PROFILES, STATUSES } from '../model/status';
 import { createLruCache } from '../util/lruCache';
 import { oncePer } from '../util/memo';
 import { isOpenRange } from '../util/range';
-import { EXCLUDED, selectUnits, type UnitCriteria } from './unitSelection';
 import { removeFloatNoise } from '../util/sum';
+import { EXCLUDED, selectUnits, type UnitCriteria } from './unitSelection';
 
 /** A projection of the full dataset takes about 3 MB. */
 const MAX_CACHED_PROJECTIONS = 4;

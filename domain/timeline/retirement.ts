@@ -1,8 +1,8 @@
 import { formatCount } from '../format/format';
 import { FUEL_PROFILES, type Fuel } from '../model/fuels';
 import type { Plant, Unit } from '../model/plant';
-import { sumOf } from '../util/sum';
 import { canRetire } from '../model/status';
+import { sumOf } from '../util/sum';
 
 /** An estimate that was missed by more years than this no longer says that a plant retires soon. */
 export const MAX_YEARS_PAST = 5;

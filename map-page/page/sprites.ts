@@ -1,9 +1,9 @@
 import type { ClusterMarker, PlantMarker } from '../../domain/map/markers';
+import { STATUS_PROFILES } from '../../domain/model/status';
 import type { MapPalette } from '../protocol';
 import { STRONG_FONT } from './fonts';
 import type { Shape } from './shapes';
 import { shortCount } from './wording';
-import { STATUS_PROFILES } from '../../domain/model/status';
 
 type Pen = CanvasRenderingContext2D;
 

@@ -10,12 +10,12 @@ import { downloadMissing, type Log } from './download';
 import { MANIFEST, type Manifest } from './manifest';
 import { packDataset } from './pack';
 import { findRenamedIds } from './plants/renamedIds';
+import { selectRows } from './plants/select';
 import { readSources, type SourceData } from './read/sources';
 import { reportOf } from './report';
 import { metaPathOf, publishDataset, readPublishedDataset } from './store';
 
 export { SourceUnavailableError } from './download';
-import { selectRows } from '../../domain/query/selection';
 
 type Folders = Pick<Settings, 'dataDir' | 'sourcesDir'>;
 

@@ -1,11 +1,11 @@
 import { unwatchFile, watchFile } from 'node:fs';
+import { gzipSync } from 'node:zlib';
 import type { FastifyBaseLogger } from 'fastify';
 import { openDataset, type Dataset } from '../../domain/dataset/dataset';
 import { DATASET_FORMAT, type DatasetMeta } from '../../domain/dataset/format';
-import { metaPathOf, readPublishedDataset, type StoredDataset } from './store';
-import { gzipSync } from 'node:zlib';
-import { repackDataset } from './pack';
 import { validateDataset } from '../../domain/dataset/validate';
+import { repackDataset } from './pack';
+import { metaPathOf, readPublishedDataset, type StoredDataset } from './store';
 
 /** One version of the dataset, ready to send. */
 export interface ServedDataset {

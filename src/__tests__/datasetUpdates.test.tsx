@@ -53,6 +53,8 @@ const FAULTS: [fault: string, arrange: (phone: Phone) => void, message: RegExp][
     ({ api }) => (api.packed.text = api.packed.text.replace('Old', 'Odd')),
     /failed its check/,
   ],
+  ['a truncated body', ({ api }) => (api.failure = 'truncated'), /connection broke/],
+  ['a file with no plants', ({ api }) => api.publish(contentOf([])), /failed its check/],
   ['a newer format', ({ api }) => api.packed.meta.format++, /needs a newer version of the app/],
   [
     'too little room',
@@ -124,6 +126,13 @@ describe('the weekly check', () => {
     await openStats(await phoneWithUpdateWaiting(1));
     await press(/Check for new data/);
     await expectPlantsListed(2);
+    expect(screen.getByText(/^New data downloaded/)).toBeVisible();
+  });
+
+  test('says when it found no new data', async () => {
+    await openStats(standInServices(FIRST));
+    await press(/Check for new data/);
+    expect(await screen.findByText(/^No new data/)).toBeVisible();
   });
 });
 

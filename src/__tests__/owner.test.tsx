@@ -52,7 +52,7 @@ test('with no share stated at all, no figure is given by share', async () => {
 
 test.each([
   ['its operating plants', PLANTS, /^2 plants1,200 MW/],
-  ['its closed plants, if it has no others', PLANTS.slice(2), /^1 plantNone operating/],
+  ['its closed plants, if it has no others', PLANTS.slice(2), /^1 plant1,000 MW$/],
 ])('the map opens on %s', async (_, plants, summary) => {
   await openAcme(plants);
   await press('Show on map');

@@ -1,23 +1,19 @@
 import { screen } from '@testing-library/react-native';
-import { Linking } from 'react-native';
 import { defaultFactors } from '../../domain/model/factors';
-import type { Plant, Unit } from '../../domain/model/plant';
+import type { Plant } from '../../domain/model/plant';
 import * as retirement from '../../domain/timeline/retirement';
-import { aPlant, IN } from '../../test/fixtures/plants';
+import { aPlant, createUnit, IN } from '../../test/fixtures/plants';
 import { launchApp, press } from '../../test/launchApp';
 import { standInServices } from '../../test/standIns/services';
 import { openPlantProfile } from '../../test/userActions';
 
 const getFact = (label: string) => screen.getByTestId(`fact:${label}`);
-const createUnit = (facts: Partial<Unit>): Unit => ({
-  ...aPlant().units[0],
-  capacityMw: 500,
-  ...facts,
-});
 
 async function openProfile(plant: Plant, ...others: Plant[]) {
-  await launchApp(standInServices([plant, ...others]));
+  const services = standInServices([plant, ...others]);
+  await launchApp(services);
   await openPlantProfile(plant.name);
+  return services;
 }
 
 afterEach(() => jest.clearAllMocks());
@@ -83,10 +79,9 @@ test.each([
   ['https://example.test/Plant', [['https://example.test/Plant']]],
   ['tel:555', []],
 ])('the source link %s is followed only if it is a web page', async (url, calls) => {
-  const openURL = jest.spyOn(Linking, 'openURL').mockResolvedValue(true);
-  await openProfile(aPlant({ url }));
+  const { openUrl } = await openProfile(aPlant({ url }));
   await press(/Test Publisher, January 2026/);
-  expect(openURL.mock.calls).toEqual(calls);
+  expect(openUrl.mock.calls).toEqual(calls);
 });
 
 test('an exception in one screen is named there and leaves the others working', async () => {

@@ -12,7 +12,7 @@ import { PlantListScreen } from './plantList/PlantListScreen';
 import { RetiringSoonScreen } from './retiringSoon/RetiringSoonScreen';
 import { Header } from './shared/navigation/Header';
 import type { Routes } from './shared/navigation/routes';
-import { ScreenBoundary } from './shared/navigation/ScreenBoundary';
+import { renderInBoundary } from './shared/navigation/ScreenBoundary';
 import { SourcesScreen } from './sources/SourcesScreen';
 import { Tabs } from './Tabs';
 import { TransitionScreen } from './transition/TransitionScreen';
@@ -39,7 +39,7 @@ export function Navigator(): ReactElement {
       theme={navigationThemeOf(useAppTheme())}
       documentTitle={{ enabled: false }}
     >
-      <Stack.Navigator screenLayout={ScreenBoundary} screenOptions={screenOptions}>
+      <Stack.Navigator screenLayout={renderInBoundary} screenOptions={screenOptions}>
         <Stack.Screen name="Tabs" component={Tabs} options={{ headerShown: false }} />
         <Stack.Screen name="Plant" component={PlantScreen} options={{ title: 'Plant Profile' }} />
         <Stack.Screen name="Country" component={CountryScreen} />

@@ -14,7 +14,7 @@ import { MapScreen } from './map/MapScreen';
 import { SavedScreen } from './saved/SavedScreen';
 import { Header } from './shared/navigation/Header';
 import type { TabRoutes } from './shared/navigation/routes';
-import { ScreenBoundary } from './shared/navigation/ScreenBoundary';
+import { renderInBoundary } from './shared/navigation/ScreenBoundary';
 import { Icon } from './shared/ui/Icon';
 import { StatsScreen } from './stats/StatsScreen';
 
@@ -35,7 +35,7 @@ export function Tabs(): ReactElement {
   const { bottom } = useSafeAreaInsets();
   return (
     <Tab.Navigator
-      screenLayout={ScreenBoundary}
+      screenLayout={renderInBoundary}
       tabBar={(props) => (
         <>
           <CompareTray />

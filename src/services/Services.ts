@@ -2,7 +2,9 @@ import type { AsyncStorageStatic } from '@react-native-async-storage/async-stora
 import { createContext, useContext } from 'react';
 import { oncePer } from '../../domain/util/memo';
 import type { Api } from './api/Api';
+import type { DocumentPicker } from './documents/DocumentPicker';
 import type { FileStore } from './files/FileStore';
+import type { Logger } from './log/logger';
 import type { MapView } from './map/MapView';
 import type { Sharing } from './sharing/Sharing';
 
@@ -18,7 +20,12 @@ export interface Services {
   files: FileStore;
   records: RecordStore;
   sharing: Sharing;
+  logger: Logger;
   MapView: MapView;
+  pickDocument: DocumentPicker;
+  /** Opens `url` outside the app. Rejects if nothing on the device can. */
+  openUrl(url: string): Promise<unknown>;
+  copyText(text: string): Promise<unknown>;
   now(): Date;
 }
 

@@ -32,7 +32,7 @@ export class StandInApi implements Api {
   async getPlants(version: string, fileName: string, onBytes: (savedBytes: number) => void) {
     this.failIfBroken();
     const { meta, text } = this.packed;
-    if (version !== meta.version) throw new ApiError('not_found');
+    if (version !== meta.version) throw new ApiError('server_error', `Version ${version} is gone`);
     await this.files.writeText(fileName, text.slice(0, text.length / 2));
     onBytes(meta.sizeBytes / 2);
     await this.pause();
@@ -49,7 +49,7 @@ export class StandInApi implements Api {
   async getGrid(code: string) {
     await this.pause();
     const snapshot = this.snapshots.find(({ countryCode }) => countryCode === code);
-    if (!snapshot) throw new ApiError('not_ready');
+    if (!snapshot) throw new ApiError('grid_not_ready', `No snapshot for ${code}`);
     return snapshot;
   }
 
@@ -59,6 +59,6 @@ export class StandInApi implements Api {
   }
 
   private failIfBroken() {
-    if (this.failure) throw new ApiError(this.failure);
+    if (this.failure) throw new ApiError(this.failure, `Stand-in failure: ${this.failure}`);
   }
 }

@@ -1,5 +1,6 @@
 import type { DatasetContent } from '../../domain/dataset/content';
 import type { Plant } from '../../domain/model/plant';
+import { createLogger } from '../../src/services/log/logger';
 import type { Services } from '../../src/services/Services';
 import { contentOf } from '../fixtures/plants';
 import { ListMapView } from './ListMapView';
@@ -8,9 +9,10 @@ import { StandInApi } from './StandInApi';
 
 export const TEST_NOW = '2027-06-15T12:00:00Z';
 
-/** A fresh install on a phone whose server has these plants. `now` and `sharing` are Jest mocks. */
+/** A fresh install on a phone whose server has these plants. Its functions and `sharing` are Jest mocks. */
 export function standInServices(plants: Plant[], content: Partial<DatasetContent> = {}) {
   const files = memoryFiles();
+  const now = jest.fn(() => new Date(TEST_NOW));
   return {
     api: new StandInApi(files, contentOf(plants, content)),
     files,
@@ -18,8 +20,13 @@ export function standInServices(plants: Plant[], content: Partial<DatasetContent
     sharing: {
       shareImage: jest.fn().mockResolvedValue(undefined),
       shareCsv: jest.fn().mockResolvedValue(undefined),
+      shareText: jest.fn().mockResolvedValue(undefined),
     },
     MapView: ListMapView,
-    now: jest.fn(() => new Date(TEST_NOW)),
+    logger: createLogger(memoryFiles(), now),
+    pickDocument: jest.fn().mockResolvedValue(null),
+    openUrl: jest.fn().mockResolvedValue(undefined),
+    copyText: jest.fn().mockResolvedValue(undefined),
+    now,
   } satisfies Services;
 }

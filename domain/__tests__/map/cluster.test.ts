@@ -11,8 +11,8 @@ import {
 import { markersFor, plantMarker, tapCluster } from '../../map/cluster';
 import { MAX_ZOOM } from '../../map/markerSize';
 import { DEFAULT_FILTER } from '../../query/filter';
-import { computeTotals } from '../../query/totals';
 import { selectRows } from '../../query/selection';
+import { computeTotals } from '../../query/totals';
 
 const anyDataset = anyPlants.filter((plants) => plants.length > 0).map((all) => datasetOf(all));
 const anyZoom = fc.integer({ min: -20, max: 130 }).map((tenths) => tenths / 10);

@@ -2,12 +2,12 @@ import { defaultFactors } from '../../../domain/model/factors';
 import { sumOf } from '../../../domain/util/sum';
 import { draftPlants, totalCo2T } from '../compose';
 import { capacityMwOf, type Draft } from '../plants/assemble';
+import { selectRows } from '../plants/select';
 import type { SourceData } from '../read/sources';
 import { estimateFactors, type Statistics } from './estimate';
 import { MODEL } from './model';
 import { FOSSIL_FUELS, nationalCapacityFactor } from './national';
 import { linkReports, type ReportedSite } from './reportedSites';
-import { selectRows } from '../../../domain/query/selection';
 
 const MIN_SITE_MW = 100;
 

@@ -1,11 +1,11 @@
 import { defaultFactors } from '../../../domain/model/factors';
 import { retiredYearOf, type Plant, type Stake, type Unit } from '../../../domain/model/plant';
+import { STATUS_PROFILES } from '../../../domain/model/status';
 import { sumOf } from '../../../domain/util/sum';
 import { compareNames, groupBy, maxBy, roundTo } from '../collections';
 import { continentAt, countryNameOf } from '../countries';
 import type { UnitRecord } from '../read/record';
 import type { PlantSourceId } from '../read/sources';
-import { STATUS_PROFILES } from '../../../domain/model/status';
 
 /** A plant that the build is still filling in, with the rows that it was made from. */
 export interface Draft {

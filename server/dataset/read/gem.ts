@@ -1,8 +1,8 @@
 import { unescape } from 'node:querystring';
+import { STATUSES, type Status } from '../../../domain/model/status';
 import { parseStakes } from './owners';
 import { capacityMwIn, pointIn, wriIdOf, type RowResult, type UnitRecord } from './record';
 import type { Layout, Row } from './table';
-import { STATUSES, type Status } from '../../../domain/model/status';
 
 // What all of Global Energy Monitor's trackers have in common.
 

@@ -9,6 +9,16 @@ import { createHttpApi } from '../../services/api/httpApi';
 const FAULTS: Record<string, [cause: RegExp, respond: (response: ServerResponse) => void]> = {
   'a refusal': [/no connection/, () => {}],
   'a 500': [/server has a problem/, (response) => response.writeHead(500).end()],
+  'a 503 from a proxy': [/server has a problem/, (response) => response.writeHead(503).end('Busy')],
+  'a 404 from a proxy': [/server has a problem/, (response) => response.writeHead(404).end()],
+  GRID_NO_DATA_YET: [
+    /no figures for this grid yet/,
+    (response) => response.writeHead(503).end('{"code":"GRID_NO_DATA_YET"}'),
+  ],
+  'a truncated body': [
+    /connection broke/,
+    (response) => response.writeHead(200, { 'content-type': 'application/json' }).end('{"coun'),
+  ],
   'a hang': [/took too long/, () => {}],
   'a captive portal': [/sign in first/, (response) => response.end('<html>Free Wi-Fi</html>')],
 };

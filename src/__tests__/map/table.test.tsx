@@ -31,7 +31,7 @@ test.each([
   expect(getRowOrder()).toEqual(expectedOrder);
 });
 
-test('the totals follow the filter and count operating plants only', async () => {
+test('the totals follow the filter and add up its rows', async () => {
   await press('Add filter: Coal');
   // 6,300 MW × 0.5 × 8,760 h × 1 t/MWh
   expect(screen.getByTestId('table-totals')).toHaveTextContent(/^3Plants6,300 MWCapacity27.6 Mt/);
@@ -39,9 +39,7 @@ test('the totals follow the filter and count operating plants only', async () =>
   await press('Filters');
   await press('Retired');
   await press('Show 4 plants');
-  expect(screen.getByTestId('table-totals')).toHaveTextContent(
-    /^4Plants6,300 MW3 operating27.6 Mt/,
-  );
+  expect(screen.getByTestId('table-totals')).toHaveTextContent(/^4Plants7,300 MWCapacity27.6 Mt/);
 });
 
 test('the export has the table’s plants in the table’s order', async () => {

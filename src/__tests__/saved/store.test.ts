@@ -10,7 +10,11 @@ const FORMAT_1_ENTRIES = Object.fromEntries(
 );
 
 async function openStore(records = memoryRecords()) {
-  const { getState } = createSavedStore({ records, now: () => new Date(TEST_NOW) });
+  const { getState } = createSavedStore({
+    records,
+    logger: { logError: jest.fn(), readLog: jest.fn() },
+    now: () => new Date(TEST_NOW),
+  });
   await getState().actions.open();
   return { ...getState().actions, getState };
 }

@@ -82,16 +82,19 @@ describe.each([
     expect(onBytes).toHaveBeenLastCalledWith(SIZE);
   });
 
-  test.each<[string, RequestListener]>([
-    ['an error status', (_request, response) => response.writeHead(500).end('{}')],
+  test.each<[string, string, RequestListener]>([
+    ['an error status', 'server_error', (_request, response) => response.writeHead(500).end('{}')],
     [
       'a cut connection',
+      'truncated',
       (_request, response) =>
-        response.writeHead(200, { 'content-length': SIZE }).write('Be', () => response.destroy()),
+        response
+          .writeHead(200, { 'content-length': SIZE })
+          .write('Be', () => setTimeout(() => response.destroy(), 100)),
     ],
-  ])('fail to download on %s', async (_fault, fault) => {
+  ])('fail to download on %s', async (_fault, failure, fault) => {
     respond = fault;
-    await expect(download()).rejects.toMatchObject({ failure: 'unreachable' });
+    await expect(download()).rejects.toMatchObject({ failure });
   });
 
   test('may download slowly, but not stand still', async () => {

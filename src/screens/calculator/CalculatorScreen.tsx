@@ -1,6 +1,7 @@
 import { useNavigation } from '@react-navigation/native';
 import { useState, type ReactElement } from 'react';
 import { StyleSheet } from 'react-native';
+import { STATUS_PROFILES } from '../../../domain/model/status';
 import type { Calculation } from '../../../domain/saved/items';
 import { usePlant } from '../../services/dataset/useDataset';
 import { useSavedItem } from '../../services/saved/useSaved';
@@ -17,7 +18,6 @@ import { EmptyState } from '../shared/ui/EmptyState';
 import { Screen } from '../shared/ui/Screen';
 import { Equivalents, Results } from './Results';
 import { Worksheet } from './Worksheet';
-import { STATUS_PROFILES } from '../../../domain/model/status';
 
 export function CalculatorScreen({ route }: ScreenProps<'Calculator'>): ReactElement {
   const { plantId = '', calculationId } = route.params ?? {};

@@ -3,6 +3,7 @@ import { StyleSheet, View } from 'react-native';
 import { Divider, Text } from 'react-native-paper';
 import { equivalentsOf, HOURS_PER_YEAR, T_PER_YEAR } from '../../../domain/emissions/emissions';
 import { formatCount, formatNumber } from '../../../domain/format/format';
+import { STATUS_PROFILES } from '../../../domain/model/status';
 import type { Estimate } from '../../../domain/saved/calculator';
 import { tabular } from '../../theme';
 import { Card, RowsCard } from '../shared/ui/Card';
@@ -10,7 +11,6 @@ import { IconTile } from '../shared/ui/IconTile';
 import { ListRow } from '../shared/ui/ListRow';
 import { Muted } from '../shared/ui/Muted';
 import { Section } from '../shared/ui/Section';
-import { STATUS_PROFILES } from '../../../domain/model/status';
 
 /** Null while a factor is not valid. */
 type Props = { estimate: Estimate | null };

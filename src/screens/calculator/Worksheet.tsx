@@ -1,6 +1,7 @@
 import { useState, type ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import type { Plant } from '../../../domain/model/plant';
+import { STATUS_PROFILES } from '../../../domain/model/status';
 import {
   calculate,
   isSameEstimate,
@@ -18,7 +19,6 @@ import { Button } from '../shared/ui/Button';
 import { Note } from '../shared/ui/Note';
 import { FactorField } from './FactorField';
 import { Equivalents, Results } from './Results';
-import { STATUS_PROFILES } from '../../../domain/model/status';
 
 const FACTOR_NAMES: FactorName[] = ['capacityFactor', 'emissionFactor'];
 

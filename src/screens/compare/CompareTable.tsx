@@ -5,6 +5,7 @@ import { placeOf } from '../../../domain/format/plantWords';
 import { getShortName } from '../../../domain/format/shortName';
 import { FUEL_PROFILES } from '../../../domain/model/fuels';
 import { type Plant } from '../../../domain/model/plant';
+import { STATUS_PROFILES } from '../../../domain/model/status';
 import { comparePlants, type ComparedRow } from '../../../domain/saved/compare';
 import type { PlantRef } from '../../../domain/saved/items';
 import { useCurrentYear } from '../../services/clock';
@@ -16,7 +17,6 @@ import { RemoveButton } from '../shared/saved/RemovableRows';
 import { RowsCard } from '../shared/ui/Card';
 import { Muted } from '../shared/ui/Muted';
 import { Tappable } from '../shared/ui/Tappable';
-import { STATUS_PROFILES } from '../../../domain/model/status';
 
 /** Four of these fit a 320-point screen. With large text they grow, and the table scrolls sideways. */
 const MIN_COLUMN_WIDTH = 68;

@@ -2,8 +2,8 @@ import { arc, pie, type PieArcDatum } from 'd3-shape';
 import type { ReactElement, ReactNode } from 'react';
 import Svg, { Circle, Path, Text } from 'react-native-svg';
 import type { ClusterMarker } from '../../../domain/map/markers';
-import { faces, useAppTheme } from '../../theme';
 import { STATUS_PROFILES, type Status } from '../../../domain/model/status';
+import { faces, useAppTheme } from '../../theme';
 
 type Share = ClusterMarker['mix'][number];
 

@@ -14,7 +14,7 @@ import type { MapFocus } from './useMapFocus';
 /** The filtered plants on the map, or a notice where the map cannot be drawn. */
 export function PlantMap({ focus, insets }: { focus: MapFocus; insets: Insets }): ReactElement {
   const styles = useStyles();
-  const { MapView } = useServices();
+  const { MapView, logger } = useServices();
   const palette = useMapPalette();
   const dataset = useDataset();
   const filter = useSession((session) => session.filter);
@@ -53,7 +53,10 @@ export function PlantMap({ focus, insets }: { focus: MapFocus; insets: Insets })
         onBackgroundPress={focus.clear}
         onViewportChange={setViewport}
         onReady={() => setPhase((current) => (current === 'failed' ? current : 'ready'))}
-        onError={() => setPhase('failed')}
+        onError={(cause) => {
+          logger.logError('Drawing the map', cause);
+          setPhase('failed');
+        }}
       />
       {phase === 'loading' && (
         <ActivityIndicator

@@ -3,12 +3,12 @@ import { boundsOf } from '../../../domain/map/bounds';
 import { plantMarker, tapCluster } from '../../../domain/map/cluster';
 import type { ClusterMarker, PlantMarker } from '../../../domain/map/markers';
 import { type Filter } from '../../../domain/query/filter';
+import { selectRows } from '../../../domain/query/selection';
 import type { CameraTarget } from '../../../map-page/protocol';
 import { useDataset } from '../../services/dataset/useDataset';
 import { useServices } from '../../services/Services';
 import { useSession, type MapRequest } from '../../services/session';
 import { homeCamera } from './homeCamera';
-import { selectRows } from '../../../domain/query/selection';
 
 /** Above this zoom level, an inland view often contains no river or border of the basemap. */
 const PLANT_ZOOM = 6.5;

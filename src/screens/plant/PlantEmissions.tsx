@@ -9,13 +9,13 @@ import {
 import { formatCo2, formatCo2Range, formatNumber } from '../../../domain/format/format';
 import { CAPACITY_FACTOR_BASES, EMISSION_FACTOR_BASES } from '../../../domain/model/factors';
 import type { Plant } from '../../../domain/model/plant';
+import { STATUS_PROFILES } from '../../../domain/model/status';
 import { useCurrentYear } from '../../services/clock';
 import { useDataset } from '../../services/dataset/useDataset';
 import { RowsCard } from '../shared/ui/Card';
 import { Fact } from '../shared/ui/Fact';
 import { Note } from '../shared/ui/Note';
 import { Section } from '../shared/ui/Section';
-import { STATUS_PROFILES } from '../../../domain/model/status';
 
 /** Names the eGRID edition, and so the year, that the plant's CO₂ was reported in, if it was. */
 function describeReport({ sources }: Dataset, { factors }: Plant): string | undefined {

@@ -1,13 +1,13 @@
 import type { ReactElement } from 'react';
 import { findCountry } from '../../../domain/dataset/dataset';
 import { formatCoordinates, formatMw, formatPct } from '../../../domain/format/format';
+import { formatTechnologies } from '../../../domain/format/plantWords';
 import type { Plant, Stake } from '../../../domain/model/plant';
 import { useDataset } from '../../services/dataset/useDataset';
 import { useGoTo } from '../shared/navigation/useGoTo';
 import { RowsCard } from '../shared/ui/Card';
 import { Fact } from '../shared/ui/Fact';
 import { Section } from '../shared/ui/Section';
-import { formatTechnologies } from '../../../domain/format/plantWords';
 
 export function PlantFacts({ plant }: { plant: Plant }): ReactElement {
   const goTo = useGoTo();

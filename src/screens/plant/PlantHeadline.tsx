@@ -5,6 +5,7 @@ import { currentAnnualCo2T, yearsInService } from '../../../domain/emissions/emi
 import { co2, megawatts } from '../../../domain/format/format';
 import { fuelAndPlaceOf } from '../../../domain/format/plantWords';
 import type { Plant } from '../../../domain/model/plant';
+import { STATUS_PROFILES } from '../../../domain/model/status';
 import { useCurrentYear } from '../../services/clock';
 import { useDataset } from '../../services/dataset/useDataset';
 import { space } from '../../theme';
@@ -12,7 +13,6 @@ import { FuelIcon } from '../shared/plant/FuelIcon';
 import { StatusBadge } from '../shared/plant/StatusBadge';
 import { Figures, type Figure } from '../shared/ui/Figures';
 import { Muted } from '../shared/ui/Muted';
-import { STATUS_PROFILES } from '../../../domain/model/status';
 
 function figuresOf(plant: Plant, currentYear: number): Figure[] {
   const annualT = currentAnnualCo2T(plant);

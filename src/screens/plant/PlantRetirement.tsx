@@ -2,6 +2,7 @@ import type { ReactElement } from 'react';
 import { formatCount, formatMw } from '../../../domain/format/format';
 import { FUEL_PROFILES } from '../../../domain/model/fuels';
 import type { Plant } from '../../../domain/model/plant';
+import { STATUS_PROFILES } from '../../../domain/model/status';
 import {
   announcedClosuresOf,
   estimatedRetirementOf,
@@ -11,7 +12,6 @@ import { useCurrentYear } from '../../services/clock';
 import { RowsCard } from '../shared/ui/Card';
 import { Fact } from '../shared/ui/Fact';
 import { Section } from '../shared/ui/Section';
-import { STATUS_PROFILES } from '../../../domain/model/status';
 
 export function PlantRetirement({ plant }: { plant: Plant }): ReactElement {
   const currentYear = useCurrentYear();

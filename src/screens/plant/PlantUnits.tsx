@@ -1,11 +1,11 @@
 import { useState, type ReactElement } from 'react';
 import { formatMw } from '../../../domain/format/format';
 import { type Plant, type Unit } from '../../../domain/model/plant';
+import { STATUS_PROFILES, STATUSES } from '../../../domain/model/status';
 import { Button } from '../shared/ui/Button';
 import { RowsCard } from '../shared/ui/Card';
 import { ListRow } from '../shared/ui/ListRow';
 import { Section } from '../shared/ui/Section';
-import { STATUS_PROFILES, STATUSES } from '../../../domain/model/status';
 
 const SHOWN_AT_FIRST = 6;
 

@@ -2,12 +2,12 @@ import type { ReactElement } from 'react';
 import { formatMw, megawatts } from '../../../domain/format/format';
 import { fuelAndPlaceOf } from '../../../domain/format/plantWords';
 import type { Plant } from '../../../domain/model/plant';
+import { STATUS_PROFILES } from '../../../domain/model/status';
 import type { Retirement, RetirementQuery } from '../../../domain/rankings/retiringSoon';
 import { formatYearsRemaining } from '../../../domain/timeline/retirement';
 import { useDataset } from '../../services/dataset/useDataset';
 import { PlantRow } from '../shared/plant/PlantRow';
 import { Badge } from '../shared/ui/Badge';
-import { STATUS_PROFILES } from '../../../domain/model/status';
 
 interface RetirementRowProps {
   retirement: Retirement;

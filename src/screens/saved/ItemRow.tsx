@@ -2,6 +2,7 @@ import type { ReactElement } from 'react';
 import type { Dataset } from '../../../domain/dataset/dataset';
 import { formatCo2, formatCount, formatDate, formatPower } from '../../../domain/format/format';
 import { getShortName } from '../../../domain/format/shortName';
+import { STATUS_PROFILES } from '../../../domain/model/status';
 import type { SavedItem } from '../../../domain/saved/items';
 import { totalsOfLocated, type Located } from '../../../domain/saved/plantRefs';
 import { useDataset } from '../../services/dataset/useDataset';
@@ -12,7 +13,6 @@ import { PLANT_GONE } from '../shared/saved/RemovableRows';
 import { Badge } from '../shared/ui/Badge';
 import { IconTile } from '../shared/ui/IconTile';
 import { ListRow, type ListRowProps } from '../shared/ui/ListRow';
-import { STATUS_PROFILES } from '../../../domain/model/status';
 
 interface ItemRowProps {
   item: SavedItem;

@@ -17,6 +17,7 @@ import { Screen } from '../shared/ui/Screen';
 import { Section } from '../shared/ui/Section';
 import { BASEMAP_SOURCES } from './basemapSources';
 import { METHOD } from './method';
+import { ShareLogRow } from './ShareLogRow';
 
 export function SourcesScreen(): ReactElement {
   const sources = [...useDataset().sources, ...BASEMAP_SOURCES];
@@ -57,6 +58,11 @@ export function SourcesScreen(): ReactElement {
               />
             );
           })}
+        </RowsCard>
+      </Section>
+      <Section title="Something wrong?">
+        <RowsCard>
+          <ShareLogRow />
         </RowsCard>
       </Section>
     </Screen>

@@ -1,5 +1,6 @@
 import type { ReactElement } from 'react';
 import { formatDate, formatNumber } from '../../../domain/format/format';
+import type { DatasetActivity } from '../../services/dataset/datasetStore';
 import { UPDATE_MESSAGES } from '../../services/dataset/updateMessages';
 import { useDatasetState } from '../../services/dataset/useDataset';
 import { useGoTo } from '../shared/navigation/useGoTo';
@@ -11,12 +12,23 @@ import { ListRow } from '../shared/ui/ListRow';
 import { Note } from '../shared/ui/Note';
 import { Section } from '../shared/ui/Section';
 
-const ACTIVITY_LABELS = {
-  opening: 'Opening…',
-  checking: 'Checking…',
-  downloading: 'Downloading…',
-  failed: 'The last check failed',
-} as const;
+function describeActivity(activity: DatasetActivity, checkedAt: string): string {
+  const upToDate = `Up to date on ${formatDate(checkedAt)}`;
+  switch (activity.kind) {
+    case 'opening':
+      return 'Opening…';
+    case 'checking':
+      return 'Checking…';
+    case 'downloading':
+      return 'Downloading…';
+    case 'failed':
+      return 'The last check failed';
+    case 'checked':
+      return `${activity.hasNewData ? 'New data downloaded' : 'No new data'}. ${upToDate}`;
+    case 'idle':
+      return upToDate;
+  }
+}
 
 /** Which dataset the figures come from, and how its updates stand. */
 export function DatasetCard(): ReactElement | null {
@@ -31,7 +43,7 @@ export function DatasetCard(): ReactElement | null {
         <Fact
           label="Plants listed"
           value={formatNumber(dataset.count)}
-          basis="Includes mothballed and retired plants"
+          basis="Includes plants that are not operating"
         />
         <Fact label="Version" value={dataset.version} />
         <Fact label="Published" value={formatDate(dataset.publishedDate)} />
@@ -46,11 +58,7 @@ export function DatasetCard(): ReactElement | null {
         <ListRow
           leading={<Icon name="refresh" size={24} />}
           title="Check for new data"
-          subtitle={
-            activity.kind === 'idle'
-              ? `Up to date on ${formatDate(pointer.checkedAt)}`
-              : ACTIVITY_LABELS[activity.kind]
-          }
+          subtitle={describeActivity(activity, pointer.checkedAt)}
           onPress={checkNow}
         >
           {activity.kind === 'downloading' && <DownloadProgress fraction={activity.fraction} />}

@@ -2,23 +2,27 @@ import type { DatasetMeta } from '../../../domain/dataset/format';
 import type { GridList, GridSnapshot } from '../../../domain/grid/wire';
 
 export type ApiFailure =
-  /** No connection, or one that broke. */
+  /** No response arrived. */
   | 'unreachable'
   | 'timeout'
-  /** HTTP 404. For a grid: the country is not covered. */
-  | 'not_found'
-  /** HTTP 503. For a grid: there is no data yet. */
-  | 'not_ready'
+  /** The body ended early. */
+  | 'truncated'
+  | 'grid_not_covered'
+  | 'grid_not_ready'
+  /** Any other error status, from our server or a proxy. */
   | 'server_error'
-  /** A reply that is not ours, such as a captive portal's page. */
-  | 'bad_reply';
+  /** A successful response that is not JSON, such as a captive portal's page. */
+  | 'intercepted'
+  /** JSON that fails its schema. */
+  | 'invalid_response';
 
 export class ApiError extends Error {
   constructor(
     readonly failure: ApiFailure,
+    message: string,
     options?: ErrorOptions,
   ) {
-    super(`The request failed: ${failure}`, options);
+    super(message, options);
   }
 }
 

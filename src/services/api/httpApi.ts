@@ -1,56 +1,82 @@
-import type { z } from 'zod';
+import { z } from 'zod';
 import { datasetMetaSchema } from '../../../domain/dataset/format';
 import { gridListSchema, gridSnapshotSchema } from '../../../domain/grid/wire';
 import { parseJson } from '../../../domain/util/json';
-import type { FileStore } from '../files/FileStore';
+import { HttpStatusError, type FileStore } from '../files/FileStore';
 import { ApiError, type Api, type ApiFailure } from './Api';
 
-const REPLY_TIMEOUT_MS = 10_000;
+const RESPONSE_TIMEOUT_MS = 10_000;
 
 /** A download may take any time, so long as it never stands still for this long. */
 export const STALL_TIMEOUT_MS = 20_000;
 
-const FAILURE_BY_STATUS: Partial<Record<number, ApiFailure>> = {
-  404: 'not_found',
-  503: 'not_ready',
-};
+/** A status alone names no cause, because a proxy can send any. */
+const FAILURE_BY_CODE = new Map<string | undefined, ApiFailure>([
+  ['GRID_NOT_COVERED', 'grid_not_covered'],
+  ['GRID_NO_DATA_YET', 'grid_not_ready'],
+]);
+
+const errorBodySchema = z.object({ code: z.string() });
 
 export function createHttpApi(address: string, files: FileStore): Api {
-  const base = address.replace(/\/+$/, '');
-
-  function getJson<Reply>(path: string, schema: z.ZodType<Reply>): Promise<Reply> {
-    return withTimeout(REPLY_TIMEOUT_MS, async (signal) => {
-      const response = await fetch(base + path, { signal });
-      if (!response.ok) throw new ApiError(FAILURE_BY_STATUS[response.status] ?? 'server_error');
-      const reply = parseJson(await response.text(), schema);
-      if (reply === null) throw new ApiError('bad_reply');
-      return reply;
-    });
-  }
-
+  const baseUrl = address.replace(/\/+$/, '');
   return {
-    getMeta: () => getJson('/dataset/meta', datasetMetaSchema),
-    getGridList: () => getJson('/grid', gridListSchema),
-    getGrid: (code) => getJson(`/grid/${encodeURIComponent(code)}`, gridSnapshotSchema),
-    getPlants: (version, fileName, onBytes) =>
-      withTimeout(STALL_TIMEOUT_MS, (signal, restartTimer) =>
-        files.download(`${base}/dataset/plants?version=${version}`, fileName, {
+    getMeta: () => getJson(`${baseUrl}/dataset/meta`, datasetMetaSchema),
+    getGridList: () => getJson(`${baseUrl}/grid`, gridListSchema),
+    getGrid: (code) => getJson(`${baseUrl}/grid/${encodeURIComponent(code)}`, gridSnapshotSchema),
+    getPlants(version, fileName, onBytes) {
+      const url = `${baseUrl}/dataset/plants?version=${version}`;
+      return runRequest(url, STALL_TIMEOUT_MS, ({ signal, restartTimer, markResponded }) =>
+        files.download(url, fileName, {
           signal,
           onBytes(savedBytes) {
+            markResponded();
             restartTimer();
             onBytes(savedBytes);
           },
         }),
-      ),
+      );
+    },
   };
 }
 
-/** Aborts the request when its time is up, and turns whatever it throws into an `ApiError`. */
-async function withTimeout<Result>(
+function getJson<Body>(url: string, schema: z.ZodType<Body>): Promise<Body> {
+  return runRequest(url, RESPONSE_TIMEOUT_MS, async ({ signal, markResponded }) => {
+    const response = await fetch(url, { signal });
+    markResponded();
+    const text = await response.text();
+    if (!response.ok) {
+      const statusError = new HttpStatusError(url, response.status);
+      const failure = FAILURE_BY_CODE.get(parseJson(text, errorBodySchema)?.code);
+      throw failure ? new ApiError(failure, statusError.message) : statusError;
+    }
+    const contentType = response.headers.get('content-type');
+    if (!contentType?.includes('json')) {
+      throw new ApiError('intercepted', `GET ${url} returned content type ${contentType}`);
+    }
+    // On Android a broken body resolves truncated, so a syntax error here is a broken connection.
+    const result = schema.safeParse(JSON.parse(text));
+    if (result.success) return result.data;
+    throw new ApiError('invalid_response', `GET ${url} failed validation`, { cause: result.error });
+  });
+}
+
+interface RequestControls {
+  signal: AbortSignal;
+  restartTimer(): void;
+  /** Call once the response has started. A later error counts as a truncated body. */
+  markResponded(): void;
+}
+
+/** Aborts `request` after `timeoutMs`, and converts whatever it throws to an `ApiError`. */
+async function runRequest<Result>(
+  url: string,
   timeoutMs: number,
-  request: (signal: AbortSignal, restartTimer: () => void) => Promise<Result>,
+  request: (controls: RequestControls) => Promise<Result>,
 ): Promise<Result> {
   const controller = new AbortController();
+  const { signal } = controller;
+  let hasResponded = false;
   let timer: ReturnType<typeof setTimeout> | undefined;
   function restartTimer(): void {
     clearTimeout(timer);
@@ -59,10 +85,16 @@ async function withTimeout<Result>(
 
   restartTimer();
   try {
-    return await request(controller.signal, restartTimer);
+    return await request({ signal, restartTimer, markResponded: () => (hasResponded = true) });
   } catch (cause) {
     if (cause instanceof ApiError) throw cause;
-    throw new ApiError(controller.signal.aborted ? 'timeout' : 'unreachable', { cause });
+    if (cause instanceof HttpStatusError) throw new ApiError('server_error', cause.message);
+    if (signal.aborted) {
+      throw new ApiError('timeout', `GET ${url} timed out after ${timeoutMs} ms`, { cause });
+    }
+    throw hasResponded
+      ? new ApiError('truncated', `GET ${url} returned a truncated body`, { cause })
+      : new ApiError('unreachable', `GET ${url} got no response`, { cause });
   } finally {
     clearTimeout(timer);
   }

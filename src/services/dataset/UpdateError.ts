@@ -1,24 +1,28 @@
 import { ApiError, type ApiFailure } from '../api/Api';
 
 /** Why the device could not get the server's dataset, by what the user can do about it. */
-export type UpdateFailure = 'offline' | 'server' | 'damaged' | 'app_too_old' | 'storage';
+export type UpdateFailure =
+  'offline' | 'interrupted' | 'intercepted' | 'server' | 'damaged' | 'app_too_old' | 'storage';
 
 export class UpdateError extends Error {
   constructor(
     readonly failure: UpdateFailure,
+    message: string,
     options?: ErrorOptions,
   ) {
-    super(`The dataset could not be updated: ${failure}`, options);
+    super(message, options);
   }
 }
 
 const FROM_API: Record<ApiFailure, UpdateFailure> = {
   unreachable: 'offline',
   timeout: 'offline',
-  bad_reply: 'offline',
-  not_found: 'server',
-  not_ready: 'server',
+  truncated: 'interrupted',
+  intercepted: 'intercepted',
+  grid_not_covered: 'server',
+  grid_not_ready: 'server',
   server_error: 'server',
+  invalid_response: 'server',
 };
 
 export function failureOf(error: unknown): UpdateFailure {

@@ -1,5 +1,5 @@
 import { createStore, type StoreApi } from 'zustand';
-import type { DatasetMeta } from '../../../domain/dataset/format';
+import { DATASET_FORMAT, type DatasetMeta } from '../../../domain/dataset/format';
 import type { Services } from '../Services';
 import {
   installDataset,
@@ -14,6 +14,7 @@ const WEEK_MS = 7 * 24 * 60 * 60 * 1000;
 
 export type DatasetActivity =
   | { kind: 'opening' | 'checking' | 'idle' }
+  | { kind: 'checked'; hasNewData: boolean }
   | { kind: 'downloading'; fraction: number }
   | { kind: 'failed'; failure: UpdateFailure };
 
@@ -28,6 +29,7 @@ export interface DatasetState {
 }
 
 export function createDatasetStore(services: Services): StoreApi<DatasetState> {
+  const { logError } = services.logger;
   return createStore<DatasetState>((set, get) => {
     let running: Promise<void> | null = null;
 
@@ -36,7 +38,9 @@ export function createDatasetStore(services: Services): StoreApi<DatasetState> {
         if (get().activity.kind === 'opening') await open();
         if (shouldCheck()) await check();
         // A file that cannot be deleted now is tried again on the next run.
-        await removeUnusedFiles(services).catch(() => {});
+        await removeUnusedFiles(services).catch((error: unknown) =>
+          logError('Deleting unused plant files', error),
+        );
       })().finally(() => (running = null));
       return running;
     }
@@ -44,14 +48,15 @@ export function createDatasetStore(services: Services): StoreApi<DatasetState> {
     async function open(): Promise<void> {
       try {
         set({ local: await loadDataset(services), activity: { kind: 'idle' } });
-      } catch {
+      } catch (error) {
+        logError('Opening the stored dataset', error);
         set({ wasDamaged: true });
       }
     }
 
     function isCheckDue(): boolean {
       const { local } = get();
-      if (!local) return true;
+      if (!local || local.dataset.storedFormat < DATASET_FORMAT) return true;
       const sinceCheckMs = services.now().getTime() - Date.parse(local.pointer.checkedAt);
       // A check that lies in the future means that the clock was set back.
       return sinceCheckMs >= WEEK_MS || sinceCheckMs < 0;
@@ -60,8 +65,12 @@ export function createDatasetStore(services: Services): StoreApi<DatasetState> {
     async function check(): Promise<void> {
       set({ activity: { kind: 'checking' } });
       try {
-        set({ local: await fetchLatest(), activity: { kind: 'idle' } });
+        const previous = get().local;
+        const local = await fetchLatest();
+        const hasNewData = local.dataset !== previous?.dataset;
+        set({ local, activity: previous ? { kind: 'checked', hasNewData } : { kind: 'idle' } });
       } catch (error) {
+        logError('Updating the dataset', error);
         set({ activity: { kind: 'failed', failure: failureOf(error) } });
       }
     }
@@ -73,7 +82,10 @@ export function createDatasetStore(services: Services): StoreApi<DatasetState> {
       } catch (error) {
         if (failureOf(error) === 'storage') throw error;
         // A new version may have been published since the meta call.
-        const latest = await services.api.getMeta().catch(() => meta);
+        const latest = await services.api.getMeta().catch((metaError: unknown) => {
+          logError('Rechecking the dataset version', metaError);
+          return meta;
+        });
         if (latest.version === meta.version) throw error;
         return switchTo(latest);
       }

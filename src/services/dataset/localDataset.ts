@@ -1,6 +1,7 @@
 import { z } from 'zod';
 import { openDataset, type Dataset } from '../../../domain/dataset/dataset';
 import { DATASET_FORMAT, type DatasetMeta } from '../../../domain/dataset/format';
+import { validateDataset } from '../../../domain/dataset/validate';
 import { parseJson } from '../../../domain/util/json';
 import type { Services } from '../Services';
 import { UpdateError } from './UpdateError';
@@ -13,6 +14,8 @@ const pointerSchema = z.object({
   md5: z.string(),
   downloadedAt: z.iso.datetime(),
   checkedAt: z.iso.datetime(),
+  /** Release 1.0.0 stored files without validating their structure. */
+  isValidated: z.boolean().default(false),
 });
 
 export type DatasetPointer = z.infer<typeof pointerSchema>;
@@ -31,9 +34,10 @@ const fileNameOf = ({ md5 }: { md5: string }): string => `${FILE_PREFIX}${md5}.j
 export async function loadDataset({ files, records }: Device): Promise<LocalDataset | null> {
   const record = await records.getItem(POINTER_KEY);
   if (record === null) return null;
-  const pointer = parseJson(record, pointerSchema);
-  if (!pointer) throw new UpdateError('damaged');
-  return { pointer, dataset: await openVerified(files, pointer) };
+  const pointer = pointerSchema.parse(JSON.parse(record));
+  const dataset = openDataset(await readVerifiedText(files, pointer));
+  if (!pointer.isValidated) validateDataset(dataset);
+  return { pointer, dataset };
 }
 
 /**
@@ -46,8 +50,13 @@ export async function installDataset(
   onProgress: (fraction: number) => void,
 ): Promise<LocalDataset> {
   const { api, files, now } = device;
-  if (meta.format > DATASET_FORMAT) throw new UpdateError('app_too_old');
-  await requireRoom(files, meta);
+  if (meta.format > DATASET_FORMAT) {
+    throw new UpdateError(
+      'app_too_old',
+      `The server has format ${meta.format}, this app reads up to ${DATASET_FORMAT}`,
+    );
+  }
+  await requireFreeSpace(files, meta);
 
   try {
     await api.getPlants(meta.version, fileNameOf(meta), (savedBytes) =>
@@ -55,13 +64,13 @@ export async function installDataset(
     );
   } catch (error) {
     // The system reports a full disk like any other broken download.
-    await requireRoom(files, meta);
+    await requireFreeSpace(files, meta);
     throw error;
   }
 
-  const dataset = await openVerified(files, meta);
+  const dataset = openDownload(await readVerifiedText(files, meta), meta);
   const time = now().toISOString();
-  const pointer = { md5: meta.md5, downloadedAt: time, checkedAt: time };
+  const pointer = { md5: meta.md5, downloadedAt: time, checkedAt: time, isValidated: true };
   await savePointer(device, pointer);
   return { dataset, pointer };
 }
@@ -79,17 +88,29 @@ export async function removeUnusedFiles({ files, records }: Device): Promise<voi
   }
 }
 
-async function requireRoom(files: Device['files'], meta: DatasetMeta): Promise<void> {
-  if ((await files.freeBytes()) < meta.sizeBytes) throw new UpdateError('storage');
+async function requireFreeSpace(files: Device['files'], meta: DatasetMeta): Promise<void> {
+  const freeBytes = await files.freeBytes();
+  if (freeBytes >= meta.sizeBytes) return;
+  throw new UpdateError('storage', `${freeBytes} bytes are free, ${meta.sizeBytes} are required`);
 }
 
-async function openVerified(files: Device['files'], expected: { md5: string }): Promise<Dataset> {
+async function readVerifiedText(
+  files: Device['files'],
+  expected: { md5: string },
+): Promise<string> {
   const name = fileNameOf(expected);
   const [text, md5] = await Promise.all([files.readText(name), files.md5(name)]);
-  if (text === null || md5 !== expected.md5) throw new UpdateError('damaged');
+  if (text === null) throw new UpdateError('damaged', `${name} is missing`);
+  if (md5 !== expected.md5) throw new UpdateError('damaged', `${name} has MD5 ${md5}`);
+  return text;
+}
+
+function openDownload(text: string, { version }: DatasetMeta): Dataset {
   try {
-    return openDataset(text);
+    const dataset = openDataset(text);
+    validateDataset(dataset);
+    return dataset;
   } catch (cause) {
-    throw new UpdateError('damaged', { cause });
+    throw new UpdateError('damaged', `Dataset version ${version} cannot be used`, { cause });
   }
 }

@@ -14,6 +14,16 @@ export const UPDATE_MESSAGES: Record<UpdateFailure, UpdateMessage> = {
     title: 'Connect once to download plant data',
     text: 'Wattglobe could not reach its server. Check your connection and try again.',
   },
+  interrupted: {
+    icon: 'wifi-alert',
+    title: 'The download was interrupted',
+    text: 'The connection broke before all the data arrived. Try again.',
+  },
+  intercepted: {
+    icon: 'wifi-lock',
+    title: 'Connect once to download plant data',
+    text: 'This network may want you to sign in first.',
+  },
   server: {
     icon: 'server-off',
     title: 'Plant data is unavailable',

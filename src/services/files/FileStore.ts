@@ -1,3 +1,9 @@
+export class HttpStatusError extends Error {
+  constructor(url: string, status: number, options?: ErrorOptions) {
+    super(`GET ${url} failed with status ${status}`, options);
+  }
+}
+
 export interface DownloadOptions {
   signal: AbortSignal;
   /** Called with the number of bytes saved so far, after any decompression. */
@@ -14,7 +20,10 @@ export interface FileStore {
   md5(name: string): Promise<string | null>;
   /** Does nothing if there is no such file. */
   remove(name: string): Promise<void>;
-  /** Rejects on an error status, a broken connection or an abort, and may leave part of the file. */
+  /**
+   * Rejects with `HttpStatusError` on an error status, and with any other error on a broken
+   * connection or an abort. It may leave part of the file.
+   */
   download(url: string, name: string, options: DownloadOptions): Promise<void>;
   freeBytes(): Promise<number>;
 }

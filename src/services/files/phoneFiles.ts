@@ -1,5 +1,9 @@
 import { Directory, File, Paths } from 'expo-file-system';
-import type { FileStore } from './FileStore';
+import { messageOf } from '../../../domain/util/errors';
+import { HttpStatusError, type FileStore } from './FileStore';
+
+/** expo-file-system gives an error status only in its message, with a colon on Android. */
+const STATUS_IN_MESSAGE = /response has status:? (\d{3})/;
 
 /** Files in the documents folder, which the system never clears, so the app stays usable offline. */
 export function createPhoneFiles(): FileStore {
@@ -23,11 +27,16 @@ export function createPhoneFiles(): FileStore {
     md5: async (name) => existing(name)?.md5 ?? null,
     remove: async (name) => existing(name)?.delete(),
     async download(url, name, { signal, onBytes }) {
-      await File.downloadFileAsync(url, writable(name), {
-        idempotent: true,
-        signal,
-        onProgress: ({ bytesWritten }) => onBytes(bytesWritten),
-      });
+      try {
+        await File.downloadFileAsync(url, writable(name), {
+          idempotent: true,
+          signal,
+          onProgress: ({ bytesWritten }) => onBytes(bytesWritten),
+        });
+      } catch (cause) {
+        const status = STATUS_IN_MESSAGE.exec(messageOf(cause))?.[1];
+        throw status ? new HttpStatusError(url, Number(status), { cause }) : cause;
+      }
     },
     freeBytes: async () => Paths.availableDiskSpace,
   };

@@ -1,6 +1,5 @@
 import type { z } from 'zod';
-import { parseJson } from '../../../domain/util/json';
-import type { FileStore } from '../files/FileStore';
+import type { Services } from '../Services';
 
 /**
  * A file cannot be replaced in one step, so each reply is written twice, one copy after the other.
@@ -10,24 +9,33 @@ const copiesOf = (key: string): string[] => [`grid-${key}.json`, `grid-${key}.sp
 
 /** The reply that was kept last, or null if the device has none that can be read. */
 export async function readCached<Reply>(
-  files: FileStore,
+  { files, logger }: Pick<Services, 'files' | 'logger'>,
   key: string,
   schema: z.ZodType<Reply>,
 ): Promise<Reply | null> {
   for (const name of copiesOf(key)) {
-    const reply = parseJson(await files.readText(name).catch(() => null), schema);
-    if (reply !== null) return reply;
+    try {
+      const text = await files.readText(name);
+      if (text !== null) return schema.parse(JSON.parse(text));
+    } catch (error) {
+      logger.logError(`Reading ${name}`, error);
+    }
   }
   return null;
 }
 
 /** Keeps the reply for offline use, and says whether that worked. */
-export async function writeCached(files: FileStore, key: string, reply: unknown): Promise<boolean> {
+export async function writeCached(
+  { files, logger }: Pick<Services, 'files' | 'logger'>,
+  key: string,
+  reply: unknown,
+): Promise<boolean> {
   const text = JSON.stringify(reply);
   try {
     for (const name of copiesOf(key)) await files.writeText(name, text);
     return true;
-  } catch {
+  } catch (error) {
+    logger.logError(`Caching grid ${key}`, error);
     return false;
   }
 }

@@ -55,13 +55,13 @@ function useLive<Reply>(
   isFocused: boolean,
   request: (api: Api) => Promise<Reply>,
 ): Live<Reply> {
-  const { api, files } = useServices();
+  const services = useServices();
   const client = useQueryClient();
 
   const cached = useQuery(
     {
       queryKey: ['cached', key],
-      queryFn: () => readCached(files, key, schema),
+      queryFn: () => readCached(services, key, schema),
       staleTime: 'static',
     },
     client,
@@ -70,8 +70,11 @@ function useLive<Reply>(
     {
       queryKey: ['fetched', key],
       async queryFn() {
-        const reply = await request(api);
-        return { reply, isKept: await writeCached(files, key, reply) };
+        const reply = await request(services.api).catch((error: unknown) => {
+          services.logger.logError(`Refreshing grid ${key}`, error);
+          throw error;
+        });
+        return { reply, isKept: await writeCached(services, key, reply) };
       },
       subscribed: isFocused,
       refetchOnMount: 'always',

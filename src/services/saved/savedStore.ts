@@ -45,14 +45,16 @@ function refuse(problem: string | null): void {
   if (problem !== null) throw new Error(problem);
 }
 
-const failWith = (message: string) => (cause: unknown) => {
-  throw new Error(message, { cause });
-};
-
 export function createSavedStore({
   records,
+  logger,
   now,
-}: Pick<Services, 'records' | 'now'>): StoreApi<SavedState> {
+}: Pick<Services, 'records' | 'logger' | 'now'>): StoreApi<SavedState> {
+  const failWith = (operation: string, userMessage: string) => (cause: unknown) => {
+    logger.logError(operation, cause);
+    throw new Error(userMessage, { cause });
+  };
+
   return createStore<SavedState>((set, get) => {
     const bytesByKey = new Map<string, number>();
     let queue: Promise<unknown> = Promise.resolve();
@@ -67,6 +69,7 @@ export function createSavedStore({
     async function load(): Promise<void> {
       if (get().status === 'open') return;
       const keys = await records.getAllKeys().catch((cause: unknown) => {
+        logger.logError('Listing saved records', cause);
         set({ status: 'failed' });
         throw new Error('Your saved items could not be read. Try again.', { cause });
       });
@@ -79,7 +82,10 @@ export function createSavedStore({
     }
 
     async function readRecord(key: string): Promise<SavedItem | Unreadable> {
-      const text = await records.getItem(key).catch(() => null);
+      const text = await records.getItem(key).catch((error: unknown) => {
+        logger.logError(`Reading ${key}`, error);
+        return null;
+      });
       bytesByKey.set(key, bytesOf(text ?? ''));
       return decodeRecord(key, text);
     }
@@ -107,7 +113,12 @@ export function createSavedStore({
 
       await records
         .setItem(key, text)
-        .catch(failWith('Not saved. Check that this device has free space, then try again.'));
+        .catch(
+          failWith(
+            `Writing ${key}`,
+            'Not saved. Check that this device has free space, then try again.',
+          ),
+        );
       bytesByKey.set(key, sizeBytes);
       set({ items: [...allBut(item.id), stored].sort(newestFirst) });
       return stored;
@@ -142,7 +153,9 @@ export function createSavedStore({
       remove: (id) =>
         inTurn(async () => {
           const item = find(id);
-          await records.removeItem(keyOf(id)).catch(failWith('Not deleted. Try again.'));
+          await records
+            .removeItem(keyOf(id))
+            .catch(failWith(`Deleting ${keyOf(id)}`, 'Not deleted. Try again.'));
           bytesByKey.delete(keyOf(id));
           set({ items: allBut(id) });
           return item;

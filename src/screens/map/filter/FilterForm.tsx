@@ -2,6 +2,7 @@ import { BottomSheetScrollView } from '@gorhom/bottom-sheet';
 import type { ReactElement } from 'react';
 import { StyleSheet } from 'react-native';
 import { CONTINENTS } from '../../../../domain/model/continents';
+import { STATUS_PROFILES, STATUSES } from '../../../../domain/model/status';
 import type { Filter } from '../../../../domain/query/filter';
 import { toggled } from '../../../../domain/util/toggled';
 import { useDataset } from '../../../services/dataset/useDataset';
@@ -16,7 +17,6 @@ import { CriterionChips } from './CriterionChips';
 import { RangeFields } from './RangeFields';
 import { CAPACITY_RULE, YEAR_RULE } from './rangeRules';
 import { useKeyboardRoom } from './useKeyboardRoom';
-import { STATUS_PROFILES, STATUSES } from '../../../../domain/model/status';
 
 interface FilterFormProps {
   filter: Filter;

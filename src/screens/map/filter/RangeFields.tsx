@@ -1,9 +1,9 @@
 import { useRef, useState, type ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
+import type { Range } from '../../../../domain/util/range';
 import { space } from '../../../theme';
 import { TextField } from '../../shared/ui/TextField';
 import type { RangeRule } from './rangeRules';
-import type { Range } from '../../../../domain/util/range';
 
 interface RangeProps {
   rule: RangeRule;

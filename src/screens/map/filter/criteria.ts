@@ -1,10 +1,10 @@
 import { findCountry, type Dataset } from '../../../../domain/dataset/dataset';
 import { formatNumber } from '../../../../domain/format/format';
 import { FUEL_PROFILES, type Fuel } from '../../../../domain/model/fuels';
-import { DEFAULT_FILTER, type Filter } from '../../../../domain/query/filter';
-import { toggled } from '../../../../domain/util/toggled';
 import { STATUS_PROFILES, STATUSES, type Status } from '../../../../domain/model/status';
+import { DEFAULT_FILTER, type Filter } from '../../../../domain/query/filter';
 import type { Range } from '../../../../domain/util/range';
+import { toggled } from '../../../../domain/util/toggled';
 
 /** One way in which a filter differs from the default. */
 export interface Criterion {

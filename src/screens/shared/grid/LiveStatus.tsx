@@ -10,10 +10,12 @@ import { Note } from '../ui/Note';
 const CAUSES: Record<ApiFailure, string> = {
   unreachable: 'There is no connection to the server.',
   timeout: 'The server took too long to answer.',
-  not_found: 'The server has no feed for this grid.',
-  not_ready: 'The server has no figures for this grid yet.',
+  truncated: 'The connection broke before all the figures arrived.',
+  grid_not_covered: 'The server has no feed for this grid.',
+  grid_not_ready: 'The server has no figures for this grid yet.',
   server_error: 'The server has a problem.',
-  bad_reply: 'This network may want you to sign in first.',
+  invalid_response: 'The server sent figures that this version of the app cannot read.',
+  intercepted: 'This network may want you to sign in first.',
 };
 
 /** Stands in for live figures while the device has none. */

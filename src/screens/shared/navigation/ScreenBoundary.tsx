@@ -1,11 +1,25 @@
 import type { ReactElement, ReactNode } from 'react';
 import { ErrorBoundary, type FallbackProps } from 'react-error-boundary';
 import { messageOf } from '../../../../domain/util/errors';
+import { useServices } from '../../../services/Services';
 import { EmptyState } from '../ui/EmptyState';
 
 /** Keeps an exception in one screen from taking the others with it. */
 export function ScreenBoundary({ children }: { children: ReactNode }): ReactElement {
-  return <ErrorBoundary FallbackComponent={BrokenScreen}>{children}</ErrorBoundary>;
+  const { logger } = useServices();
+  return (
+    <ErrorBoundary
+      FallbackComponent={BrokenScreen}
+      onError={(error) => logger.logError('Rendering a screen', error)}
+    >
+      {children}
+    </ErrorBoundary>
+  );
+}
+
+/** For a navigator's `screenLayout`, which is called as a function and so cannot use hooks. */
+export function renderInBoundary({ children }: { children: ReactNode }): ReactElement {
+  return <ScreenBoundary>{children}</ScreenBoundary>;
 }
 
 function BrokenScreen({ error, resetErrorBoundary }: FallbackProps): ReactElement {

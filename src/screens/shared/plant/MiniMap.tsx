@@ -17,7 +17,7 @@ const NO_MARKERS: Marker[] = [];
 export function MiniMap({ plant, onPress }: { plant: Plant; onPress(): void }): ReactElement {
   const styles = useStyles();
   const { colors } = useAppTheme();
-  const { MapView } = useServices();
+  const { MapView, logger } = useServices();
   const palette = useMapPalette();
   const [failed, setFailed] = useState(false);
   const view = useMemo(() => {
@@ -47,7 +47,10 @@ export function MiniMap({ plant, onPress }: { plant: Plant; onPress(): void }): 
             label={`Map around ${plant.name}`}
             markers={NO_MARKERS}
             palette={palette}
-            onError={() => setFailed(true)}
+            onError={(cause) => {
+              logger.logError('Drawing the mini map', cause);
+              setFailed(true);
+            }}
           />
         </View>
       )}

@@ -4,13 +4,13 @@ import { Text } from 'react-native-paper';
 import type { Dataset } from '../../../../domain/dataset/dataset';
 import { fuelAndPlaceOf } from '../../../../domain/format/plantWords';
 import { type Plant } from '../../../../domain/model/plant';
+import { STATUS_PROFILES } from '../../../../domain/model/status';
 import { comparePlants } from '../../../../domain/saved/compare';
 import { useCurrentYear } from '../../../services/clock';
 import { useDataset } from '../../../services/dataset/useDataset';
 import { fuelIcons, space, useAppTheme } from '../../../theme';
 import { SummaryCard } from '../share/SummaryCard';
 import { Muted } from '../ui/Muted';
-import { STATUS_PROFILES } from '../../../../domain/model/status';
 
 /** Such as "Coal · Poland", with the status of a plant that is not operating. */
 export function formatCaption(dataset: Dataset, plant: Plant): string {

@@ -1,6 +1,6 @@
 import type { ReactElement } from 'react';
-import { Badge } from '../ui/Badge';
 import { STATUS_PROFILES, type Status } from '../../../../domain/model/status';
+import { Badge } from '../ui/Badge';
 import type { Tone } from '../ui/tone';
 
 const TONES: Record<Status, Tone | null> = {

@@ -18,7 +18,7 @@ interface ShareSheetProps {
 /** Shows a card before it is shared, which also means that it is laid out when it is captured. */
 export function ShareSheet({ subject, onClose, children }: ShareSheetProps): ReactElement {
   const styles = useStyles();
-  const { sharing } = useServices();
+  const { sharing, logger } = useServices();
   const card = useRef<View>(null);
   const [state, setState] = useState<'ready' | 'sharing' | 'failed'>('ready');
 
@@ -27,7 +27,10 @@ export function ShareSheet({ subject, onClose, children }: ShareSheetProps): Rea
     setState('sharing');
     sharing
       .shareImage(card.current, fileNameFor(subject, 'png'))
-      .then(onClose, () => setState('failed'));
+      .then(onClose, (error: unknown) => {
+        logger.logError('Sharing an image', error);
+        setState('failed');
+      });
   }
 
   return (

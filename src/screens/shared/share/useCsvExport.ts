@@ -12,7 +12,7 @@ export interface CsvExport {
 }
 
 export function useCsvExport(): CsvExport {
-  const { sharing } = useServices();
+  const { sharing, logger } = useServices();
   const toast = useToast();
   const [isExporting, setIsExporting] = useState(false);
 
@@ -21,7 +21,8 @@ export function useCsvExport(): CsvExport {
     setIsExporting(true);
     try {
       await sharing.shareCsv(await fileTextOf(table), fileNameFor(title, 'csv'));
-    } catch {
+    } catch (error) {
+      logger.logError('Exporting a CSV file', error);
       toast('Could not export the file. Check that the device has free space, and try again.');
     } finally {
       setIsExporting(false);
