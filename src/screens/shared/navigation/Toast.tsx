@@ -1,64 +1,103 @@
 import { useEffect, type ReactElement } from 'react';
-import { StyleSheet } from 'react-native';
+import { AccessibilityInfo, Platform, StyleSheet, View } from 'react-native';
 import { Snackbar } from 'react-native-paper';
-import { createStore, useStore } from 'zustand';
-import { perApp } from '../../../services/Services';
-import { radius, TAB_BAR_HEIGHT } from '../../../theme';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { useStore } from 'zustand';
+import { radius, space, TAB_BAR_HEIGHT } from '../../../theme';
+import { useToastStore, type Toast, type ToastState } from './toastStore';
 
-interface ToastAction {
-  label: string;
-  onPress(): void;
-}
-
-type ShowToast = (text: string, action?: ToastAction) => void;
-
-interface Toasts {
-  toast: { id: number; text: string; action?: ToastAction } | null;
-  show: ShowToast;
-  dismiss(id: number): void;
-}
-
-const useToasts = perApp(() => {
-  let lastId = 0;
-  return createStore<Toasts>((set) => ({
-    toast: null,
-    show: (text, action) => set({ toast: { id: ++lastId, text, action } }),
-    // An action may have shown the next toast already.
-    dismiss: (id) => set(({ toast }) => ({ toast: toast?.id === id ? null : toast })),
-  }));
-});
+const MESSAGE_DURATION_MS = 4000;
+const ACTION_DURATION_MS = 8000;
 
 /** Shows a short message, with at most one action, in place of the one before. */
-export function useToast(): ShowToast {
-  return useToasts().getState().show;
+export function useToast(): ToastState['showMessage'] {
+  return useToastStore().getState().showMessage;
 }
 
-/** For a panel that an earlier message would cover. */
+/** Shows a toast with Undo. Neither a message nor a sheet removes it. */
+export function useUndoToast(): ToastState['offerUndo'] {
+  return useToastStore().getState().offerUndo;
+}
+
+/** For a screen that makes the current message obsolete. An offer to undo stays. */
 export function useClearToastOnMount(): void {
-  const toasts = useToasts();
-  useEffect(() => toasts.setState({ toast: null }), [toasts]);
+  const store = useToastStore();
+  useEffect(() => store.setState({ message: null }), [store]);
+}
+
+/** For a sheet: clears the current message, and shows toasts at the top while it is mounted. */
+export function useSheetToastPlacement(): void {
+  const store = useToastStore();
+  useClearToastOnMount();
+  useEffect(() => {
+    store.setState(({ openSheetCount }) => ({ openSheetCount: openSheetCount + 1 }));
+    return () => store.setState(({ openSheetCount }) => ({ openSheetCount: openSheetCount - 1 }));
+  }, [store]);
+}
+
+/** Raises toasts by `bottomInset` points, for a bar that stands on the tab bar. */
+export function useToastBottomInset(bottomInset: number): void {
+  const store = useToastStore();
+  useEffect(() => {
+    store.setState({ bottomInset });
+    return () => store.setState({ bottomInset: 0 });
+  }, [store, bottomInset]);
 }
 
 export function ToastHost(): ReactElement | null {
-  const { toast, dismiss } = useStore(useToasts());
-  if (!toast) return null;
+  const { message, undoToast, openSheetCount, bottomInset } = useStore(useToastStore());
+  const insets = useSafeAreaInsets();
+  const toasts = [message, undoToast].filter((toast) => toast !== null);
+  if (toasts.length === 0) return null;
+
+  // Undo is nearest the edge in both placements, so that a new message does not move it.
+  const placement =
+    openSheetCount > 0
+      ? [styles.reversed, { top: insets.top }]
+      : { bottom: insets.bottom + TAB_BAR_HEIGHT + bottomInset };
+  return (
+    <View testID="toasts" style={[styles.host, placement]}>
+      {toasts.map((toast) => (
+        <ToastBar key={toast.id} {...toast} />
+      ))}
+    </View>
+  );
+}
+
+function ToastBar({ id, text, action }: Toast): ReactElement {
+  const { dismissToast } = useToastStore().getState();
+  const announcement = action ? `${text}, ${action.label} available` : text;
+
+  useEffect(() => {
+    // Snackbar is a live region, which TalkBack reads and VoiceOver does not.
+    if (Platform.OS === 'ios') AccessibilityInfo.announceForAccessibility(announcement);
+  }, [announcement]);
+
   return (
     <Snackbar
-      key={toast.id}
       visible
-      action={toast.action}
-      duration={toast.action ? 8000 : 4000}
-      onDismiss={() => dismiss(toast.id)}
+      action={action}
+      duration={action ? ACTION_DURATION_MS : MESSAGE_DURATION_MS}
+      onDismiss={() => dismissToast(id)}
       elevation={0}
       style={styles.toast}
       wrapperStyle={styles.wrapper}
     >
-      {toast.text}
+      {text}
     </Snackbar>
   );
 }
 
 const styles = StyleSheet.create({
-  toast: { borderRadius: radius.md },
-  wrapper: { bottom: TAB_BAR_HEIGHT, maxWidth: 560, alignSelf: 'center' },
+  host: {
+    position: 'absolute',
+    width: '100%',
+    maxWidth: 560,
+    alignSelf: 'center',
+    paddingVertical: space.xs,
+    pointerEvents: 'box-none',
+  },
+  reversed: { flexDirection: 'column-reverse' },
+  wrapper: { position: 'relative', paddingBottom: 0 },
+  toast: { marginVertical: space.xs, borderRadius: radius.md },
 });
