@@ -13,6 +13,7 @@ const LAYERS = {
     'emissions',
     'timeline',
     'query',
+    'citation',
     'export',
     'map',
     'owners',

@@ -15,6 +15,8 @@ export interface Dataset extends DatasetTables {
   /** The format that the file had before migration. */
   storedFormat: number;
   count: number;
+  /** In a projection, the fraction that was kept of each binational plant, by row. */
+  sideFractions?: ReadonlyMap<number, number>;
   plantAt(row: number): Plant;
   /** The id that a plant of an earlier release has now. */
   currentId(id: string): string;
@@ -66,6 +68,6 @@ export function sourceOf(dataset: Dataset, plant: Plant): Source {
 }
 
 /** Such as "Global Energy Monitor, Global Coal Plant Tracker, January 2026". */
-export function citationOf(source: Source): string {
+export function citationOf(source: Pick<Source, 'publisher' | 'title' | 'release'>): string {
   return `${source.publisher}, ${source.title}, ${source.release}`;
 }

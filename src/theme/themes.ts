@@ -1,5 +1,5 @@
 import type { Theme as NavigationTheme } from '@react-navigation/native';
-import type { StyleSheet } from 'react-native';
+import { StyleSheet } from 'react-native';
 import { MD3DarkTheme, MD3LightTheme, useTheme, type MD3Theme } from 'react-native-paper';
 import type { Fuel } from '../../domain/model/fuels';
 import { oncePer } from '../../domain/util/memo';
@@ -77,8 +77,8 @@ export function useAppTheme(): AppTheme {
 export function makeStyles<Styles extends StyleSheet.NamedStyles<Styles>>(
   build: (theme: AppTheme) => Styles,
 ): () => Styles {
-  const stylesFor = oncePer(build);
+  const getStyles = oncePer((theme: AppTheme) => StyleSheet.create(build(theme)));
   return function useStyles() {
-    return stylesFor(useAppTheme());
+    return getStyles(useAppTheme());
   };
 }

@@ -3,7 +3,7 @@ import { PlusJakartaSans_400Regular } from '@expo-google-fonts/plus-jakarta-sans
 import { PlusJakartaSans_600SemiBold } from '@expo-google-fonts/plus-jakarta-sans/600SemiBold';
 import { PlusJakartaSans_700Bold } from '@expo-google-fonts/plus-jakarta-sans/700Bold';
 import type { FontSource } from 'expo-font';
-import type { TextStyle } from 'react-native';
+import { StyleSheet } from 'react-native';
 import type { MD3Theme } from 'react-native-paper';
 
 export const fontAssets: Record<string, FontSource> = {
@@ -21,7 +21,7 @@ export const faces = {
 } as const;
 
 /** For figures that line up in a column. */
-export const tabular: TextStyle = { fontVariant: ['tabular-nums'] };
+export const { tabular } = StyleSheet.create({ tabular: { fontVariant: ['tabular-nums'] } });
 
 function style(
   face: keyof typeof faces,
@@ -32,7 +32,7 @@ function style(
   return { ...faces[face], fontSize, lineHeight, letterSpacing };
 }
 
-export const typeScale: MD3Theme['fonts'] = {
+export const typeScale: MD3Theme['fonts'] = StyleSheet.create({
   default: { ...faces.regular, letterSpacing: 0 },
   displayLarge: style('bold', 48, 56, -1),
   displayMedium: style('bold', 40, 48, -0.8),
@@ -49,4 +49,4 @@ export const typeScale: MD3Theme['fonts'] = {
   labelLarge: style('semiBold', 14, 20, 0.1),
   labelMedium: style('semiBold', 12.5, 16, 0.1),
   labelSmall: style('semiBold', 11, 16, 0.1),
-};
+});

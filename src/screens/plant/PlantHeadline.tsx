@@ -1,6 +1,8 @@
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { Text } from 'react-native-paper';
+import { describePlantCapacity, describePlantCo2 } from '../../../domain/citation/plantBasis';
+import type { Dataset } from '../../../domain/dataset/dataset';
 import { currentAnnualCo2T, yearsInService } from '../../../domain/emissions/emissions';
 import { co2, megawatts } from '../../../domain/format/format';
 import { fuelAndPlaceOf } from '../../../domain/format/plantWords';
@@ -11,14 +13,22 @@ import { useDataset } from '../../services/dataset/useDataset';
 import { space } from '../../theme';
 import { FuelIcon } from '../shared/plant/FuelIcon';
 import { StatusBadge } from '../shared/plant/StatusBadge';
-import { Figures, type Figure } from '../shared/ui/Figures';
+import { CitedFigures, type HeadlineFigure } from '../shared/share/CitedFigures';
 import { Muted } from '../shared/ui/Muted';
 
-function figuresOf(plant: Plant, currentYear: number): Figure[] {
+function getFigures(dataset: Dataset, plant: Plant, currentYear: number): HeadlineFigure[] {
   const annualT = currentAnnualCo2T(plant);
   const years = yearsInService(plant, currentYear);
-  const figures: Figure[] = [{ label: 'Capacity', ...megawatts(plant.capacityMw) }];
-  if (annualT !== null) figures.push({ label: 'Estimated CO₂/yr', ...co2(annualT) });
+  const figures: HeadlineFigure[] = [
+    {
+      label: 'Capacity',
+      ...megawatts(plant.capacityMw),
+      basis: describePlantCapacity(dataset, plant),
+    },
+  ];
+  if (annualT !== null) {
+    figures.push({ label: 'CO₂ a year', ...co2(annualT), basis: describePlantCo2(dataset, plant) });
+  }
   if (years !== null) {
     const label = STATUS_PROFILES[plant.status].isClosed ? 'Age at closure' : 'Age';
     figures.push({ label, value: String(years), unit: 'yr' });
@@ -41,7 +51,7 @@ export function PlantHeadline({ plant }: { plant: Plant }): ReactElement {
           <StatusBadge status={plant.status} />
         </View>
       </View>
-      <Figures figures={figuresOf(plant, currentYear)} />
+      <CitedFigures subject={plant.name} figures={getFigures(dataset, plant, currentYear)} />
     </View>
   );
 }

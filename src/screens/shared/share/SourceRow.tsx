@@ -1,20 +1,24 @@
 import type { ReactElement } from 'react';
-import type { Source } from '../../../../domain/dataset/content';
+import type { CitedSource } from '../../../../domain/citation/basis';
 import { useAppTheme } from '../../../theme';
 import { useOpenLink } from '../navigation/useOpenLink';
+import { Badge } from '../ui/Badge';
 import { Icon } from '../ui/Icon';
 import { ListRow } from '../ui/ListRow';
 
-/** Credits a source by name and release, and opens its page. */
-export function SourceRow({ source }: { source: Source }): ReactElement {
+/** Credits a source by name, release and licence, and opens its page if it has one. */
+export function SourceRow({ source }: { source: CitedSource }): ReactElement {
+  const { title, publisher, release, licence, url } = source;
   const openLink = useOpenLink();
   const { colors } = useAppTheme();
   return (
     <ListRow
-      leading={<Icon name="open-in-new" color={colors.primary} />}
-      title={source.title}
-      subtitle={`${source.publisher}, ${source.release}`}
-      onPress={() => openLink(source.url)}
-    />
+      leading={url !== undefined && <Icon name="open-in-new" color={colors.primary} />}
+      title={title}
+      subtitle={`${publisher}, ${release}`}
+      onPress={url === undefined ? undefined : () => openLink(url)}
+    >
+      <Badge label={licence} />
+    </ListRow>
   );
 }

@@ -2,6 +2,7 @@ import type { ReactElement } from 'react';
 import { View } from 'react-native';
 import { Text } from 'react-native-paper';
 import { makeStyles, space, TOUCH_TARGET } from '../../../theme';
+import { LinkText } from './LinkText';
 import { Muted } from './Muted';
 import { Tappable } from './Tappable';
 
@@ -10,11 +11,13 @@ interface FactProps {
   value: string;
   /** What the value rests on. */
   basis?: string;
+  /** Names what `onPress` opens. Without it, the value is styled as the link. */
+  linkText?: string;
   onPress?(): void;
 }
 
 /** A labelled value, as a row of a `RowsCard`. A long value moves to a line of its own. */
-export function Fact({ label, value, basis, onPress }: FactProps): ReactElement {
+export function Fact({ label, value, basis, linkText, onPress }: FactProps): ReactElement {
   const styles = useStyles();
   return (
     <Tappable style={styles.fact} onPress={onPress} testID={`fact:${label}`}>
@@ -22,13 +25,14 @@ export function Fact({ label, value, basis, onPress }: FactProps): ReactElement 
         <Text variant="bodyMedium">{label}</Text>
         <Text
           variant="labelLarge"
-          style={[styles.value, onPress && styles.link]}
+          style={[styles.value, onPress && linkText === undefined && styles.link]}
           selectable={!onPress}
         >
           {value}
         </Text>
       </View>
       {basis ? <Muted>{basis}</Muted> : null}
+      {linkText !== undefined && <LinkText>{linkText}</LinkText>}
     </Tappable>
   );
 }

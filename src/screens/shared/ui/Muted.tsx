@@ -1,11 +1,10 @@
-import type { ComponentProps, ReactElement } from 'react';
-import { Text } from 'react-native-paper';
-import { useAppTheme } from '../../../theme';
+import type { ReactElement } from 'react';
+import { makeStyles } from '../../../theme';
+import { Text, type TextProps } from './Text';
 
 /** Secondary text. */
-export function Muted({ style, ...props }: ComponentProps<typeof Text>): ReactElement {
-  const { colors } = useAppTheme();
-  return (
-    <Text variant="bodySmall" {...props} style={[{ color: colors.onSurfaceVariant }, style]} />
-  );
+export function Muted({ style, ...props }: TextProps): ReactElement {
+  return <Text variant="bodySmall" {...props} style={[useStyles().muted, style]} />;
 }
+
+const useStyles = makeStyles(({ colors }) => ({ muted: { color: colors.onSurfaceVariant } }));
