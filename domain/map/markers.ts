@@ -20,6 +20,9 @@ export interface Viewport extends Camera {
   bounds: Bounds;
 }
 
+/** What the size of a marker shows: MW, or annual CO₂. */
+export type Sizing = 'capacity' | 'co2';
+
 export interface PlantMarker {
   kind: 'plant';
   row: number;

@@ -4,7 +4,7 @@ import { textReader } from '../dataset/textColumn';
 import { getCo2TPerMw } from '../emissions/rates';
 import { OPERATING } from '../model/status';
 import { applySideFractions, computeSideFractions } from '../query/borderShares';
-import type { Filter } from '../query/filter';
+import type { FilterSpec } from '../query/filter';
 import { computeTotals, type Totals } from '../query/totals';
 import { holdingsOf, type Holding } from './holdings';
 import { spellingsOf } from './spellings';
@@ -49,9 +49,8 @@ export function portfolioOf(dataset: Dataset, name: string): Portfolio {
 }
 
 /** Shows the company's operating plants or, if it has none, the others. */
-export function filterOf(dataset: Dataset, { name, holdings, whole }: Portfolio): Partial<Filter> {
-  const idAt = textReader(dataset.ids);
-  const scope = { label: name, plantIds: holdings.map(({ row }) => idAt(row)) };
+export function createCompanyFilter({ name, whole }: Portfolio): Partial<FilterSpec> {
+  const scope = { kind: 'company', name } as const;
   return whole.operatingCount > 0 ? { scope } : { scope, statuses: [] };
 }
 

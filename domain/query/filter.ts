@@ -16,8 +16,20 @@ export interface Filter extends Area, UnitCriteria {
   fuels: Fuel[];
   /** Applies to the capacity that the other groups select at each plant. */
   capacityMw: Range;
-  /** A named set of plants, such as a saved list or an owner's fleet. */
-  scope: { label: string; plantIds: string[] } | null;
+  scope: Scope | null;
+}
+
+/** A named set of plants, such as a saved list or a company's fleet. */
+export interface Scope {
+  label: string;
+  plantIds: string[];
+}
+
+export type ScopeRef = { kind: 'list'; id: string } | { kind: 'company'; name: string };
+
+/** A filter as state and links hold it. Its scope is a reference, so it follows later edits. */
+export interface FilterSpec extends Omit<Filter, 'scope'> {
+  scope: ScopeRef | null;
 }
 
 export const WORLD_AREA: Area = {
@@ -37,3 +49,5 @@ export const DEFAULT_FILTER: Filter = {
   commissionYear: OPEN_RANGE,
   scope: null,
 };
+
+export const DEFAULT_FILTER_SPEC: FilterSpec = { ...DEFAULT_FILTER, scope: null };

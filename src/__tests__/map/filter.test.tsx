@@ -1,10 +1,10 @@
 import { fireEvent, screen } from '@testing-library/react-native';
+import { listCriteria, describeFilter } from '../../../domain/query/criteria';
 import { DEFAULT_FILTER } from '../../../domain/query/filter';
 import { datasetOf } from '../../../test/fixtures/plants';
 import { launchApp, press } from '../../../test/launchApp';
 import { standInServices } from '../../../test/standIns/services';
 import { typeText } from '../../../test/userActions';
-import { criteriaOf, titleOf } from '../../screens/map/filter/criteria';
 import { getMarkerNames, SCATTERED_PLANTS } from './helpers';
 
 describe('the filter sheet', () => {
@@ -90,13 +90,13 @@ test.each([
   [{ capacityMw: { min: 0, max: null } }, '0 MW or more'],
   [{ capacityMw: { min: null, max: 0.5 } }, 'Up to 0.5 MW'],
   [{ capacityMw: { min: 100, max: 1000 } }, '100–1,000 MW'],
-  [{ commissionYear: { min: null, max: 1989 } }, '1989 or earlier'],
-  [{ commissionYear: { min: 2020, max: 2020 } }, 'In 2020'],
+  [{ commissionYear: { min: null, max: 1989 } }, 'Built 1989 or earlier'],
+  [{ commissionYear: { min: 2020, max: 2020 } }, 'Built in 2020'],
   [{ statuses: [] }, 'Any status'],
   [{ statuses: ['retired', 'operating'] }, 'Operating or retired'],
 ])('%j has a chip named %s that removes it', (change, label) => {
   const dataset = datasetOf(SCATTERED_PLANTS);
   const filter = { ...DEFAULT_FILTER, ...change };
-  expect(titleOf(dataset, filter)).toBe(label);
-  expect({ ...filter, ...criteriaOf(dataset, filter)[0].removal }).toEqual(DEFAULT_FILTER);
+  expect(describeFilter(dataset, filter)).toBe(label);
+  expect({ ...filter, ...listCriteria(dataset, filter)[0].removal }).toEqual(DEFAULT_FILTER);
 });

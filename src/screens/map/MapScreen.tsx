@@ -1,7 +1,6 @@
 import { useMemo, useState, type ReactElement } from 'react';
 import { View, type LayoutChangeEvent } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
-import { useSession } from '../../services/session';
 import { column, makeStyles, space } from '../../theme';
 import { FilterBar } from './filter/FilterBar';
 import { FilterButton } from './filter/FilterButton';
@@ -15,13 +14,14 @@ import { PreviewCard } from './PreviewCard';
 import { Search } from './search/Search';
 import { PlantTable } from './table/PlantTable';
 import { useBackButton } from './useBackButton';
+import { useMapFilter } from './useFiltered';
 import { useMapFocus } from './useMapFocus';
 
 export function MapScreen(): ReactElement {
   const styles = useStyles();
   const safeArea = useSafeAreaInsets();
   const focus = useMapFocus();
-  const filter = useSession((session) => session.filter);
+  const filter = useMapFilter();
   const [sheet, setSheet] = useState<'filter' | 'legend' | null>(null);
   const [top, measureTop] = useHeight();
   const [bottom, measureBottom] = useHeight();

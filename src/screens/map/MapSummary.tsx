@@ -2,7 +2,7 @@ import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { Text } from 'react-native-paper';
 import { formatCount, formatPower } from '../../../domain/format/format';
-import { DEFAULT_FILTER } from '../../../domain/query/filter';
+import { DEFAULT_FILTER_SPEC } from '../../../domain/query/filter';
 import { useSession } from '../../services/session';
 import { space } from '../../theme';
 import { FuelMixBar } from '../shared/plant/FuelMixBar';
@@ -23,7 +23,7 @@ export function MapSummary({ onShowTable }: { onShowTable(): void }): ReactEleme
         <Text variant="titleSmall" style={styles.figures}>
           No plants match these filters
         </Text>
-        <Button mode="contained-tonal" onPress={() => changeFilter(DEFAULT_FILTER)}>
+        <Button mode="contained-tonal" onPress={() => changeFilter(DEFAULT_FILTER_SPEC)}>
           Reset filters
         </Button>
       </Floating>

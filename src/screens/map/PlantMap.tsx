@@ -6,9 +6,9 @@ import type { Insets } from '../../../map-page/protocol';
 import { useDataset } from '../../services/dataset/useDataset';
 import { useMapPalette } from '../../services/map/useMapPalette';
 import { useServices } from '../../services/Services';
-import { useSession } from '../../services/session';
 import { makeStyles } from '../../theme';
 import { EmptyState } from '../shared/ui/EmptyState';
+import { useMapFilter } from './useFiltered';
 import type { MapFocus } from './useMapFocus';
 
 /** The filtered plants on the map, or a notice where the map cannot be drawn. */
@@ -17,7 +17,7 @@ export function PlantMap({ focus, insets }: { focus: MapFocus; insets: Insets })
   const { MapView, logger } = useServices();
   const palette = useMapPalette();
   const dataset = useDataset();
-  const filter = useSession((session) => session.filter);
+  const filter = useMapFilter();
   const [phase, setPhase] = useState<'loading' | 'ready' | 'failed'>('loading');
   const [viewport, setViewport] = useState<Viewport | null>(null);
   const selectedRow = focus.selected?.row;

@@ -9,6 +9,7 @@ import { useDataset } from '../../services/dataset/useDataset';
 import { useServices } from '../../services/Services';
 import { useSession, type MapRequest } from '../../services/session';
 import { homeCamera } from './homeCamera';
+import { useMapFilter } from './useFiltered';
 
 /** Above this zoom level, an inland view often contains no river or border of the basemap. */
 const PLANT_ZOOM = 6.5;
@@ -34,10 +35,12 @@ export interface MapFocus {
 export function useMapFocus(): MapFocus {
   const dataset = useDataset();
   const { now } = useServices();
-  const filter = useSession((session) => session.filter);
+  const filter = useMapFilter();
   const request = useSession((session) => session.mapRequest);
   const [answered, setAnswered] = useState<MapRequest | null>(null);
-  const [view, setView] = useState<MapFocus['view']>('map');
+  const view = useSession((session) => session.map.mode);
+  const changeMap = useSession((session) => session.changeMap);
+  const setView = (mode: MapFocus['view']): void => changeMap({ mode });
   const [searching, setSearching] = useState(false);
   const [target, setTarget] = useState<CameraTarget>(() => homeCamera(now()));
   const [selectedId, setSelectedId] = useState<string | null>(null);
@@ -80,7 +83,7 @@ export function useMapFocus(): MapFocus {
 
   if (request && request !== answered) {
     setAnswered(request);
-    uncoverMap();
+    setSearching(false);
     select(null);
     const row = request.kind === 'plant' ? dataset.rowOf(request.plantId) : undefined;
     if (row === undefined) fit(filter);

@@ -1,6 +1,6 @@
 import { useMemo, useState, type ReactElement } from 'react';
 import { holdingsTable } from '../../../domain/owners/holdingsTable';
-import { filterOf, type Portfolio } from '../../../domain/owners/portfolio';
+import { createCompanyFilter, type Portfolio } from '../../../domain/owners/portfolio';
 import { useDataset } from '../../services/dataset/useDataset';
 import { useGoTo } from '../shared/navigation/useGoTo';
 import { SaveToListSheet } from '../shared/saved/SaveToListSheet';
@@ -19,7 +19,7 @@ export function OwnerActions({ portfolio }: { portfolio: Portfolio }): ReactElem
       <ActionTile
         icon="map-outline"
         label="Show on map"
-        onPress={() => goTo.filterOnMap(filterOf(dataset, portfolio))}
+        onPress={() => goTo.filterOnMap(createCompanyFilter(portfolio))}
       />
       <ActionTile icon="bookmark-outline" label="Save as list" onPress={() => setIsSaving(true)} />
       <ActionTile

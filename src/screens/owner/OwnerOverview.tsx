@@ -1,6 +1,6 @@
 import { useMemo, type ReactElement } from 'react';
 import { formatCo2, formatCount, formatPower } from '../../../domain/format/format';
-import { filterOf, type Portfolio } from '../../../domain/owners/portfolio';
+import { createCompanyFilter, type Portfolio } from '../../../domain/owners/portfolio';
 import { namesakesOf } from '../../../domain/search/namesakes';
 import { useDataset } from '../../services/dataset/useDataset';
 import { useGoTo } from '../shared/navigation/useGoTo';
@@ -26,7 +26,7 @@ export function OwnerOverview({ portfolio }: { portfolio: Portfolio }): ReactEle
             <CapacityByFuel
               mwByFuel={whole.mwByFuel}
               onPressFuel={(fuel) =>
-                goTo.filterOnMap({ ...filterOf(dataset, portfolio), fuels: [fuel] })
+                goTo.filterOnMap({ ...createCompanyFilter(portfolio), fuels: [fuel] })
               }
             />
           </Section>

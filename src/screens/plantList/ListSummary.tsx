@@ -33,8 +33,7 @@ export function ListSummary({ list, located, onAdd }: ListSummaryProps): ReactEl
   const count = located.rows.length + located.missing.length;
 
   function showOnMap(): void {
-    const scope = { label: list.name, plantIds: list.plants.map(({ id }) => id) };
-    goTo.filterOnMap({ scope, statuses: [] });
+    goTo.filterOnMap({ scope: { kind: 'list', id: list.id }, statuses: [] });
   }
 
   return (

@@ -1,24 +1,22 @@
 import type { ReactElement } from 'react';
-import type { Filter } from '../../../../domain/query/filter';
-import { FuelIcon } from '../../shared/plant/FuelIcon';
+import type { Criterion } from '../../../../domain/query/criteria';
+import type { FilterSpec } from '../../../../domain/query/filter';
 import { Chip } from '../../shared/ui/Chip';
-import type { Criterion } from './criteria';
 
 interface CriterionChipsProps {
   criteria: readonly Criterion[];
-  onChange(change: Partial<Filter>): void;
+  onChange(change: Partial<FilterSpec>): void;
 }
 
 /** A chip for each criterion, which a tap removes. */
 export function CriterionChips({ criteria, onChange }: CriterionChipsProps): ReactElement[] {
-  return criteria.map(({ group, label, fuel, removal }) => (
+  return criteria.map(({ key, label, removal }) => (
     <Chip
-      key={`${group}:${label}`}
+      key={key}
       role="button"
       selected
       label={label}
       spokenLabel={`Remove filter: ${label}`}
-      leading={fuel && <FuelIcon fuel={fuel} size={22} />}
       trailingIcon="close"
       onPress={() => onChange(removal)}
     />

@@ -1,12 +1,13 @@
 import { useEffect, useRef, type ReactElement } from 'react';
 import { ScrollView, StyleSheet } from 'react-native';
 import { FUEL_PROFILES, FUELS, type Fuel } from '../../../../domain/model/fuels';
+import { listCriteria } from '../../../../domain/query/criteria';
 import { useDataset } from '../../../services/dataset/useDataset';
 import { useSession } from '../../../services/session';
 import { space } from '../../../theme';
 import { FuelIcon } from '../../shared/plant/FuelIcon';
 import { Chip } from '../../shared/ui/Chip';
-import { criteriaOf } from './criteria';
+import { useMapFilter } from '../useFiltered';
 import { CriterionChips } from './CriterionChips';
 
 /** The colours that fill most of the map come first, so that the bar also serves as its key. */
@@ -26,7 +27,7 @@ const OFFERED_FUELS = [
 
 /** What the filter asks for, each part removable, then the fuels that a tap would add. */
 export function FilterBar(): ReactElement {
-  const filter = useSession((session) => session.filter);
+  const filter = useMapFilter();
   const changeFilter = useSession((session) => session.changeFilter);
   const bar = useRef<ScrollView>(null);
   useEffect(() => bar.current?.scrollTo({ x: 0 }), [filter]);
@@ -38,7 +39,7 @@ export function FilterBar(): ReactElement {
       showsHorizontalScrollIndicator={false}
       contentContainerStyle={styles.chips}
     >
-      <CriterionChips criteria={criteriaOf(useDataset(), filter)} onChange={changeFilter} />
+      <CriterionChips criteria={listCriteria(useDataset(), filter)} onChange={changeFilter} />
       {OFFERED_FUELS.filter((fuel) => !filter.fuels.includes(fuel)).map((fuel) => (
         <Chip
           key={fuel}

@@ -1,16 +1,16 @@
 import type { ReactElement } from 'react';
 import { View } from 'react-native';
 import { Badge } from 'react-native-paper';
+import { listCriteria } from '../../../../domain/query/criteria';
 import { useDataset } from '../../../services/dataset/useDataset';
-import { useSession } from '../../../services/session';
 import { faces, makeStyles } from '../../../theme';
 import { FloatingButton } from '../Floating';
-import { criteriaOf } from './criteria';
+import { useMapFilter } from '../useFiltered';
 
 export function FilterButton({ onPress }: { onPress(): void }): ReactElement {
   const styles = useStyles();
-  const filter = useSession((session) => session.filter);
-  const count = criteriaOf(useDataset(), filter).length;
+  const filter = useMapFilter();
+  const count = listCriteria(useDataset(), filter).length;
   return (
     <View>
       <FloatingButton icon="tune-variant" label="Filters" onPress={onPress} />

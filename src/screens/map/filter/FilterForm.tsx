@@ -3,7 +3,8 @@ import type { ReactElement } from 'react';
 import { StyleSheet } from 'react-native';
 import { CONTINENTS } from '../../../../domain/model/continents';
 import { STATUS_PROFILES, STATUSES } from '../../../../domain/model/status';
-import type { Filter } from '../../../../domain/query/filter';
+import { listCriteria } from '../../../../domain/query/criteria';
+import type { Filter, FilterSpec } from '../../../../domain/query/filter';
 import { toggled } from '../../../../domain/util/toggled';
 import { useDataset } from '../../../services/dataset/useDataset';
 import { space } from '../../../theme';
@@ -12,7 +13,6 @@ import { Chip, Chips } from '../../shared/ui/Chip';
 import { Icon } from '../../shared/ui/Icon';
 import { Muted } from '../../shared/ui/Muted';
 import { Group } from '../Group';
-import { criteriaOf } from './criteria';
 import { CriterionChips } from './CriterionChips';
 import { RangeFields } from './RangeFields';
 import { CAPACITY_RULE, YEAR_RULE } from './rangeRules';
@@ -20,13 +20,13 @@ import { useKeyboardRoom } from './useKeyboardRoom';
 
 interface FilterFormProps {
   filter: Filter;
-  onChange(change: Partial<Filter>): void;
+  onChange(change: Partial<FilterSpec>): void;
   onPickCountries(): void;
 }
 
 export function FilterForm({ filter, onChange, onPickCountries }: FilterFormProps): ReactElement {
   const { continents, statuses } = filter;
-  const criteria = criteriaOf(useDataset(), filter);
+  const criteria = listCriteria(useDataset(), filter);
   const chipsOf = (group: keyof Filter): ReactElement => (
     <CriterionChips criteria={criteria.filter((one) => one.group === group)} onChange={onChange} />
   );

@@ -1,14 +1,14 @@
 import { useState, type ReactElement } from 'react';
 import { View } from 'react-native';
 import { formatCount } from '../../../../domain/format/format';
-import { DEFAULT_FILTER, type Filter } from '../../../../domain/query/filter';
+import { DEFAULT_FILTER_SPEC, type Filter, type FilterSpec } from '../../../../domain/query/filter';
 import { useDataset } from '../../../services/dataset/useDataset';
 import { useSession } from '../../../services/session';
 import { hairline, makeStyles, space } from '../../../theme';
 import { CountryPicker } from '../../shared/plant/CountryPicker';
 import { Button, IconButton } from '../../shared/ui/Button';
 import { PanelHeader } from '../PanelHeader';
-import { useSelection } from '../useFiltered';
+import { useMapFilter, useSelection } from '../useFiltered';
 import { FilterForm } from './FilterForm';
 import { SlidingSheet } from './SlidingSheet';
 
@@ -22,7 +22,7 @@ interface FilterSheetProps {
 /** Every choice takes effect at once, so the sheet can be left in any way without losing one. */
 export function FilterSheet({ open, onClose, onPlacesChange }: FilterSheetProps): ReactElement {
   const styles = useStyles();
-  const filter = useSession((session) => session.filter);
+  const filter = useMapFilter();
   const changeFilter = useSession((session) => session.changeFilter);
   const { countries } = useDataset();
   const count = useSelection().rows.length;
@@ -30,15 +30,15 @@ export function FilterSheet({ open, onClose, onPlacesChange }: FilterSheetProps)
   // A new form on each reset also drops text that never became part of the filter.
   const [resets, setResets] = useState(0);
 
-  function change(changes: Partial<Filter>): void {
+  function change(changes: Partial<FilterSpec>): void {
     changeFilter(changes);
-    const next = { ...filter, ...changes };
+    const next = { ...filter, ...changes, scope: filter.scope };
     const namesPlaces = next.continents.length + next.countryCodes.length > 0;
     if ((changes.continents || changes.countryCodes) && namesPlaces) onPlacesChange(next);
   }
 
   function reset(): void {
-    changeFilter(DEFAULT_FILTER);
+    changeFilter(DEFAULT_FILTER_SPEC);
     setResets(resets + 1);
   }
 

@@ -7,7 +7,7 @@ import { Note } from '../../shared/ui/Note';
 
 /** Warns where the filter names a country whose CO₂ total is in doubt. */
 export function ConflictNote(): ReactElement | null {
-  const countryCodes = useSession((session) => session.filter.countryCodes);
+  const countryCodes = useSession((session) => session.map.filter.countryCodes);
   const names = useDataset()
     .countries.filter(
       ({ code, conflictingCo2T }) => conflictingCo2T !== null && countryCodes.includes(code),

@@ -1,5 +1,5 @@
 import { useMemo, useState, type ReactElement } from 'react';
-import { DEFAULT_FILTER } from '../../../../domain/query/filter';
+import { DEFAULT_FILTER_SPEC } from '../../../../domain/query/filter';
 import { sortRows, type Sort } from '../../../../domain/query/sort';
 import { useCurrentYear } from '../../../services/clock';
 import { useSearchIndexing } from '../../../services/dataset/useSearchIndexing';
@@ -49,7 +49,7 @@ export function PlantTable({ onShowMap }: { onShowMap(): void }): ReactElement {
             icon="filter-off-outline"
             title="No plants match these filters"
             text="Remove one of them, or start again."
-            action={{ label: 'Reset filters', onPress: () => changeFilter(DEFAULT_FILTER) }}
+            action={{ label: 'Reset filters', onPress: () => changeFilter(DEFAULT_FILTER_SPEC) }}
           />
         }
       />

@@ -3,14 +3,13 @@ import { View } from 'react-native';
 import { Text } from 'react-native-paper';
 import { plantTable } from '../../../../domain/export/plantTable';
 import { formatCo2, formatNumber, formatPower } from '../../../../domain/format/format';
-import { useSession } from '../../../services/session';
+import { describeFilter } from '../../../../domain/query/criteria';
 import { column, hairline, makeStyles, space, useMaxFontScale } from '../../../theme';
 import { SaveToListSheet } from '../../shared/saved/SaveToListSheet';
 import { useCsvExport } from '../../shared/share/useCsvExport';
 import { Button } from '../../shared/ui/Button';
 import { Muted } from '../../shared/ui/Muted';
-import { titleOf } from '../filter/criteria';
-import { useFilteredTotals, useSelection } from '../useFiltered';
+import { useFilteredTotals, useMapFilter, useSelection } from '../useFiltered';
 
 interface TableFooterProps {
   /** In the table's order. */
@@ -23,8 +22,8 @@ export function TableFooter({ rows, onShowMap }: TableFooterProps): ReactElement
   const styles = useStyles();
   const maxFontScale = useMaxFontScale();
   const { dataset } = useSelection();
-  const filter = useSession((session) => session.filter);
-  const title = titleOf(dataset, filter);
+  const filter = useMapFilter();
+  const title = describeFilter(dataset, filter);
   const { exportCsv, isExporting } = useCsvExport();
   const [saving, setSaving] = useState(false);
   const { capacityMw, annualCo2T } = useFilteredTotals();

@@ -1,8 +1,9 @@
 import { useNavigation } from '@react-navigation/native';
 import type { StackNavigationProp } from '@react-navigation/stack';
 import { useMemo } from 'react';
-import type { Filter } from '../../../../domain/query/filter';
-import { useSession } from '../../../services/session';
+import type { FilterSpec } from '../../../../domain/query/filter';
+import { DEFAULT_MAP_STATE, useSession, type MapState } from '../../../services/session';
+import { getMapOrigin } from './mapOrigin';
 import type { Routes, TabRoutes } from './routes';
 
 type Navigation = StackNavigationProp<Routes>;
@@ -15,13 +16,14 @@ export interface GoTo {
   country(countryCode: string): void;
   owner(name: string): void;
   plantOnMap(plantId: string): void;
-  filterOnMap(filter: Partial<Filter>): void;
+  /** Shows the default filter plus `filter`. Pass `{ mode: 'table' }` to open a total's rows. */
+  filterOnMap(filter: Partial<FilterSpec>, options?: Partial<Omit<MapState, 'filter'>>): void;
 }
 
 export function useGoTo(): GoTo {
   const navigation = useNavigation<Navigation>();
   const showPlant = useSession((session) => session.showPlant);
-  const showOnly = useSession((session) => session.showOnly);
+  const openMap = useSession((session) => session.openMap);
 
   return useMemo(() => {
     const tab: GoTo['tab'] = (screen) => navigation.navigate('Tabs', { screen }, { pop: true });
@@ -35,10 +37,14 @@ export function useGoTo(): GoTo {
         showPlant(plantId);
         tab('Map');
       },
-      filterOnMap(filter) {
-        showOnly(filter);
+      filterOnMap(filter, options) {
+        const stack = navigation.getParent() ?? navigation;
+        openMap(
+          { ...DEFAULT_MAP_STATE, ...options, filter: { ...DEFAULT_MAP_STATE.filter, ...filter } },
+          getMapOrigin(stack.getState()),
+        );
         tab('Map');
       },
     };
-  }, [navigation, showOnly, showPlant]);
+  }, [navigation, openMap, showPlant]);
 }
