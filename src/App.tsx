@@ -3,13 +3,15 @@ import { StatusBar } from 'expo-status-bar';
 import type { ComponentProps, ReactElement } from 'react';
 import { useColorScheme } from 'react-native';
 import { GestureHandlerRootView } from 'react-native-gesture-handler';
-import { PaperProvider, Portal } from 'react-native-paper';
+import { KeyboardProvider } from 'react-native-keyboard-controller';
+import { PaperProvider } from 'react-native-paper';
 import { SafeAreaProvider } from 'react-native-safe-area-context';
 import { Navigator } from './screens/Navigator';
 import { DatasetGate } from './screens/setup/DatasetGate';
+import { DoubleTapGuard } from './screens/shared/navigation/DoubleTapGuard';
 import { ScreenBoundary } from './screens/shared/navigation/ScreenBoundary';
+import { SheetHost } from './screens/shared/navigation/SheetHost';
 import { ToastHost } from './screens/shared/navigation/Toast';
-import { AndroidKeyboardInset } from './screens/shared/ui/AndroidKeyboardInset';
 import { Icon } from './screens/shared/ui/Icon';
 import { ServicesContext, type Services } from './services/Services';
 import { fontAssets, themes, type IconName } from './theme';
@@ -26,22 +28,23 @@ export function App({ services }: { services: Services }): ReactElement {
     <ServicesContext value={services}>
       <GestureHandlerRootView style={{ flex: 1, backgroundColor: theme.colors.background }}>
         <SafeAreaProvider>
-          <PaperProvider theme={theme} settings={paperSettings}>
-            <StatusBar style="auto" />
-            {/* A host of their own keeps dialogs and sheets under the toasts. */}
-            <Portal.Host>
-              {(fontsLoaded || fontError !== null) && (
-                <AndroidKeyboardInset>
-                  <DatasetGate>
-                    <ScreenBoundary>
-                      <Navigator />
-                    </ScreenBoundary>
-                  </DatasetGate>
-                </AndroidKeyboardInset>
-              )}
-            </Portal.Host>
-            <ToastHost />
-          </PaperProvider>
+          <KeyboardProvider preload={false}>
+            <PaperProvider theme={theme} settings={paperSettings}>
+              <StatusBar style="auto" />
+              <DoubleTapGuard>
+                <SheetHost>
+                  {(fontsLoaded || fontError !== null) && (
+                    <DatasetGate>
+                      <ScreenBoundary>
+                        <Navigator />
+                      </ScreenBoundary>
+                    </DatasetGate>
+                  )}
+                </SheetHost>
+                <ToastHost />
+              </DoubleTapGuard>
+            </PaperProvider>
+          </KeyboardProvider>
         </SafeAreaProvider>
       </GestureHandlerRootView>
     </ServicesContext>

@@ -10,6 +10,7 @@ import { pickBrowserDocument } from './browserDocuments';
 import { createBrowserFiles } from './browserFiles';
 import { downloadSharing } from './downloadSharing';
 import { createIframeMap } from './IframeMapView';
+import './escapeAsBack';
 import './inertScreens';
 import './phoneFrame.css';
 

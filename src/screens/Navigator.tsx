@@ -1,6 +1,6 @@
-import { NavigationContainer } from '@react-navigation/native';
+import { NavigationContainer, useNavigationContainerRef } from '@react-navigation/native';
 import { createStackNavigator, type StackNavigationOptions } from '@react-navigation/stack';
-import type { ReactElement } from 'react';
+import { useRef, type ReactElement } from 'react';
 import { navigationThemeOf, useAppTheme } from '../theme';
 import { CalculatorScreen } from './calculator/CalculatorScreen';
 import { CompareScreen } from './compare/CompareScreen';
@@ -10,7 +10,9 @@ import { OwnerScreen } from './owner/OwnerScreen';
 import { PlantScreen } from './plant/PlantScreen';
 import { PlantListScreen } from './plantList/PlantListScreen';
 import { RetiringSoonScreen } from './retiringSoon/RetiringSoonScreen';
+import { useMarkTransition } from './shared/navigation/DoubleTapGuard';
 import { Header } from './shared/navigation/Header';
+import { ignoreRepeatedPush } from './shared/navigation/ignoreRepeatedPush';
 import type { Routes } from './shared/navigation/routes';
 import { renderInBoundary } from './shared/navigation/ScreenBoundary';
 import { SourcesScreen } from './sources/SourcesScreen';
@@ -34,12 +36,28 @@ const screenOptions: StackNavigationOptions = {
 };
 
 export function Navigator(): ReactElement {
+  const containerRef = useNavigationContainerRef<Routes>();
+  const routeKeyRef = useRef<string>(undefined);
+  const markTransition = useMarkTransition();
+
+  function handleStateChange(): void {
+    const routeKey = containerRef.getCurrentRoute()?.key;
+    if (routeKey !== routeKeyRef.current) markTransition();
+    routeKeyRef.current = routeKey;
+  }
+
   return (
     <NavigationContainer
       theme={navigationThemeOf(useAppTheme())}
       documentTitle={{ enabled: false }}
+      ref={containerRef}
+      onStateChange={handleStateChange}
     >
-      <Stack.Navigator screenLayout={renderInBoundary} screenOptions={screenOptions}>
+      <Stack.Navigator
+        UNSTABLE_router={ignoreRepeatedPush}
+        screenLayout={renderInBoundary}
+        screenOptions={screenOptions}
+      >
         <Stack.Screen name="Tabs" component={Tabs} options={{ headerShown: false }} />
         <Stack.Screen name="Plant" component={PlantScreen} options={{ title: 'Plant Profile' }} />
         <Stack.Screen name="Country" component={CountryScreen} />

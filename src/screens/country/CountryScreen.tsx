@@ -14,6 +14,7 @@ import { CaveatNote } from '../shared/rankings/Caveats';
 import { CoalPanel } from '../shared/rankings/CoalPanel';
 import { formatScore, ScoreParts } from '../shared/rankings/ScoreParts';
 import { TrendChart } from '../shared/rankings/TrendChart';
+import { BelowFold } from '../shared/ui/BelowFold';
 import { EmptyState } from '../shared/ui/EmptyState';
 import { Figures } from '../shared/ui/Figures';
 import { Note } from '../shared/ui/Note';
@@ -80,24 +81,26 @@ function CountryPage({ country }: { country: Country }): ReactElement {
           onPressFuel={(fuel) => goTo.filterOnMap({ countryCodes: [country.code], fuels: [fuel] })}
         />
       </Section>
-      <KeyFigures country={country} />
-      <GenerationChart country={country} />
-      <Section
-        title="Transition score"
-        caption={`${formatScore(transition.score)} of 100 · ${rank ? `rank ${rank} of ${ranking.length}` : `not ranked, under ${MIN_RANKED_MW} MW`}`}
-      >
-        <ScoreParts transition={transition} />
-      </Section>
-      <TrendChart
-        period="decade"
-        trend={countryTrendByDecade(dataset, country.index, currentYear)}
-      />
-      {coal && (
-        <Section title="Coal phase-out" caption="Counted unit by unit">
-          <CoalPanel coal={coal} />
+      <BelowFold>
+        <KeyFigures country={country} />
+        <GenerationChart country={country} />
+        <Section
+          title="Transition score"
+          caption={`${formatScore(transition.score)} of 100 · ${rank ? `rank ${rank} of ${ranking.length}` : `not ranked, under ${MIN_RANKED_MW} MW`}`}
+        >
+          <ScoreParts transition={transition} />
         </Section>
-      )}
-      <LargestPlants countryCode={country.code} />
+        <TrendChart
+          period="decade"
+          trend={countryTrendByDecade(dataset, country.index, currentYear)}
+        />
+        {coal && (
+          <Section title="Coal phase-out" caption="Counted unit by unit">
+            <CoalPanel coal={coal} />
+          </Section>
+        )}
+        <LargestPlants countryCode={country.code} />
+      </BelowFold>
     </Screen>
   );
 }

@@ -4,6 +4,7 @@ import type { ScreenProps } from '../shared/navigation/routes';
 import { useGoTo } from '../shared/navigation/useGoTo';
 import { MiniMap } from '../shared/plant/MiniMap';
 import { PLANT_GONE } from '../shared/saved/RemovableRows';
+import { BelowFold } from '../shared/ui/BelowFold';
 import { EmptyState } from '../shared/ui/EmptyState';
 import { Screen } from '../shared/ui/Screen';
 import { PlantActions } from './PlantActions';
@@ -34,12 +35,14 @@ export function PlantScreen({ route }: ScreenProps<'Plant'>): ReactElement {
       <PlantHeadline plant={plant} />
       <PlantActions plant={plant} />
       <MiniMap plant={plant} onPress={() => goTo.plantOnMap(plant.id)} />
-      <PlantFacts plant={plant} />
-      <PlantEmissions plant={plant} />
-      <PlantRetirement plant={plant} />
-      <PlantUnits plant={plant} />
-      <PlantSiblings plant={plant} />
-      <PlantSource plant={plant} />
+      <BelowFold>
+        <PlantFacts plant={plant} />
+        <PlantEmissions plant={plant} />
+        <PlantRetirement plant={plant} />
+        <PlantUnits plant={plant} />
+        <PlantSiblings plant={plant} />
+        <PlantSource plant={plant} />
+      </BelowFold>
     </Screen>
   );
 }

@@ -4,6 +4,7 @@ import { worldOf } from '../../../domain/rankings/world';
 import { useDataset } from '../../services/dataset/useDataset';
 import { useGoTo } from '../shared/navigation/useGoTo';
 import { CapacityByFuel } from '../shared/rankings/CapacityByFuel';
+import { BelowFold } from '../shared/ui/BelowFold';
 import { Card, RowsCard } from '../shared/ui/Card';
 import { Fact } from '../shared/ui/Fact';
 import { Figures } from '../shared/ui/Figures';
@@ -41,19 +42,21 @@ export function StatsScreen(): ReactElement {
           <Fact label="Continents" value={formatNumber(world.continents.length)} />
         </RowsCard>
       </Section>
-      <Section title="Capacity by fuel" caption="Tap a row to see its plants on the map">
-        <CapacityByFuel
-          mwByFuel={world.mwByFuel}
-          onPressFuel={(fuel) => goTo.filterOnMap({ fuels: [fuel] })}
-        />
-        <Muted>
-          Batteries and the smallest plants come from an older list, so many are missing.
-        </Muted>
-      </Section>
-      <Section title="Capacity by continent" caption="Split by fuel, in the colours above">
-        <CapacityByContinent world={world} />
-      </Section>
-      <DatasetCard />
+      <BelowFold>
+        <Section title="Capacity by fuel" caption="Tap a row to see its plants on the map">
+          <CapacityByFuel
+            mwByFuel={world.mwByFuel}
+            onPressFuel={(fuel) => goTo.filterOnMap({ fuels: [fuel] })}
+          />
+          <Muted>
+            Batteries and the smallest plants come from an older list, so many are missing.
+          </Muted>
+        </Section>
+        <Section title="Capacity by continent" caption="Split by fuel, in the colours above">
+          <CapacityByContinent world={world} />
+        </Section>
+        <DatasetCard />
+      </BelowFold>
     </Screen>
   );
 }

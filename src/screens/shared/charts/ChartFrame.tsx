@@ -1,9 +1,9 @@
 import { useState, type ComponentType, type ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { Gesture, GestureDetector } from 'react-native-gesture-handler';
-import { Text } from 'react-native-paper';
 import Svg from 'react-native-svg';
 import { space, tabular } from '../../../theme';
+import { Text } from '../ui/Text';
 import { Axes } from './Axes';
 import { Legend } from './Legend';
 import { layOutPlot, PLOT_HEIGHT, type Plot, type Spacing } from './plot';

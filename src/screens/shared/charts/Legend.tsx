@@ -1,8 +1,8 @@
 import type { ReactElement } from 'react';
 import { StyleSheet, useWindowDimensions, View } from 'react-native';
-import { Text } from 'react-native-paper';
 import { space, tabular } from '../../../theme';
 import { Muted } from '../ui/Muted';
+import { Text } from '../ui/Text';
 
 const MIN_COLUMN_WIDTH = 150;
 

@@ -2,12 +2,12 @@ import { arc, pie } from 'd3-shape';
 import { useState, type ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { Gesture, GestureDetector } from 'react-native-gesture-handler';
-import { Text } from 'react-native-paper';
 import Svg, { Path } from 'react-native-svg';
 import { formatPct } from '../../../../domain/format/format';
 import { sharePct, sumOf } from '../../../../domain/util/sum';
 import { useAppTheme } from '../../../theme';
 import { Muted } from '../ui/Muted';
+import { Text } from '../ui/Text';
 
 const RADIUS = 96;
 const HOLE_RADIUS = 68;

@@ -1,73 +1,105 @@
+import type BottomSheet from '@gorhom/bottom-sheet';
 import { NavigationContext } from '@react-navigation/native';
-import { useContext, type ReactElement, type ReactNode } from 'react';
-import { KeyboardAvoidingView, View } from 'react-native';
-import { Modal, Portal, Text } from 'react-native-paper';
-import { useSafeAreaInsets } from 'react-native-safe-area-context';
-import { column, makeStyles, radius, space } from '../../../theme';
-import { IconButton } from '../ui/Button';
+import {
+  useContext,
+  useEffect,
+  useEffectEvent,
+  useLayoutEffect,
+  useRef,
+  useState,
+  type ReactElement,
+  type ReactNode,
+} from 'react';
+import { BackHandler, Keyboard } from 'react-native';
+import { Portal } from 'react-native-paper';
+import { useSharedValue } from 'react-native-reanimated';
+import { useAnnouncement } from '../ui/useAnnouncement';
+import { useMarkTransition } from './DoubleTapGuard';
 import { ScreenBoundary } from './ScreenBoundary';
-import { useClearToastOnMount } from './Toast';
+import { CLOSED_INDEX, SheetPanel } from './SheetPanel';
+import { useSheetToastPlacement } from './Toast';
+
+const CLOSE_ANIMATION = { duration: 160 };
 
 interface SheetProps {
   title: string;
   /** Fills the screen, as a list needs. Otherwise the sheet is as high as its content. */
   tall?: boolean;
+  /** A control beside the Close button. */
+  action?: ReactNode;
   onClose(): void;
   children: ReactNode;
 }
 
-/** A modal panel that stays above the keyboard. Render it to open it. Android's back button closes it. */
-export function Sheet({ title, tall = false, onClose, children }: SheetProps): ReactElement {
-  const styles = useStyles();
-  const { bottom } = useSafeAreaInsets();
-  // A portal renders outside the screen, but its rows still lead on from there.
+/**
+ * A modal panel that stays above the keyboard. Render it to open it. It calls `onClose` for its
+ * Close button, its backdrop, a drag on its header, Android's Back, and navigation to another screen.
+ */
+export function Sheet({
+  title,
+  tall = false,
+  action,
+  onClose,
+  children,
+}: SheetProps): ReactElement {
+  // A portal renders outside the screen, but its rows still navigate from there.
   const navigation = useContext(NavigationContext);
-  useClearToastOnMount();
+  const markTransition = useMarkTransition();
+  const sheetRef = useRef<BottomSheet>(null);
+  const animatedIndex = useSharedValue(CLOSED_INDEX);
+  const [closeCount, setCloseCount] = useState(0);
+  useSheetToastPlacement();
+  useAnnouncement(title);
+
+  function dismissSheet(): void {
+    // The library reports no close for a sheet that is already off the screen.
+    if (animatedIndex.get() === CLOSED_INDEX) onClose();
+    else sheetRef.current?.forceClose(CLOSE_ANIMATION);
+  }
+
+  function handleClosed(): void {
+    onClose();
+    setCloseCount(closeCount + 1);
+  }
+
+  // A parent can decline to close, such as to ask about typed text. The sheet then slides back.
+  useEffect(() => {
+    if (closeCount > 0) sheetRef.current?.expand();
+  }, [closeCount]);
+
+  useLayoutEffect(() => {
+    Keyboard.dismiss();
+    markTransition();
+    return markTransition;
+  }, [markTransition]);
+
+  const handleBackPress = useEffectEvent(dismissSheet);
+  useEffect(() => {
+    const subscription = BackHandler.addEventListener('hardwareBackPress', () => {
+      handleBackPress();
+      return true;
+    });
+    return () => subscription.remove();
+  }, []);
+
+  const handleBlur = useEffectEvent(onClose);
+  useEffect(() => navigation?.addListener('blur', () => handleBlur()), [navigation]);
+
   return (
     <Portal>
       <NavigationContext value={navigation}>
-        <KeyboardAvoidingView behavior="padding" style={styles.fill}>
-          <View style={styles.fill}>
-            <Modal
-              visible
-              onDismiss={onClose}
-              overlayAccessibilityLabel="Dismiss"
-              style={styles.wrapper}
-              contentContainerStyle={[styles.sheet, tall && styles.fill, { paddingBottom: bottom }]}
-            >
-              <View role="dialog" aria-label={title} style={tall ? styles.fill : styles.shrink}>
-                <View style={styles.head}>
-                  <Text variant="titleLarge" role="heading" aria-level={2} style={styles.fill}>
-                    {title}
-                  </Text>
-                  <IconButton icon="close" label="Close" onPress={() => onClose()} />
-                </View>
-                <ScreenBoundary>{children}</ScreenBoundary>
-              </View>
-            </Modal>
-          </View>
-        </KeyboardAvoidingView>
+        <SheetPanel
+          sheetRef={sheetRef}
+          animatedIndex={animatedIndex}
+          title={title}
+          tall={tall}
+          action={action}
+          onDismiss={dismissSheet}
+          onClosed={handleClosed}
+        >
+          <ScreenBoundary>{children}</ScreenBoundary>
+        </SheetPanel>
       </NavigationContext>
     </Portal>
   );
 }
-
-const useStyles = makeStyles(({ colors }) => ({
-  fill: { flex: 1 },
-  shrink: { flexShrink: 1 },
-  wrapper: { justifyContent: 'flex-end', marginBottom: 0, paddingTop: space.xl },
-  sheet: {
-    ...column,
-    flexShrink: 1,
-    borderTopLeftRadius: radius.lg,
-    borderTopRightRadius: radius.lg,
-    backgroundColor: colors.surface,
-  },
-  head: {
-    flexDirection: 'row',
-    alignItems: 'center',
-    paddingLeft: space.lg,
-    paddingRight: space.xs,
-    paddingVertical: space.sm,
-  },
-}));

@@ -1,6 +1,5 @@
 import type { ReactElement, ReactNode } from 'react';
 import { View } from 'react-native';
-import { Text } from 'react-native-paper';
 import {
   hairline,
   makeStyles,
@@ -12,6 +11,7 @@ import {
 } from '../../../theme';
 import { Icon } from './Icon';
 import { Tappable } from './Tappable';
+import { Text } from './Text';
 
 interface ActionTileProps {
   icon: IconName;

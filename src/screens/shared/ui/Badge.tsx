@@ -1,7 +1,7 @@
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { Text } from 'react-native-paper';
 import { radius, space } from '../../../theme';
+import { Text } from './Text';
 import { useTone, type Tone } from './tone';
 
 export function Badge({ label, tone = 'neutral' }: { label: string; tone?: Tone }): ReactElement {

@@ -1,6 +1,5 @@
 import { Children, Fragment, type ReactElement } from 'react';
 import { View, type ViewProps } from 'react-native';
-import { Divider } from 'react-native-paper';
 import { hairline, makeStyles, radius, space } from '../../../theme';
 
 /** A flat, padded surface. */
@@ -16,7 +15,7 @@ export function RowsCard({ style, children, ...props }: ViewProps): ReactElement
     <View {...props} style={[styles.card, style]}>
       {(Children.toArray(children) as ReactElement[]).map((row, index) => (
         <Fragment key={row.key}>
-          {index > 0 && <Divider />}
+          {index > 0 && <View style={styles.divider} />}
           {row}
         </Fragment>
       ))}
@@ -32,5 +31,6 @@ const useStyles = makeStyles(({ colors }) => ({
     borderWidth: hairline,
     overflow: 'hidden',
   },
+  divider: { height: hairline, backgroundColor: colors.outlineVariant },
   padded: { gap: space.md, padding: space.lg },
 }));

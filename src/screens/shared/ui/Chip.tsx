@@ -1,6 +1,5 @@
 import type { ReactElement, ReactNode } from 'react';
 import { Pressable, View } from 'react-native';
-import { Text } from 'react-native-paper';
 import {
   makeStyles,
   radius,
@@ -10,6 +9,7 @@ import {
   type IconName,
 } from '../../../theme';
 import { Icon } from './Icon';
+import { Text } from './Text';
 
 interface ChipProps {
   label: string;
@@ -40,7 +40,11 @@ export function Chip(props: ChipProps): ReactElement {
       {({ pressed }) => (
         <View style={[styles.pill, selected && styles.selected, pressed && styles.pressed]}>
           {leading}
-          <Text variant="labelLarge" numberOfLines={1} style={[styles.label, { color }]}>
+          <Text
+            variant="labelLarge"
+            numberOfLines={1}
+            style={[styles.label, selected && styles.selectedLabel]}
+          >
             {label}
           </Text>
           {trailingIcon && <Icon name={trailingIcon} size={18} color={color} />}
@@ -71,4 +75,5 @@ const useStyles = makeStyles(({ colors }) => ({
   selected: { backgroundColor: colors.primaryContainer, borderColor: colors.primary },
   pressed: { backgroundColor: colors.surfaceVariant },
   label: { flexShrink: 1, paddingHorizontal: 6 },
+  selectedLabel: { color: colors.onPrimaryContainer },
 }));

@@ -1,10 +1,10 @@
 import type { ReactElement } from 'react';
 import { View } from 'react-native';
-import { Text } from 'react-native-paper';
 import { makeStyles, radius, space, useAppTheme, type IconName } from '../../../theme';
 import { Button } from './Button';
 import { Icon } from './Icon';
 import { Muted } from './Muted';
+import { Text } from './Text';
 
 interface EmptyStateProps {
   icon: IconName;

@@ -1,10 +1,10 @@
 import type { ReactElement } from 'react';
 import { View } from 'react-native';
-import { Text } from 'react-native-paper';
 import { makeStyles, space, TOUCH_TARGET } from '../../../theme';
 import { LinkText } from './LinkText';
 import { Muted } from './Muted';
 import { Tappable } from './Tappable';
+import { Text } from './Text';
 
 interface FactProps {
   label: string;

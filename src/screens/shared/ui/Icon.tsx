@@ -1,5 +1,5 @@
 import MaterialCommunityIcons from '@expo/vector-icons/MaterialCommunityIcons';
-import type { ReactElement } from 'react';
+import { memo, type ReactElement } from 'react';
 import { useAppTheme, type IconName } from '../../../theme';
 
 interface IconProps {
@@ -9,7 +9,7 @@ interface IconProps {
 }
 
 /** Screen readers skip it, so the text or control beside it must carry the meaning. */
-export function Icon({ name, size = 20, color }: IconProps): ReactElement {
+export const Icon = memo(function Icon({ name, size = 20, color }: IconProps): ReactElement {
   const { colors } = useAppTheme();
   return (
     <MaterialCommunityIcons
@@ -19,4 +19,4 @@ export function Icon({ name, size = 20, color }: IconProps): ReactElement {
       color={color ?? colors.onSurfaceVariant}
     />
   );
-}
+});

@@ -1,9 +1,9 @@
 import type { ReactElement, ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { Text } from 'react-native-paper';
 import { listRow, space, tabular, useIsLargeText } from '../../../theme';
 import { Muted } from './Muted';
 import { Tappable } from './Tappable';
+import { Text } from './Text';
 
 export interface ListRowProps {
   title: string;
@@ -24,53 +24,58 @@ export interface ListRowProps {
 export function ListRow(props: ListRowProps): ReactElement {
   const { title, subtitle, value, valueCaption, rank, leading, trailing, children } = props;
   const isLargeText = useIsLargeText();
-  const textAlign = isLargeText ? 'left' : 'right';
-  return (
-    <View style={styles.row}>
-      <Tappable
-        style={[styles.main, trailing ? styles.beforeControl : null]}
-        onPress={props.onPress}
-        testID={props.testID}
-      >
-        {rank !== undefined && (
-          <Muted variant="labelMedium" style={styles.rank}>
-            {rank}
-          </Muted>
-        )}
-        {leading}
-        <View style={styles.body}>
-          <View style={!isLargeText && styles.line}>
-            <View style={!isLargeText && styles.titles}>
-              <Text variant="titleSmall" numberOfLines={2}>
-                {title}
-              </Text>
-              {subtitle ? <Muted numberOfLines={isLargeText ? 4 : 2}>{subtitle}</Muted> : null}
-            </View>
-            {value !== undefined && (
-              <View style={isLargeText ? styles.valuesBelow : styles.values}>
-                <Text variant="titleSmall" style={[tabular, { textAlign }]}>
-                  {value}
-                </Text>
-                {valueCaption ? <Muted style={{ textAlign }}>{valueCaption}</Muted> : null}
-              </View>
-            )}
+  const valueAlignment = !isLargeText && styles.alignRight;
+  const row = (
+    <Tappable
+      style={[styles.main, trailing ? styles.beforeControl : null]}
+      onPress={props.onPress}
+      testID={props.testID}
+    >
+      {rank !== undefined && (
+        <Muted variant="labelMedium" style={styles.rank}>
+          {rank}
+        </Muted>
+      )}
+      {leading}
+      <View style={styles.body}>
+        <View style={!isLargeText && styles.line}>
+          <View style={!isLargeText && styles.titles}>
+            <Text variant="titleSmall" numberOfLines={2}>
+              {title}
+            </Text>
+            {subtitle ? <Muted numberOfLines={isLargeText ? 4 : 2}>{subtitle}</Muted> : null}
           </View>
-          {children}
+          {value !== undefined && (
+            <View style={isLargeText ? styles.valuesBelow : styles.values}>
+              <Text variant="titleSmall" style={[tabular, valueAlignment]}>
+                {value}
+              </Text>
+              {valueCaption ? <Muted style={valueAlignment}>{valueCaption}</Muted> : null}
+            </View>
+          )}
         </View>
-      </Tappable>
+        {children}
+      </View>
+    </Tappable>
+  );
+  if (!trailing) return row;
+  return (
+    <View style={styles.withControl}>
+      {row}
       {trailing}
     </View>
   );
 }
 
 const styles = StyleSheet.create({
-  row: { flexDirection: 'row', alignItems: 'center' },
-  main: { ...listRow, flex: 1 },
-  beforeControl: { paddingRight: 0 },
+  withControl: { flexDirection: 'row', alignItems: 'center' },
+  main: { ...listRow },
+  beforeControl: { flex: 1, paddingRight: 0 },
   rank: { ...tabular, minWidth: 18, textAlign: 'right' },
   body: { flex: 1, gap: space.sm },
   line: { flexDirection: 'row', gap: space.md },
   titles: { flex: 1 },
+  alignRight: { textAlign: 'right' },
   values: { maxWidth: '45%' },
   valuesBelow: {
     flexDirection: 'row',

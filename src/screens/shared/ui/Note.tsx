@@ -1,9 +1,10 @@
-import type { ReactElement, ReactNode } from 'react';
+import { Children, type ReactElement, type ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { Text } from 'react-native-paper';
 import { radius, space } from '../../../theme';
 import { Icon } from './Icon';
+import { Text } from './Text';
 import { useTone, type Tone } from './tone';
+import { useAnnouncement } from './useAnnouncement';
 
 /** A sentence that the reader must not miss beside a figure. */
 export function Note({
@@ -14,6 +15,7 @@ export function Note({
   children: ReactNode;
 }): ReactElement {
   const { color, backgroundColor, icon } = useTone(tone);
+  useAnnouncement(tone === 'error' ? joinText(children) : null);
   return (
     <View style={[styles.note, { backgroundColor }]} role={tone === 'error' ? 'alert' : undefined}>
       <Icon name={icon} size={18} color={color} />
@@ -22,6 +24,12 @@ export function Note({
       </Text>
     </View>
   );
+}
+
+function joinText(children: ReactNode): string {
+  return Children.toArray(children)
+    .filter((child) => typeof child !== 'object')
+    .join('');
 }
 
 const styles = StyleSheet.create({

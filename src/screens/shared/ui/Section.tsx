@@ -1,8 +1,8 @@
 import type { ReactElement, ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { Text } from 'react-native-paper';
 import { space } from '../../../theme';
 import { Muted } from './Muted';
+import { Text } from './Text';
 
 interface SectionProps {
   title: string;

@@ -1,7 +1,9 @@
 import type { ReactElement } from 'react';
-import { Pressable, View } from 'react-native';
-import { Text } from 'react-native-paper';
+import { Pressable, View, type ViewStyle } from 'react-native';
 import { makeStyles, radius, space, TOUCH_TARGET } from '../../../theme';
+import { Text } from './Text';
+
+const MAX_OPTIONS_PER_ROW = 4;
 
 interface SegmentsProps<Value> {
   /** What is being chosen, for screen readers. */
@@ -11,7 +13,7 @@ interface SegmentsProps<Value> {
   onChange(value: Value): void;
 }
 
-/** A choice of one among a few. Labels wrap where Paper's segmented buttons would cut them off. */
+/** A choice of one among up to eight. Options wrap where Paper's segmented buttons would cut them off. */
 export function Segments<Value>({
   label,
   options,
@@ -19,6 +21,7 @@ export function Segments<Value>({
   onChange,
 }: SegmentsProps<Value>): ReactElement {
   const styles = useStyles();
+  const wrapStyle = getWrapStyle(options.length);
   return (
     <View role="radiogroup" aria-label={label} style={styles.track}>
       {options.map((option) => {
@@ -30,6 +33,7 @@ export function Segments<Value>({
             aria-checked={checked}
             style={({ pressed }) => [
               styles.segment,
+              wrapStyle,
               checked && styles.checked,
               pressed && styles.pressed,
             ]}
@@ -43,6 +47,13 @@ export function Segments<Value>({
       })}
     </View>
   );
+}
+
+/** Makes options too wide for more than half of them to share a row, so that none wraps alone. */
+function getWrapStyle(optionCount: number): ViewStyle | null {
+  if (optionCount <= MAX_OPTIONS_PER_ROW) return null;
+  const optionsPerRow = Math.ceil(optionCount / 2);
+  return { minWidth: `${101 / (optionsPerRow + 1)}%` };
 }
 
 const useStyles = makeStyles(({ colors }) => ({

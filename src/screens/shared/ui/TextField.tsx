@@ -1,8 +1,9 @@
 import { useState, type ReactElement, type ReactNode } from 'react';
 import { TextInput, View, type TextInputProps } from 'react-native';
-import { Text } from 'react-native-paper';
 import { faces, makeStyles, radius, space, TOUCH_TARGET, useAppTheme } from '../../../theme';
 import { Muted } from './Muted';
+import { Text } from './Text';
+import { useAnnouncement } from './useAnnouncement';
 
 interface TextFieldProps extends Omit<TextInputProps, 'style'> {
   label: string;
@@ -23,6 +24,7 @@ export function TextField({
   const styles = useStyles();
   const { colors } = useAppTheme();
   const [focused, setFocused] = useState(false);
+  useAnnouncement(error && `${label}: ${error}`);
   return (
     <View style={styles.field}>
       <Text variant="labelLarge">{label}</Text>
@@ -30,6 +32,7 @@ export function TextField({
         <TextInput
           aria-label={label}
           aria-invalid={Boolean(error)}
+          accessibilityHint={error ?? help}
           placeholderTextColor={colors.onSurfaceVariant}
           cursorColor={colors.primary}
           {...props}
@@ -46,7 +49,7 @@ export function TextField({
         {trailing}
       </View>
       {error ? (
-        <Text variant="bodySmall" role="alert" aria-live="polite" style={styles.error}>
+        <Text variant="bodySmall" role="alert" style={styles.error}>
           {error}
         </Text>
       ) : (
