@@ -12,6 +12,7 @@ import { DoubleTapGuard } from './screens/shared/navigation/DoubleTapGuard';
 import { ScreenBoundary } from './screens/shared/navigation/ScreenBoundary';
 import { SheetHost } from './screens/shared/navigation/SheetHost';
 import { ToastHost } from './screens/shared/navigation/Toast';
+import { ExportProgressSheet } from './screens/shared/share/ExportProgressSheet';
 import { Icon } from './screens/shared/ui/Icon';
 import { ServicesContext, type Services } from './services/Services';
 import { fontAssets, themes, type IconName } from './theme';
@@ -38,6 +39,7 @@ export function App({ services }: { services: Services }): ReactElement {
                       <ScreenBoundary>
                         <Navigator />
                       </ScreenBoundary>
+                      <ExportProgressSheet />
                     </DatasetGate>
                   )}
                 </SheetHost>

@@ -7,12 +7,21 @@ export const downloadSharing: Sharing = {
     download(await captureRef(view, { format: 'png', result: 'data-uri' }), fileName);
   },
 
-  shareCsv: downloadText,
-  shareText: downloadText,
+  shareText: (text, fileName) => downloadParts([text], fileName),
+
+  createCsvFile(fileName) {
+    // The browser keeps a blob's bytes outside the page's heap.
+    const parts: Blob[] = [];
+    return {
+      append: (text) => parts.push(new Blob([text])),
+      share: () => downloadParts(parts, fileName),
+      discard: () => parts.splice(0),
+    };
+  },
 };
 
-async function downloadText(text: string, fileName: string): Promise<void> {
-  const url = URL.createObjectURL(new Blob([text]));
+async function downloadParts(parts: BlobPart[], fileName: string): Promise<void> {
+  const url = URL.createObjectURL(new Blob(parts));
   download(url, fileName);
   URL.revokeObjectURL(url);
 }

@@ -1,19 +1,23 @@
 import * as fc from 'fast-check';
-import { aPlant, datasetOf, IN } from '../../test/fixtures/plants';
+import { CITED_SOURCES, REPORTED_FACTORS } from '../../test/fixtures/citedSources';
+import { aPlant, createPlantWithUnits, datasetOf, IN } from '../../test/fixtures/plants';
 import { readCsv } from '../../test/readCsv';
+import { createCreditColumns } from '../export/creditColumns';
 import { csvChunks } from '../export/csv';
 import { fileNameFor } from '../export/fileName';
 import { plantTable, type ExtraColumns } from '../export/plantTable';
 import { RANK_COLUMN, tableOf, type Cell, type Table } from '../export/table';
 import { defaultFactors } from '../model/factors';
 import type { Plant } from '../model/plant';
+import { DEFAULT_FILTER, type Filter } from '../query/filter';
+import { selectPlants } from '../query/selection';
 
 const serializeTable = (table: Table) => [...csvChunks(table)].join('');
 const serializeRanking = (cells: Cell[]) =>
   serializeTable(tableOf(cells, { ...RANK_COLUMN, cell: (cell) => cell }));
 
 function exportPlants(plants: Plant[], extra?: ExtraColumns) {
-  const dataset = datasetOf(plants);
+  const dataset = datasetOf(plants, { sources: CITED_SOURCES });
   const rows = plants.map(({ id }) => dataset.rowOf(id)!);
   return readCsv(serializeTable(plantTable(dataset, rows, extra)));
 }
@@ -94,15 +98,93 @@ describe('a plant’s row', () => {
     });
   });
 
-  test('keeps the order it was given, between the extra columns', () => {
+  test('keeps the order it was given', () => {
     const plants = ['C', 'A', 'B'].map((name) => aPlant({ name }));
-    const rows = exportPlants(plants, {
-      before: RANK_COLUMN,
-      after: { again: ({ name }) => name },
-    });
-    const ends = rows.map(Object.values).map((cells) => cells[0] + cells.at(-1));
-    expect(ends).toEqual(['1C', '2A', '3B']);
+    const rows = exportPlants(plants, { before: RANK_COLUMN });
+    expect(rows.map(({ rank, name }) => rank + name)).toEqual(['1C', '2A', '3B']);
   });
+
+  test('starts with the columns of the first release, in their order', () => {
+    const [row] = exportPlants([aPlant()], { before: RANK_COLUMN, after: { role: () => null } });
+    expect(Object.keys(row).slice(0, 28).join()).toBe(
+      'rank,id,name,countryCode,countryName,continent,lat,lon,capacityMw,fuel,technology,owner,' +
+        'parent,commissionYear,status,retiredYear,capacityFactor,emissionFactor,annualCo2T,' +
+        'likelyLowCo2T,likelyHighCo2T,capacityFactorBasis,emissionFactorBasis,secondCountryCode,' +
+        'secondCountryMw,source,licence,role',
+    );
+  });
+
+  test('names the basis, year and source of reported CO₂, and the dataset version', () => {
+    expect(exportPlants([aPlant({ factors: REPORTED_FACTORS })])[0]).toMatchObject({
+      co2Basis: 'reported',
+      co2Year: '2023',
+      co2Source: 'EPA, eGRID2023, June 2025 (Public domain)',
+      datasetVersion: expect.stringMatching(/^[0-9a-f]{12}$/),
+    });
+  });
+
+  test('does not call a share of a site’s figure reported', () => {
+    const plant = aPlant({ factors: { ...REPORTED_FACTORS, isCo2Split: true } });
+    expect(exportPlants([plant])[0]).toMatchObject({
+      co2Basis: 'estimated',
+      co2Adjustment: 'split',
+    });
+  });
+});
+
+describe('constructionMw and plannedMw', () => {
+  const UNITS = [
+    { capacityMw: 600, startYear: 2015, technologies: ['Lignite'] },
+    { capacityMw: 300, startYear: 2028, status: 'construction' as const },
+    { capacityMw: 100, startYear: 2032, status: 'planned' as const },
+  ];
+
+  function exportSelection(plant: Plant, filter: Partial<Filter>) {
+    const { dataset, rows } = selectPlants(datasetOf([plant]), { ...DEFAULT_FILTER, ...filter });
+    return readCsv(serializeTable(plantTable(dataset, rows)))[0];
+  }
+
+  test.each<Partial<Filter>>([
+    {},
+    { statuses: ['construction'] },
+    { technologies: ['Lignite'] },
+    { year: 2030 },
+  ])('are those that the source lists under the filter %j', (filter) => {
+    expect(exportSelection(createPlantWithUnits(UNITS), filter)).toMatchObject({
+      constructionMw: '300',
+      plannedMw: '100',
+    });
+  });
+
+  test('count a plant of one unit that a future year shows as operating', () => {
+    const plant = aPlant({ status: 'construction', commissionYear: 2028 });
+    expect(exportSelection(plant, { year: 2030 })).toMatchObject({
+      status: 'operating',
+      constructionMw: '1000',
+    });
+  });
+
+  test('count one side of a binational plant under a country filter', () => {
+    const plant = createPlantWithUnits(UNITS, {
+      sharedWith: { countryCode: 'POL', capacityMw: 300 },
+    });
+    expect(exportSelection(plant, { countryCodes: ['POL'] })).toMatchObject({
+      constructionMw: '150',
+      plannedMw: '50',
+    });
+  });
+});
+
+test('credit columns carry each release, each licence and the dataset version', () => {
+  const dataset = { ...datasetOf([aPlant()]), version: 'abc123' };
+  const table = tableOf([1], createCreditColumns(dataset, CITED_SOURCES.slice(1)));
+  expect(readCsv(serializeTable(table))).toEqual([
+    {
+      source: 'Ember, Yearly Data, January 2026; EPA, eGRID2023, June 2025',
+      licence: 'CC BY 4.0; Public domain',
+      datasetVersion: 'abc123',
+    },
+  ]);
 });
 
 describe('a file name', () => {

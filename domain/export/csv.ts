@@ -5,7 +5,7 @@ import type { Cell, Table } from './table';
 export const BYTE_ORDER_MARK = '\uFEFF';
 
 /** Few enough that a phone can write them between two taps. */
-const ROWS_PER_CHUNK = 500;
+export const ROWS_PER_CHUNK = 500;
 
 const NEWLINE = '\r\n';
 
@@ -17,19 +17,12 @@ const DIALECT: UnparseConfig = {
   quotes: (cell: Cell) => typeof cell === 'string' && /[;\t]/.test(cell),
 };
 
-/** The table as RFC 4180 text, in pieces, so that the caller can stream them or pause between them. */
-export function* csvChunks(table: Table): Generator<string> {
-  let rows: Cell[][] = [table.header];
-  for (let index = 0; index < table.rowCount; index++) {
-    if (rows.length === ROWS_PER_CHUNK) {
-      yield linesOf(rows);
-      rows = [];
-    }
-    rows.push(table.cellsAt(index));
+/** The table as RFC 4180 text, `ROWS_PER_CHUNK` rows at a time. The first chunk has the header too. */
+export function* csvChunks({ header, rowCount, cellsAt }: Table): Generator<string> {
+  for (let start = 0; start === 0 || start < rowCount; start += ROWS_PER_CHUNK) {
+    const rows: Cell[][] = start === 0 ? [header] : [];
+    const end = Math.min(start + ROWS_PER_CHUNK, rowCount);
+    for (let index = start; index < end; index++) rows.push(cellsAt(index));
+    yield unparse(rows, DIALECT) + NEWLINE;
   }
-  yield linesOf(rows);
-}
-
-function linesOf(rows: Cell[][]): string {
-  return unparse(rows, DIALECT) + NEWLINE;
 }

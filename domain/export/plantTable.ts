@@ -1,9 +1,12 @@
+import { findSources, formatSources } from '../citation/basis';
+import { getCo2SourceIds, getStatedCo2Basis } from '../citation/plantBasis';
 import { citationOf, sourceOf, type Dataset } from '../dataset/dataset';
 import { currentAnnualCo2T, likelyAnnualCo2T } from '../emissions/emissions';
 import { formatTechnologies } from '../format/plantWords';
-import { CAPACITY_FACTOR_BASES, EMISSION_FACTOR_BASES } from '../model/factors';
+import { CAPACITY_FACTOR_BASES, EMISSION_FACTOR_BASES, type Factors } from '../model/factors';
 import { ownerOf, type Plant } from '../model/plant';
-import { lazyTableOf, rounded, type ExportColumns, type Table } from './table';
+import { computeListedMw } from './listedMw';
+import { lazyTableOf, rounded, type Cell, type ExportColumns, type Table } from './table';
 
 /** Columns that one kind of export adds on either side of those that every plant export has. */
 export interface ExtraColumns {
@@ -17,6 +20,13 @@ export function plantTable(
   rows: readonly number[],
   { before, after }: ExtraColumns = {},
 ): Table {
+  const co2Sources = dataset.provenances.map(
+    (provenance) => formatSources(findSources(dataset, getCo2SourceIds(provenance))) || null,
+  );
+  // A projection can drop a plant's `co2SourceId`, but its factors still derive from that source.
+  const getCo2Source = (row: number): Cell =>
+    co2Sources[dataset.factors.provenance[dataset.plants.factors[row]]];
+
   return lazyTableOf(rows.length, (index) => dataset.plantAt(rows[index]), {
     ...before,
     id: (plant) => plant.id,
@@ -46,5 +56,27 @@ export function plantTable(
     source: (plant) => citationOf(sourceOf(dataset, plant)),
     licence: (plant) => sourceOf(dataset, plant).licence,
     ...after,
+    // New columns go here, so that each earlier one keeps its position in every export.
+    region: (plant) => plant.region?.name ?? null,
+    constructionMw: (_, index) => computeListedMw(dataset, rows[index], 'construction'),
+    plannedMw: (_, index) => computeListedMw(dataset, rows[index], 'planned'),
+    storageMwh: (plant) => plant.storageMwh,
+    locationAccuracy: (plant) => getLocationAccuracy(dataset, plant),
+    co2Basis: ({ factors }) => getStatedCo2Basis(factors),
+    co2Year: ({ factors }) => factors.co2Year,
+    co2Adjustment: ({ factors }) => formatCo2Adjustment(factors),
+    co2Source: (_, index) => getCo2Source(rows[index]),
+    datasetVersion: () => dataset.version,
   });
+}
+
+/** Null for a format 1 dataset, which does not record it. */
+function getLocationAccuracy({ storedFormat }: Dataset, plant: Plant): Cell {
+  if (storedFormat === 1) return null;
+  return plant.isLocationApproximate ? 'approximate' : 'exact';
+}
+
+function formatCo2Adjustment({ isCo2Split, isCo2Scaled }: Factors): Cell {
+  if (isCo2Split) return isCo2Scaled ? 'split and scaled' : 'split';
+  return isCo2Scaled ? 'scaled' : null;
 }

@@ -1,6 +1,7 @@
 import type { Dataset } from '../dataset/dataset';
+import { createCreditColumns } from '../export/creditColumns';
 import { plantTable } from '../export/plantTable';
-import { RANK_COLUMN, rounded, tableOf, type ExportColumns, type Table } from '../export/table';
+import { RANK_COLUMN, rounded, tableOf, type Table } from '../export/table';
 import { allCaveatsOf } from './caveats';
 import { COAL_HORIZON_YEARS, coalPhaseOutOf } from './coal';
 import type { Country } from './countries';
@@ -14,14 +15,6 @@ const RETIREMENT_BASES: Record<RetirementQuery['basis'], string> = {
   estimated: 'Estimated: commission year plus the typical life of the fuel',
   announced: 'Announced, as the source lists it',
 };
-
-function provenance(dataset: Dataset, basis: string): ExportColumns<unknown> {
-  const publishers = [...new Set(dataset.sources.map(({ publisher }) => publisher))];
-  return {
-    basis: () => basis,
-    source: () => `${publishers.join('; ')} (dataset of ${dataset.publishedDate})`,
-  };
-}
 
 export function countryRankingTable(
   dataset: Dataset,
@@ -47,7 +40,8 @@ export function countryRankingTable(
       allCaveatsOf(country)
         .map(({ text }) => text)
         .join(' '),
-    ...provenance(dataset, `Listed operating plants, scored for ${currentYear}; CO2 is estimated`),
+    basis: () => `Listed operating plants, scored for ${currentYear}; CO2 is estimated`,
+    ...createCreditColumns(dataset),
   });
 }
 
@@ -63,10 +57,9 @@ export function coalTable(dataset: Dataset, currentYear: number): Table {
     mothballedMw: ({ fleet }) => rounded(fleet.mothballedMw, 2),
     phaseOutYear: ({ country }) => country.coalPhaseOutYear,
     lastClosedYear: ({ exitYear }) => exitYear,
-    ...provenance(
-      dataset,
+    basis: () =>
       `Coal units, up to ${currentYear + COAL_HORIZON_YEARS}; retiringMw is estimated from age`,
-    ),
+    ...createCreditColumns(dataset),
   });
 }
 

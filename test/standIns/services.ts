@@ -5,6 +5,7 @@ import type { Services } from '../../src/services/Services';
 import { contentOf } from '../fixtures/plants';
 import { ListMapView } from './ListMapView';
 import { memoryFiles, memoryRecords } from './memoryStores';
+import { createMockSharing } from './mockSharing';
 import { StandInApi } from './StandInApi';
 
 export const TEST_NOW = '2027-06-15T12:00:00Z';
@@ -17,11 +18,7 @@ export function standInServices(plants: Plant[], content: Partial<DatasetContent
     api: new StandInApi(files, contentOf(plants, content)),
     files,
     records: memoryRecords(),
-    sharing: {
-      shareImage: jest.fn().mockResolvedValue(undefined),
-      shareCsv: jest.fn().mockResolvedValue(undefined),
-      shareText: jest.fn().mockResolvedValue(undefined),
-    },
+    sharing: createMockSharing(),
     MapView: ListMapView,
     logger: createLogger(memoryFiles(), now),
     pickDocument: jest.fn().mockResolvedValue(null),

@@ -52,13 +52,17 @@ describe.each([
     });
   });
 
-  test('delivers CSV text as UTF-8, with its byte order mark', async () => {
-    const csvText = '\uFEFFname\r\nBełchatów 三峡\r\n';
+  async function shareCsv(...chunks: string[]) {
+    const file = sharing.createCsvFile('plants.csv');
+    chunks.forEach((chunk) => file.append(chunk));
+    await file.share();
+  }
 
-    await sharing.shareCsv(csvText, 'plants.csv');
+  test('delivers CSV chunks as one UTF-8 file, with its byte order mark', async () => {
+    await shareCsv('\uFEFF', 'name\r\n', 'Bełchatów 三峡\r\n');
 
     expect(sharedFiles[0].name).toBe('plants.csv');
-    expect(await sharedFiles[0].bytes).toEqual(Buffer.from(csvText));
+    expect(await sharedFiles[0].bytes).toEqual(Buffer.from('\uFEFFname\r\nBełchatów 三峡\r\n'));
   });
 
   test('delivers the captured PNG unchanged', async () => {
@@ -69,8 +73,8 @@ describe.each([
   });
 
   test('delivers new content when a file name is reused', async () => {
-    await sharing.shareCsv('a longer first export', 'plants.csv');
-    await sharing.shareCsv('second', 'plants.csv');
+    await shareCsv('a longer first export');
+    await shareCsv('second');
 
     expect(String(await sharedFiles[1].bytes)).toBe('second');
   });

@@ -9,17 +9,7 @@ const TEXT_TYPES = {
   txt: { mimeType: 'text/plain', UTI: 'public.plain-text' },
 };
 
-async function shareText(
-  text: string,
-  fileName: string,
-  type: keyof typeof TEXT_TYPES,
-): Promise<void> {
-  const file = new File(Paths.cache, fileName);
-  file.write(text);
-  await shareAsync(file.uri, TEXT_TYPES[type]);
-}
-
-/** Files stay in the cache folder, since the receiving app may read them after the sheet closes. */
+/** Files stay in the cache directory, since the receiving app may read them after the sheet closes. */
 export const phoneSharing: Sharing = {
   async shareImage(view, fileName) {
     const file = new File(Paths.cache, fileName);
@@ -27,6 +17,28 @@ export const phoneSharing: Sharing = {
     await shareAsync(file.uri, { mimeType: 'image/png', UTI: 'public.png' });
   },
 
-  shareCsv: (text, fileName) => shareText(text, fileName, 'csv'),
-  shareText,
+  async shareText(text, fileName, type) {
+    const file = new File(Paths.cache, fileName);
+    file.write(text);
+    await shareAsync(file.uri, TEXT_TYPES[type]);
+  },
+
+  createCsvFile(fileName) {
+    const file = new File(Paths.cache, fileName);
+    file.create({ overwrite: true });
+    // On iOS, `file.write` with `append` raises an Objective-C exception if the disk is full.
+    const handle = file.open();
+    const encoder = new TextEncoder();
+    return {
+      append: (text) => handle.writeBytes(encoder.encode(text)),
+      async share() {
+        handle.close();
+        await shareAsync(file.uri, TEXT_TYPES.csv);
+      },
+      discard() {
+        handle.close();
+        file.delete();
+      },
+    };
+  },
 };

@@ -2,14 +2,23 @@ import type { ReactElement } from 'react';
 import { View } from 'react-native';
 import { makeStyles, radius } from '../../../theme';
 
-export function DownloadProgress({ fraction }: { fraction: number }): ReactElement {
+interface DownloadProgressProps {
+  fraction: number;
+  /** What a screen reader calls the bar. */
+  label?: string;
+}
+
+export function DownloadProgress({
+  fraction,
+  label = 'Downloading plant data',
+}: DownloadProgressProps): ReactElement {
   const styles = useStyles();
   const pct = Math.floor(fraction * 100);
   return (
     <View
       accessible
       role="progressbar"
-      aria-label="Downloading plant data"
+      aria-label={label}
       aria-valuemin={0}
       aria-valuemax={100}
       aria-valuenow={pct}
