@@ -2,6 +2,8 @@ import type { Dataset } from '../dataset/dataset';
 import { annualCo2T } from '../emissions/emissions';
 import { formatPct } from '../format/format';
 import type { Co2Basis } from '../model/factors';
+import { DEFAULT_FILTER, type Filter } from '../query/filter';
+import { selectRows } from '../query/selection';
 import { oncePer } from '../util/memo';
 import { sharePct, sumOf } from '../util/sum';
 import { findSources, type Basis } from './basis';
@@ -55,6 +57,12 @@ export const describeTotalCo2 = memoizeBySelection((dataset, rows) => {
     sources: findSources(dataset, [...co2SourceIds, ...getPlantSourceIds(dataset, rows)]),
   };
 });
+
+/** The sources that list the plants which `filter` selects. By default, all operating plants. */
+export function findPlantSources(dataset: Dataset, filter: Partial<Filter> = {}): Basis['sources'] {
+  return describeTotalCapacity(dataset, selectRows(dataset, { ...DEFAULT_FILTER, ...filter }))
+    .sources;
+}
 
 function getPlantSourceIds({ plants, kinds, sources }: Dataset, rows: readonly number[]): string[] {
   const { kind } = plants;

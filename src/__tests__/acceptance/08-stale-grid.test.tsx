@@ -11,7 +11,7 @@ test('check 8: in airplane mode after one fetch, the last chart shows with its t
   services.api.failure = 'unreachable';
   await openLiveGrid(services, 'Germany');
 
-  expect(screen.getByRole('slider', { name: /over 24 hours/ })).toHaveAccessibilityValue({
+  expect(screen.getByRole('adjustable', { name: /over 24 hours/ })).toHaveAccessibilityValue({
     text: '15 Jun, 13:00–14:00: Coal 3,000 MW, Wind 7,000 MW',
   });
   expect(screen.getByTestId('grid-headline')).toHaveTextContent(/15 Jun, 13:00–14:00Berlin time/);

@@ -1,4 +1,5 @@
 import { useLayoutEffect, type ReactElement } from 'react';
+import { findPlantSources } from '../../../domain/citation/totalBasis';
 import { formatPct, power } from '../../../domain/format/format';
 import { scoreCaveatsOf } from '../../../domain/rankings/caveats';
 import { coalPhaseOutOf } from '../../../domain/rankings/coal';
@@ -14,6 +15,7 @@ import { CaveatNote } from '../shared/rankings/Caveats';
 import { CoalPanel } from '../shared/rankings/CoalPanel';
 import { formatScore, ScoreParts } from '../shared/rankings/ScoreParts';
 import { TrendChart } from '../shared/rankings/TrendChart';
+import { ChartSection } from '../shared/share/ChartSection';
 import { BelowFold } from '../shared/ui/BelowFold';
 import { EmptyState } from '../shared/ui/EmptyState';
 import { Figures } from '../shared/ui/Figures';
@@ -75,12 +77,18 @@ function CountryPage({ country }: { country: Country }): ReactElement {
       />
       <CaveatNote caveats={scoreCaveatsOf(country)} />
       <CountryLinks country={country} />
-      <Section title="Capacity by fuel" caption="Listed plants in operation">
+      <ChartSection
+        title="Capacity by fuel"
+        caption="Listed plants in operation"
+        subject={country.name}
+        getSources={() => findPlantSources(dataset, { countryCodes: [country.code] })}
+        hasOwnCard
+      >
         <CapacityByFuel
           mwByFuel={country.mwByFuel}
           onPressFuel={(fuel) => goTo.filterOnMap({ countryCodes: [country.code], fuels: [fuel] })}
         />
-      </Section>
+      </ChartSection>
       <BelowFold>
         <KeyFigures country={country} />
         <GenerationChart country={country} />
@@ -92,6 +100,7 @@ function CountryPage({ country }: { country: Country }): ReactElement {
         </Section>
         <TrendChart
           period="decade"
+          country={country}
           trend={countryTrendByDecade(dataset, country.index, currentYear)}
         />
         {coal && (

@@ -1,4 +1,5 @@
 import type { ReactElement } from 'react';
+import { findSources, NATIONAL_STATISTICS_SOURCE_ID } from '../../../domain/citation/basis';
 import {
   GENERATION_FUELS,
   type CountryFacts,
@@ -7,11 +8,11 @@ import {
 import { formatNumber } from '../../../domain/format/format';
 import type { Fuel } from '../../../domain/model/fuels';
 import { yearsBetween } from '../../../domain/rankings/trend';
+import { useDataset } from '../../services/dataset/useDataset';
 import { useAppTheme } from '../../theme';
 import { AreaChart } from '../shared/charts/AreaChart';
 import { yearStep } from '../shared/charts/scales';
-import { Card } from '../shared/ui/Card';
-import { Section } from '../shared/ui/Section';
+import { ChartSection } from '../shared/share/ChartSection';
 
 const GROUPS: Record<GenerationFuel, [label: string, colouredAs: Fuel]> = {
   coal: ['Coal', 'coal'],
@@ -31,6 +32,7 @@ const formatTwh = (twh: number): string =>
 /** Nothing for a country that Ember has no generation for. */
 export function GenerationChart({ country }: { country: CountryFacts }): ReactElement | null {
   const { colors } = useAppTheme();
+  const dataset = useDataset();
   if (!country.national) return null;
   const { years: knownYears, generationTwh } = country.national;
   const groups = GENERATION_FUELS.filter((group) => generationTwh[group]?.some(Boolean));
@@ -43,16 +45,19 @@ export function GenerationChart({ country }: { country: CountryFacts }): ReactEl
     return { key: group, label, color: colors.fuel[fuel], values };
   });
   return (
-    <Section title="Generation by fuel" caption="Whole country, rooftop solar included (Ember)">
-      <Card>
-        <AreaChart
-          label={`Generation by fuel since ${years[0]}`}
-          steps={years.map((year) => yearStep(year))}
-          series={series}
-          unit="TWh"
-          format={formatTwh}
-        />
-      </Card>
-    </Section>
+    <ChartSection
+      title="Generation by fuel"
+      caption="Whole country, rooftop solar included (Ember)"
+      subject={country.name}
+      getSources={() => findSources(dataset, [NATIONAL_STATISTICS_SOURCE_ID])}
+    >
+      <AreaChart
+        label={`Generation by fuel since ${years[0]}`}
+        steps={years.map((year) => yearStep(year))}
+        series={series}
+        unit="TWh"
+        format={formatTwh}
+      />
+    </ChartSection>
   );
 }

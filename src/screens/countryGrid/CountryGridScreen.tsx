@@ -46,7 +46,7 @@ function Sections({ snapshot, live }: SectionsProps): ReactElement {
   return (
     <>
       <Headline snapshot={snapshot} live={live} clock={clock} />
-      <DayChart day={day} clock={clock} />
+      <DayChart snapshot={snapshot} day={day} clock={clock} />
       <CleanestHour day={day} clock={clock} />
       <OutputByFuel snapshot={snapshot} clock={clock} />
       <GridSource snapshot={snapshot} clock={clock} />

@@ -1,14 +1,15 @@
 import { memo } from 'react';
+import type { CitedSource } from '../../../domain/citation/basis';
 import { formatCount, formatMw } from '../../../domain/format/format';
 import type { GridDay } from '../../../domain/grid/day';
 import { GRID_FUEL_PROFILES, type GridFuel } from '../../../domain/grid/fuels';
 import type { WallClock } from '../../../domain/grid/wallClock';
+import type { GridSnapshot } from '../../../domain/grid/wire';
 import { useAppTheme } from '../../theme';
 import { gridFuelColor } from '../../theme/gridColors';
 import { AreaChart } from '../shared/charts/AreaChart';
-import { Card } from '../shared/ui/Card';
+import { ChartSection } from '../shared/share/ChartSection';
 import { Muted } from '../shared/ui/Muted';
-import { Section } from '../shared/ui/Section';
 
 /** A layer's swings bend all those above it, so steady fuels lie lowest and the weather's on top. */
 const LAYERS: Partial<Record<GridFuel, number>> = {
@@ -21,7 +22,18 @@ const LAYERS: Partial<Record<GridFuel, number>> = {
   solar: 2,
 };
 
-export const DayChart = memo(function DayChart({ day, clock }: { day: GridDay; clock: WallClock }) {
+interface DayChartProps {
+  snapshot: GridSnapshot;
+  day: GridDay;
+  clock: WallClock;
+}
+
+function describeFeed({ source, credit, fetchedAt }: GridSnapshot, clock: WallClock): CitedSource {
+  const release = `fetched ${clock.dateAndTime(Date.parse(fetchedAt))}`;
+  return { publisher: source, title: 'Generation by fuel', release, licence: credit };
+}
+
+export const DayChart = memo(function DayChart({ snapshot, day, clock }: DayChartProps) {
   const { scheme } = useAppTheme();
   const gapCount = day.hours.filter(({ figures }) => !figures).length;
   const steps = day.hours.map(({ startMs }) => {
@@ -38,19 +50,23 @@ export const DayChart = memo(function DayChart({ day, clock }: { day: GridDay; c
     }));
 
   return (
-    <Section title="24-hour mix" caption={`Hourly means, in ${clock.name}`}>
-      <Card>
-        <AreaChart
-          label="Generation by fuel over 24 hours"
-          steps={steps}
-          series={series}
-          unit="MW"
-          format={formatMw}
-        />
-        {gapCount > 0 && (
-          <Muted>No complete data for {formatCount(gapCount, 'hour')}, left blank.</Muted>
-        )}
-      </Card>
-    </Section>
+    <ChartSection
+      title="24-hour mix"
+      caption={`Hourly means, in ${clock.name}`}
+      subject={snapshot.countryName}
+      footnote={snapshot.caveat ?? undefined}
+      getSources={() => [describeFeed(snapshot, clock)]}
+    >
+      <AreaChart
+        label="Generation by fuel over 24 hours"
+        steps={steps}
+        series={series}
+        unit="MW"
+        format={formatMw}
+      />
+      {gapCount > 0 && (
+        <Muted>No complete data for {formatCount(gapCount, 'hour')}, left blank.</Muted>
+      )}
+    </ChartSection>
   );
 });

@@ -1,5 +1,8 @@
 import type { ReactElement } from 'react';
+import { describeTotalCo2 } from '../../../domain/citation/totalBasis';
 import { formatCo2, formatPct, formatPower } from '../../../domain/format/format';
+import { DEFAULT_FILTER } from '../../../domain/query/filter';
+import { selectRows } from '../../../domain/query/selection';
 import { co2CaveatsOf } from '../../../domain/rankings/caveats';
 import { formatCo2PerKwh, MIN_RANKED_MW, type Country } from '../../../domain/rankings/countries';
 import { cleanestCountries, mostPollutingCountries } from '../../../domain/rankings/leaderboards';
@@ -12,6 +15,7 @@ import { CaveatBadges } from '../shared/rankings/Caveats';
 import { ListHeading } from '../shared/rankings/ListIntro';
 import { NoCountryRanked } from '../shared/rankings/NoCountryRanked';
 import { HeaderExport } from '../shared/share/HeaderExport';
+import type { Ranking } from '../shared/share/ShareRankingButton';
 import { ProportionBar } from '../shared/ui/Bars';
 import { ListRow } from '../shared/ui/ListRow';
 import { ListScreen } from '../shared/ui/Screen';
@@ -21,7 +25,7 @@ const CUT = `Countries under ${MIN_RANKED_MW} MW are left out.`;
 const BOARDS = {
   polluting: {
     title: 'Most polluting countries',
-    caption: `Estimated CO₂ from listed power plants. ${CUT}`,
+    caption: `Estimated CO₂ a year from listed power plants. ${CUT}`,
     countriesOf: mostPollutingCountries,
     measure: (country: Country) => country.annualCo2T,
     describe: (country: Country) => ({
@@ -51,11 +55,22 @@ export function CountryBoard({ board }: { board: keyof typeof BOARDS }): ReactEl
   const countries = countriesOf(dataset);
   const highest = Math.max(...countries.map(measure));
 
+  const getRanking = (): Ranking => ({
+    caption,
+    sources: describeTotalCo2(dataset, selectRows(dataset, DEFAULT_FILTER)).sources,
+    rows: countries.map((country) => ({
+      title: country.name,
+      value: describe(country).value,
+      amount: measure(country),
+    })),
+  });
+
   return (
     <>
       <HeaderExport
         title={title}
         table={() => countryRankingTable(dataset, currentYear, countries)}
+        getRanking={getRanking}
         disabled={countries.length === 0}
       />
       <ListScreen

@@ -1,8 +1,10 @@
 import { useMemo, type ReactElement } from 'react';
+import { describeTotalCapacity } from '../../../domain/citation/totalBasis';
 import { yearsInService } from '../../../domain/emissions/emissions';
 import { plantTable } from '../../../domain/export/plantTable';
 import { RANK_COLUMN } from '../../../domain/export/table';
 import { formatCount, formatMw } from '../../../domain/format/format';
+import { fuelAndPlaceOf } from '../../../domain/format/plantWords';
 import { getShortName } from '../../../domain/format/shortName';
 import type { Plant } from '../../../domain/model/plant';
 import { largestRows, oldestRows } from '../../../domain/rankings/leaderboards';
@@ -12,6 +14,7 @@ import { useAppTheme } from '../../theme';
 import { PlantRow } from '../shared/plant/PlantRow';
 import { ListHeading } from '../shared/rankings/ListIntro';
 import { HeaderExport } from '../shared/share/HeaderExport';
+import type { Ranking } from '../shared/share/ShareRankingButton';
 import { ProportionBar } from '../shared/ui/Bars';
 import { EmptyState } from '../shared/ui/EmptyState';
 import { ListScreen } from '../shared/ui/Screen';
@@ -44,11 +47,27 @@ export function PlantBoard({ board }: { board: keyof typeof BOARDS }): ReactElem
   const rows = rowsOf(dataset);
   const plants = useMemo(() => rows.map((row) => dataset.plantAt(row)), [dataset, rows]);
 
+  const getRanking = (): Ranking => ({
+    caption,
+    sources: describeTotalCapacity(dataset, rows).sources,
+    rows: plants.map((plant) => {
+      const amount = measure(plant, currentYear);
+      return {
+        title: getShortName(plant),
+        subtitle: fuelAndPlaceOf(dataset, plant),
+        value: describe(plant, amount).value,
+        amount,
+        color: colors.fuel[plant.fuel],
+      };
+    }),
+  });
+
   return (
     <>
       <HeaderExport
         title={title}
         table={() => plantTable(dataset, rows, { before: RANK_COLUMN })}
+        getRanking={getRanking}
         disabled={rows.length === 0}
       />
       <ListScreen

@@ -1,4 +1,5 @@
 import { useMemo, type ReactElement } from 'react';
+import { describeTotalCapacity } from '../../../domain/citation/totalBasis';
 import { formatCo2, formatCount, formatPower } from '../../../domain/format/format';
 import { createCompanyFilter, type Portfolio } from '../../../domain/owners/portfolio';
 import { namesakesOf } from '../../../domain/search/namesakes';
@@ -6,6 +7,7 @@ import { useDataset } from '../../services/dataset/useDataset';
 import { useGoTo } from '../shared/navigation/useGoTo';
 import { FuelMixBar } from '../shared/plant/FuelMixBar';
 import { CapacityByFuel } from '../shared/rankings/CapacityByFuel';
+import { ChartSection } from '../shared/share/ChartSection';
 import { RowsCard } from '../shared/ui/Card';
 import { Chip, Chips } from '../shared/ui/Chip';
 import { ListRow } from '../shared/ui/ListRow';
@@ -22,14 +24,25 @@ export function OwnerOverview({ portfolio }: { portfolio: Portfolio }): ReactEle
     <>
       {whole.operatingCount > 0 && (
         <>
-          <Section title="Fuel mix" caption="Operating capacity of whole plants">
+          <ChartSection
+            title="Fuel mix"
+            caption="Operating capacity of whole plants"
+            subject={name}
+            getSources={() =>
+              describeTotalCapacity(
+                dataset,
+                portfolio.holdings.map(({ row }) => row),
+              ).sources
+            }
+            hasOwnCard
+          >
             <CapacityByFuel
               mwByFuel={whole.mwByFuel}
               onPressFuel={(fuel) =>
                 goTo.filterOnMap({ ...createCompanyFilter(portfolio), fuels: [fuel] })
               }
             />
-          </Section>
+          </ChartSection>
           <Section title="Countries" caption="Whole plants, with their estimated CO₂">
             <RowsCard>
               {countries.map(({ country, totals }) => (

@@ -1,4 +1,5 @@
 import { useState, type ReactElement } from 'react';
+import { findPlantSources } from '../../../domain/citation/totalBasis';
 import { COAL_HORIZON_YEARS, coalPhaseOutOf } from '../../../domain/rankings/coal';
 import { coalTable } from '../../../domain/rankings/tables';
 import { toggled } from '../../../domain/util/toggled';
@@ -10,6 +11,7 @@ import { useGoTo } from '../shared/navigation/useGoTo';
 import { CoalPanel } from '../shared/rankings/CoalPanel';
 import { ListHeading, ListIntro } from '../shared/rankings/ListIntro';
 import { HeaderExport } from '../shared/share/HeaderExport';
+import type { Ranking } from '../shared/share/ShareRankingButton';
 import { ProportionBar } from '../shared/ui/Bars';
 import { Chip, Chips } from '../shared/ui/Chip';
 import { ListScreen } from '../shared/ui/Screen';
@@ -26,6 +28,17 @@ export function CoalPhaseOut(): ReactElement {
   const withCoal = countries.filter(({ fleet }) => fleet.operatingMw + fleet.mothballedMw > 0);
   const format = powerFormatFor(world.operatingMw);
   const exits = countries.filter(({ exitYear }) => exitYear !== null);
+
+  const getRanking = (): Ranking => ({
+    caption: 'Operating coal capacity',
+    sources: findPlantSources(dataset, { fuels: ['coal'] }),
+    rows: withCoal.map(({ country, fleet }) => ({
+      title: country.name,
+      value: format(fleet.operatingMw),
+      amount: fleet.operatingMw,
+      color: colors.fuel.coal,
+    })),
+  });
 
   const header = (
     <>
@@ -59,6 +72,7 @@ export function CoalPhaseOut(): ReactElement {
       <HeaderExport
         title="Coal phase-out"
         table={() => coalTable(dataset, currentYear)}
+        getRanking={getRanking}
         disabled={countries.length === 0}
       />
       <ListScreen

@@ -1,4 +1,5 @@
 import { useState, type ReactElement } from 'react';
+import { findPlantSources } from '../../../domain/citation/totalBasis';
 import { formatPct, formatPower } from '../../../domain/format/format';
 import { scoreCaveatsOf } from '../../../domain/rankings/caveats';
 import { MIN_RANKED_MW } from '../../../domain/rankings/countries';
@@ -12,6 +13,7 @@ import { CaveatBadges } from '../shared/rankings/Caveats';
 import { ListHeading } from '../shared/rankings/ListIntro';
 import { formatScore, ScoreBar, ScoreParts } from '../shared/rankings/ScoreParts';
 import { HeaderExport } from '../shared/share/HeaderExport';
+import type { Ranking } from '../shared/share/ShareRankingButton';
 import { EmptyState } from '../shared/ui/EmptyState';
 import { ListScreen } from '../shared/ui/Screen';
 import { SearchField } from '../shared/ui/SearchField';
@@ -26,11 +28,22 @@ export function ScoreRanking(): ReactElement {
   const ranking = transitionRanking(dataset, currentYear);
   const matches = new Set(matchCountries(ranking, query));
 
+  const getRanking = (): Ranking => ({
+    caption: 'Score out of 100, from shares of capacity',
+    sources: findPlantSources(dataset),
+    rows: ranking.map(({ name, index }) => ({
+      title: name,
+      value: formatScore(transitions[index].score),
+      amount: transitions[index].score,
+    })),
+  });
+
   return (
     <>
       <HeaderExport
         title="Transition ranking"
         table={() => countryRankingTable(dataset, currentYear, ranking)}
+        getRanking={getRanking}
         disabled={ranking.length === 0}
       />
       <ListScreen

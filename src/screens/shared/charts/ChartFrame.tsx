@@ -1,83 +1,97 @@
-import { useState, type ComponentType, type ReactElement } from 'react';
+import { memo, useMemo, useState, type ComponentType, type ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { Gesture, GestureDetector } from 'react-native-gesture-handler';
 import Svg from 'react-native-svg';
 import { space, tabular } from '../../../theme';
 import { Text } from '../ui/Text';
+import { OutlookRange, ReferenceLine } from './Annotations';
 import { Axes } from './Axes';
+import { describeChart, describeStep, formatStep, formatTotal } from './chartText';
+import { Cursor } from './Cursor';
 import { Legend } from './Legend';
-import { layOutPlot, PLOT_HEIGHT, type Plot, type Spacing } from './plot';
-import { describeChart, describeStep, totalAt, type ChartProps } from './series';
+import type { MarksProps } from './marks';
+import { layOutPlot, PLOT_HEIGHT, type PlotKind } from './plot';
+import { computeTotal, type ChartProps } from './series';
 
 /** How far a finger moves before it is taken to be scrubbing the chart or scrolling the page. */
 const DRAG_SLOP: [number, number] = [-8, 8];
 
-export interface MarksProps {
+interface ChartFrameProps extends PlotKind {
   chart: ChartProps;
-  plot: Plot;
-  selectedStep: number;
-}
-
-interface ChartFrameProps {
-  chart: ChartProps;
-  spacing: Spacing;
   Marks: ComponentType<MarksProps>;
 }
 
 /**
- * What stacked charts share: axes, and a legend that reads out one step. A tap or a sideways drag
+ * What charts over steps share: axes, and a legend that reads out one step. A tap or a sideways drag
  * picks the step, and a screen reader moves through the steps as it would a slider.
  */
-export function ChartFrame({ chart, spacing, Marks }: ChartFrameProps): ReactElement | null {
+export function ChartFrame(props: ChartFrameProps): ReactElement | null {
+  const { chart, spacing, isStacked, Marks } = props;
+  const { steps, series, format, onSelect } = chart;
   const [width, setWidth] = useState(0);
   // Kept by label, so that it stays on its hour or year when the steps shift.
   const [touchedLabel, setTouchedLabel] = useState<string | null>(null);
-  const { steps, series, format } = chart;
+  const plot = useMemo(
+    () => layOutPlot(chart, { spacing, isStacked }, width),
+    [chart, spacing, isStacked, width],
+  );
+  const description = useMemo(() => describeChart(chart, isStacked), [chart, isStacked]);
   if (steps.length === 0) return null;
 
-  const clamp = (step: number): number => Math.max(0, Math.min(steps.length - 1, step));
-  const totals = steps.map((_, step) => totalAt(series, step));
+  const clampStep = (index: number): number => Math.max(0, Math.min(steps.length - 1, index));
+  const findStep = (x: number): number => clampStep(Math.round(plot.x.invert(x)));
   const touchedStep = steps.findIndex(({ label }) => label === touchedLabel);
-  const lastKnownStep = totals.map((total) => total !== null).lastIndexOf(true);
-  const step = touchedStep >= 0 ? touchedStep : clamp(chart.initialStep ?? lastKnownStep);
-  const total = totals[step];
+  const step = touchedStep >= 0 ? touchedStep : clampStep(getInitialStep(chart));
 
-  const plot = layOutPlot(chart, spacing, width);
-  const select = (next: number): void => setTouchedLabel(steps[clamp(next)].label);
-  const selectAt = ({ x }: { x: number }): void => select(Math.round(plot.x.invert(x)));
+  function selectStep(index: number): void {
+    setTouchedLabel(steps[index].label);
+    onSelect?.(index);
+  }
+
   const gesture = Gesture.Race(
-    Gesture.Pan().runOnJS(true).activeOffsetX(DRAG_SLOP).failOffsetY(DRAG_SLOP).onUpdate(selectAt),
-    Gesture.Tap().runOnJS(true).maxDistance(DRAG_SLOP[1]).onStart(selectAt),
+    Gesture.Pan()
+      .runOnJS(true)
+      .activeOffsetX(DRAG_SLOP)
+      .failOffsetY(DRAG_SLOP)
+      .onUpdate(({ x }) => setTouchedLabel(steps[findStep(x)].label))
+      .onEnd(({ x }, isCompleted) => isCompleted && selectStep(findStep(x))),
+    Gesture.Tap()
+      .runOnJS(true)
+      .maxDistance(DRAG_SLOP[1])
+      .onStart(({ x }) => selectStep(findStep(x))),
   );
 
   return (
     <View style={styles.chart} onLayout={({ nativeEvent }) => setWidth(nativeEvent.layout.width)}>
       <View accessible testID="chart-readout" style={styles.readout}>
-        <Text variant="labelLarge">{steps[step].label}</Text>
-        <Text variant="labelLarge" style={tabular}>
-          {total === null ? 'No data' : format(total)}
-        </Text>
+        <Text variant="labelLarge">{formatStep(chart, step)}</Text>
+        {isStacked && (
+          <Text variant="labelLarge" style={tabular}>
+            {formatTotal(chart, step)}
+          </Text>
+        )}
       </View>
       <GestureDetector gesture={gesture} touchAction="pan-y">
         <View
           accessible
-          role="slider"
+          // iOS sets the adjustable trait only for this prop, and `role` would override it.
+          accessibilityRole="adjustable"
           tabIndex={0}
-          aria-label={describeChart(chart)}
+          aria-label={description}
           aria-valuemin={0}
           aria-valuemax={steps.length - 1}
           aria-valuenow={step}
           aria-valuetext={describeStep(chart, step)}
           accessibilityActions={[{ name: 'increment' }, { name: 'decrement' }]}
           onAccessibilityAction={({ nativeEvent }) =>
-            select(step + (nativeEvent.actionName === 'increment' ? 1 : -1))
+            selectStep(clampStep(step + (nativeEvent.actionName === 'increment' ? 1 : -1)))
           }
           style={styles.plot}
         >
           {width > 0 && (
             <Svg aria-hidden width={width} height={PLOT_HEIGHT}>
-              <Axes plot={plot} unit={chart.unit} />
-              <Marks chart={chart} plot={plot} selectedStep={step} />
+              <Drawing chart={chart} plot={plot} Marks={Marks} />
+              <Cursor chart={chart} plot={plot} step={step} />
             </Svg>
           )}
         </View>
@@ -91,6 +105,28 @@ export function ChartFrame({ chart, spacing, Marks }: ChartFrameProps): ReactEle
       />
     </View>
   );
+}
+
+/** Everything that stays the same while a finger moves the cursor. */
+const Drawing = memo(function Drawing({
+  Marks,
+  ...props
+}: MarksProps & Pick<ChartFrameProps, 'Marks'>) {
+  return (
+    <>
+      <Axes plot={props.plot} unit={props.chart.unit} />
+      <Marks {...props} />
+      <OutlookRange {...props} />
+      <ReferenceLine {...props} />
+    </>
+  );
+});
+
+function getInitialStep({ steps, series, initialStep }: ChartProps): number {
+  if (initialStep !== undefined) return initialStep;
+  let step = steps.length - 1;
+  while (step > 0 && computeTotal(series, step) === null) step--;
+  return step;
 }
 
 const styles = StyleSheet.create({

@@ -3,11 +3,12 @@ import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import { space, tabular } from '../../../theme';
 import { Muted } from '../ui/Muted';
 import { Text } from '../ui/Text';
+import type { Series } from './series';
 
 const MIN_COLUMN_WIDTH = 150;
 
 interface LegendProps {
-  entries: readonly { key: string; label: string; color: string; value: string }[];
+  entries: readonly (Omit<Series, 'values'> & { value: string })[];
   width: number;
 }
 
@@ -18,14 +19,19 @@ export function Legend({ entries, width }: LegendProps): ReactElement {
   const columns = Math.max(1, fitting);
   return (
     <View style={styles.legend}>
-      {entries.map(({ key, label, color, value }) => (
+      {entries.map(({ key, label, color, isDashed, value }) => (
         <View
           key={key}
           accessible
           testID={`legend:${label}`}
           style={[styles.entry, { width: `${100 / columns}%` }]}
         >
-          <View style={[styles.swatch, { backgroundColor: color }]} />
+          <View
+            style={[
+              styles.swatch,
+              isDashed ? [styles.dashed, { borderColor: color }] : { backgroundColor: color },
+            ]}
+          />
           <Muted style={styles.label}>{label}</Muted>
           <Text variant="labelMedium" style={tabular}>
             {value}
@@ -40,5 +46,6 @@ const styles = StyleSheet.create({
   legend: { flexDirection: 'row', flexWrap: 'wrap', rowGap: space.xs, marginHorizontal: -space.sm },
   entry: { flexDirection: 'row', alignItems: 'center', gap: space.xs, paddingHorizontal: space.sm },
   swatch: { width: 10, height: 10, marginRight: 2, borderRadius: 3 },
+  dashed: { borderStyle: 'dashed', borderWidth: 1.5 },
   label: { flex: 1 },
 });

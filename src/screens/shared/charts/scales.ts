@@ -1,14 +1,13 @@
 import { formatMw, formatNumber, power } from '../../../../domain/format/format';
-import { highestOf, stackSeries, type ChartProps, type Series, type Step } from './series';
+import { computeExtent, computeSpans, type ChartProps, type Series, type Step } from './series';
 
 function formatGw(mw: number): string {
-  const gw = mw / 1000;
-  if (gw < 0.95) return `${formatNumber(gw, gw < 0.1 ? 3 : 2)} GW`;
-  const [whole, tenths = '0'] = formatNumber(gw, 1).split('.');
+  if (Math.round(Math.abs(mw)) < 1000) return formatMw(mw);
+  const [whole, tenths = '0'] = formatNumber(mw / 1000, 1).split('.');
   return `${whole}.${tenths} GW`;
 }
 
-/** Writes the parts of a whole in one unit: "9,000 MW" above "11 GW" reads as the larger. */
+/** Writes parts of 1 GW and more in the unit of their whole: "9,000 MW" above "11 GW" reads as the larger. */
 export function powerFormatFor(wholeMw: number): (mw: number) => string {
   return power(wholeMw).unit === 'GW' ? formatGw : formatMw;
 }
@@ -17,13 +16,13 @@ export function powerFormatFor(wholeMw: number): (mw: number) => string {
 export function inPowerUnits(
   series: readonly Series[],
 ): Pick<ChartProps, 'series' | 'unit' | 'valuesPerUnit' | 'format'> {
-  const highestMw = highestOf(stackSeries(series));
-  const { unit } = power(highestMw);
+  const largestMw = Math.max(...computeExtent(computeSpans(series, true)).map(Math.abs));
+  const { unit } = power(largestMw);
   return {
     series,
     unit,
     valuesPerUnit: unit === 'GW' ? 1000 : 1,
-    format: powerFormatFor(highestMw),
+    format: powerFormatFor(largestMw),
   };
 }
 

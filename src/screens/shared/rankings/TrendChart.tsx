@@ -1,23 +1,27 @@
 import type { ReactElement } from 'react';
+import { findPlantSources } from '../../../../domain/citation/totalBasis';
 import { formatPower } from '../../../../domain/format/format';
 import { FUEL_PROFILES } from '../../../../domain/model/fuels';
 import type { RenewableTrend } from '../../../../domain/rankings/trend';
+import { useDataset } from '../../../services/dataset/useDataset';
 import { useAppTheme } from '../../../theme';
 import { BarChart } from '../charts/BarChart';
 import { inPowerUnits, yearStep } from '../charts/scales';
 import type { Step } from '../charts/series';
-import { Card } from '../ui/Card';
+import { ChartSection } from '../share/ChartSection';
 import { Muted } from '../ui/Muted';
-import { Section } from '../ui/Section';
 
 interface TrendChartProps {
   trend: RenewableTrend;
   period: 'decade' | 'year';
+  /** Absent for the world. */
+  country?: { code: string; name: string };
 }
 
 /** A section with renewable capacity by when it was commissioned. */
-export function TrendChart({ trend, period }: TrendChartProps): ReactElement {
+export function TrendChart({ trend, period, country }: TrendChartProps): ReactElement {
   const { colors } = useAppTheme();
+  const dataset = useDataset();
   const { periods, fuels, undatedMw } = trend;
   const steps = periods.map(({ firstYear, isPartial }): Step => {
     const name = period === 'decade' ? `${firstYear}s` : String(firstYear);
@@ -42,24 +46,29 @@ export function TrendChart({ trend, period }: TrendChartProps): ReactElement {
     .lastIndexOf(true);
 
   return (
-    <Section
+    <ChartSection
       title={`Renewables by ${period}`}
       caption={`Listed capacity that still operates, by commission ${period}`}
+      subject={country?.name ?? 'World'}
+      getSources={() =>
+        findPlantSources(dataset, {
+          fuels: fuels.map(({ fuel }) => fuel),
+          countryCodes: country ? [country.code] : [],
+        })
+      }
     >
-      <Card>
-        {series.length > 0 && (
-          <BarChart
-            label={`Renewable capacity by commission ${period}`}
-            steps={steps}
-            initialStep={initialStep}
-            {...inPowerUnits(series)}
-          />
-        )}
-        {undatedMw > 0 && (
-          <Muted>{formatPower(undatedMw)} has no commission year and is not charted.</Muted>
-        )}
-        {series.length === 0 && undatedMw === 0 && <Muted>No renewable plant to chart.</Muted>}
-      </Card>
-    </Section>
+      {series.length > 0 && (
+        <BarChart
+          label={`Renewable capacity by commission ${period}`}
+          steps={steps}
+          initialStep={initialStep}
+          {...inPowerUnits(series)}
+        />
+      )}
+      {undatedMw > 0 && (
+        <Muted>{formatPower(undatedMw)} has no commission year and is not charted.</Muted>
+      )}
+      {series.length === 0 && undatedMw === 0 && <Muted>No renewable plant to chart.</Muted>}
+    </ChartSection>
   );
 }

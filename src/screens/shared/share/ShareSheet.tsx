@@ -34,7 +34,7 @@ export function ShareSheet({ subject, onClose, children }: ShareSheetProps): Rea
   }
 
   return (
-    <Sheet title="Share a summary" onClose={onClose}>
+    <Sheet title="Share an image" onClose={onClose}>
       <ScrollView tabIndex={0} contentContainerStyle={styles.preview}>
         <View style={styles.frame}>
           {/* Android drops a view that only wraps others, and then there is nothing to capture. */}
