@@ -1,6 +1,5 @@
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { Text } from 'react-native-paper';
 import { formatNumber, formatPct, power } from '../../../domain/format/format';
 import { totalMwOf } from '../../../domain/grid/fuels';
 import { describeArea, formatAge, staleReasonOnDevice } from '../../../domain/grid/headline';
@@ -14,6 +13,7 @@ import { LiveNotes } from '../shared/grid/LiveStatus';
 import { Card } from '../shared/ui/Card';
 import { Figures } from '../shared/ui/Figures';
 import { Muted } from '../shared/ui/Muted';
+import { Text } from '../shared/ui/Text';
 
 interface HeadlineProps {
   snapshot: GridSnapshot;

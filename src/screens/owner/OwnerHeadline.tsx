@@ -1,6 +1,5 @@
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { Text } from 'react-native-paper';
 import { co2, formatCount, formatPower, power } from '../../../domain/format/format';
 import type { Portfolio } from '../../../domain/owners/portfolio';
 import { space } from '../../theme';
@@ -8,6 +7,7 @@ import { RowsCard } from '../shared/ui/Card';
 import { Figures } from '../shared/ui/Figures';
 import { Muted } from '../shared/ui/Muted';
 import { Note } from '../shared/ui/Note';
+import { Text } from '../shared/ui/Text';
 
 export function OwnerHeadline({ portfolio }: { portfolio: Portfolio }): ReactElement {
   const { name, whole, byShare, withoutShare } = portfolio;

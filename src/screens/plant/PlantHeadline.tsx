@@ -1,6 +1,5 @@
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { Text } from 'react-native-paper';
 import { describePlantCapacity, describePlantCo2 } from '../../../domain/citation/plantBasis';
 import type { Dataset } from '../../../domain/dataset/dataset';
 import { currentAnnualCo2T, yearsInService } from '../../../domain/emissions/emissions';
@@ -15,6 +14,7 @@ import { FuelIcon } from '../shared/plant/FuelIcon';
 import { StatusBadge } from '../shared/plant/StatusBadge';
 import { CitedFigures, type HeadlineFigure } from '../shared/share/CitedFigures';
 import { Muted } from '../shared/ui/Muted';
+import { Text } from '../shared/ui/Text';
 
 function getFigures(dataset: Dataset, plant: Plant, currentYear: number): HeadlineFigure[] {
   const annualT = currentAnnualCo2T(plant);

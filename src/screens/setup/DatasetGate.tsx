@@ -1,9 +1,9 @@
 import { useEffect, type ReactElement, type ReactNode } from 'react';
-import { Text } from 'react-native-paper';
 import { SafeAreaProvider, SafeAreaView } from 'react-native-safe-area-context';
 import { onForeground } from '../../services/clock';
 import { useDatasetState } from '../../services/dataset/useDataset';
 import { makeStyles, space } from '../../theme';
+import { Text } from '../shared/ui/Text';
 import { SetupScreen } from './SetupScreen';
 
 /** Keeps the dataset current, and shows its children once there is one. */

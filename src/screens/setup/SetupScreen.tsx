@@ -1,6 +1,5 @@
 import type { ReactElement } from 'react';
 import { ScrollView, StyleSheet, View } from 'react-native';
-import { Text } from 'react-native-paper';
 import { SafeAreaView } from 'react-native-safe-area-context';
 import type { DatasetActivity } from '../../services/dataset/datasetStore';
 import { UPDATE_MESSAGES } from '../../services/dataset/updateMessages';
@@ -11,6 +10,7 @@ import { EmptyState } from '../shared/ui/EmptyState';
 import { Logo } from '../shared/ui/Logo';
 import { Muted } from '../shared/ui/Muted';
 import { Note } from '../shared/ui/Note';
+import { Text } from '../shared/ui/Text';
 
 /** What the app shows until it has a dataset. */
 export function SetupScreen(): ReactElement {

@@ -1,11 +1,11 @@
 import type { ReactElement } from 'react';
 import { useWindowDimensions, View } from 'react-native';
-import { Text } from 'react-native-paper';
 import { hairline, makeStyles, radius, space } from '../../theme';
 import { useGoTo } from '../shared/navigation/useGoTo';
 import { IconTile } from '../shared/ui/IconTile';
 import { Muted } from '../shared/ui/Muted';
 import { Tappable } from '../shared/ui/Tappable';
+import { Text } from '../shared/ui/Text';
 
 const TOOLS = [
   { route: 'Transition', title: 'Transition', text: 'Scores and coal', icon: 'sprout-outline' },

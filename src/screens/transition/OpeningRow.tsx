@@ -1,12 +1,12 @@
 import type { ReactElement, ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { Text } from 'react-native-paper';
 import type { Country } from '../../../domain/rankings/countries';
 import { radius, space, tabular, TOUCH_TARGET, useAppTheme } from '../../theme';
 import { useGoTo } from '../shared/navigation/useGoTo';
 import { Icon } from '../shared/ui/Icon';
 import { ListRow, type ListRowProps } from '../shared/ui/ListRow';
 import { Tappable } from '../shared/ui/Tappable';
+import { Text } from '../shared/ui/Text';
 
 interface OpeningRowProps extends Pick<ListRowProps, 'rank' | 'subtitle' | 'children'> {
   country: Country;

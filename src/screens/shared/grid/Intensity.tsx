@@ -1,11 +1,11 @@
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { Text } from 'react-native-paper';
 import { formatNumber } from '../../../../domain/format/format';
 import { inkOn, radius, space, tabular, useAppTheme } from '../../../theme';
 import { INTENSITY_BANDS, intensityColor } from '../../../theme/gridColors';
 import { MixBar } from '../ui/Bars';
 import { Muted } from '../ui/Muted';
+import { Text } from '../ui/Text';
 
 /** A carbon intensity on its colour. */
 export function IntensityTile({ gPerKwh }: { gPerKwh: number | null }): ReactElement {

@@ -1,9 +1,9 @@
 import type { ReactElement, ReactNode } from 'react';
 import { View } from 'react-native';
-import { Text } from 'react-native-paper';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { column, makeStyles, space } from '../../../theme';
 import { IconButton } from '../ui/Button';
+import { Text } from '../ui/Text';
 
 interface HeaderProps {
   title: string;
