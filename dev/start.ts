@@ -35,7 +35,7 @@ runCommand(async () => {
   const grid = await openLiveGrid({
     dataDir: settings.dataDir,
     sources: flags.live ? realSources(settings) : simulatedSources(dataset.current().dataset),
-    countries: () => dataset.current().dataset.countries,
+    getDataset: () => dataset.current().dataset,
     log,
   });
   if (settings.pollGrid || !flags.live) grid.start();

@@ -14,7 +14,7 @@ runCommand(async () => {
   const grid = await openLiveGrid({
     dataDir: settings.dataDir,
     sources: realSources(settings),
-    countries: () => dataset.current().dataset.countries,
+    getDataset: () => dataset.current().dataset,
     log,
   });
   const app = buildApp({ dataset, grid, log });

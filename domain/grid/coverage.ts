@@ -1,10 +1,10 @@
-export interface Place {
+export interface Coordinates {
   lat: number;
   lon: number;
 }
 
-/** Its place is roughly the middle of the grid, and serves only to tell day from night. */
-interface GridCountry extends Place {
+/** `lat` and `lon` are roughly the middle of the grid, and serve only to tell day from night. */
+interface GridCountry extends Coordinates {
   name: string;
   timeZone: string;
   /** Set where the feed covers only a part of the country. */
@@ -44,13 +44,16 @@ const COUNTRIES = {
   },
   CZE: { name: 'Czechia', timeZone: 'Europe/Prague', lat: 50, lon: 15 },
   DNK: { name: 'Denmark', timeZone: 'Europe/Copenhagen', lat: 56, lon: 10 },
+  ECU: { name: 'Ecuador', timeZone: 'America/Guayaquil', lat: -1, lon: -78 },
   SLV: { name: 'El Salvador', timeZone: 'America/El_Salvador', lat: 14, lon: -89 },
   EST: { name: 'Estonia', timeZone: 'Europe/Tallinn', lat: 59, lon: 26 },
   FIN: { name: 'Finland', timeZone: 'Europe/Helsinki', lat: 62, lon: 25 },
   FRA: { name: 'France', timeZone: 'Europe/Paris', lat: 46, lon: 2 },
+  GUF: { name: 'French Guiana', timeZone: 'America/Cayenne', lat: 5, lon: -53 },
   GEO: { name: 'Georgia', timeZone: 'Asia/Tbilisi', lat: 42, lon: 44 },
   DEU: { name: 'Germany', timeZone: 'Europe/Berlin', lat: 51, lon: 10 },
   GRC: { name: 'Greece', timeZone: 'Europe/Athens', lat: 39, lon: 22 },
+  GLP: { name: 'Guadeloupe', timeZone: 'America/Guadeloupe', lat: 16, lon: -62 },
   GTM: { name: 'Guatemala', timeZone: 'America/Guatemala', lat: 15, lon: -90 },
   HUN: { name: 'Hungary', timeZone: 'Europe/Budapest', lat: 47, lon: 19 },
   ISL: { name: 'Iceland', timeZone: 'Atlantic/Reykjavik', lat: 65, lon: -19 },
@@ -69,6 +72,7 @@ const COUNTRIES = {
     lon: 102,
     area: 'Peninsular Malaysia',
   },
+  MTQ: { name: 'Martinique', timeZone: 'America/Martinique', lat: 15, lon: -61 },
   MDA: { name: 'Moldova', timeZone: 'Europe/Chisinau', lat: 47, lon: 29 },
   MNE: { name: 'Montenegro', timeZone: 'Europe/Podgorica', lat: 43, lon: 19 },
   NLD: { name: 'Netherlands', timeZone: 'Europe/Amsterdam', lat: 52, lon: 5 },
@@ -80,6 +84,8 @@ const COUNTRIES = {
   PER: { name: 'Peru', timeZone: 'America/Lima', lat: -15, lon: -73 },
   POL: { name: 'Poland', timeZone: 'Europe/Warsaw', lat: 52, lon: 19 },
   PRT: { name: 'Portugal', timeZone: 'Europe/Lisbon', lat: 39, lon: -8 },
+  PRI: { name: 'Puerto Rico', timeZone: 'America/Puerto_Rico', lat: 18, lon: -66 },
+  REU: { name: 'Réunion', timeZone: 'Indian/Reunion', lat: -21, lon: 56 },
   ROU: { name: 'Romania', timeZone: 'Europe/Bucharest', lat: 46, lon: 25 },
   SRB: { name: 'Serbia', timeZone: 'Europe/Belgrade', lat: 44, lon: 21 },
   SVK: { name: 'Slovakia', timeZone: 'Europe/Bratislava', lat: 49, lon: 20 },
@@ -103,6 +109,7 @@ const COUNTRIES = {
     lon: -101,
     area: 'Lower 48 states',
   },
+  URY: { name: 'Uruguay', timeZone: 'America/Montevideo', lat: -33, lon: -56 },
 } satisfies Record<string, GridCountry>;
 
 export type GridCountryCode = keyof typeof COUNTRIES;

@@ -1,14 +1,12 @@
 import { GRID_FUELS, type GridFuel } from './fuels';
-import { HOUR_MS } from './time';
+import { HOUR_MS, HOURS_PER_DAY } from './time';
 import type { GridSnapshot } from './wire';
-
-const HOURS_SHOWN = 24;
 
 export type HourFigures = GridSnapshot['hours'][number];
 
 /** A snapshot laid out hour by hour. */
 export interface GridDay {
-  /** All 24, oldest first. One that is missing or incomplete has no figures. */
+  /** Every hour, oldest first. One that is missing or incomplete has no figures. */
   hours: { startMs: number; figures: HourFigures | null }[];
   /** Each fuel that generated anything, with a value or null for every hour. */
   series: { fuel: GridFuel; mw: (number | null)[] }[];
@@ -18,8 +16,8 @@ export interface GridDay {
 
 /** An incomplete hour is a gap for every fuel, since a part of it would pass for a fall in output. */
 export function dayOf(snapshot: GridSnapshot): GridDay {
-  const firstMs = Date.parse(snapshot.headlineHour) - (HOURS_SHOWN - 1) * HOUR_MS;
-  const startsMs = Array.from({ length: HOURS_SHOWN }, (_, hour) => firstMs + hour * HOUR_MS);
+  const firstMs = Date.parse(snapshot.headlineHour) - (HOURS_PER_DAY - 1) * HOUR_MS;
+  const startsMs = Array.from({ length: HOURS_PER_DAY }, (_, hour) => firstMs + hour * HOUR_MS);
   const complete = byStartMs(snapshot.hours);
 
   const series = GRID_FUELS.map((fuel) => {
@@ -32,12 +30,16 @@ export function dayOf(snapshot: GridSnapshot): GridDay {
   return {
     hours: startsMs.map((startMs) => ({ startMs, figures: complete.get(startMs) ?? null })),
     series: series.filter(({ mw }) => mw.some(Boolean)),
-    cleanest: snapshot.hours.reduce<HourFigures | null>(
-      (best, hour) =>
-        best && best.carbonIntensityGPerKwh < hour.carbonIntensityGPerKwh ? best : hour,
-      null,
-    ),
+    cleanest: findCleanestHour(snapshot.hours),
   };
+}
+
+export function findCleanestHour(hours: readonly HourFigures[]): HourFigures | null {
+  return hours.reduce<HourFigures | null>(
+    (best, hour) =>
+      best && best.carbonIntensityGPerKwh < hour.carbonIntensityGPerKwh ? best : hour,
+    null,
+  );
 }
 
 function byStartMs<Entry extends { period: string }>(entries: Entry[]): Map<number, Entry> {

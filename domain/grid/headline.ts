@@ -1,6 +1,7 @@
 import { formatCount, formatDate } from '../format/format';
+import { narrowArea } from './area';
 import { fuelsOf, totalMwOf, type GridFuel } from './fuels';
-import { staleReason, type StaleReason } from './staleness';
+import { getMeasuredUntilMs, isLate, type StaleReason } from './staleness';
 import { DAY_MS, HOUR_MS, MINUTE_MS, toInstant } from './time';
 import type { GridHeadline } from './wire';
 
@@ -20,14 +21,14 @@ export function staleReasonOnDevice(
   nowMs: number,
   lastRefreshFailed: boolean,
 ): StaleReason | null {
-  const reason = staleReason(headline.headlineHour, nowMs, lastRefreshFailed);
-  return reason ?? (headline.stale ? 'late' : null);
+  if (lastRefreshFailed) return 'refresh_failed';
+  return headline.stale || isLate(headline, nowMs) ? 'late' : null;
 }
 
-/** When the headline hour ended, such as "25 min ago". A clock that is set back gets the date. */
-export function formatAge({ headlineHour, fetchedAt }: GridHeadline, nowMs: number): string {
-  const endMs = Date.parse(headlineHour) + HOUR_MS;
-  if (nowMs < Date.parse(fetchedAt) - CLOCK_DRIFT_MS) return formatDate(toInstant(endMs));
+/** The age of the newest data, such as "25 min ago". A clock that is set back gets the date. */
+export function formatAge(headline: GridHeadline, nowMs: number): string {
+  const endMs = getMeasuredUntilMs(headline);
+  if (nowMs < Date.parse(headline.fetchedAt) - CLOCK_DRIFT_MS) return formatDate(toInstant(endMs));
 
   const ageMs = nowMs - endMs;
   if (ageMs < MINUTE_MS) return 'just now';
@@ -38,8 +39,9 @@ export function formatAge({ headlineHour, fetchedAt }: GridHeadline, nowMs: numb
 
 /** The part of the country that the figures cover, or null if they cover all of it. */
 export function describeArea(area: string | null, { regionsLeftOut }: GridHeadline): string | null {
+  const coveredArea = narrowArea(area, regionsLeftOut);
   const parts = [
-    area && `${area} only`,
+    coveredArea && `${coveredArea} only`,
     regionsLeftOut.length > 0 && `Without ${regionsLeftOut.join(', ')} (no recent data)`,
   ];
   return parts.filter(Boolean).join('. ') || null;

@@ -1,26 +1,75 @@
 import { matchCountries } from '../search/countries';
-import type { GridListEntry } from './wire';
+import { getGridId } from './grids';
+import { staleReasonOnDevice } from './headline';
+import type { GridHeadline, GridList, GridListEntry } from './wire';
+import { findZone } from './zones';
 
 export type GridOrder = 'name' | 'cleanest' | 'dirtiest' | 'renewable';
 
-/** Searches and orders the server's list, which comes by name. A ranking ends with those without data. */
-export function listGrids(
-  entries: readonly GridListEntry[],
-  query: string,
-  order: GridOrder,
-): GridListEntry[] {
-  const named = entries.map(({ countryCode, countryName, area }) => ({
-    code: countryCode,
-    name: `${countryName} ${area ?? ''}`,
-  }));
-  const codes = matchCountries(named, query).map(({ code }) => code);
-  const matches = entries.filter(({ countryCode }) => codes.includes(countryCode));
-  if (order === 'name') return matches;
+/** Why a headline cannot be compared with the others. */
+export type RankExclusion = 'stale' | 'regions_left_out' | 'unknown_series' | 'unknown_fuel';
 
-  const placeOf = ({ headline }: GridListEntry): number => {
-    if (!headline) return Number.MAX_SAFE_INTEGER;
-    const { carbonIntensityGPerKwh: intensity, renewablePct } = headline;
-    return { cleanest: intensity, dirtiest: -intensity, renewable: -renewablePct }[order];
-  };
-  return matches.sort((a, b) => placeOf(a) - placeOf(b));
+const MAX_RANKED_UNKNOWN_PCT = 25;
+
+const SORT_KEYS: Record<Exclude<GridOrder, 'name'>, (headline: GridHeadline) => number> = {
+  cleanest: (headline) => headline.carbonIntensityGPerKwh,
+  dirtiest: (headline) => -headline.carbonIntensityGPerKwh,
+  renewable: (headline) => -headline.renewablePct,
+};
+
+/** Null for a ranked grid. A failed refresh affects all grids alike, so it excludes none. */
+export function getRankExclusion(headline: GridHeadline, nowMs: number): RankExclusion | null {
+  if (staleReasonOnDevice(headline, nowMs, false)) return 'stale';
+  if (headline.regionsLeftOut.length > 0) return 'regions_left_out';
+  if (headline.hasLargeUnknownSeries) return 'unknown_series';
+  return headline.unknownPct > MAX_RANKED_UNKNOWN_PCT ? 'unknown_fuel' : null;
+}
+
+/** Ranked grids, then excluded ones, then those without data. Ties keep the order of `entries`. */
+export function sortGrids(
+  entries: readonly GridListEntry[],
+  order: GridOrder,
+  nowMs: number,
+): GridListEntry[] {
+  if (order === 'name') return [...entries];
+  const keyedEntries = entries.map((entry) => {
+    const { headline } = entry;
+    if (!headline) return { entry, tier: 2, key: 0 };
+    const tier = getRankExclusion(headline, nowMs) ? 1 : 0;
+    return { entry, tier, key: SORT_KEYS[order](headline) };
+  });
+  return keyedEntries.sort((a, b) => a.tier - b.tier || a.key - b.key).map(({ entry }) => entry);
+}
+
+/** The best match first. */
+function searchGrids(entries: readonly GridListEntry[], query: string): GridListEntry[] {
+  const candidates = entries.map((entry) => {
+    const zone = findZone(getGridId(entry));
+    const terms = entry.zone
+      ? [entry.zoneName, ...(zone?.aliases ?? []), ...(zone?.regions ?? [])]
+      : [entry.countryName, entry.area];
+    return { entry, code: entry.zone ?? entry.countryCode, name: terms.join(' ') };
+  });
+  return matchCountries(candidates, query).map(({ entry }) => entry);
+}
+
+interface ListOptions {
+  query: string;
+  order: GridOrder;
+  nowMs: number;
+  pinnedIds?: readonly string[];
+}
+
+/** The rows of the grid list, pinned ones first. A zone is listed only if it is pinned or found. */
+export function listGrids(
+  { countries, zones }: Pick<GridList, 'countries' | 'zones'>,
+  { query, order, nowMs, pinnedIds = [] }: ListOptions,
+): GridListEntry[] {
+  const isPinned = (entry: GridListEntry): boolean => pinnedIds.includes(getGridId(entry));
+  const matches =
+    query.trim() === ''
+      ? [...countries, ...zones.filter(isPinned)]
+      : searchGrids([...countries, ...zones], query);
+  const sorted = sortGrids(matches, order, nowMs);
+  return [...sorted.filter(isPinned), ...sorted.filter((entry) => !isPinned(entry))];
 }

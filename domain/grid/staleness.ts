@@ -1,16 +1,23 @@
 import { HOUR_MS } from './time';
+import type { GridHeadline } from './wire';
 
 const STALE_AFTER_MS = 3 * HOUR_MS;
 
 /** "late" is the publisher's delay, which no refresh can cure. */
 export type StaleReason = 'refresh_failed' | 'late';
 
-/** Why figures are stale, or null if they are fresh. Their age counts from the end of their hour. */
-export function staleReason(
-  headlineHour: string,
-  nowMs: number,
-  lastRefreshFailed = false,
-): StaleReason | null {
-  if (lastRefreshFailed) return 'refresh_failed';
-  return nowMs - (Date.parse(headlineHour) + HOUR_MS) > STALE_AFTER_MS ? 'late' : null;
+type HeadlineTimes = Pick<GridHeadline, 'headlineHour' | 'measuredUntil'>;
+
+/** The time of the newest data. A response of version 1.0.0 has only the headline hour. */
+export function getMeasuredUntilMs({ headlineHour, measuredUntil }: HeadlineTimes): number {
+  return measuredUntil ? Date.parse(measuredUntil) : Date.parse(headlineHour) + HOUR_MS;
+}
+
+/** The last instant at which the headline is not stale. */
+export function getFreshUntilMs(headline: HeadlineTimes): number {
+  return getMeasuredUntilMs(headline) + STALE_AFTER_MS;
+}
+
+export function isLate(headline: HeadlineTimes, nowMs: number): boolean {
+  return nowMs > getFreshUntilMs(headline);
 }

@@ -1,6 +1,8 @@
 export const MINUTE_MS = 60_000;
 export const HOUR_MS = 60 * MINUTE_MS;
-export const DAY_MS = 24 * HOUR_MS;
+export const HOURS_PER_DAY = 24;
+export const HOURS_PER_WEEK = 7 * HOURS_PER_DAY;
+export const DAY_MS = HOURS_PER_DAY * HOUR_MS;
 
 /** The start of the UTC hour that holds the instant. */
 export function hourOf(timeMs: number): number {

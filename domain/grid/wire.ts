@@ -1,60 +1,108 @@
 import { z } from 'zod';
 import { GRID_FUELS } from './fuels';
 
+// A field with a default is absent from the responses that version 1.0.0 of the app has cached.
+
 /** In UTC, such as "2025-05-01T09:00:00Z". An hour is named by its start. */
 const instant = z.iso.datetime();
 const fuel = z.enum(GRID_FUELS);
 const mw = z.number().nonnegative();
+const gPerKwh = z.number().nonnegative();
 const percent = z.number().min(0).max(100);
 
 /** Direct CO₂ and renewable share of one hour's domestic generation. */
-const figures = {
-  carbonIntensityGPerKwh: z.number().nonnegative(),
-  renewablePct: percent,
-};
+const figures = { carbonIntensityGPerKwh: gPerKwh, renewablePct: percent };
 
-const country = {
+const descriptionSchema = z.object({
   countryCode: z.string().length(3),
   countryName: z.string(),
+  /** Such as "CAL" and "California". Both are null for a country. */
+  zone: z.string().nullable().default(null),
+  zoneName: z.string().nullable().default(null),
   /** An IANA name. A country with several has that of its capital or main grid. */
   timeZone: z.string(),
-  /** The part of the country that the figures cover, or null for all of it. */
+  /** The part of the country or zone that the figures cover, or null for all of it. */
   area: z.string().nullable(),
-};
+});
 
 /** A label to show with every figure, such as "Simulated". */
 const notice = z.string().nullable();
 
-/** The latest complete hour. */
+/** The latest complete and plausible hour. */
 export const gridHeadlineSchema = z.object({
   /** When the server last got data from the source. */
   fetchedAt: instant,
   headlineHour: instant,
+  /** The end of the headline hour, or the time of its last spot reading. */
+  measuredUntil: instant.nullable().default(null),
   ...figures,
   /** The share whose fuel the source does not name. */
   unknownPct: percent,
+  /** The feed has a large series that the server cannot classify, which the figures omit. */
+  hasLargeUnknownSeries: z.boolean().default(false),
   mwByFuel: z.partialRecord(fuel, mw),
   /** Regions that run too late to be added to the others. */
   regionsLeftOut: z.array(z.string()),
-  /** As of the reply. A reader that keeps the reply works it out again with `staleReason`. */
+  /** As of the response. A client that caches it recomputes this with `staleReasonOnDevice`. */
   stale: z.boolean(),
 });
 
-/** The reply of `GET /grid/{countryCode}`. */
+/** Consecutive hours that end with the headline hour, as whole numbers. Null is a gap. */
+const hourlyFiguresSchema = z.object({
+  firstHour: instant,
+  carbonIntensityGPerKwh: z.array(gPerKwh.nullable()),
+  renewablePct: z.array(percent.nullable()),
+});
+
+const weekSchema = hourlyFiguresSchema.extend({
+  mwByFuel: z.partialRecord(fuel, z.array(mw.nullable())),
+});
+
+/** The three hours of the local day with the lowest mean intensity over the last week. */
+const usualHoursSchema = z.object({
+  /** Local times, such as "11:00". The end can be past midnight. */
+  startTime: z.string(),
+  endTime: z.string(),
+  carbonIntensityGPerKwh: gPerKwh,
+  /** The mean of all 24 hours, for comparison. */
+  dayMeanGPerKwh: gPerKwh,
+  /** The length of the history that the means rest on. */
+  dayCount: z.number().positive(),
+});
+
+const forecastSchema = z.object({
+  /** g/kWh by the publisher's own method, or renewable output in % of load, which can pass 100. */
+  measure: z.enum(['carbon_intensity', 'renewable_share_of_load']),
+  source: z.string(),
+  credit: z.string(),
+  fetchedAt: instant,
+  stepMinutes: z.number().positive(),
+  /** Oldest first, stamped at the start of the period. Gaps are left out. */
+  points: z.array(z.object({ period: instant, value: z.number().nonnegative() })),
+});
+
+/** The response of `GET /grid/{countryCode}` and `GET /grid/{countryCode}/{zone}`. */
 export const gridSnapshotSchema = z.object({
-  ...country,
+  ...descriptionSchema.shape,
   ...gridHeadlineSchema.shape,
   /** Hourly means of the 24 hours that end with the headline hour, oldest first. Gaps are left out. */
   points: z.array(z.object({ period: instant, fuel, mw })),
   /** Those of the 24 hours that are complete, oldest first. */
   hours: z.array(z.object({ period: instant, ...figures })),
+  week: weekSchema.nullable().default(null),
+  /** Null until each hour of the day has three days of history. */
+  usualCleanestHours: usualHoursSchema.nullable().default(null),
+  /** Also null for a measure that is newer than this version. */
+  forecast: forecastSchema.nullable().default(null).catch(null),
+  /** The country's factor for each fuel in `points`. */
+  emissionFactorsGPerKwh: z.partialRecord(fuel, gPerKwh).default({}),
   /** The factor given to the "thermal" series, or null if there is none. */
-  thermalGPerKwh: z.number().nonnegative().nullable(),
+  thermalGPerKwh: gPerKwh.nullable(),
   /** The publisher's short name. */
   source: z.string(),
   /** The line that the publisher's terms ask for. */
   credit: z.string(),
-  /** A known weakness of this country's feed, as a sentence. */
+  /** A known weakness of this grid's feed, as a sentence. */
   caveat: z.string().nullable(),
   notice,
 });
@@ -66,15 +114,28 @@ function createLenientArraySchema<Entry>(entrySchema: z.ZodType<Entry>): z.ZodTy
     .transform((entries) => entries.flatMap((entry) => entrySchema.safeParse(entry).data ?? []));
 }
 
-/** The reply of `GET /grid`: every covered country, by name. `headline` is null until it has data. */
+const entriesSchema = createLenientArraySchema(
+  descriptionSchema.extend({
+    /** Null until the grid has data. */
+    headline: gridHeadlineSchema.nullable(),
+    /** The last 24 hours. */
+    day: hourlyFiguresSchema.nullable().default(null),
+  }),
+);
+
+/** The response of `GET /grid`: every covered country and zone, by name. */
 export const gridListSchema = z.object({
-  countries: createLenientArraySchema(
-    z.object({ ...country, headline: gridHeadlineSchema.nullable() }),
-  ),
+  countries: entriesSchema,
+  zones: entriesSchema.default([]),
   notice,
 });
 
+export type GridDescription = z.infer<typeof descriptionSchema>;
 export type GridHeadline = z.infer<typeof gridHeadlineSchema>;
+export type HourlyFigures = z.infer<typeof hourlyFiguresSchema>;
+export type GridWeek = z.infer<typeof weekSchema>;
+export type UsualHours = z.infer<typeof usualHoursSchema>;
+export type GridForecast = z.infer<typeof forecastSchema>;
 export type GridSnapshot = z.infer<typeof gridSnapshotSchema>;
 export type GridList = z.infer<typeof gridListSchema>;
 export type GridListEntry = GridList['countries'][number];

@@ -1,84 +1,54 @@
-import { readFile } from 'node:fs/promises';
-import { GRID_COUNTRY_CODES, hasLiveGrid } from '../../domain/grid/coverage';
+import type { Dataset } from '../../domain/dataset/dataset';
+import { hasLiveGrid } from '../../domain/grid/coverage';
 import { totalMwOf } from '../../domain/grid/fuels';
-import { staleReason } from '../../domain/grid/staleness';
-import { HOUR_MS, toInstant } from '../../domain/grid/time';
+import { GRID_IDS, type GridId } from '../../domain/grid/grids';
+import { getMeasuredUntilMs, isLate } from '../../domain/grid/staleness';
+import { HOUR_MS } from '../../domain/grid/time';
 import type { GridSnapshot } from '../../domain/grid/wire';
-import { describeFailure, describeUnknown, NO_HISTORY, readFeed, reportOf } from './feed';
-import { httpRequester, type Fetch } from './http';
-import { paced } from './pace';
-import { snapshotOf, type NationalFacts, type ReportedFeed } from './replies';
-import type { Feed, GridSource, Requester } from './source';
+import {
+  createReport,
+  describeFailure,
+  describeUnknown,
+  NO_HISTORY,
+  readFeed,
+  type ValidatedReport,
+} from './feed';
+import { readForecast } from './forecast';
+import { findAlarms } from './health';
+import { createHttpRequester, type Fetch } from './http';
+import { throttleRequests } from './pace';
+import { DEFAULT_PROFILE } from './profile/profile';
+import { buildSnapshot } from './snapshot/snapshot';
+import { getFeedGridId, servesGrid, type Feed, type GridSource, type Requester } from './source';
 
-/** The sources cut down to the named countries and source. Naming none keeps all. */
-export function selectSources(
-  sources: readonly GridSource[],
-  countries: readonly string[],
-  sourceId: string | undefined,
-): GridSource[] {
-  const codes = countries.map((code) => code.toUpperCase());
-  const uncovered = codes.find((code) => !hasLiveGrid(code));
-  if (uncovered !== undefined) {
-    throw new Error(`"${uncovered}" is not covered. Use one of: ${GRID_COUNTRY_CODES.join(' ')}`);
-  }
-  const isChosen = (feed: Feed): boolean => codes.length === 0 || codes.includes(feed.countryCode);
-  const covering = sources
-    .map((source) => ({ ...source, feeds: source.feeds.filter(isChosen) }))
-    .filter(({ feeds }) => feeds.length > 0);
-  const chosen = covering.filter(({ id }) => id === (sourceId?.toLowerCase() ?? id));
-  if (chosen.length === 0) {
-    throw new Error(
-      `--source must be ${covering.map(({ id }) => id).join(' or ')}, not "${sourceId}"`,
-    );
-  }
-  return chosen;
-}
-
-/** Answers a source's requests for one country with saved replies, in order, and calls nothing. */
-export async function snapshotFromFiles(
-  source: GridSource,
-  files: readonly string[],
-  countries: NationalFacts,
-  nowMs: number,
-): Promise<GridSnapshot> {
-  const unread = [...files];
-  const request: Requester = async (url) => {
-    const file = unread.shift();
-    if (!file) throw new Error(`Give one --file for each request. None is left for ${url}`);
-    return { headers: new Headers(), bytes: await readFile(file) };
-  };
-  const feeds: ReportedFeed[] = [];
-  for (const feed of source.feeds) {
-    const history = await readFeed(source, feed, request, () => nowMs);
-    feeds.push({ feed, report: reportOf(source, feed, history) });
-  }
-  if (unread.length > 0) throw new Error(`${source.id} makes no request for ${unread.join(', ')}`);
-
-  const snapshot = snapshotOf(source.feeds[0].countryCode, feeds, countries, nowMs);
-  if (!snapshot) throw new Error(`No data: no complete hour had ended by ${toInstant(nowMs)}`);
-  return snapshot;
+interface FeedResult {
+  feed: Feed;
+  report: ValidatedReport;
+  /** Empty for a healthy feed. */
+  problem: string;
 }
 
 /** Counts the running hour, since that is all that one read of a latest-only feed can give. */
-function previewOf(feed: Feed, feeds: readonly ReportedFeed[]): GridSnapshot | null {
-  return snapshotOf(feed.countryCode, feeds, [], Date.now() + HOUR_MS);
+function buildPreview(id: GridId, reports: readonly ValidatedReport[]): GridSnapshot | null {
+  return buildSnapshot(id, reports, DEFAULT_PROFILE.factors, Date.now() + HOUR_MS);
 }
 
-function rowOf(
-  country: string,
+function formatRow(
+  grid: string,
   source: string,
   age: string,
   totalMw: string,
   note: string,
 ): string {
-  return `${country.padEnd(9)}${source.padEnd(17)}${age.padStart(8)}${totalMw.padStart(10)}  ${note}`.trimEnd();
+  return `${grid.padEnd(14)}${source.padEnd(17)}${age.padStart(8)}${totalMw.padStart(10)}  ${note}`.trimEnd();
 }
 
-async function tryFeed(
+async function checkFeed(
   source: GridSource,
   feed: Feed,
   request: Requester,
-): Promise<ReportedFeed & { row: string; isGood: boolean }> {
+  dataset: Dataset | null,
+): Promise<FeedResult & { row: string }> {
   let history = NO_HISTORY;
   let failure: string | undefined;
   try {
@@ -86,50 +56,86 @@ async function tryFeed(
   } catch (error) {
     failure = describeFailure(source, error);
   }
-  const report = reportOf(source, feed, history);
-  const preview = previewOf(feed, [{ feed, report }]);
+  const id = getFeedGridId(feed);
+  const report = createReport({ source, feed, history }, dataset);
+  const preview = buildPreview(id, [report]);
   const problem =
-    failure ?? describeUnknown(history.unknownSeries) ?? (preview ? '' : 'No complete hour');
+    failure ??
+    describeUnknown(history.unknownSeries) ??
+    findAlarms(history, report).at(0)?.message ??
+    (preview ? '' : 'No complete hour');
   const [age, totalMw] = preview
     ? [
-        `${Math.max(0, (Date.now() - Date.parse(preview.headlineHour)) / HOUR_MS - 1).toFixed(1)} h`,
+        `${Math.max(0, (Date.now() - getMeasuredUntilMs(preview)) / HOUR_MS).toFixed(1)} h`,
         totalMwOf(preview.mwByFuel).toFixed(0),
       ]
     : ['-', '-'];
-  return {
-    feed,
-    report,
-    row: rowOf(feed.countryCode, source.id, age, totalMw, problem),
-    isGood: !problem,
+  return { feed, report, problem, row: formatRow(id, source.id, age, totalMw, problem) };
+}
+
+/** Prints a row for each of the source's forecasts, and resolves with the number that failed. */
+async function checkForecasts(
+  source: GridSource,
+  request: Requester,
+  print: (line: string) => void,
+): Promise<number> {
+  if (!source.forecast) return 0;
+  let failureCount = 0;
+  for (const feed of source.forecast.feeds) {
+    const problem = await readForecast(source.forecast, feed, request, Date.now).then(
+      () => '',
+      (error: unknown) => describeFailure(source, error),
+    );
+    print(formatRow(getFeedGridId(feed), source.id, 'forecast', '-', problem));
+    if (problem) failureCount++;
+  }
+  return failureCount;
+}
+
+function summarizeResults(results: readonly FeedResult[]): string {
+  const listReports = (id: GridId): ValidatedReport[] =>
+    results.filter(({ feed }) => servesGrid(feed, id)).map(({ report }) => report);
+  const isFresh = (id: GridId): boolean => {
+    const preview = buildPreview(id, listReports(id));
+    return preview !== null && !isLate(preview, Date.now());
   };
+  const checkedIds = GRID_IDS.filter((id) => listReports(id).length > 0);
+  const counts = Object.entries({
+    countries: checkedIds.filter(hasLiveGrid),
+    zones: checkedIds.filter((id) => !hasLiveGrid(id)),
+  })
+    .filter(([, ids]) => ids.length > 0)
+    .map(([noun, ids]) => `${ids.filter(isFresh).length} of ${ids.length} ${noun}`);
+  const errorCount = results.filter(({ problem }) => problem).length;
+  return `Fresh: ${counts.join(', ')}. Errors: ${errorCount} of ${results.length} feeds.`;
 }
 
 /** Reads each feed once, within its source's limit, and stores nothing. True if none had a problem. */
 export async function checkSources(
   sources: readonly GridSource[],
+  dataset: Dataset | null,
   fetch: Fetch,
   print: (line: string) => void,
 ): Promise<boolean> {
-  const tried: (ReportedFeed & { isGood: boolean })[] = [];
-  print(rowOf('Country', 'Source', 'Age', 'Total MW', 'Error'));
+  const results: FeedResult[] = [];
+  let failedForecastCount = 0;
+  print(formatRow('Grid', 'Source', 'Age', 'Total MW', 'Error'));
   await Promise.all(
     sources.map(async (source) => {
-      const request = paced(httpRequester(fetch), { gapMs: source.requestGapMs, now: Date.now });
+      const request = throttleRequests(createHttpRequester(fetch, source.timeoutMs), {
+        gapMs: source.requestGapMs,
+        now: Date.now,
+      });
       for (const feed of source.feeds) {
-        const { row, ...result } = await tryFeed(source, feed, request);
+        const { row, ...result } = await checkFeed(source, feed, request, dataset);
         print(row);
-        tried.push(result);
+        results.push(result);
       }
+      const failureCount = await checkForecasts(source, request, print);
+      failedForecastCount += failureCount;
     }),
   );
-
-  const previews = new Map(tried.map(({ feed }) => [feed.countryCode, previewOf(feed, tried)]));
-  const fresh = [...previews.values()].filter(
-    (preview) => preview && !staleReason(preview.headlineHour, Date.now()),
-  );
-  const failed = tried.filter(({ isGood }) => !isGood);
-  print(
-    `\nFresh: ${fresh.length} of ${previews.size} countries. Errors: ${failed.length} of ${tried.length} feeds.`,
-  );
-  return failed.length === 0;
+  print(`\n${summarizeResults(results)}`);
+  if (failedForecastCount > 0) print(`Failed forecasts: ${failedForecastCount}.`);
+  return failedForecastCount === 0 && results.every(({ problem }) => !problem);
 }

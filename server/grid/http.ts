@@ -2,7 +2,7 @@ import type { Requester } from './source';
 
 export type Fetch = (url: string, init: RequestInit) => Promise<Response>;
 
-const TIMEOUT_SECONDS = 30;
+const DEFAULT_TIMEOUT_MS = 30_000;
 const MAX_REPLY_MEGABYTES = 8;
 
 /** Some hosts refuse a library's default. */
@@ -13,13 +13,27 @@ export class StatusError extends Error {
   constructor(
     readonly status: number,
     readonly retryAfter: string | null,
+    message = `HTTP ${status}`,
   ) {
-    super(`HTTP ${status}`);
+    super(message);
   }
 }
 
 export function isNotFound(error: unknown): boolean {
   return error instanceof StatusError && error.status === 404;
+}
+
+/** For a publisher that is moving to a new address: calls `readFallback` if `read` gets a 404. */
+export async function recoverFromNotFound<Value>(
+  read: () => Promise<Value>,
+  readFallback: () => Promise<Value>,
+): Promise<Value> {
+  try {
+    return await read();
+  } catch (error) {
+    if (!isNotFound(error)) throw error;
+    return readFallback();
+  }
 }
 
 /** Counts the bytes as they arrive, since a stated length can be absent or that of a compressed body. */
@@ -36,15 +50,19 @@ async function readCapped(body: Response['body']): Promise<Uint8Array> {
 }
 
 /** Makes requests that are bounded in time and size, and that end when `stop` fires. */
-export function httpRequester(fetch: Fetch, stop?: AbortSignal): Requester {
+export function createHttpRequester(
+  fetch: Fetch,
+  timeoutMs = DEFAULT_TIMEOUT_MS,
+  stop?: AbortSignal,
+): Requester {
   return async (url, init) => {
     stop?.throwIfAborted();
     const headers = new Headers(init?.headers);
     headers.set('User-Agent', USER_AGENT);
 
     const controller = new AbortController();
-    const abort = (): void => controller.abort(new Error(`No reply within ${TIMEOUT_SECONDS} s`));
-    const timer = setTimeout(abort, TIMEOUT_SECONDS * 1000);
+    const abort = (): void => controller.abort(new Error(`No reply within ${timeoutMs / 1000} s`));
+    const timer = setTimeout(abort, timeoutMs);
     stop?.addEventListener('abort', abort);
     try {
       const response = await fetch(url, { ...init, headers, signal: controller.signal });

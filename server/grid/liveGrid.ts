@@ -1,47 +1,28 @@
-import { toInstant } from '../../domain/grid/time';
+import type { Dataset } from '../../domain/dataset/dataset';
+import { describeHealth, type GridHealth } from './health';
 import type { Fetch } from './http';
-import { openPoller, type FeedState } from './poller';
-import { prepareReplies, type GridReplies, type NationalFacts } from './replies';
-import type { Feed, GridSource } from './source';
+import { openPoller, type PollState, type PollStates } from './poller';
+import { createResponseCache, type GridResponses, type ResponseCache } from './responses';
+import type { GridSource } from './source';
 import type { Log } from './store';
 
 interface LiveGridOptions {
   dataDir: string;
-  /** Of two that are equally fresh for a country, the earlier one is served. */
+  /** Of two that are equally fresh for a grid, the earlier one is served. */
   sources: GridSource[];
   log: Log;
-  /** The served dataset's countries: the same array until the dataset is replaced. */
-  countries(): NationalFacts;
+  /** The served dataset: the same object until it is replaced. */
+  getDataset(): Dataset | null;
   fetch?: Fetch;
   now?(): number;
 }
 
-interface FeedHealth {
-  source: string;
-  countryCode: string;
-  region: string | null;
-  lastSuccessAt: string | null;
-  error: string | null;
-  unknownSeries: string[];
-}
-
-export interface LiveGrid extends GridReplies {
+export interface LiveGrid extends GridResponses {
   /** Begins polling. Until then the stored history is served and nothing is called. */
   start(): void;
   /** Drops the requests under way, and resolves when the last write is done. */
   stop(): Promise<void>;
-  health(): { polling: boolean; feeds: FeedHealth[] };
-}
-
-function healthOf({ source, feed, history, error }: FeedState): FeedHealth {
-  return {
-    source: source.id,
-    countryCode: feed.countryCode,
-    region: feed.region ?? null,
-    lastSuccessAt: history.fetchedAtMs > 0 ? toInstant(history.fetchedAtMs) : null,
-    error,
-    unknownSeries: history.unknownSeries,
-  };
+  health(): GridHealth & { polling: boolean };
 }
 
 /** Loads the sources' stored history. */
@@ -49,20 +30,30 @@ export async function openLiveGrid({
   dataDir,
   sources,
   log,
-  countries,
+  getDataset,
   fetch = globalThis.fetch,
   now = Date.now,
 }: LiveGridOptions): Promise<LiveGrid> {
-  const onData = (feed: Feed): void => forget(feed.countryCode);
+  let cache: ResponseCache | undefined;
+  const onData = ({ feed }: PollState): void => cache?.invalidate(feed);
   const pollers = await Promise.all(
-    sources.map((source) => openPoller(source, { dataDir, log, fetch, now, onData })),
+    sources.map((source) => openPoller(source, { dataDir, log, fetch, now, getDataset, onData })),
   );
-  const states = pollers.flatMap((poller) => poller.states);
-  const { forget, ...replies } = prepareReplies(states, countries, now);
+  const states: PollStates = {
+    feeds: pollers.flatMap(({ feeds }) => feeds),
+    forecasts: pollers.flatMap(({ forecasts }) => forecasts),
+  };
   let runs: { stopper: AbortController; done: Promise<void> }[] = [];
 
+  function getCache(): ResponseCache {
+    const dataset = getDataset();
+    if (!cache || cache.dataset !== dataset) cache = createResponseCache(states, dataset, now);
+    return cache;
+  }
+
   return {
-    ...replies,
+    getListBody: () => getCache().getListBody(),
+    getSnapshotBody: (id) => getCache().getSnapshotBody(id),
     start() {
       if (runs.length > 0) return;
       runs = pollers.map((poller) => {
@@ -76,7 +67,7 @@ export async function openLiveGrid({
     },
     health: () => ({
       polling: runs.some(({ stopper }) => !stopper.signal.aborted),
-      feeds: states.map(healthOf),
+      ...describeHealth(states, getCache().getReport),
     }),
   };
 }

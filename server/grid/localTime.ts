@@ -1,23 +1,37 @@
 import { DateTime } from 'luxon';
 import { isNotFound } from './http';
 import type { Sample } from './ingest/readings';
-import { unexpected } from './reply';
 import type { ReadContext } from './source';
 
 /** Named, since the host's own locale may write other digits or count other years. */
 const LOCALE = 'en-US';
 
-/** Reads a feed's stamp, as ISO 8601 unless a Luxon format is given. Its own offset beats `zone`. */
+/**
+ * Reads a feed's stamp, as ISO 8601 unless a Luxon format is given. Its own offset beats `zone`.
+ * Returns NaN for an unreadable stamp, so that only its own samples are dropped.
+ */
 export function parseTimeMs(text: string, zone: string, format?: string, locale = LOCALE): number {
   const time = format
     ? DateTime.fromFormat(text, format, { zone, locale })
     : DateTime.fromISO(text, { zone, locale });
-  if (!time.isValid) throw unexpected(`"${text}" is not a time`);
   return time.toMillis();
 }
 
 export function timeIn(zone: string, timeMs: number): DateTime {
   return DateTime.fromMillis(timeMs, { zone, locale: LOCALE });
+}
+
+/** Parses ascending ISO stamps without an offset. Their order resolves the hour that autumn repeats. */
+export function parseLocalTimesMs(stamps: readonly string[], zone: string): number[] {
+  let previousMs = -Infinity;
+  return stamps.map((stamp) => {
+    const timeMs = parseTimeMs(stamp, zone);
+    if (Number.isNaN(timeMs)) return timeMs;
+    const candidatesMs = timeIn(zone, timeMs).getPossibleOffsets().map(Number);
+    const earliestMs = Math.min(...candidatesMs);
+    previousMs = earliestMs > previousMs ? earliestMs : Math.max(...candidatesMs);
+    return previousMs;
+  });
 }
 
 /** The whole hours to ask for: enough for a full day from a feed that is two days late. */

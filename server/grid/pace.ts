@@ -5,7 +5,7 @@ import type { Requester } from './source';
 /** ENTSO-E's ban lasts about this long, and no other source is known to ask for more. */
 const WAIT_AFTER_429_MS = 10 * MINUTE_MS;
 
-/** So that neither a wild Retry-After nor a clock that was once wrong silences a source for good. */
+/** The upper bound of a Retry-After. */
 const MAX_WAIT_MS = DAY_MS;
 
 /** Resolves after the time, or as soon as `stop` fires. */
@@ -30,30 +30,45 @@ function waitAskedBy({ status, retryAfter }: StatusError, nowMs: number): number
   return status === 429 ? WAIT_AFTER_429_MS : 0;
 }
 
-interface Pace {
+/** A period in which a source must not be called. */
+export interface Hold {
+  untilMs: number;
+  /** Bounds the wait if the clock has been set back since `untilMs` was computed. */
+  durationMs: number;
+}
+
+export const NO_HOLD: Hold = { untilMs: 0, durationMs: 0 };
+
+/** Version 1.0.0 stored no duration. A hold that ends beyond the longest wait had a wrong clock. */
+export function inferHoldDurationMs(untilMs: number, nowMs: number): number {
+  return untilMs - nowMs > MAX_WAIT_MS ? 0 : MAX_WAIT_MS;
+}
+
+interface ThrottleOptions {
   gapMs: number;
   now(): number;
   stop?: AbortSignal;
   /** The hold that an earlier run left. */
-  heldUntilMs?: number;
-  onHold?(untilMs: number): Promise<void>;
+  initialHold?: Hold;
+  onHold?(hold: Hold): Promise<void>;
 }
 
-/** Keeps one caller's requests to a source apart, and waits out its refusals. */
-export function paced(
+/** Keeps one caller's requests to a source `gapMs` apart, and honours Retry-After. */
+export function throttleRequests(
   request: Requester,
-  { gapMs, now, stop, heldUntilMs = 0, onHold }: Pace,
+  { gapMs, now, stop, initialHold = NO_HOLD, onHold }: ThrottleOptions,
 ): Requester {
-  async function hold(ms: number): Promise<void> {
-    heldUntilMs = now() + ms;
-    if (ms > 0) await onHold?.(heldUntilMs);
+  let hold = initialHold;
+  async function startHold(durationMs: number): Promise<void> {
+    hold = { untilMs: now() + durationMs, durationMs };
+    if (durationMs > 0) await onHold?.(hold);
   }
 
   return async (url, init) => {
-    await sleep(heldUntilMs - now(), stop);
+    await sleep(Math.min(hold.untilMs - now(), hold.durationMs), stop);
     stop?.throwIfAborted();
     // Held before as well as after, in case the process dies with the request under way.
-    await hold(gapMs);
+    await startHold(gapMs);
     let waitMs = gapMs;
     try {
       return await request(url, init);
@@ -61,7 +76,7 @@ export function paced(
       if (error instanceof StatusError) waitMs = Math.max(gapMs, waitAskedBy(error, now()));
       throw error;
     } finally {
-      await hold(waitMs);
+      await startHold(waitMs);
     }
   };
 }

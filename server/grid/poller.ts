@@ -1,25 +1,44 @@
-import { MINUTE_MS } from '../../domain/grid/time';
-import { describeFailure, describeUnknown, readFeed, reportOf, type History } from './feed';
-import { httpRequester, type Fetch } from './http';
-import type { FeedReport } from './ingest/snapshot';
-import { paced, sleep } from './pace';
-import type { Feed, GridSource, Requester } from './source';
-import { sourceStore, type Log } from './store';
+import type { Dataset } from '../../domain/dataset/dataset';
+import {
+  createValidationContext,
+  describeFailure,
+  describeUnknown,
+  readFeed,
+  updateHistory,
+  type History,
+} from './feed';
+import { readForecast, type StoredForecast } from './forecast';
+import { createHttpRequester, type Fetch } from './http';
+import { throttleRequests } from './pace';
+import { runTasks, type Task } from './scheduler';
+import {
+  getFeedGridId,
+  type Feed,
+  type ForecastSource,
+  type GridSource,
+  type Requester,
+} from './source';
+import { createSourceStore, type Log } from './store';
 
-const FIRST_BACK_OFF_MS = 2 * MINUTE_MS;
-
-/** Short enough that a feed with no past of its own misses no whole hour once it is back. */
-const MAX_BACK_OFF_MS = 30 * MINUTE_MS;
-
-export interface FeedState {
+export interface PollState {
   source: GridSource;
   feed: Feed;
-  history: History;
-  report: FeedReport;
   /** Why the last read failed, or null if it did not. */
   error: string | null;
-  failuresInARow: number;
-  dueAtMs: number;
+}
+
+export interface FeedState extends PollState {
+  history: History;
+}
+
+export interface ForecastState extends PollState {
+  forecastSource: ForecastSource;
+  forecast: StoredForecast;
+}
+
+export interface PollStates {
+  feeds: readonly FeedState[];
+  forecasts: readonly ForecastState[];
 }
 
 interface PollerOptions {
@@ -27,66 +46,96 @@ interface PollerOptions {
   log: Log;
   fetch: Fetch;
   now(): number;
-  onData(feed: Feed): void;
+  getDataset(): Dataset | null;
+  onData(state: PollState): void;
 }
 
 /** Each source has a poller of its own, so that a slow or failing one holds up no other. */
-interface Poller {
-  states: FeedState[];
-  /** Reads the source's feeds one at a time, the longest overdue first, until `stop` fires. */
+interface Poller extends PollStates {
   run(stop: AbortSignal): Promise<void>;
 }
 
 export async function openPoller(
   source: GridSource,
-  { dataDir, log, fetch, now, onData }: PollerOptions,
+  { dataDir, log, fetch, now, getDataset, onData }: PollerOptions,
 ): Promise<Poller> {
-  const store = sourceStore(dataDir, source, log);
-  const heldUntilMs = await store.readHold();
-  const states = await Promise.all(
-    source.feeds.map(async (feed): Promise<FeedState> => {
-      const history = await store.readHistory(feed);
-      const report = reportOf(source, feed, history);
-      const dueAtMs = Math.min(history.fetchedAtMs, now()) + source.refreshMs;
-      return { source, feed, history, report, error: null, failuresInARow: 0, dueAtMs };
-    }),
-  );
-
-  async function poll(state: FeedState, request: Requester, stop: AbortSignal): Promise<void> {
-    const { feed } = state;
-    const warn = (text: string): void => log.warn(`${source.id} ${feed.countryCode}: ${text}`);
-    try {
-      const history = await readFeed(source, feed, request, now, state.history);
-      await store.writeHistory(feed, history);
-      const unknown = describeUnknown(history.unknownSeries);
-      if (unknown && unknown !== describeUnknown(state.history.unknownSeries)) warn(unknown);
-      state.history = history;
-      state.report = reportOf(source, feed, history);
-      state.error = null;
-      state.failuresInARow = 0;
-      state.dueAtMs = now() + source.refreshMs;
-      onData(feed);
-    } catch (error) {
-      if (stop.aborted) return;
-      state.error = describeFailure(source, error);
-      state.dueAtMs =
-        now() + Math.min(FIRST_BACK_OFF_MS * 2 ** state.failuresInARow, MAX_BACK_OFF_MS);
-      state.failuresInARow++;
-      warn(state.error);
+  const store = createSourceStore(dataDir, source, log);
+  const initialHold = await store.readHold(now());
+  const feeds: FeedState[] = [];
+  const forecasts: ForecastState[] = [];
+  for (const feed of source.feeds) {
+    feeds.push({ source, feed, error: null, history: await store.readHistory(feed) });
+  }
+  if (source.forecast) {
+    for (const feed of source.forecast.feeds) {
+      const forecast = await store.readForecast(feed);
+      forecasts.push({ source, feed, error: null, forecastSource: source.forecast, forecast });
     }
+  }
+
+  const logWarning = (feed: Feed, message: string): void =>
+    log.warn(`${source.id} ${getFeedGridId(feed)}: ${message}`);
+
+  async function pollFeed(state: FeedState, request: Requester): Promise<void> {
+    const { feed } = state;
+    const fresh = await readFeed(source, feed, request, now);
+    const context = createValidationContext(source, feed, getDataset());
+    const history = updateHistory(state.history, fresh, context);
+    await store.writeHistory(feed, history);
+    const unknown = describeUnknown(history.unknownSeries);
+    const wasLogged = unknown === describeUnknown(state.history.unknownSeries);
+    if (unknown && !wasLogged) logWarning(feed, unknown);
+    state.history = history;
+  }
+
+  async function pollForecast(state: ForecastState, request: Requester): Promise<void> {
+    const forecast = await readForecast(state.forecastSource, state.feed, request, now);
+    await store.writeForecast(state.feed, forecast);
+    state.forecast = forecast;
   }
 
   async function run(stop: AbortSignal): Promise<void> {
-    await store.sweep();
-    const pace = { gapMs: source.requestGapMs, now, stop, heldUntilMs, onHold: store.writeHold };
-    const request = paced(httpRequester(fetch, stop), pace);
-    while (states.length > 0) {
-      const next = states.reduce((first, state) => (state.dueAtMs < first.dueAtMs ? state : first));
-      await sleep(next.dueAtMs - now(), stop);
-      if (stop.aborted) return;
-      await poll(next, request, stop);
+    const request = throttleRequests(createHttpRequester(fetch, source.timeoutMs, stop), {
+      gapMs: source.requestGapMs,
+      now,
+      stop,
+      initialHold,
+      onHold: store.writeHold,
+    });
+
+    async function recordOutcome(
+      state: PollState,
+      poll: Promise<void>,
+      logPrefix = '',
+    ): Promise<boolean> {
+      try {
+        await poll;
+        state.error = null;
+        onData(state);
+        return true;
+      } catch (error) {
+        if (stop.aborted) return false;
+        state.error = describeFailure(source, error);
+        logWarning(state.feed, logPrefix + state.error);
+        return false;
+      }
     }
+
+    const feedTasks = feeds.map((state): Task => ({
+      lastSuccessMs: state.history.fetchedAtMs,
+      refreshMs: source.refreshMs,
+      run: () => recordOutcome(state, pollFeed(state, request)),
+    }));
+    const forecastTasks = forecasts.map((state): Task => ({
+      lastSuccessMs: state.forecast.fetchedAtMs,
+      refreshMs: state.forecastSource.refreshMs,
+      // Quick retries would use up the rate limit that the feeds need.
+      retryMs: state.forecastSource.refreshMs / 2,
+      run: () => recordOutcome(state, pollForecast(state, request), 'forecast: '),
+    }));
+    await store.sweep();
+    await runTasks([...feedTasks, ...forecastTasks], now, stop);
   }
 
-  return { states, run };
+  return { feeds, forecasts, run };
 }

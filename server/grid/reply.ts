@@ -1,4 +1,5 @@
 import { XMLParser } from 'fast-xml-parser';
+import JSON5 from 'json5';
 import type { HTMLElement } from 'node-html-parser';
 import Papa from 'papaparse';
 import { z } from 'zod';
@@ -8,8 +9,8 @@ export interface Reply {
   bytes: Uint8Array;
 }
 
-export function unexpected(fault: string): Error {
-  return new Error(`Unexpected reply: ${fault}`);
+export function unexpected(fault: string, cause?: unknown): Error {
+  return new Error(`Unexpected reply: ${fault}`, { cause });
 }
 
 export function checked<Value>(data: unknown, schema: z.ZodType<Value>): Value {
@@ -46,6 +47,17 @@ export function checkedJson<Value>(text: string, schema: z.ZodType<Value>): Valu
   return checked(data, schema);
 }
 
+/** Parses a JavaScript literal without evaluating it. */
+export function parseJavaScriptLiteral<Value>(text: string, schema: z.ZodType<Value>): Value {
+  let data: unknown;
+  try {
+    data = JSON5.parse(text);
+  } catch (error) {
+    throw unexpected('it is not a JavaScript literal', error);
+  }
+  return checked(data, schema);
+}
+
 export function jsonOf<Value>(reply: Reply, schema: z.ZodType<Value>): Value {
   return checkedJson(textOf(reply), schema);
 }
@@ -74,4 +86,15 @@ export function repeated<Value>(schema: z.ZodType<Value>): z.ZodType<Value[]> {
 export function checkedCsv<Row>(text: string, rowSchema: z.ZodType<Row>): Row[] {
   const { data } = Papa.parse(text, { header: true, delimiter: ',', skipEmptyLines: 'greedy' });
   return checked(data, z.array(rowSchema));
+}
+
+/** As `checkedCsv`, but refuses a text whose first line lacks `heading`, such as an error page. */
+export function parseCsvWithHeading<Row>(
+  text: string,
+  heading: string,
+  rowSchema: z.ZodType<Row>,
+): Row[] {
+  const [firstLine] = text.split('\n', 1);
+  if (!firstLine.includes(heading)) throw unexpected(`it has no heading "${heading}"`);
+  return checkedCsv(text, rowSchema);
 }

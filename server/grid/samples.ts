@@ -4,15 +4,22 @@ import type { Sample } from './ingest/readings';
 import { parseTimeMs } from './localTime';
 
 const MISSING = ['', '-', 'N/A'];
-const NUMBER = /^-?(\d+|\d{1,3}(,\d{3})+)(\.\d+)?$/;
+const NUMBER = /^-?(\d+|\d{1,3}(,\d{3})+)(\.\d+)?(e[+-]?\d+)?$/i;
 
-/** Power as feeds write it: a number, digits as text, or a mark for "missing". */
-export const megawatts = z.preprocess((value) => {
-  if (typeof value !== 'string') return value;
+/** A number or digits as text. A mark for "missing" is null, and any other value is NaN. */
+export function parseNumber(value: unknown): number | null {
+  if (value === null || typeof value === 'number') return value;
+  if (typeof value !== 'string') return NaN;
   const text = value.trim();
   if (MISSING.includes(text)) return null;
-  return NUMBER.test(text) ? Number(text.replaceAll(',', '')) : value;
-}, z.number().nullable());
+  return NUMBER.test(text) ? Number(text.replaceAll(',', '')) : NaN;
+}
+
+/** Fails only for an absent field. An unreadable value becomes NaN, and is dropped alone later. */
+export const megawatts = z
+  .unknown()
+  .refine((value) => value !== undefined, 'the field is absent')
+  .transform(parseNumber);
 
 /** The samples of a row that has one column for each series. */
 export function samplesAt(timeMs: number, mwBySeries: Record<string, number | null>): Sample[] {

@@ -1,10 +1,9 @@
 import type { FastifyPluginAsync } from 'fastify';
 import type { DatasetHolder } from '../dataset/served';
 import { CACHE_IMMUTABLE, CACHE_IN_CDN_ONLY } from './cacheControl';
+import { acceptsGzip } from './encoding';
 
 const JSON_TYPE = 'application/json; charset=utf-8';
-/** Matches gzip, or any coding, unless its weight is zero. */
-const ACCEPTS_GZIP = /(gzip|\*)(?!\s*;\s*q=0(\.0*)?\s*(,|$))/i;
 
 export const datasetRoutes: FastifyPluginAsync<{ dataset: DatasetHolder }> = async (
   app,
@@ -43,7 +42,7 @@ export const datasetRoutes: FastifyPluginAsync<{ dataset: DatasetHolder }> = asy
     if (request.headers['if-none-match']?.includes(etag)) return reply.code(304).send();
 
     reply.type(JSON_TYPE);
-    return ACCEPTS_GZIP.test(request.headers['accept-encoding'] ?? '')
+    return acceptsGzip(request)
       ? reply.header('content-encoding', 'gzip').send(gzipped)
       : reply.send(plain);
   });

@@ -1,6 +1,8 @@
 import type { DatasetContent } from '../../domain/dataset/content';
+import { getGridId } from '../../domain/grid/grids';
 import { gridListSchema, type GridSnapshot } from '../../domain/grid/wire';
 import { packDataset, type PackedDataset } from '../../server/dataset/pack';
+import { sliceLastDay } from '../../server/grid/snapshot/week';
 import { ApiError, type Api, type ApiFailure } from '../../src/services/api/Api';
 import type { FileStore } from '../../src/services/files/FileStore';
 
@@ -42,13 +44,21 @@ export class StandInApi implements Api {
 
   async getGridList() {
     await this.pause();
-    const countries = this.snapshots.map((snapshot) => ({ ...snapshot, headline: snapshot }));
-    return gridListSchema.parse({ countries, notice: this.snapshots[0]?.notice ?? null });
+    const entries = this.snapshots.map((snapshot) => ({
+      ...snapshot,
+      headline: snapshot,
+      day: snapshot.week && sliceLastDay(snapshot.week),
+    }));
+    return gridListSchema.parse({
+      countries: entries.filter(({ zone }) => !zone),
+      zones: entries.filter(({ zone }) => zone),
+      notice: this.snapshots[0]?.notice ?? null,
+    });
   }
 
   async getGrid(code: string) {
     await this.pause();
-    const snapshot = this.snapshots.find(({ countryCode }) => countryCode === code);
+    const snapshot = this.snapshots.find((grid) => getGridId(grid) === code);
     if (!snapshot) throw new ApiError('grid_not_ready', `No snapshot for ${code}`);
     return snapshot;
   }

@@ -27,10 +27,13 @@ export async function startFeedServer(
   return { fetch: toLoopback, requests, close };
 }
 
-/** Runs the poller until each feed has succeeded or failed once. */
+/** Runs the poller until each feed and forecast has succeeded or failed once. */
 export async function pollOnce(grid: LiveGrid) {
   grid.start();
-  while (!grid.health().feeds.every((feed) => feed.lastSuccessAt || feed.error))
-    await setTimeout(10);
+  const isDone = () => {
+    const { feeds, forecasts } = grid.health();
+    return [...feeds, ...forecasts].every(({ lastSuccessAt, error }) => lastSuccessAt || error);
+  };
+  while (!isDone()) await setTimeout(10);
   await grid.stop();
 }

@@ -4,7 +4,9 @@ import path from 'node:path';
 import { HOUR_MS, toInstant } from '../../../domain/grid/time';
 import { gridSnapshotSchema } from '../../../domain/grid/wire';
 import { tempFolder } from '../../../test/tempFolder';
-import { checkSources, selectSources, snapshotFromFiles } from '../../grid/check';
+import { checkSources } from '../../grid/check';
+import { readSnapshotFromFiles } from '../../grid/checkFiles';
+import { parseGridId, selectSources } from '../../grid/selectSources';
 import { realSources } from '../../grid/sources';
 import { elexon } from '../../grid/sources/elexon';
 import { PROJECT_DIR } from '../../settings';
@@ -15,28 +17,41 @@ beforeEach(() => void (dataDir = tempFolder()));
 
 describe('trying every source', () => {
   it('prints each feed’s age, total and error, and how many countries are fresh', async () => {
-    const sources = selectSources(realSources({}), ['deu', 'ISL', 'NZL'], undefined);
+    const sources = selectSources(realSources({}), ['DEU', 'ISL', 'NZL']).map((source) => ({
+      ...source,
+      requestGapMs: 0,
+    }));
     const fetch = async (url: string) => {
       if (url.includes('landsnet'))
         return Response.json({ timestamp: toInstant(Date.now()), hydro: 1500, geothermal: 600 });
       if (url.includes('transpower')) return new Response('', { status: 403 });
+      if (url.includes('signal')) return Response.json({ unix_seconds: [1e9], share: [50] });
       return Response.json(
         energyChartsReply({ [toInstant(Date.now() - 6 * HOUR_MS)]: { nuclear: 900 } }),
       );
     };
     const lines: string[] = [];
-    expect(await checkSources(sources, fetch, (line) => lines.push(line))).toBe(false);
+    expect(await checkSources(sources, null, fetch, (line) => lines.push(line))).toBe(false);
     const output = lines.join('\n');
     expect(output).toMatch(/^DEU +energy-charts +[56]\.\d h +900$/m);
+    expect(output).toMatch(/^DEU +energy-charts +forecast +-$/m);
     expect(output).toMatch(/^ISL +landsnet +0\.0 h +2100$/m);
     expect(output).toMatch(/^NZL +transpower +- +- +HTTP 403$/m);
     expect(output).toMatch(/Fresh: 1 of 3 countries. Errors: 1 of 3 feeds.$/);
   });
 
+  it.each([
+    ['USA', ['eia']],
+    ['usa/cal', ['caiso', 'eia']],
+    ['CAN', ['ieso', 'hydro-quebec']],
+    ['CAN/QC', ['hydro-quebec']],
+  ])('selects one feed from each source of %s', (text, expectedSourceIds) => {
+    const sources = selectSources(realSources({}), [parseGridId(text)]);
+    expect(sources.flatMap(({ id, feeds }) => feeds.map(() => id))).toEqual(expectedSourceIds);
+  });
+
   it('names a wrong country or source, and the right ones', () => {
-    expect(() => selectSources(realSources({}), ['CHN'], undefined)).toThrow(
-      /"CHN" is not covered.*DEU/,
-    );
+    expect(() => parseGridId('chn')).toThrow(/"CHN" is not covered.*DEU/);
     expect(() => selectSources(realSources({}), ['GBR'], 'energy-charts')).toThrow(
       '--source must be elexon, not "energy-charts"',
     );
@@ -44,9 +59,9 @@ describe('trying every source', () => {
 });
 
 describe('reading a saved reply', () => {
-  function check(source: string, reply: string, now = '2025-06-01T12:05:00Z') {
+  function check(source: string, reply: string, now = '2025-06-01T12:05:00Z', grid = 'DEU') {
     writeFileSync(path.join(dataDir, 'reply'), reply);
-    const args = ['DEU', '--source', source, '--file', 'reply', '--now', now];
+    const args = [grid, '--source', source, '--file', 'reply', '--now', now];
     return spawnSync(
       process.execPath,
       ['--import', 'tsx', 'server/grid/checkCommand.ts', ...args],
@@ -72,7 +87,7 @@ describe('reading a saved reply', () => {
     ['entsoe', entsoeReply(entsoeSeries('B04', { 1: 10 }))],
   ])('prints only the snapshot for %s, with no dataset or token', (source, reply) => {
     const { status, stdout, stderr } = check(source, reply);
-    expect([status, stderr]).toEqual([0, '']);
+    expect([status, stderr]).toEqual([0, expect.stringMatching(/^No dataset is built/)]);
     expect(gridSnapshotSchema.parse(JSON.parse(stdout))).toMatchObject({
       headlineHour: '2025-06-01T10:00:00Z',
       carbonIntensityGPerKwh: 450,
@@ -80,11 +95,16 @@ describe('reading a saved reply', () => {
     });
   });
 
+  it('takes a zone', () => {
+    const { stdout } = check('caiso', 'Time,Natural Gas\n04:00,10', undefined, 'USA/CAL');
+    expect(JSON.parse(stdout)).toMatchObject({ zoneName: 'California', mwByFuel: { gas: 10 } });
+  });
+
   it('prints no snapshot for a reply with no data', () => {
     expect(check('entsoe', entsoeRefusal('No matching data found'))).toMatchObject({
       status: 1,
       stdout: '',
-      stderr: expect.stringMatching(/^No data/),
+      stderr: expect.stringMatching(/^No data:/m),
     });
   });
 
@@ -97,7 +117,7 @@ describe('reading a saved reply', () => {
   it('says which request has no file', async () => {
     const file = path.join(dataDir, 'reply');
     writeFileSync(file, '[]');
-    await expect(snapshotFromFiles(elexon, [file], [], 0)).rejects.toThrow(
+    await expect(readSnapshotFromFiles('GBR', elexon, [file], null, 0)).rejects.toThrow(
       'None is left for https://api.neso.energy/',
     );
   });

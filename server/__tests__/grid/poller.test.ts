@@ -3,7 +3,7 @@ import path from 'node:path';
 import { gzipSync } from 'node:zlib';
 import { pollOnce, startFeedServer } from '../../../test/standIns/feedServer';
 import { tempFolder } from '../../../test/tempFolder';
-import { selectSources } from '../../grid/check';
+import { selectSources } from '../../grid/selectSources';
 import { realSources } from '../../grid/sources';
 import {
   energyChartsReply,
@@ -11,6 +11,7 @@ import {
   entsoeReply,
   entsoeSeries,
   openTestGrid,
+  readSnapshot,
 } from './testGrid';
 
 type Respond = Parameters<typeof startFeedServer>[0];
@@ -34,7 +35,10 @@ async function pollGermany(respond: Respond, entsoeToken = TOKEN) {
   const warnings: string[] = [];
   const grid = await openTestGrid({
     dataDir,
-    sources: selectSources(realSources({ entsoeToken }), ['DEU'], undefined),
+    sources: selectSources(realSources({ entsoeToken }), ['DEU']).map((source) => ({
+      ...source,
+      forecast: undefined,
+    })),
     log: { warn: (message) => warnings.push(message) },
     fetch: server.fetch,
     now: () => Date.parse('2025-06-01T12:05:00Z'),
@@ -47,7 +51,8 @@ async function pollGermany(respond: Respond, entsoeToken = TOKEN) {
     entsoe,
     warnings,
     requests: server.requests,
-    snapshot: JSON.parse(String(grid.snapshotBody('DEU'))),
+    snapshot: readSnapshot(grid, 'DEU'),
+    alarms: grid.health().alarms,
   };
 }
 
@@ -86,6 +91,17 @@ it('reports an unknown series to the operator and beside the figure', async () =
   });
 });
 
+it.each([
+  [9, ['large_unknown_series']],
+  [4, []],
+])('with %d MW of an unknown series beside 100 MW, raises the alarms %j', async (fusion, kinds) => {
+  const { alarms, snapshot } = await pollGermany((_, response) =>
+    response.end(chartsWith({ solar: 100, fusion })),
+  );
+  expect(alarms.map(({ kind }) => kind)).toEqual(kinds);
+  expect(snapshot.hasLargeUnknownSeries).toBe(kinds.length > 0);
+});
+
 describe('the token', () => {
   it.each([
     ['the source echoes it', TOKEN],
@@ -109,24 +125,37 @@ describe('the token', () => {
 });
 
 describe('the history', () => {
-  const folder = () => path.join(dataDir, 'grid', 'entsoe');
+  const getDirectory = () => path.join(dataDir, 'grid', 'entsoe');
   const FILE = '10Y1001A1001A83F.json';
 
   it('survives a kill in the middle of a write, and is not fetched again before it is due', async () => {
     const before = await pollGermany(healthy);
-    writeFileSync(path.join(folder(), `${FILE}.1234567`), '{"format":1,"readi');
+    writeFileSync(path.join(getDirectory(), `${FILE}.1234567`), '{"format":1,"readi');
     const after = await pollGermany(healthy);
     expect(after).toMatchObject({ snapshot: before.snapshot, requests: [], warnings: [] });
-    expect(readdirSync(folder())).toEqual([FILE, 'hold.json']);
+    expect(readdirSync(getDirectory())).toEqual([FILE, 'hold.json']);
+  });
+
+  it('opens as version 1.0.0 stored it', async () => {
+    mkdirSync(getDirectory(), { recursive: true });
+    writeFileSync(path.join(getDirectory(), 'hold.json'), '{"untilMs":1748779202000}');
+    writeFileSync(
+      path.join(getDirectory(), FILE),
+      '{"format":1,"fetchedAtMs":1748779200000,"unknownSeries":[],"readings":[{"timeMs":1748775600000,"mwBySeries":{"B04":77}}]}',
+    );
+    const { warnings, snapshot } = await pollGermany(healthy);
+    expect([warnings, snapshot.mwByFuel]).toEqual([[], { gas: 77 }]);
   });
 
   it.each(['{"format":1,"readi', '{"format":2}'])(
     'starts again, with a warning, from %s',
     async (text) => {
-      mkdirSync(folder(), { recursive: true });
-      writeFileSync(path.join(folder(), FILE), text);
+      mkdirSync(getDirectory(), { recursive: true });
+      writeFileSync(path.join(getDirectory(), FILE), text);
       const { warnings, snapshot } = await pollGermany(healthy);
-      expect(warnings).toEqual([expect.stringContaining(`Ignoring ${path.join(folder(), FILE)}`)]);
+      expect(warnings).toEqual([
+        expect.stringContaining(`Ignoring ${path.join(getDirectory(), FILE)}`),
+      ]);
       expect(snapshot.source).toBe('ENTSO-E');
     },
   );

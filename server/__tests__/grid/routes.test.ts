@@ -1,9 +1,11 @@
 import Fastify, { type FastifyInstance } from 'fastify';
 import { gridListSchema, gridSnapshotSchema } from '../../../domain/grid/wire';
-import { aCountry } from '../../../test/fixtures/plants';
+import { aCountry, aPlant, datasetOf } from '../../../test/fixtures/plants';
 import { pollOnce } from '../../../test/standIns/feedServer';
 import { tempFolder } from '../../../test/tempFolder';
 import { cndcNicaragua } from '../../grid/sources/cndcNicaragua';
+import { hydroQuebec } from '../../grid/sources/hydroQuebec';
+import { landsnet } from '../../grid/sources/landsnet';
 import { gridRoutes } from '../../routes/grid';
 import { openTestGrid } from './testGrid';
 
@@ -22,20 +24,20 @@ const GeneracionTipo = ['05', '06'].flatMap((hour) =>
   })),
 );
 
-async function serve() {
-  const world = { now: '2025-06-01T12:05:00Z', countries: [aCountry({ code: 'NIC' })] };
-  const fetch = jest.fn(async () => Response.json({ GeneracionTipo }));
+async function serve(source = cndcNicaragua, response: object = { GeneracionTipo }) {
+  const world = { now: '2025-06-01T12:05:00Z', dataset: datasetOf([aPlant()]) };
+  const fetch = jest.fn(async () => Response.json(response));
   const grid = await openTestGrid({
     dataDir,
-    sources: [cndcNicaragua],
+    sources: [source],
     fetch,
     now: () => Date.parse(world.now),
-    countries: () => world.countries,
+    getDataset: () => world.dataset,
   });
   const app = Fastify().register(gridRoutes, { grid });
   apps.push(app);
   const origin = await app.listen({ host: '127.0.0.1', port: 0 });
-  const call = (url: string) => globalThis.fetch(origin + url);
+  const call = (url: string, headers = {}) => globalThis.fetch(origin + url, { headers });
   return { world, fetch, grid, call, get: async (url: string) => (await call(url)).json() };
 }
 
@@ -65,7 +67,7 @@ it('lists every covered country, with a headline once it has data', async () => 
   const { grid, get } = await serve();
   const withData = async () =>
     gridListSchema.parse(await get('/grid')).countries.filter(({ headline }) => headline);
-  expect((await get('/grid')).countries).toHaveLength(55);
+  expect((await get('/grid')).countries).toHaveLength(62);
   expect(await withData()).toEqual([]);
   await pollOnce(grid);
   expect(await withData()).toMatchObject([
@@ -80,7 +82,9 @@ it.each([
   ['CHN', 404, 'GRID_NOT_COVERED'],
   ['de', 404, 'GRID_NOT_COVERED'],
   ['__proto__', 404, 'GRID_NOT_COVERED'],
+  ['DEU/CAL', 404, 'GRID_NOT_COVERED'],
   ['DEU', 503, 'GRID_NO_DATA_YET'],
+  ['USA/CAL', 503, 'GRID_NO_DATA_YET'],
 ])('answers /grid/%s with %d', async (countryCode, statusCode, code) => {
   const response = await (await serve()).call(`/grid/${countryCode}`);
   expect(response.status).toBe(statusCode);
@@ -116,6 +120,65 @@ it('moves the headline on, and marks it stale, as time passes', async () => {
   }
 });
 
+it('counts the age of a spot reading from its own time', async () => {
+  const { world, grid, get } = await serve(landsnet, {
+    timestamp: '2025-06-01T11:10:00',
+    hydro: 9,
+  });
+  await pollOnce(grid);
+  world.now = '2025-06-01T14:10:00Z';
+  expect((await get('/grid/ISL')).stale).toBe(false);
+  world.now = '2025-06-01T14:10:01Z';
+  expect((await get('/grid/ISL')).stale).toBe(true);
+});
+
+describe('a zone', () => {
+  const details = [{ date: '2025-06-01T07:30:00', valeurs: { hydraulique: 900, thermique: 100 } }];
+
+  it('is served under its country, in any case', async () => {
+    const { grid, get } = await serve(hydroQuebec, { details });
+    await pollOnce(grid);
+    expect(await get('/grid/can/qc')).toMatchObject({
+      countryCode: 'CAN',
+      zone: 'QC',
+      zoneName: 'Québec',
+      area: null,
+      renewablePct: 90,
+    });
+  });
+
+  it('is listed under a key of its own, with the figures of its last 24 hours', async () => {
+    const { grid, get } = await serve(hydroQuebec, { details });
+    await pollOnce(grid);
+    const { zones } = gridListSchema.parse(await get('/grid'));
+    expect(zones).toHaveLength(31);
+    expect(zones.find(({ zone }) => zone === 'QC')?.day).toEqual({
+      firstHour: '2025-05-31T12:00:00Z',
+      carbonIntensityGPerKwh: [...Array(23).fill(null), 58],
+      renewablePct: [...Array(23).fill(null), 90],
+    });
+  });
+});
+
+it.each([
+  ['gzip', 'gzip'],
+  ['identity', null],
+])('answers Accept-Encoding %s with Content-Encoding %s', async (accepted, expectedEncoding) => {
+  const response = await (await serve()).call('/grid', { 'accept-encoding': accepted });
+  expect(response.headers.get('content-encoding')).toBe(expectedEncoding);
+  expect((await response.json()).countries).toHaveLength(62);
+});
+
+it('keeps every snapshot field of version 1.0.0', async () => {
+  const { grid, get } = await serve();
+  await pollOnce(grid);
+  const releasedFields =
+    `countryCode countryName timeZone area regionsLeftOut fetchedAt headlineHour
+    stale carbonIntensityGPerKwh renewablePct unknownPct mwByFuel points hours thermalGPerKwh source
+    credit caveat notice`.split(/\s+/);
+  expect(Object.keys(await get('/grid/NIC'))).toEqual(expect.arrayContaining(releasedFields));
+});
+
 it('takes the thermal factor from the dataset that is served now', async () => {
   const { world, grid, get } = await serve();
   await pollOnce(grid);
@@ -123,10 +186,11 @@ it('takes the thermal factor from the dataset that is served now', async () => {
   const national = {
     capacityYear: null,
     capacityMw: {},
+    capacityMwByYear: {},
     years: [2024],
     generationTwh: { other_fossil: [2] },
   };
-  world.countries = [aCountry({ code: 'NIC', national })];
+  world.dataset = datasetOf([aPlant()], { countries: [aCountry({ code: 'NIC', national })] });
   expect(await get('/grid/NIC')).toMatchObject({
     thermalGPerKwh: 730,
     carbonIntensityGPerKwh: 365,

@@ -1,15 +1,18 @@
 import * as fc from 'fast-check';
-import { HOUR_MS, hourOf, MINUTE_MS, toInstant } from '../../../domain/grid/time';
+import { DAY_MS, HOUR_MS, hourOf, MINUTE_MS, toInstant } from '../../../domain/grid/time';
 import { tempFolder } from '../../../test/tempFolder';
 import type { Fetch } from '../../grid/http';
 import type { GridSource } from '../../grid/source';
+import { eia } from '../../grid/sources/eia';
 import { energinet } from '../../grid/sources/energinet';
 import { energyCharts } from '../../grid/sources/energyCharts';
 import { landsnet } from '../../grid/sources/landsnet';
-import { energyChartsReply, openTestGrid } from './testGrid';
+import { energyChartsReply, openTestGrid, readSnapshot } from './testGrid';
 
 // The fake clock would race ahead of a write that waits for the disk.
-jest.mock('write-file-atomic', () => jest.requireActual('node:fs').writeFileSync);
+jest.mock('../../atomicFile', () => ({
+  writeFileAtomically: jest.requireActual('node:fs').writeFileSync,
+}));
 
 let dataDir: string;
 beforeEach(() => void (dataDir = tempFolder()));
@@ -22,10 +25,14 @@ afterEach(() => jest.useRealTimers());
 /** Each feed gives only its last two hours or its latest value, so a full day needs the history. */
 const healthy: Fetch = async (url) => {
   if (url.includes('landsnet'))
-    return Response.json({ timestamp: toInstant(Date.now()), hydro: 1 + new Date().getUTCHours() });
+    return Response.json({
+      timestamp: toInstant(Date.now()),
+      hydro: 100 + new Date().getUTCHours(),
+    });
+  if (url.includes('signal')) return Response.json({ unix_seconds: [1e9], share: [50] });
   const rows = [2, 1, 0]
     .map((age) => hourOf(Date.now()) - age * HOUR_MS)
-    .map((timeMs) => [toInstant(timeMs), { nuclear: 1 + new Date(timeMs).getUTCHours() }]);
+    .map((timeMs) => [toInstant(timeMs), { nuclear: 100 + new Date(timeMs).getUTCHours() }]);
   return Response.json(energyChartsReply(Object.fromEntries(rows)));
 };
 const hang: Fetch = (_, { signal }) =>
@@ -92,23 +99,26 @@ it('keeps to each limit and loses no history in a day of 429s, hangs, garbage an
   };
   expect(shortestGapMs('energy-charts')).toBeGreaterThan(MINUTE_MS / 2);
   expect(shortestGapMs('energy-charts', tooMany)).toBeGreaterThanOrEqual(120_000);
-  expect(shortestGapMs('energidataservice')).toBeGreaterThan(MINUTE_MS);
+  expect(shortestGapMs('energidataservice')).toBeGreaterThan(2 * MINUTE_MS);
+  const forecastUrls = calls.map(({ url }) => url).filter((url) => url.includes('signal'));
+  expect(new Set(forecastUrls).size).toBe(16);
 
   const stored = await openTestGrid({ dataDir, sources });
   for (const { countryCode } of [...energyCharts.feeds, ...landsnet.feeds]) {
-    const { points } = JSON.parse(String(stored.snapshotBody(countryCode)));
+    const { points } = readSnapshot(stored, countryCode);
     expect([countryCode, ...points.map(({ mw }) => mw)]).toEqual([
       countryCode,
-      ...Array.from({ length: 24 }, (_, hour) => 1 + hour),
+      ...Array.from({ length: 24 }, (_, hour) => 100 + hour),
     ]);
   }
-  expect(stored.snapshotBody('DNK')).toBeNull();
+  expect(stored.getSnapshotBody('DNK')).toBeNull();
 });
 
 it('goes on with the stalest countries after a restart', async () => {
-  const before = await requestsWithin(10, energyCharts, healthy);
+  const source = { ...energyCharts, forecast: undefined };
+  const before = await requestsWithin(10, source, healthy);
   jest.setSystemTime(START_MS + HOUR_MS);
-  const after = await requestsWithin(10, energyCharts, healthy);
+  const after = await requestsWithin(10, source, healthy);
   const asked = [...before.requests, ...after.requests].map(({ url }) =>
     new URL(url).searchParams.get('country'),
   );
@@ -133,6 +143,46 @@ it('returns to its usual pace, and clears the error, once the feed is back', asy
 
 it('gives up on a hang after 30 seconds', async () => {
   expect((await requestsWithin(1, landsnet, hang)).error).toBe('No reply within 30 s');
+});
+
+it('waits two minutes for the EIA', async () => {
+  expect((await requestsWithin(3, eia, hang)).error).toBe('No reply within 120 s');
+});
+
+describe('after a clock that ran 30 days ahead is corrected', () => {
+  const CORRECT_MS = START_MS + 5 * HOUR_MS;
+
+  async function runAhead(source: GridSource) {
+    const fetch = jest.fn(healthy);
+    const grid = await start([source], fetch);
+    await jest.advanceTimersByTimeAsync(4 * HOUR_MS);
+    jest.setSystemTime(START_MS + 30 * DAY_MS);
+    await jest.advanceTimersByTimeAsync(HOUR_MS);
+    jest.setSystemTime(CORRECT_MS);
+    fetch.mockClear();
+    return { grid, fetch };
+  }
+
+  it('polls every feed and forecast again within one pass', async () => {
+    const { grid, fetch } = await runAhead(energyCharts);
+    await jest.advanceTimersByTimeAsync(30 * MINUTE_MS);
+    await grid.stop();
+    const requested = fetch.mock.calls.map(([url]) => url.split('&')[0]);
+    expect(new Set(requested).size).toBe(34 + 16);
+  });
+
+  it('polls within a minute of a restart', async () => {
+    await (await runAhead(landsnet)).grid.stop();
+    expect((await requestsWithin(1, landsnet, healthy)).requests).toHaveLength(1);
+  });
+
+  it('has the real history, and none of the future readings', async () => {
+    const { grid } = await runAhead(landsnet);
+    await jest.advanceTimersByTimeAsync(55 * MINUTE_MS);
+    await grid.stop();
+    jest.setSystemTime(START_MS + 31 * DAY_MS);
+    expect(readSnapshot(grid, 'ISL').points.map(({ mw }) => mw)).toEqual([100, 101, 102, 103, 105]);
+  });
 });
 
 it.each([

@@ -1,7 +1,10 @@
+import type { GridId } from '../../../domain/grid/grids';
 import { toInstant } from '../../../domain/grid/time';
-import { readFeed, reportOf } from '../../grid/feed';
-import { httpRequester, type Fetch } from '../../grid/http';
-import { openLiveGrid } from '../../grid/liveGrid';
+import { gridSnapshotSchema } from '../../../domain/grid/wire';
+import { readFeed } from '../../grid/feed';
+import { createHttpRequester, type Fetch } from '../../grid/http';
+import { averageHours } from '../../grid/ingest/hours';
+import { openLiveGrid, type LiveGrid } from '../../grid/liveGrid';
 import type { GridSource } from '../../grid/source';
 
 /** A live grid that reaches nothing unless it is given a `fetch`. */
@@ -9,7 +12,19 @@ export function openTestGrid(
   options: { dataDir: string } & Partial<Parameters<typeof openLiveGrid>[0]>,
 ) {
   const fetch = () => Promise.reject(new Error('This test has no feed'));
-  return openLiveGrid({ sources: [], log: { warn() {} }, countries: () => [], fetch, ...options });
+  return openLiveGrid({
+    sources: [],
+    log: { warn() {} },
+    getDataset: () => null,
+    fetch,
+    ...options,
+  });
+}
+
+/** The served snapshot, or null. */
+export function readSnapshot(grid: LiveGrid, id: GridId) {
+  const body = grid.getSnapshotBody(id);
+  return (body && gridSnapshotSchema.parse(JSON.parse(String(body))))!;
 }
 
 function toResponse(reply: unknown) {
@@ -27,9 +42,9 @@ export async function readReplies(source: GridSource, now: string, ...replies: u
     return toResponse(replies[requests.length - 1]);
   };
   const [feed] = source.feeds;
-  const history = await readFeed(source, feed, httpRequester(fetch), () => Date.parse(now));
+  const history = await readFeed(source, feed, createHttpRequester(fetch), () => Date.parse(now));
   expect(history.unknownSeries).toEqual([]);
-  const { hours } = reportOf(source, feed, history);
+  const hours = averageHours(history.readings, { ...source.fuels, ...feed.fuels }, false);
   return {
     requests,
     mixes: Object.fromEntries(

@@ -10,6 +10,7 @@ export const cammesa: GridSource = {
   name: 'CAMMESA',
   credit: 'Compañía Administradora del Mercado Mayorista Eléctrico (CAMMESA)',
   ...SNAPSHOT_PACE,
+  hasSpotReadings: true,
   feeds: [{ countryCode: 'ARG' }],
   fuels: {
     termico: 'thermal',

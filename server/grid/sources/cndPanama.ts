@@ -9,6 +9,7 @@ export const cndPanama: GridSource = {
   name: 'CND',
   credit: 'Centro Nacional de Despacho (Panama)',
   ...SNAPSHOT_PACE,
+  hasSpotReadings: true,
   feeds: [{ countryCode: 'PAN' }],
   fuels: {
     Térmica: 'thermal',

@@ -1,6 +1,9 @@
 import { z } from 'zod';
+import { GRID_COUNTRIES } from '../../../domain/grid/coverage';
 import { MINUTE_MS } from '../../../domain/grid/time';
+import { computeUpperMedian } from '../ingest/median';
 import type { Sample } from '../ingest/readings';
+import { sunHeight } from '../ingest/sun';
 import { parseTimeMs, readYesterdayAndToday } from '../localTime';
 import { jsonOf } from '../reply';
 import { megawatts } from '../samples';
@@ -16,13 +19,38 @@ const replySchema = z.object({
   GraficoTipoCombustible: z.object({ Series: z.array(seriesSchema) }),
 });
 
-/** Peru's generation never falls to half its peak, so a tail that low is still being reported. */
-function withoutCollapsedTail(samples: Sample[]): Sample[] {
+/** Peru's generation never falls to half its median, so a tail that low is still being reported. */
+function dropCollapsedTail(samples: Sample[]): Sample[] {
   const totals = new Map<number, number>();
-  for (const { timeMs, mw } of samples) totals.set(timeMs, (totals.get(timeMs) ?? 0) + (mw ?? 0));
-  const floorMw = Math.max(...totals.values()) / 2;
+  for (const { timeMs, mw } of samples) totals.set(timeMs, (totals.get(timeMs) ?? 0) + (mw || 0));
+  const floorMw = computeUpperMedian([...totals.values()]) / 2;
   const lastMs = Math.max(...[...totals].flatMap(([timeMs, mw]) => (mw >= floorMw ? timeMs : [])));
   return samples.filter(({ timeMs }) => timeMs <= lastMs);
+}
+
+const SWAPPED_NAMES = new Map([
+  ['SOLAR', 'BAGAZO'],
+  ['BAGAZO', 'SOLAR'],
+]);
+
+/** COES has published solar and bagasse under each other's names. Solar is the lower one at night. */
+function repairSolarSwap(samples: Sample[]): Sample[] {
+  const isAtNight = ({ timeMs }: Sample): boolean => sunHeight(GRID_COUNTRIES.PER, timeMs) < 0;
+  const computeSolarExcessMw = (subset: Sample[]): number => {
+    const [solarMw, bagasseMw] = ['SOLAR', 'BAGAZO'].map((name) =>
+      computeUpperMedian(subset.filter(({ series }) => series === name).map(({ mw }) => mw || 0)),
+    );
+    return solarMw - bagasseMw;
+  };
+  const nightExcessMw = computeSolarExcessMw(samples.filter(isAtNight));
+  const dayExcessMw = computeSolarExcessMw(samples.filter((sample) => !isAtNight(sample)));
+  // While the sugar mills are idle both are zero at night, and solar is the higher one by day.
+  const isSwapped = nightExcessMw === 0 ? dayExcessMw < 0 : nightExcessMw > 0;
+  if (!isSwapped) return samples;
+  return samples.map((sample) => ({
+    ...sample,
+    series: SWAPPED_NAMES.get(sample.series) ?? sample.series,
+  }));
 }
 
 export const coes: GridSource = {
@@ -35,6 +63,7 @@ export const coes: GridSource = {
     CARBN: 'coal',
     DIESEL: 'oil',
     RESIDUAL: 'oil',
+    'NAFTA & GAS REFINERA': 'oil',
     GAS: 'gas',
     HDRICO: 'hydro',
     ELICA: 'wind',
@@ -57,10 +86,13 @@ export const coes: GridSource = {
           }),
         },
       );
-      return jsonOf(reply, replySchema).GraficoTipoCombustible.Series.flatMap(({ Name, Data }) =>
-        Data.map(({ Nombre, Valor }) => ({ series: Name, timeMs: startOf(Nombre), mw: Valor })),
+      const { Series } = jsonOf(reply, replySchema).GraficoTipoCombustible;
+      return repairSolarSwap(
+        Series.flatMap(({ Name, Data }) =>
+          Data.map(({ Nombre, Valor }) => ({ series: Name, timeMs: startOf(Nombre), mw: Valor })),
+        ),
       );
     });
-    return withoutCollapsedTail(samples);
+    return dropCollapsedTail(samples);
   },
 };

@@ -1,12 +1,22 @@
 import { z } from 'zod';
 import { HOUR_MS } from '../../../domain/grid/time';
+import { listZones } from '../../../domain/grid/zones';
 import { parseTimeMs, windowOf } from '../localTime';
-import { jsonOf } from '../reply';
+import { jsonOf, unexpected } from '../reply';
 import { megawatts } from '../samples';
-import { GENTLE_PACE, type GridSource } from '../source';
+import { GENTLE_PACE, type Feed, type GridSource } from '../source';
+
+const CAVEAT = 'Not live: the EIA publishes once a day, 8 to 36 hours behind.';
+
+/** A region that is one balancing authority has the same figures under that authority's id. */
+const AUTHORITY_IDS: Record<string, string> = { NE: 'ISNE', NY: 'NYIS', TEN: 'TVA', TEX: 'ERCO' };
+
+/** Gaps can arrive as zeros. These series are never really zero, so their zeros are gaps. */
+const NONZERO_IN_REGIONS = ['NG'];
+const NONZERO_NATIONALLY = ['NG', 'COL', 'NUC', 'WAT', 'WND'];
 
 const seriesSchema = z.object({
-  RESPONDENT_ID: z.literal('US48'),
+  RESPONDENT_ID: z.string(),
   FUEL_TYPE_ID: z.string(),
   VALUES: z
     .object({ DATES: z.array(z.string()), DATA: z.array(megawatts) })
@@ -19,8 +29,16 @@ export const eia: GridSource = {
   credit: 'U.S. Energy Information Administration, Hourly Electric Grid Monitor',
   ...GENTLE_PACE,
   refreshMs: HOUR_MS,
+  // A query that the service has not cached takes about 30 s.
+  timeoutMs: 120_000,
   feeds: [
-    { countryCode: 'USA', caveat: 'Not live: the EIA publishes once a day, 8 to 36 hours behind.' },
+    { countryCode: 'USA', caveat: CAVEAT },
+    ...listZones('USA').map(({ code }): Feed => ({
+      countryCode: 'USA',
+      zone: code,
+      key: code,
+      caveat: CAVEAT,
+    })),
   ],
   fuels: {
     COL: 'coal',
@@ -40,19 +58,24 @@ export const eia: GridSource = {
     OES: null,
     UES: null,
   },
-  async read({ request, nowMs }) {
+  async read({ request, key, nowMs }) {
+    const respondent = key === 'USA' ? 'US48' : key;
+    const nonzeroSeries = key === 'USA' ? NONZERO_NATIONALLY : NONZERO_IN_REGIONS;
     const { start, end } = windowOf(nowMs, "MMddyyyy'%20'HH:mm:ss");
-    const reply = await request(
-      `https://www.eia.gov/electricity/930-api/region_data_by_fuel_type/series_data?respondent[0]=US48&start=${start}&end=${end}&frequency=hourly&timezone=utc`,
+    const response = await request(
+      `https://www.eia.gov/electricity/930-api/region_data_by_fuel_type/series_data?respondent[0]=${respondent}&start=${start}&end=${end}&frequency=hourly&type[0]=NG&timezone=UTC`,
     );
-    return jsonOf(reply, z.array(z.object({ data: z.array(seriesSchema) })))
+    return jsonOf(response, z.array(z.object({ data: z.array(seriesSchema) })))
       .flatMap(({ data }) => data)
-      .flatMap(({ FUEL_TYPE_ID: series, VALUES }) =>
-        VALUES.DATES.map((hourEnd, index) => ({
+      .flatMap(({ RESPONDENT_ID: id, FUEL_TYPE_ID: series, VALUES: { DATES, DATA } }) => {
+        if (id !== respondent && id !== AUTHORITY_IDS[key]) {
+          throw unexpected(`RESPONDENT_ID is ${id}, not ${respondent}`);
+        }
+        return DATES.map((hourEnd, index) => ({
           series,
           timeMs: parseTimeMs(hourEnd, 'utc', 'MM/dd/yyyy HH:mm:ss') - HOUR_MS,
-          mw: VALUES.DATA[index],
-        })),
-      );
+          mw: DATA[index] === 0 && nonzeroSeries.includes(series) ? null : DATA[index],
+        }));
+      });
   },
 };

@@ -5,6 +5,7 @@ import { parseTimeMs, windowOf } from '../localTime';
 import { jsonOf, checkedCsv, textOf } from '../reply';
 import { megawatts, samplesAt, whereBothReport } from '../samples';
 import { GENTLE_PACE, type GridSource, type ReadContext } from '../source';
+import { carbonIntensityForecast } from './carbonIntensityForecast';
 
 const NESO_URL =
   'https://api.neso.energy/dataset/7a12172a-939c-404c-b581-a6128b74f588/resource/177f6fa4-ae49-4182-81ea-0c6b35f26ca6/download/demanddataupdate.csv';
@@ -78,5 +79,6 @@ export const elexon: GridSource = {
     PS: null,
     BESS: null,
   },
+  forecast: carbonIntensityForecast,
   read: async (context) => whereBothReport(await readMetered(context), await readEmbedded(context)),
 };

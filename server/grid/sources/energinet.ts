@@ -15,8 +15,8 @@ const recordSchema = z.looseObject({
   TimeDK: z.string().optional(),
   PriceArea: z.enum(['DK1', 'DK2']),
   Version: z.enum(VERSIONS),
-  GrossCon: z.number().nullish(),
-  CO2PerkWh: z.number().nullish(),
+  GrossCon: megawatts.default(null),
+  CO2PerkWh: z.unknown().optional(),
 });
 
 type AreaRecord = z.infer<typeof recordSchema>;
@@ -51,8 +51,8 @@ export const energinet: GridSource = {
   name: 'Energinet',
   credit: 'Energinet (www.energidataservice.dk), CC BY 4.0',
   ...GENTLE_PACE,
-  // The limit is one request a minute.
-  requestGapMs: 61_000,
+  // The limit is about one request in two minutes.
+  requestGapMs: 125_000,
   feeds: [{ countryCode: 'DNK' }],
   fuels: {
     FossilHardCoal: 'coal',

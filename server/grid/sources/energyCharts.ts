@@ -3,16 +3,15 @@ import { isNotFound } from '../http';
 import type { Sample } from '../ingest/readings';
 import { parseTimeMs, windowOf } from '../localTime';
 import { checked, jsonOf } from '../reply';
-import { samplesAt } from '../samples';
+import { megawatts, samplesAt } from '../samples';
 import { GENTLE_PACE, type GridSource } from '../source';
+import { energyChartsForecast } from './energyChartsForecast';
 import { europeanFeeds } from './europe';
-
-const mw = z.number().nullable();
 
 const v1Schema = z
   .object({
     unix_seconds: z.array(z.number().positive()),
-    production_types: z.array(z.object({ name: z.string(), data: z.array(mw) })),
+    production_types: z.array(z.object({ name: z.string(), data: z.array(megawatts) })),
   })
   .refine(
     (reply) =>
@@ -22,7 +21,7 @@ const v1Schema = z
 
 const v2Schema = z.object({
   unit: z.literal('MW').optional(),
-  data: z.array(z.object({ timestamp: z.string(), values: z.record(z.string(), mw) })),
+  data: z.array(z.object({ timestamp: z.string(), values: z.record(z.string(), megawatts) })),
 });
 
 function samplesOf(reply: object, timeZone: string): Sample[] {
@@ -117,6 +116,7 @@ export const energyCharts: GridSource = {
     renewable_share_of_load: null,
     renewable_share_of_generation: null,
   },
+  forecast: energyChartsForecast,
   async read({ request, key, nowMs, timeZone }) {
     const { start, end } = windowOf(nowMs, "yyyy-MM-dd'T'HH:mm'Z'");
     try {

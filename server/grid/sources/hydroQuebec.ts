@@ -1,6 +1,6 @@
 import { z } from 'zod';
 import { hourOf } from '../../../domain/grid/time';
-import { parseTimeMs, timeIn } from '../localTime';
+import { parseLocalTimesMs } from '../localTime';
 import { jsonOf } from '../reply';
 import { megawatts, samplesAt } from '../samples';
 import { GENTLE_PACE, type GridSource } from '../source';
@@ -14,7 +14,7 @@ export const hydroQuebec: GridSource = {
   name: 'Hydro-Québec',
   credit: 'Hydro-Québec open data',
   ...GENTLE_PACE,
-  feeds: [{ countryCode: 'CAN', region: 'Québec' }],
+  feeds: [{ countryCode: 'CAN', zone: 'QC', region: 'Québec' }],
   fuels: {
     thermique: 'thermal',
     hydraulique: 'hydro',
@@ -31,14 +31,8 @@ export const hydroQuebec: GridSource = {
       ),
       replySchema,
     );
-    return details.flatMap(({ date, valeurs }, index) => {
-      // Stamps have no offset, so only their order tells apart the hour that autumn repeats.
-      const meanings = timeIn(timeZone, parseTimeMs(date, timeZone))
-        .getPossibleOffsets()
-        .map(Number);
-      const timeMs =
-        details[index - 1]?.date === date ? Math.max(...meanings) : Math.min(...meanings);
-      return samplesAt(hourOf(timeMs), valeurs);
-    });
+    const stamps = details.map(({ date }) => date);
+    const timesMs = parseLocalTimesMs(stamps, timeZone);
+    return details.flatMap(({ valeurs }, index) => samplesAt(hourOf(timesMs[index]), valeurs));
   },
 };

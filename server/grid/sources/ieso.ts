@@ -33,7 +33,7 @@ export const ieso: GridSource = {
   name: 'IESO',
   credit: 'Independent Electricity System Operator (Ontario)',
   ...GENTLE_PACE,
-  feeds: [{ countryCode: 'CAN', region: 'Ontario' }],
+  feeds: [{ countryCode: 'CAN', zone: 'ON', region: 'Ontario' }],
   fuels: {
     GAS: 'gas',
     NUCLEAR: 'nuclear',

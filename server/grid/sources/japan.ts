@@ -78,7 +78,7 @@ export const japan: GridSource[] = AREAS.map((area, index) => ({
   name: 'Japan’s area grid operators',
   credit: 'Supply and demand results of Japan’s transmission and distribution operators',
   ...GENTLE_PACE,
-  feeds: [{ countryCode: 'JPN', region: area.region }],
+  feeds: [{ countryCode: 'JPN', zone: area.region.toUpperCase(), region: area.region }],
   fuels: FUELS,
   read({ request, nowMs, timeZone }) {
     const today = timeIn(timeZone, nowMs);

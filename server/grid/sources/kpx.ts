@@ -13,6 +13,7 @@ export const kpx: GridSource = {
   name: 'KPX',
   credit: 'Korea Power Exchange',
   ...SNAPSHOT_PACE,
+  hasSpotReadings: true,
   feeds: [
     {
       countryCode: 'KOR',

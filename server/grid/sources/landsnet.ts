@@ -7,6 +7,7 @@ export const landsnet: GridSource = {
   name: 'Landsnet',
   credit: 'Landsnet',
   ...SNAPSHOT_PACE,
+  hasSpotReadings: true,
   feeds: [{ countryCode: 'ISL' }],
   fuels: { oil: 'oil', hydro: 'hydro', geothermal: 'geothermal' },
   read: async ({ request }) =>

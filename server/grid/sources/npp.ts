@@ -17,6 +17,7 @@ export const npp: GridSource = {
   name: 'National Power Portal',
   credit: 'National Power Portal, Government of India',
   ...GENTLE_PACE,
+  hasSpotReadings: true,
   feeds: [{ countryCode: 'IND' }],
   fuels: {
     'THERMAL GENERATION': 'thermal',

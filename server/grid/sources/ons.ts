@@ -1,10 +1,10 @@
 import { z } from 'zod';
 import { parseTimeMs } from '../localTime';
 import { jsonOf } from '../reply';
-import { samplesAt, sumUnits } from '../samples';
+import { megawatts, samplesAt, sumUnits } from '../samples';
 import { SNAPSHOT_PACE, type GridSource } from '../source';
 
-const subsystem = z.object({ geracao: z.record(z.string(), z.number()) });
+const subsystem = z.object({ geracao: z.record(z.string(), megawatts) });
 
 const replySchema = z.object({
   Data: z.string(),
@@ -19,7 +19,8 @@ export const ons: GridSource = {
   name: 'ONS',
   credit: 'Operador Nacional do Sistema Elétrico (ONS)',
   ...SNAPSHOT_PACE,
-  feeds: [{ countryCode: 'BRA' }],
+  hasSpotReadings: true,
+  feeds: [{ countryCode: 'BRA', caveat: 'Distributed generation is counted as solar.' }],
   fuels: {
     termica: 'thermal',
     nuclear: 'nuclear',
@@ -29,6 +30,8 @@ export const ons: GridSource = {
     itaipu60Hz: 'hydro',
     eolica: 'wind',
     solar: 'solar',
+    // Distributed generation, nearly all solar.
+    mmgd: 'solar',
     total: null,
   },
   async read({ request, timeZone }) {

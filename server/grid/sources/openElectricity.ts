@@ -3,10 +3,14 @@ import { MINUTE_MS } from '../../../domain/grid/time';
 import type { Sample } from '../ingest/readings';
 import { parseTimeMs } from '../localTime';
 import { checked, jsonOf } from '../reply';
-import { GENTLE_PACE, type GridSource } from '../source';
+import { megawatts } from '../samples';
+import { GENTLE_PACE, type Feed, type GridSource } from '../source';
 
 /** The newest values can be invalid, such as a false zero for rooftop solar, until they are redone. */
 const UNSETTLED_MINUTES = 15;
+
+const NETWORKS = ['NEM', 'WEM'];
+const NEM_ZONES = ['NSW', 'QLD', 'SA', 'TAS', 'VIC'];
 
 const replySchema = z.object({
   data: z.array(z.looseObject({ type: z.string(), fuel_tech: z.string().nullish() })),
@@ -18,7 +22,7 @@ const seriesSchema = z.object({
   history: z.object({
     start: z.iso.datetime({ offset: true }),
     interval: z.enum(['5m', '15m', '30m']),
-    data: z.array(z.number().nullable()),
+    data: z.array(megawatts),
   }),
 });
 
@@ -38,7 +42,8 @@ export const openElectricity: GridSource = {
   ...GENTLE_PACE,
   feeds: [
     { countryCode: 'AUS', key: 'NEM', region: 'National Electricity Market' },
-    { countryCode: 'AUS', key: 'WEM', region: 'Western Australia' },
+    { countryCode: 'AUS', key: 'WEM', zone: 'WA', region: 'Western Australia' },
+    ...NEM_ZONES.map((zone): Feed => ({ countryCode: 'AUS', key: `${zone}1`, zone })),
   ],
   fuels: {
     coal_black: 'coal',
@@ -58,13 +63,16 @@ export const openElectricity: GridSource = {
     battery: null,
     battery_charging: null,
     battery_discharging: null,
+    curtailment_wind: null,
+    curtailment_solar_utility: null,
     pumps: null,
     imports: null,
     exports: null,
   },
   async read({ request, key }) {
+    const directory = NETWORKS.includes(key) ? key : `NEM/${key}`;
     const reply = await request(
-      `https://data.openelectricity.org.au/v4/stats/au/${key}/power/7d.json`,
+      `https://data.openelectricity.org.au/v4/stats/au/${directory}/power/7d.json`,
     );
     return jsonOf(reply, replySchema)
       .data.filter((series) => series.type === 'power' && series.fuel_tech)

@@ -1,31 +1,17 @@
 import { parse as parseHtml, type HTMLElement } from 'node-html-parser';
-import { z } from 'zod';
-import { HOUR_MS } from '../../../domain/grid/time';
 import { parseTimeMs } from '../localTime';
-import { checked, textOf, unexpected } from '../reply';
-import { megawatts } from '../samples';
+import { textOf, unexpected } from '../reply';
+import { parseNumber } from '../samples';
 import { GENTLE_PACE, type GridSource } from '../source';
 
-/** In the table's order. Totals come before them, and imports after. */
-const FUELS = {
-  Gas: 'gas',
-  'Liquid Fuel': 'oil',
-  Coal: 'coal',
-  Hydro: 'hydro',
-  Solar: 'solar',
-  Wind: 'wind',
-} as const;
-const FUEL_COLUMNS = Object.keys(FUELS);
-const FIRST_FUEL_COLUMN = 5;
+const TEXT_HEADINGS = ['Date', 'Time', 'Remarks'];
 
-const rowSchema = z.array(z.string()).length(16);
-
-const textsOf = (parent: HTMLElement, selector: string): string[] =>
-  parent.querySelectorAll(selector).map(({ text }) => text.trim());
-
-function hasFuelColumns(table: HTMLElement): boolean {
-  const headings = textsOf(table, 'th');
-  return FUEL_COLUMNS.every((name, index) => headings[FIRST_FUEL_COLUMN + index] === name);
+/** One heading for each column. A heading that spans columns, as "India" does, is repeated. */
+function listHeadings(table: HTMLElement): string[] {
+  const cells = table.querySelector('tr')?.querySelectorAll('th') ?? [];
+  return cells.flatMap((cell) =>
+    Array<string>(Number(cell.getAttribute('colspan') ?? 1)).fill(cell.text.trim()),
+  );
 }
 
 export const pgcb: GridSource = {
@@ -33,22 +19,42 @@ export const pgcb: GridSource = {
   name: 'Power Grid Bangladesh',
   credit: 'Power Grid Bangladesh PLC',
   ...GENTLE_PACE,
+  hasSpotReadings: true,
   feeds: [{ countryCode: 'BGD' }],
-  fuels: FUELS,
+  fuels: {
+    Coal: 'coal',
+    'Liquid Fuel': 'oil',
+    Gas: 'gas',
+    Nuclear: 'nuclear',
+    Hydro: 'hydro',
+    Wind: 'wind',
+    Solar: 'solar',
+    'Generation(MW)': null,
+    'Demand(MW)': null,
+    Loadshed: null,
+    India: null,
+    Nepal: null,
+  },
   async read({ request, timeZone }) {
-    const reply = await request('https://erp.pgcb.gov.bd/web/generations/view_generations');
-    const table = parseHtml(textOf(reply)).querySelectorAll('table').find(hasFuelColumns);
-    if (!table) throw unexpected('it has no table with the known fuel columns');
+    const response = await request('https://erp.powergrid.gov.bd/w/generations/view_generations');
+    const table = parseHtml(textOf(response))
+      .querySelectorAll('table')
+      .find((element) => ['Date', 'Time'].every((name) => listHeadings(element).includes(name)));
+    if (!table) throw unexpected('it has no table with the headings Date and Time');
+
+    const headings = listHeadings(table);
     return table.querySelectorAll('tbody tr').flatMap((row) => {
-      const cells = checked(textsOf(row, 'td'), rowSchema);
-      const endMs = parseTimeMs(`${cells[0]} ${cells[1]}`, timeZone, 'dd-MM-yyyy HH:mm:ss');
-      // The evening peak has an extra row at half past seven.
-      if (endMs % HOUR_MS !== 0) return [];
-      return FUEL_COLUMNS.map((series, index) => ({
-        series,
-        timeMs: endMs - HOUR_MS,
-        mw: checked(cells[FIRST_FUEL_COLUMN + index], megawatts),
-      }));
+      const cells = row.querySelectorAll('td').map(({ text }) => text.trim());
+      const stamp = `${cells[headings.indexOf('Date')]} ${cells[headings.indexOf('Time')]}`;
+      const timeMs = parseTimeMs(stamp, timeZone, 'dd-MM-yyyy HH:mm:ss');
+      const isAligned = cells.length === headings.length;
+      return headings
+        .map((series, index) => ({
+          series,
+          timeMs,
+          mw: isAligned ? parseNumber(cells[index]) : NaN,
+        }))
+        .filter(({ series }) => !TEXT_HEADINGS.includes(series));
     });
   },
 };

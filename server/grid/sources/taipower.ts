@@ -2,7 +2,7 @@ import { parse as parseHtml } from 'node-html-parser';
 import { z } from 'zod';
 import type { SeriesFuels } from '../ingest/readings';
 import { parseTimeMs } from '../localTime';
-import { checked, jsonOf } from '../reply';
+import { jsonOf } from '../reply';
 import { megawatts, sumUnits } from '../samples';
 import { SNAPSHOT_PACE, type GridSource } from '../source';
 
@@ -27,11 +27,11 @@ const FUELS: SeriesFuels = {
 const SUBTOTAL = '小計';
 
 const unitSchema = z
-  .object({ 機組類型: z.string(), 機組名稱: z.string(), '淨發電量(MW)': z.string() })
+  .object({ 機組類型: z.string(), 機組名稱: z.string(), '淨發電量(MW)': megawatts })
   .transform((unit) => ({
     type: parseHtml(unit.機組類型).text,
     name: unit.機組名稱,
-    output: unit['淨發電量(MW)'],
+    mw: unit['淨發電量(MW)'],
   }));
 
 const replySchema = z.object({ DateTime: z.string(), aaData: z.array(unitSchema) });
@@ -41,6 +41,7 @@ export const taipower: GridSource = {
   name: 'Taipower',
   credit: 'Taiwan Power Company, Open Government Data License 1.0',
   ...SNAPSHOT_PACE,
+  hasSpotReadings: true,
   feeds: [{ countryCode: 'TWN' }],
   fuels: FUELS,
   async read({ request, timeZone }) {
@@ -52,10 +53,10 @@ export const taipower: GridSource = {
     return sumUnits(
       rows
         .filter(({ name }) => !name.includes(SUBTOTAL))
-        .map(({ type, output }) => ({
+        .map(({ type, mw }) => ({
           series: Object.keys(FUELS).find((word) => type.includes(word)) ?? type,
           timeMs,
-          mw: checked(output, megawatts),
+          mw,
         })),
     );
   },

@@ -13,6 +13,7 @@ export const taipowerWeb: GridSource = {
   name: 'Taipower',
   credit: 'Taiwan Power Company',
   ...SNAPSHOT_PACE,
+  hasSpotReadings: true,
   feeds: [{ countryCode: 'TWN' }],
   fuels: {
     COAL: 'coal',

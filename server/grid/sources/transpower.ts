@@ -4,7 +4,7 @@ import { elementOf, checkedJson, textOf } from '../reply';
 import { megawatts } from '../samples';
 import { SNAPSHOT_PACE, type GridSource } from '../source';
 
-const mixSchema = z.object({ total: z.number() }).catchall(z.object({ generation: megawatts }));
+const mixSchema = z.object({ total: z.unknown() }).catchall(z.object({ generation: megawatts }));
 
 const settingsSchema = z.object({
   soPgenGraph: z.object({
@@ -18,6 +18,7 @@ export const transpower: GridSource = {
   name: 'Transpower',
   credit: 'Transpower New Zealand',
   ...SNAPSHOT_PACE,
+  hasSpotReadings: true,
   feeds: [{ countryCode: 'NZL' }],
   fuels: {
     Coal: 'coal',

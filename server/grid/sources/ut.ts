@@ -4,7 +4,16 @@ import { z } from 'zod';
 import { HOUR_MS } from '../../../domain/grid/time';
 import type { Sample } from '../ingest/readings';
 import { parseTimeMs, readYesterdayAndToday } from '../localTime';
-import { checked, elementOf, extract, checkedJson, textOf, unexpected, type Reply } from '../reply';
+import {
+  checked,
+  elementOf,
+  extract,
+  checkedJson,
+  parseJavaScriptLiteral,
+  textOf,
+  unexpected,
+  type Reply,
+} from '../reply';
 import { finishedHours, megawatts } from '../samples';
 import { GENTLE_PACE, type GridSource } from '../source';
 
@@ -51,7 +60,8 @@ function callbackFor(day: DateTime): string {
 
 /** The pivot table keys each cell by its positions in the lists of fuels, days and hours. */
 function samplesOf(reply: Reply, timeZone: string): Sample[] {
-  const result = extract(textOf(reply), /'result':'(.*)'\}\)\s*$/s, 'result');
+  const literal = extract(textOf(reply), /'result':('.*')\}\)\s*$/s, 'result');
+  const result = parseJavaScriptLiteral(literal, z.string());
   const { EncodeMaps, Slices } = checkedJson(result, resultSchema).pivotDashboardItem1.ItemData
     .DataStorageDTO;
   const slice = Slices.find(({ KeyIds }) => KeyIds.join() === FUEL_DAY_HOUR);

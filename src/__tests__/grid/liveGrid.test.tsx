@@ -1,7 +1,7 @@
 import { act, fireEvent, screen, within } from '@testing-library/react-native';
 import { RefreshControl } from 'react-native';
 import type { GridListEntry } from '../../../domain/grid/wire';
-import { toListEntry } from '../../../server/grid/ingest/snapshot';
+import { toListEntry } from '../../../server/grid/snapshot/snapshot';
 import { repeatForDay, createSnapshot } from '../../../test/fixtures/grid';
 import { press, returnToForeground } from '../../../test/launchApp';
 import { openLiveGrid, createServicesWithGrids } from '../../../test/liveGrid';
@@ -36,7 +36,9 @@ describe('a list in which Peru has no data', () => {
       toListEntry('PER', null),
       toListEntry('GBR', BRITAIN),
     ];
-    jest.spyOn(services.api, 'getGridList').mockResolvedValue({ countries, notice: null });
+    jest
+      .spyOn(services.api, 'getGridList')
+      .mockResolvedValue({ countries, zones: [], notice: null });
     await openLiveGrid(services);
   });
 

@@ -32,7 +32,7 @@ export function GridSource({ snapshot, clock }: GridSourceProps): ReactElement {
         <Fact
           label="Basis"
           value="Direct CO₂ of domestic generation"
-          basis="Estimated with one factor for each fuel. Imports, exports and storage are not counted."
+          basis="Estimated with the country’s own factor for each fuel. Imports, exports and storage are not counted."
         />
         {thermalGPerKwh !== null && (
           <Fact

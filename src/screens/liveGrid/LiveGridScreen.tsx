@@ -31,7 +31,10 @@ export function LiveGridScreen(): ReactElement {
   const [order, setOrder] = useState<GridOrder>('name');
 
   const countries = live.reply?.countries;
-  const shown = useMemo(() => listGrids(countries ?? [], query, order), [countries, order, query]);
+  const shown = useMemo(
+    () => listGrids({ countries: countries ?? [], zones: [] }, { query, order, nowMs }),
+    [countries, order, query, nowMs],
+  );
 
   if (!countries) {
     return (

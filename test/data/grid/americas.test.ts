@@ -3,7 +3,7 @@ import { recording } from './recordedGrid';
 
 it('reads Ontario, and names Québec as left out', async () => {
   const day = await pollRecorded({
-    countryCode: 'CAN',
+    gridId: 'CAN',
     now: '2024-02-14T23:16-05:00',
     replies: {
       'PUB_GenOutputCapability.xml': recording('ieso/PUB_GenOutputCapability_20240214.xml'),
@@ -23,7 +23,7 @@ it('reads Ontario, and names Québec as left out', async () => {
 
 it('reads Québec, up to its empty rows', async () => {
   const day = await pollRecorded({
-    countryCode: 'CAN',
+    gridId: 'CAN',
     now: '2023-08-16T10:05-04:00',
     replies: { hydroquebec: recording('hydro-quebec/production_2023-08-16.json') },
   });
@@ -39,7 +39,7 @@ it('reads Québec, up to its empty rows', async () => {
 
 it('reads Brazil', async () => {
   const day = await pollRecorded({
-    countryCode: 'BRA',
+    gridId: 'BRA',
     now: '2025-07-22T09:01-03:00',
     replies: { GetBalancoEnergetico: recording('ons/balanco_2025-07-22.json') },
   });
@@ -54,7 +54,7 @@ it('reads Brazil', async () => {
 
 it('reads Argentina', async () => {
   const day = await pollRecorded({
-    countryCode: 'ARG',
+    gridId: 'ARG',
     now: '2023-09-07T05:00-03:00',
     replies: {
       'id_region=1002': recording('cammesa/conventional_2023-09-07.json'),
@@ -75,7 +75,7 @@ it('reads Argentina', async () => {
 
 it('reads Peru', async () => {
   const day = await pollRecorded({
-    countryCode: 'PER',
+    gridId: 'PER',
     now: '2025-09-10T00:20-05:00',
     replies: { 'fechaInicial=09/09/2025': recording('coes/2025-09-09.json') },
   });
@@ -95,7 +95,7 @@ it('reads Peru', async () => {
 
 it('reads Guatemala’s two days, up to the unfinished hour', async () => {
   const day = await pollRecorded({
-    countryCode: 'GTM',
+    gridId: 'GTM',
     now: '2024-04-10T06:28-06:00',
     replies: {
       'dt=09/04/2024': recording('amm/2024-04-09.json'),
@@ -131,7 +131,7 @@ it('reads Guatemala’s two days, up to the unfinished hour', async () => {
 it('reads El Salvador', async () => {
   const inputs = ['__VIEWSTATE', '__VIEWSTATEGENERATOR', '__EVENTVALIDATION'];
   const day = await pollRecorded({
-    countryCode: 'SLV',
+    gridId: 'SLV',
     now: '2025-01-02T00:20-06:00',
     replies: {
       __CALLBACKID: recording('ut/callback_2025-01-01.txt'),
@@ -151,7 +151,7 @@ it('reads El Salvador', async () => {
 
 it('reads Panama', async () => {
   const day = await pollRecorded({
-    countryCode: 'PAN',
+    gridId: 'PAN',
     now: '2021-12-30T10:01-05:00',
     replies: { 'gen.html': recording('cnd-panama/gen_2021-12-30.html') },
   });

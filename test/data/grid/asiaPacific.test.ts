@@ -5,7 +5,7 @@ describe('Australia', () => {
   // Victoria's file has the shape of the whole market's.
   it('reads the National Electricity Market', async () => {
     const day = await pollRecorded({
-      countryCode: 'AUS',
+      gridId: 'AUS',
       now: '2025-03-18T00:05+10:00',
       replies: { '/NEM/': recording('openelectricity/VIC1_7d_2025-03.json') },
     });
@@ -22,7 +22,7 @@ describe('Australia', () => {
 
   it('reads Western Australia', async () => {
     const day = await pollRecorded({
-      countryCode: 'AUS',
+      gridId: 'AUS',
       now: '2025-07-23T08:05+08:00',
       replies: { '/WEM/': recording('openelectricity/WEM_2025-07.json') },
     });
@@ -49,7 +49,7 @@ describe('Japan', () => {
 
   const poll = (now: string, files: string[]) =>
     pollRecorded({
-      countryCode: 'JPN',
+      gridId: 'JPN',
       now,
       replies: Object.fromEntries(files.map((file) => [file, recording(`japan/${file}.csv`)])),
     });
@@ -88,7 +88,7 @@ describe('Japan', () => {
 
 it('reads Peninsular Malaysia', async () => {
   const day = await pollRecorded({
-    countryCode: 'MYS',
+    gridId: 'MYS',
     now: '2024-10-27T17:35+08:00',
     replies: { '27/10/2024': recording('gso/currentgen_2024-10-27.json') },
   });
@@ -105,7 +105,7 @@ it('reads Peninsular Malaysia', async () => {
 
 it('reads Taiwan from the web page’s file', async () => {
   const day = await pollRecorded({
-    countryCode: 'TWN',
+    gridId: 'TWN',
     now: '2025-05-14T16:01+08:00',
     replies: { 'genary_eng.json': recording('taipower/genary_eng_2025-05-14.json') },
   });
@@ -124,7 +124,7 @@ it('reads Taiwan from the web page’s file', async () => {
 
 it('reads Korea', async () => {
   const day = await pollRecorded({
-    countryCode: 'KOR',
+    gridId: 'KOR',
     now: '2025-01-05T23:15+09:00',
     replies: { powerinfoSubmain: recording('kpx/ictArr_2025-01-05.txt') },
   });
@@ -147,7 +147,7 @@ it('reads Korea', async () => {
 
 it('reads New Zealand', async () => {
   const day = await pollRecorded({
-    countryCode: 'NZL',
+    gridId: 'NZL',
     now: '2024-04-24T19:01Z',
     replies: { transpower: recording('transpower/2024-04-24_18_00.html') },
   });
@@ -165,7 +165,7 @@ it('reads New Zealand', async () => {
 
 it('reads Bangladesh', async () => {
   const day = await pollRecorded({
-    countryCode: 'BGD',
+    gridId: 'BGD',
     now: '2025-01-16T01:00+06:00',
     replies: { view_generations: recording('pgcb/latest_2025-01.html') },
   });

@@ -36,7 +36,7 @@ describe('Energy-Charts', () => {
 
   it('reads Switzerland, a day late', async () => {
     const day = await pollRecorded({
-      countryCode: 'CHE',
+      gridId: 'CHE',
       now: '2026-10-08T22:35+02:00',
       replies: { 'country=ch': recording('energy-charts/v2_ch_2026-10-07.json') },
     });
@@ -53,7 +53,7 @@ describe('Energy-Charts', () => {
 
   it('loses no hour of Italy, whose oil is null all day', async () => {
     const day = await pollRecorded({
-      countryCode: 'ITA',
+      gridId: 'ITA',
       now: '2026-11-21T21:42+01:00',
       replies: { 'country=it': recording('energy-charts/v2_it_2026-11-21.json') },
     });
@@ -76,9 +76,9 @@ describe('Energy-Charts', () => {
 });
 
 describe('ENTSO-E', () => {
-  const poll = (countryCode, file: string, now: string) =>
+  const poll = (gridId, file: string, now: string) =>
     pollRecorded({
-      countryCode,
+      gridId,
       now,
       replies: { 'documentType=A75': recording(`entsoe/${file}.xml`) },
     });
@@ -109,8 +109,8 @@ describe('ENTSO-E', () => {
       B02: 784, B05: 0, B11: 709, B12: 0, B19: 80,
     }],
     ['XKX', 'XK', '2023-01-17T23:00Z', '2023-01-17T12:00Z', { B02: 729, B11: 8, B12: 8, B19: 115 }],
-  ])('reads %s', async (countryCode, file, lastHour, time, mwBySeries) => {
-    const day = await poll(countryCode, file, '2026-01-01T00:00Z');
+  ])('reads %s', async (gridId, file, lastHour, time, mwBySeries) => {
+    const day = await poll(gridId, file, '2026-01-01T00:00Z');
     day.expectReading(time, mwBySeries);
     day.expectDay(lastHour, 24);
   });
@@ -131,7 +131,7 @@ describe('ENTSO-E', () => {
 it('adds NESO’s solar and small wind to Elexon’s fuels', async () => {
   const metered = String(recording('elexon/fuelinst_stream_2024-02-12.json'));
   const day = await pollRecorded({
-    countryCode: 'GBR',
+    gridId: 'GBR',
     now: '2026-04-15T12:05Z',
     replies: {
       'FUELHH/stream': metered.replaceAll('2024-02-12T17:45', '2026-04-15T11:00'),
@@ -154,7 +154,7 @@ it('adds NESO’s solar and small wind to Elexon’s fuels', async () => {
 
 it('reads Iceland', async () => {
   const day = await pollRecorded({
-    countryCode: 'ISL',
+    gridId: 'ISL',
     now: '2023-12-19T16:01Z',
     replies: { landsnet: recording('landsnet/2023-12-19.json') },
   });

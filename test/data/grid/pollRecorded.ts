@@ -14,7 +14,7 @@ export async function pollRecorded(day: RecordedDay) {
   const { grid, readings } = await openRecordedGrid(day);
   const { feeds } = grid.health();
   expect(feeds.flatMap(({ unknownSeries }) => unknownSeries)).toEqual([]);
-  const body = grid.snapshotBody(day.countryCode);
+  const body = grid.getSnapshotBody(day.gridId);
   const snapshot = (body && gridSnapshotSchema.parse(JSON.parse(String(body))))!;
 
   return {

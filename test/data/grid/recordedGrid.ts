@@ -2,16 +2,17 @@ import { readFileSync } from 'node:fs';
 import { mkdtemp, rm } from 'node:fs/promises';
 import { tmpdir } from 'node:os';
 import path from 'node:path';
-import type { GridCountryCode } from '../../../domain/grid/coverage';
-import { selectSources } from '../../../server/grid/check';
+import type { Dataset } from '../../../domain/dataset/dataset';
+import type { GridId } from '../../../domain/grid/grids';
 import { openLiveGrid } from '../../../server/grid/liveGrid';
+import { selectSources } from '../../../server/grid/selectSources';
 import { realSources } from '../../../server/grid/sources';
-import { sourceStore } from '../../../server/grid/store';
+import { createSourceStore } from '../../../server/grid/store';
 import { PROJECT_DIR } from '../../../server/settings';
 import { pollOnce, startFeedServer } from '../../standIns/feedServer';
 
 export interface RecordedDay {
-  countryCode: GridCountryCode;
+  gridId: GridId;
   /** The server's clock stands still at this time. */
   now: string;
   /** Each reply, under a text that its request's address or body contains. Others get a 404. */
@@ -25,13 +26,16 @@ export function recording(name: string): Buffer {
 const [, NOT_FOUND_TEXT] = String(recording('energy-charts/error_404_dk.txt')).split('\n');
 
 export const GERMAN_DAY: RecordedDay = {
-  countryCode: 'DEU',
+  gridId: 'DEU',
   now: '2025-03-30T22:05:00Z',
   replies: { 'public_power?country=de': recording('energy-charts/v1_de_2025-03-30.json') },
 };
 
-/** Serves the replies over loopback HTTP to the real poller, with the country's real sources. */
-export async function openRecordedGrid({ countryCode, now, replies }: RecordedDay) {
+/** Serves the replies over loopback HTTP to the real poller, with the grid's real sources. */
+export async function openRecordedGrid(
+  { gridId, now, replies }: RecordedDay,
+  dataset: Dataset | null = null,
+) {
   const server = await startFeedServer(({ url, body }, response) => {
     const key = Object.keys(replies).find((text) =>
       `${url} ${decodeURIComponent(body)}`.includes(text),
@@ -40,23 +44,23 @@ export async function openRecordedGrid({ countryCode, now, replies }: RecordedDa
   });
   const dataDir = await mkdtemp(path.join(tmpdir(), 'wattglobe-'));
   const log = { warn() {} };
-  const sources = selectSources(
-    realSources({ entsoeToken: 'test-token' }),
-    [countryCode],
-    undefined,
-  ).map((source) => ({ ...source, requestGapMs: 0 }));
+  const sources = selectSources(realSources({ entsoeToken: 'test-token' }), [gridId]).map(
+    (source) => ({ ...source, requestGapMs: 0 }),
+  );
   const grid = await openLiveGrid({
     dataDir,
     sources,
     log,
-    countries: () => [],
+    getDataset: () => dataset,
     fetch: server.fetch,
     now: () => Date.parse(now),
   });
   await pollOnce(grid);
 
   const histories = await Promise.all(
-    sources.flatMap((source) => source.feeds.map(sourceStore(dataDir, source, log).readHistory)),
+    sources.flatMap((source) =>
+      source.feeds.map(createSourceStore(dataDir, source, log).readHistory),
+    ),
   );
   await Promise.all([server.close(), rm(dataDir, { recursive: true })]);
   return { grid, readings: histories.flatMap(({ readings }) => readings) };

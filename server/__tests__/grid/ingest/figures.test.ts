@@ -1,7 +1,10 @@
-import { carbonIntensityOf, renewablePctOf, thermalGPerKwhOf } from '../../../grid/ingest/figures';
-import { reportOf, snapshotAt, type Row } from './reports';
+import { defaultFactors } from '../../../../domain/model/factors';
+import { aCountry, aPlant, datasetOf, IN } from '../../../../test/fixtures/plants';
+import { computeGridProfile, DEFAULT_PROFILE } from '../../../grid/profile/profile';
+import { computeFigures } from '../../../grid/snapshot/figures';
+import { createReport, buildTestSnapshot, type Row } from './reports';
 
-const figuresOf = (mw: Row[1]) => snapshotAt(1, reportOf([[0, mw]]));
+const figuresOf = (mw: Row[1]) => buildTestSnapshot(1, createReport([[0, mw]]));
 
 it('weights each fuel’s factor by its MW', () => {
   expect(figuresOf({ coal: 100, gas: 200, nuclear: 300, wind: 400 })).toMatchObject({
@@ -32,8 +35,31 @@ it('states the share of unknown fuel', () => {
 });
 
 it('gives no NaN for all-zero generation', () => {
-  expect([carbonIntensityOf({ coal: 0 }, 600), renewablePctOf({ wind: 0 })]).toEqual([0, 0]);
+  expect(Object.values(computeFigures({ coal: 0 }, DEFAULT_PROFILE.factors))).toEqual([0, 0, 0]);
 });
+
+it('sends the factor of each reported fuel with the snapshot', () => {
+  expect(figuresOf({ gas: 1, wind: 1 }).emissionFactorsGPerKwh).toEqual({ gas: 450, wind: 0 });
+});
+
+it.each([
+  ['DEU', 1200],
+  ['USA/TEX', 900],
+  ['FRA', 1000],
+] as const)(
+  'gives %s the coal factor of its country’s plants, else the default: %d',
+  (id, expected) => {
+    const createFactors = (emissionFactor: number) => ({
+      ...defaultFactors('coal'),
+      emissionFactor,
+    });
+    const dataset = datasetOf([
+      aPlant({ name: 'Lignite', factors: createFactors(1.2) }),
+      aPlant({ name: 'Hard coal', ...IN.usa, factors: createFactors(0.9) }),
+    ]);
+    expect(computeGridProfile(dataset, id).factors.coal).toBeCloseTo(expected);
+  },
+);
 
 describe('thermal with no split', () => {
   it('stays its own series, with the factor that it was given', () => {
@@ -54,13 +80,19 @@ describe('thermal with no split', () => {
     const national = {
       capacityYear: null,
       capacityMw: {},
+      capacityMwByYear: {},
       years: [2023, 2024, 2025],
       generationTwh,
     };
-    expect(thermalGPerKwhOf(national)).toBeCloseTo((1000 + 2 * 450 + 730) / 4);
+    const dataset = datasetOf([aPlant(IN.brazil)], {
+      countries: [aCountry({ code: 'BRA', national })],
+    });
+    expect(computeGridProfile(dataset, 'BRA').factors.thermal).toBeCloseTo(
+      (1000 + 2 * 450 + 730) / 4,
+    );
   });
 
   it('takes the factor of an unknown fuel where there are no national figures', () => {
-    expect(thermalGPerKwhOf(null)).toBe(575);
+    expect(computeGridProfile(datasetOf([aPlant()]), 'BRA').factors.thermal).toBe(575);
   });
 });

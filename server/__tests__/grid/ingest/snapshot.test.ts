@@ -1,22 +1,25 @@
 import * as fc from 'fast-check';
 import { GRID_FUELS } from '../../../../domain/grid/fuels';
-import { staleReason } from '../../../../domain/grid/staleness';
+import { staleReasonOnDevice } from '../../../../domain/grid/headline';
 import { gridSnapshotSchema } from '../../../../domain/grid/wire';
-import { instantAt, reportOf, snapshotAt, steady, type Row } from './reports';
+import { instantAt, createReport, buildTestSnapshot, createRows, type Row } from './reports';
 
 const MIX = { coal: 300, gas: 200, wind: 500 };
 
-const headlineOf = (...rows: Row[]) => snapshotAt(99, reportOf(rows)).headlineHour;
+const headlineOf = (...rows: Row[]) => buildTestSnapshot(99, createReport(rows)).headlineHour;
 
 describe('the headline hour', () => {
   it('has ended', () => {
-    const report = reportOf(steady(0, 12, MIX));
-    expect(snapshotAt(12.99, report).headlineHour).toBe(instantAt(11));
-    expect(snapshotAt(13, report).headlineHour).toBe(instantAt(12));
+    const report = createReport(createRows(0, 12, MIX));
+    expect(buildTestSnapshot(12.99, report).headlineHour).toBe(instantAt(11));
+    expect(buildTestSnapshot(13, report).headlineHour).toBe(instantAt(12));
   });
 
   it('is the hour before when the last has only some fuels', () => {
-    const snapshot = snapshotAt(13, reportOf([...steady(0, 11, MIX), [12, { wind: 500 }]]));
+    const snapshot = buildTestSnapshot(
+      13,
+      createReport([...createRows(0, 11, MIX), [12, { wind: 500 }]]),
+    );
     expect(snapshot).toMatchObject({
       headlineHour: instantAt(11),
       carbonIntensityGPerKwh: 390,
@@ -27,39 +30,39 @@ describe('the headline hour', () => {
   });
 
   it('does not wait for a fuel that is null all day', () => {
-    const snapshot = snapshotAt(24, reportOf(steady(0, 23, { ...MIX, oil: null })));
-    expect(snapshot).toEqual(snapshotAt(24, reportOf(steady(0, 23, MIX))));
+    const snapshot = buildTestSnapshot(24, createReport(createRows(0, 23, { ...MIX, oil: null })));
+    expect(snapshot).toEqual(buildTestSnapshot(24, createReport(createRows(0, 23, MIX))));
     expect(snapshot.hours).toHaveLength(24);
   });
 
-  it('waits only for fuels that made over 5% of the day', () => {
+  it('waits only for missing series that made over 5% of generation', () => {
     const withOil = (oil: number) => headlineOf([0, { coal: 950, oil }], [1, { coal: 950 }]);
-    expect(withOil(100)).toBe(instantAt(1));
-    expect(withOil(101)).toBe(instantAt(0));
+    expect(withOil(49)).toBe(instantAt(1));
+    expect(withOil(51)).toBe(instantAt(0));
   });
 
   it('waits for onshore wind when only offshore wind is in', () => {
     const last: Row = [12, { ...MIX, wind: null, offshore: 20 }];
-    expect(headlineOf(...steady(0, 11, { ...MIX, offshore: 20 }), last)).toBe(instantAt(11));
+    expect(headlineOf(...createRows(0, 11, { ...MIX, offshore: 20 }), last)).toBe(instantAt(11));
   });
 
   it('waits for a fuel whose series are major only together', () => {
-    const day = steady(0, 11, { coal: 920, wind: 40, offshore: 40 });
+    const day = createRows(0, 11, { coal: 920, wind: 40, offshore: 40 });
     expect(headlineOf(...day, [12, { coal: 920 }])).toBe(instantAt(11));
   });
 
   it('does without solar at night, but not on a summer evening', () => {
-    const day = steady(6, 15, { ...MIX, solar: 800 });
+    const day = createRows(6, 15, { ...MIX, solar: 800 });
     expect(headlineOf(...day, [17, MIX])).toBe(instantAt(15));
     expect(headlineOf(...day, [20, MIX])).toBe(instantAt(20));
   });
 
   it('is never an hour of all-zero generation', () => {
     const zero = { coal: 0, gas: 0, wind: 0 };
-    expect(snapshotAt(24, reportOf(steady(0, 23, zero)))).toBeNull();
-    const { hours } = snapshotAt(
+    expect(buildTestSnapshot(24, createReport(createRows(0, 23, zero)))).toBeNull();
+    const { hours } = buildTestSnapshot(
       24,
-      reportOf([
+      createReport([
         [0, MIX],
         [1, zero],
         [2, MIX],
@@ -77,15 +80,15 @@ describe('the points', () => {
       [0.25, { wind: 200, offshore: null }],
       [0.75, { wind: 600 }],
     ];
-    expect(snapshotAt(1, reportOf(rows)).points).toEqual([
+    expect(buildTestSnapshot(1, createReport(rows)).points).toEqual([
       { period: instantAt(0), fuel: 'wind', mw: 330 },
     ]);
   });
 
   it('cover the 24 hours that end with the headline, however late, and leave gaps out', () => {
-    const { points } = snapshotAt(
+    const { points } = buildTestSnapshot(
       70,
-      reportOf([...steady(0, 20, { coal: 1 }), ...steady(23, 39, { coal: 1 })]),
+      createReport([...createRows(0, 20, { coal: 1 }), ...createRows(23, 39, { coal: 1 })]),
     );
     expect(points).toHaveLength(22);
     expect([points[0].period, points[21].period]).toEqual([instantAt(16), instantAt(39)]);
@@ -94,10 +97,10 @@ describe('the points', () => {
 
 describe('two sources for a country', () => {
   const sourceWhenSecondEndsAt = (hour: number) =>
-    snapshotAt(
+    buildTestSnapshot(
       13,
-      reportOf(steady(0, 10, MIX), { source: 'First' }),
-      reportOf(steady(0, hour, MIX), { source: 'Second' }),
+      createReport(createRows(0, 10, MIX), { source: 'First' }),
+      createReport(createRows(0, hour, MIX), { source: 'Second' }),
     ).source;
 
   it('serves the fresher one, and the first on a tie', () => {
@@ -106,15 +109,18 @@ describe('two sources for a country', () => {
 });
 
 describe('a country of regions', () => {
-  const east = reportOf([...steady(0, 3, { coal: 100 }), ...steady(5, 20, { coal: 100 })], {
-    region: 'East',
-    source: 'A',
-  });
+  const east = createReport(
+    [...createRows(0, 3, { coal: 100 }), ...createRows(5, 20, { coal: 100 })],
+    {
+      region: 'East',
+      source: 'A',
+    },
+  );
   const westUntil = (hour: number) =>
-    reportOf(steady(0, hour, { hydro: 300 }), { region: 'West', source: 'B' });
+    createReport(createRows(0, hour, { hydro: 300 }), { region: 'West', source: 'B' });
 
   it('adds them only for the hours that all report', () => {
-    const snapshot = snapshotAt(21, east, westUntil(14));
+    const snapshot = buildTestSnapshot(21, east, westUntil(14));
     expect(snapshot).toMatchObject({
       headlineHour: instantAt(14),
       renewablePct: 75,
@@ -128,7 +134,7 @@ describe('a country of regions', () => {
     ['is over six hours behind', 13],
     ['has never answered', -1],
   ])('leaves out of the whole chart, and names, one that %s', (_, lastHour) => {
-    const snapshot = snapshotAt(21, east, westUntil(lastHour));
+    const snapshot = buildTestSnapshot(21, east, westUntil(lastHour));
     expect(snapshot).toMatchObject({
       headlineHour: instantAt(20),
       regionsLeftOut: ['West'],
@@ -140,13 +146,20 @@ describe('a country of regions', () => {
 
 describe('staleness', () => {
   it('begins more than three hours after the headline hour ends', () => {
-    const report = reportOf(steady(0, 9, MIX));
-    expect([13, 13.001].map((hour) => snapshotAt(hour, report).stale)).toEqual([false, true]);
+    const report = createReport(createRows(0, 9, MIX));
+    expect([13, 13.001].map((hour) => buildTestSnapshot(hour, report).stale)).toEqual([
+      false,
+      true,
+    ]);
   });
 
   it('tells a failed refresh from a late publisher', () => {
     const reasonAt = (hour: number, failed: boolean) =>
-      staleReason(instantAt(9), Date.parse(instantAt(hour)), failed);
+      staleReasonOnDevice(
+        buildTestSnapshot(10, createReport([[9, MIX]])),
+        Date.parse(instantAt(hour)),
+        failed,
+      );
     expect([reasonAt(10, false), reasonAt(10, true), reasonAt(14, false)]).toEqual([
       null,
       'refresh_failed',
@@ -163,7 +176,7 @@ it('fits the wire format, with no NaN, whatever a feed reports', () => {
   );
   fc.assert(
     fc.property(fc.array(anyRow), (rows) => {
-      const snapshot = snapshotAt(30, reportOf(rows));
+      const snapshot = buildTestSnapshot(30, createReport(rows));
       fc.pre(snapshot !== null);
       expect(gridSnapshotSchema.parse(JSON.parse(JSON.stringify(snapshot)))).toEqual(snapshot);
       expect(snapshot.carbonIntensityGPerKwh).toBeLessThanOrEqual(1000);

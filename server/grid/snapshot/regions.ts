@@ -1,14 +1,14 @@
 import { fuelsOf } from '../../../domain/grid/fuels';
 import { HOUR_MS } from '../../../domain/grid/time';
-import { latestComplete, toMix, type GridHour } from './hours';
+import { toMix, type GridHour } from '../ingest/hours';
 
 const MAX_LAG_MS = 6 * HOUR_MS;
 
 /** The regions worth waiting for: those at most six hours behind the most recent one. */
-export function timelyRegions<Region extends { hours: GridHour[] }>(
+export function selectTimelyRegions<Region extends { hours: GridHour[] }>(
   regions: readonly Region[],
 ): Region[] {
-  const latestMs = regions.map(({ hours }) => latestComplete(hours)?.startMs ?? -Infinity);
+  const latestMs = regions.map(({ hours }) => hours.at(-1)?.startMs ?? -Infinity);
   const oldestAllowedMs = Math.max(0, ...latestMs) - MAX_LAG_MS;
   return regions.filter((_, index) => latestMs[index] >= oldestAllowedMs);
 }
@@ -23,7 +23,7 @@ export function addRegions(regions: readonly { hours: GridHour[] }[]): GridHour[
     return {
       startMs,
       mix: toMix(parts.flatMap(({ mix }) => fuelsOf(mix))),
-      isComplete: parts.every(({ isComplete }) => isComplete),
+      measuredUntilMs: Math.min(...parts.map(({ measuredUntilMs }) => measuredUntilMs)),
     };
   });
 }
