@@ -4,6 +4,8 @@ import type { Fuel } from '../domain/model/fuels';
 export interface MapColors {
   water: string;
   land: string;
+  /** Land that a map of areas has no figure for. */
+  uncovered: string;
   coast: string;
   border: string;
   countryLabel: string;
@@ -28,12 +30,24 @@ export interface Insets {
   bottom: number;
 }
 
+export interface AreaShade {
+  /**
+   * The ISO alpha-3 code of a country or territory ("FRA", "REU"), or the ISO 3166-2 code of a state
+   * of Australia, Brazil, Canada or the USA ("US-TX"). A state is drawn over its country.
+   */
+  code: string;
+  color: string;
+  isStale?: boolean;
+}
+
 /** All that the page shows. The app sends the whole once, then the parts that change. */
 export interface Scene {
   palette: MapPalette;
   insets: Insets;
   markers: readonly Marker[];
   selection: PlantMarker | null;
+  /** Null on a map of plants. */
+  areas: readonly AreaShade[] | null;
   target: CameraTarget;
 }
 
@@ -51,4 +65,5 @@ export type PageEvent =
   | { type: 'ready' }
   | { type: 'viewport'; viewport: Viewport }
   | { type: 'press'; marker: Marker | null }
+  | { type: 'areaPress'; code: string }
   | { type: 'error'; message: string };

@@ -25,7 +25,8 @@ export async function pageTemplate(): Promise<(tiles: Tiles) => string> {
     "default-src 'none'",
     "base-uri 'none'",
     "form-action 'none'",
-    `script-src ${hashOf(script)}`,
+    // The worker imports MapLibre's code from a blob, after the polyfills.
+    `script-src ${hashOf(script)} blob:`,
     `style-src ${hashOf(styles)}`,
     'font-src data:',
     'worker-src blob:',

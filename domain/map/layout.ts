@@ -1,152 +1,117 @@
-import type { Dataset } from '../dataset/dataset';
-import { STEPS_PER_DEGREE } from '../dataset/format';
-import { WORLD_POINTS, xOf, yOf } from '../util/projection';
-import type { Bounds } from './markers';
-import { CLUSTER_SPACING } from './markerSize';
-import type { Cell, Quadtree } from './quadtree';
+import type { Selection } from '../query/selection';
+import { summarizeCluster } from './clusterSummary';
+import { createFrame, type Point } from './frame';
+import { createHeaviestPlantQueue } from './heaviestPlants';
+import { placeLabel } from './labels';
+import { getMapIndex } from './mapIndex';
+import type { Marker, PlantMarker, Sizing, Viewport } from './markers';
+import { createSizeScale } from './markerSize';
+import { createOccupancy } from './occupancy';
+import { createPlantMarker } from './plantMarker';
+import type { Cell } from './quadtree';
+import { countIndexes, excludeIndexes, listIndexes, type Run } from './runs';
 
-/** The plants of one cell, and the point at which a marker for them would stand. */
-export interface Group {
-  cell: Cell;
-  /** Orders groups by their number of plants, with no ties. */
-  weight: number;
-  latSteps: number;
-  lonSteps: number;
-  x: number;
-  y: number;
-  /** The groups that stand too close for both to have a marker. */
-  neighbors: Group[] | null;
-  /** The group whose marker counts these plants, which may be this one. */
-  leader: Group | null;
+/** How many of the largest plants in view stand alone with their names. */
+const MAX_FEATURED_PLANTS = 14;
+
+/** Each cell this many levels below a ring's, about a dot wide, offers one plant to feature. */
+const FEATURE_DEPTH = 2;
+
+/** A cell with no more plants than this shows them as dots, as far as they fit. */
+const MAX_UNCLUSTERED_PLANTS = 3;
+
+export interface MarkerLayout {
+  markers: Marker[];
+  /** The rows that a cluster counts, ascending. Empty for an id of another layout. */
+  getClusterRows(clusterId: number): number[];
 }
 
-/** Where markers stand at one zoom. */
-export interface Layout {
-  findLeadersIn(bounds: Bounds): Group[];
-  findLeaderAt(position: number): Group;
-  /** The cells whose plants the leader's marker counts. */
-  getCells(leader: Group): Cell[];
+interface Dot {
+  index: number;
+  centre: Point;
+  marker: PlantMarker;
 }
-
-/** A group stands at the mean of at most this many of its plants. */
-const SAMPLE_SIZE = 4;
 
 /**
- * Each cell of a grid offers a marker, and gives way to a heavier one that stands too close. The
- * outcome depends on a cell's surroundings and never on the view, so markers keep still while the
- * map pans, yet only the cells near a view are ever worked out.
+ * Lays out the markers of a view, with no overlaps. The largest plants are placed first, at their
+ * true positions, and then their names. The rest of each grid cell becomes a ring in the nearest
+ * free space.
  */
-export function layoutOf(
-  dataset: Dataset,
-  rows: readonly number[],
-  tree: Quadtree,
-  zoom: number,
-): Layout {
-  const { plants } = dataset;
-  const spacing = CLUSTER_SPACING / (WORLD_POINTS * 2 ** zoom);
-  // The finest grid in which a group's neighbours can only be in the eight cells around it.
-  const level = Math.floor(-Math.log2(spacing));
-  const side = 1 << level;
-  const groups = new Map<number, Group | null>();
+export function layOutMarkers(
+  selection: Selection,
+  viewport: Viewport,
+  sizing: Sizing,
+): MarkerLayout {
+  const mapIndex = getMapIndex(selection, sizing);
+  const { dataset, rows, weights } = mapIndex;
+  const { latSteps, lonSteps } = dataset.plants;
+  const frame = createFrame(viewport);
+  const scale = createSizeScale(viewport.zoom);
+  const occupancy = createOccupancy(frame.worldSize);
+  const cells = mapIndex.findCells(frame.getCellBox(frame.clusterLevel));
+  const markers: Marker[] = [];
+  const runsByClusterId = new Map<number, Run[]>();
 
-  /** `knownCell` is the cell at these coordinates, where the caller already has it. */
-  function getGroupAt(column: number, y: number, knownCell?: Cell): Group | null {
-    if (y < 0 || y >= side) return null;
-    const x = column & (side - 1);
-    let group = groups.get(y * side + x);
-    if (group === undefined) {
-      const cell = knownCell ?? tree.cellAt(level, x, y);
-      group = cell && createGroup(cell);
-      groups.set(y * side + x, group);
+  /** Returns null, and adds nothing, if the plant's position is taken. */
+  function tryAddDot(index: number): Dot | null {
+    const row = rows[index];
+    const centre = frame.project(latSteps[row], lonSteps[row]);
+    const radius = scale.getPlantRadius(weights[row]);
+    if (!occupancy.tryReserve(centre, radius)) return null;
+    const marker = createPlantMarker(dataset, row, radius);
+    markers.push(marker);
+    return { index, centre, marker };
+  }
+
+  /** Returns the indexes of the featured plants, ascending. */
+  function addFeaturedPlants(): number[] {
+    const box = frame.getCellBox(frame.clusterLevel + FEATURE_DEPTH);
+    const takeHeaviest = createHeaviestPlantQueue(mapIndex, cells, box);
+    const dots: Dot[] = [];
+    while (dots.length < MAX_FEATURED_PLANTS) {
+      const index = takeHeaviest();
+      if (index === null) break;
+      const dot = tryAddDot(index);
+      if (dot) dots.push(dot);
     }
-    return group;
-  }
-
-  function createGroup(cell: Cell): Group {
-    // The centres of full cells would line up as a grid. Their fullest quarters do not.
-    const { start, end } = cell.end - cell.start > SAMPLE_SIZE ? getFullestQuarter(cell) : cell;
-    const size = Math.min(SAMPLE_SIZE, end - start);
-    let latSum = 0;
-    let lonSum = 0;
-    for (let taken = 0.5; taken < size; taken++) {
-      const row = rows[(start + (taken * (end - start)) / size) | 0];
-      latSum += plants.latSteps[row];
-      lonSum += plants.lonSteps[row];
-    }
-    const latSteps = (latSum / size) | 0;
-    const lonSteps = (lonSum / size) | 0;
-    return {
-      cell,
-      weight: cell.end - cell.start + cell.start / rows.length,
-      latSteps,
-      lonSteps,
-      x: xOf(lonSteps / STEPS_PER_DEGREE),
-      y: yOf(latSteps / STEPS_PER_DEGREE),
-      neighbors: null,
-      leader: null,
-    };
-  }
-
-  function getFullestQuarter(cell: Cell): Cell {
-    return tree.quartersOf(cell).reduce((a, b) => (b.end - b.start > a.end - a.start ? b : a));
-  }
-
-  function getNeighbors(group: Group): Group[] {
-    if (group.neighbors) return group.neighbors;
-    const left = Math.floor((group.x - spacing) * side);
-    const right = (group.x + spacing) * side;
-    const top = Math.floor((group.y - spacing) * side);
-    const bottom = (group.y + spacing) * side;
-    const neighbors: Group[] = [];
-    for (let y = top; y < bottom; y++) {
-      for (let x = left; x < right; x++) {
-        if (x === group.cell.x && y === group.cell.y) continue;
-        const other = getGroupAt(x, y);
-        if (other === null) continue;
-        // `x >> level` is -1 or 1 for a cell across the antimeridian, and 0 otherwise.
-        const dx = other.x + (x >> level) - group.x;
-        const dy = other.y - group.y;
-        if (dx * dx + dy * dy < spacing * spacing) neighbors.push(other);
-      }
-    }
-    group.neighbors = neighbors;
-    return neighbors;
-  }
-
-  function getLeader(group: Group): Group {
-    return (group.leader ??=
-      getNeighbors(group).find(
-        (neighbor) => neighbor.weight > group.weight && getLeader(neighbor) === neighbor,
-      ) ?? group);
-  }
-
-  function findLeadersIn({ west, south, east, north }: Bounds): Group[] {
-    const margin = spacing / 2;
-    const left = Math.floor((xOf(west) - margin) * side);
-    const right = Math.min(left + side - 1, Math.floor((xOf(east) + margin) * side));
-    const cells = tree.cellsIn(level, {
-      left: left & (side - 1),
-      right: right & (side - 1),
-      top: Math.floor((yOf(north) - margin) * side),
-      bottom: Math.floor((yOf(south) + margin) * side),
+    dots.forEach(({ marker, centre }) => {
+      marker.label = placeLabel(marker, centre, frame, occupancy);
     });
-    return cells
-      .map((cell) => getGroupAt(cell.x, cell.y, cell) as Group)
-      .filter((group) => getLeader(group) === group);
+    return dots.map(({ index }) => index).sort((a, b) => a - b);
   }
 
-  function findLeaderAt(position: number): Group {
-    const { x, y } = tree.cellHolding(level, position);
-    return getLeader(getGroupAt(x, y) as Group);
+  /** Returns the plants that still need a marker. */
+  function addUnclusteredPlants(runs: Run[]): Run[] {
+    if (countIndexes(runs) > MAX_UNCLUSTERED_PLANTS) return runs;
+    return listIndexes(runs)
+      .filter((index) => tryAddDot(index) === null)
+      .map((index) => ({ start: index, end: index + 1 }));
   }
 
-  function getCells(leader: Group): Cell[] {
-    const cells = [leader.cell];
-    for (const neighbor of getNeighbors(leader)) {
-      if (getLeader(neighbor) === leader) cells.push(neighbor.cell);
-    }
-    return cells;
+  function addDisplacedDot(row: number): void {
+    const radius = scale.getPlantRadius(weights[row]);
+    const centre = occupancy.reserveNearest(frame.project(latSteps[row], lonSteps[row]), radius);
+    markers.push(Object.assign(createPlantMarker(dataset, row, radius), frame.unproject(centre)));
   }
 
-  return { findLeadersIn, findLeaderAt, getCells };
+  function addCluster({ start: id }: Cell, runs: Run[]): void {
+    const { count, weight, mix, isUnbuilt, centre } = summarizeCluster(mapIndex, runs, frame);
+    const radius = scale.getClusterRadius(weight, count);
+    const { lat, lon } = frame.unproject(occupancy.reserveNearest(centre, radius));
+    markers.push({ kind: 'cluster', id, lat, lon, radius, count, mix, isUnbuilt });
+    runsByClusterId.set(id, runs);
+  }
+
+  const featuredIndexes = addFeaturedPlants();
+  cells.forEach((cell) => {
+    const runs = addUnclusteredPlants(excludeIndexes(cell, featuredIndexes));
+    const count = countIndexes(runs);
+    if (count === 1) addDisplacedDot(rows[runs[0].start]);
+    else if (count > 1) addCluster(cell, runs);
+  });
+
+  return {
+    markers,
+    getClusterRows: (id) => listIndexes(runsByClusterId.get(id) ?? []).map((index) => rows[index]),
+  };
 }

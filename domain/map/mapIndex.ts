@@ -1,45 +1,45 @@
-import type { Dataset } from '../dataset/dataset';
-import { type Filter } from '../query/filter';
-import { selectPlants, type Selection } from '../query/selection';
+import { getCo2TPerMw } from '../emissions/rates';
+import type { Selection } from '../query/selection';
 import { oncePer } from '../util/memo';
-import { createFuelSummer } from './fuelSums';
-import { layoutOf, type Layout } from './layout';
-import { MAX_ZOOM, MIN_ZOOM } from './markerSize';
-import { quadtreeOf } from './quadtree';
-import type { Run } from './runs';
+import type { Sizing } from './markers';
+import { createQuadtree, type Quadtree } from './quadtree';
+import { createWeightIndex, type WeightIndex } from './weightIndex';
 
-/** Clusters change at every half of a zoom level. Steps count those changes from `MIN_ZOOM`. */
-const STEPS_PER_ZOOM = 2;
+/** A year's CO₂ from one MW of coal at the default factors. */
+const COAL_CO2_T_PER_MW = 4380;
 
-export const STEP_COUNT = (MAX_ZOOM - MIN_ZOOM) * STEPS_PER_ZOOM + 1;
-
-export function stepOf(zoom: number): number {
-  // A camera that was sent to a step may report a hair less.
-  const step = Math.floor((zoom - MIN_ZOOM) * STEPS_PER_ZOOM + 1e-3);
-  return Math.max(0, Math.min(STEP_COUNT - 1, step));
+/** What the map keeps about a selection between views. Runs and cells index `rows`. */
+export interface MapIndex extends Pick<Selection, 'dataset' | 'rows'>, WeightIndex, Quadtree {
+  /** What sizes each plant, by row: its MW, or its CO₂ as the MW of coal that would emit as much. */
+  weights: ArrayLike<number>;
 }
 
-export function zoomOf(step: number): number {
-  return MIN_ZOOM + step / STEPS_PER_ZOOM;
-}
-
-/** What the map keeps about one filter's plants between views. Runs are positions in `rows`. */
-export interface MapIndex extends Pick<Selection, 'dataset' | 'rows'> {
-  layoutAt(step: number): Layout;
-  mwByFuelIn(runs: readonly Run[]): ArrayLike<number>;
-}
-
-export function mapIndexOf(dataset: Dataset, filter: Filter): MapIndex {
-  return indexSelection(selectPlants(dataset, filter));
-}
-
-const indexSelection = oncePer(({ dataset, rows }: Selection): MapIndex => {
-  const tree = quadtreeOf(dataset, rows);
-  const layouts: Layout[] = [];
+function createMapIndex({ dataset, rows }: Selection, weights: ArrayLike<number>): MapIndex {
   return {
     dataset,
     rows,
-    layoutAt: (step) => (layouts[step] ??= layoutOf(dataset, rows, tree, zoomOf(step))),
-    mwByFuelIn: createFuelSummer(dataset, rows),
+    weights,
+    ...createQuadtree(dataset, rows),
+    ...createWeightIndex(rows, weights, dataset.plants.fuel),
   };
-});
+}
+
+function computeCo2Weights({ dataset, rows }: Selection): Float64Array {
+  const { operatingMw, factors } = dataset.plants;
+  const weightPerMw = getCo2TPerMw(dataset).map((co2T) => co2T / COAL_CO2_T_PER_MW);
+  const weights = new Float64Array(dataset.count);
+  for (let index = 0, count = rows.length; index < count; index++) {
+    const row = rows[index];
+    weights[row] = operatingMw[row] * weightPerMw[factors[row]];
+  }
+  return weights;
+}
+
+const INDEXERS: Record<Sizing, (selection: Selection) => MapIndex> = {
+  capacity: oncePer((selection) => createMapIndex(selection, selection.dataset.plants.capacityMw)),
+  co2: oncePer((selection) => createMapIndex(selection, computeCo2Weights(selection))),
+};
+
+export function getMapIndex(selection: Selection, sizing: Sizing): MapIndex {
+  return INDEXERS[sizing](selection);
+}

@@ -23,26 +23,38 @@ export interface Viewport extends Camera {
 /** What the size of a marker shows: MW, or annual CO₂. */
 export type Sizing = 'capacity' | 'co2';
 
-export interface PlantMarker {
+/** Where a marker is drawn. That is beside its plants if a larger marker covers them. */
+interface Disc {
+  lat: number;
+  lon: number;
+  /** In points, outline included. */
+  radius: number;
+}
+
+export interface MarkerLabel {
+  text: string;
+  side: 'below' | 'above' | 'right' | 'left';
+}
+
+export interface PlantMarker extends Disc {
   kind: 'plant';
   row: number;
   name: string;
-  lat: number;
-  lon: number;
   fuel: Fuel;
   status: Status;
   capacityMw: number;
+  label: MarkerLabel | null;
 }
 
-export interface ClusterMarker {
+export interface ClusterMarker extends Disc {
   kind: 'cluster';
   /** Unique among the markers of one view. */
   id: number;
-  lat: number;
-  lon: number;
   count: number;
-  /** Each fuel's share of the cluster's MW, in legend order. */
+  /** Each fuel's share of what sizes the cluster, in legend order. Empty if that is zero. */
   mix: [fuel: Fuel, sharePct: number][];
+  /** None of its plants has been commissioned. */
+  isUnbuilt: boolean;
 }
 
 export type Marker = PlantMarker | ClusterMarker;

@@ -11,7 +11,8 @@ export interface Cell extends Run {
 }
 
 /** Inclusive columns and rows of cells. Where `left` is past `right`, it crosses the antimeridian. */
-interface CellBox {
+export interface CellBox {
+  level: number;
   left: number;
   right: number;
   top: number;
@@ -19,19 +20,26 @@ interface CellBox {
 }
 
 export interface Quadtree {
-  /** Null where the cell holds no plant. */
-  cellAt(level: number, x: number, y: number): Cell | null;
-  cellHolding(level: number, position: number): Cell;
-  /** The cells of a level that hold plants and lie in the box. */
-  cellsIn(level: number, box: CellBox): Cell[];
-  quartersOf(cell: Cell): Cell[];
+  /** The cells of the box that contain plants. */
+  findCells(box: CellBox): Cell[];
+  getQuarters(cell: Cell): Cell[];
+}
+
+/** Whether `cell` contains plants and overlaps `box`, whose level must be at least the cell's. */
+export function intersectsBox(cell: Cell, box: CellBox): boolean {
+  if (cell.start === cell.end) return false;
+  const size = 1 << (box.level - cell.level);
+  if (cell.y * size > box.bottom || (cell.y + 1) * size <= box.top) return false;
+  const reachesLeft = (cell.x + 1) * size > box.left;
+  const reachesRight = cell.x * size <= box.right;
+  return box.left <= box.right ? reachesLeft && reachesRight : reachesLeft || reachesRight;
 }
 
 /**
  * A quadtree over ascending rows. It costs nothing to make: the rows are in map order already, so
  * three binary searches cut a cell into quarters when it is first looked into.
  */
-export function quadtreeOf(dataset: Dataset, rows: readonly number[]): Quadtree {
+export function createQuadtree(dataset: Dataset, rows: readonly number[]): Quadtree {
   const { latSteps, lonSteps } = dataset.plants;
   const world: Cell = { level: 0, x: 0, y: 0, start: 0, end: rows.length, quarters: null };
 
@@ -51,7 +59,7 @@ export function quadtreeOf(dataset: Dataset, rows: readonly number[]): Quadtree 
     return start;
   }
 
-  function quartersOf(cell: Cell): Cell[] {
+  function getQuarters(cell: Cell): Cell[] {
     if (cell.quarters) return cell.quarters;
     const { start, end } = cell;
     const middleLon = getMiddleLonSteps(cell.level, cell.x);
@@ -69,34 +77,16 @@ export function quadtreeOf(dataset: Dataset, rows: readonly number[]): Quadtree 
     ]);
   }
 
-  function cellAt(level: number, x: number, y: number): Cell | null {
-    let cell = world;
-    for (let bit = level - 1; bit >= 0 && cell.start < cell.end; bit--) {
-      cell = (cell.quarters ?? quartersOf(cell))[((y >> bit) & 1) * 2 + ((x >> bit) & 1)];
-    }
-    return cell.start < cell.end ? cell : null;
-  }
-
-  function cellHolding(level: number, position: number): Cell {
-    let cell = world;
-    while (cell.level < level) cell = quartersOf(cell).filter(({ end }) => position < end)[0];
-    return cell;
-  }
-
-  function cellsIn(level: number, { left, right, top, bottom }: CellBox): Cell[] {
+  function findCells(box: CellBox): Cell[] {
     const cells: Cell[] = [];
-    function visit(cell: Cell): void {
-      const size = 1 << (level - cell.level);
-      if (cell.start === cell.end || cell.y * size > bottom || (cell.y + 1) * size <= top) return;
-      const tooFarWest = (cell.x + 1) * size <= left;
-      const tooFarEast = cell.x * size > right;
-      if (left <= right ? tooFarWest || tooFarEast : tooFarWest && tooFarEast) return;
-      if (size === 1) cells.push(cell);
-      else quartersOf(cell).forEach(visit);
+    function visitCell(cell: Cell): void {
+      if (!intersectsBox(cell, box)) return;
+      if (cell.level === box.level) cells.push(cell);
+      else getQuarters(cell).forEach(visitCell);
     }
-    visit(world);
+    visitCell(world);
     return cells;
   }
 
-  return { cellAt, cellHolding, cellsIn, quartersOf };
+  return { findCells, getQuarters };
 }

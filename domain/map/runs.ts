@@ -1,21 +1,33 @@
-/** Positions in a list of rows, from `start` up to but not including `end`. */
+import { lowerBound } from '../dataset/columns';
+
+/** Indexes into a list of rows, from `start` up to but not including `end`. */
 export interface Run {
   start: number;
   end: number;
 }
 
-export function countIn(runs: readonly Run[]): number {
+export function countIndexes(runs: readonly Run[]): number {
   let count = 0;
-  for (let at = 0; at < runs.length; at++) count += runs[at].end - runs[at].start;
+  for (let index = 0; index < runs.length; index++) count += runs[index].end - runs[index].start;
   return count;
 }
 
-/** What is left of the runs outside `gap`. */
-export function without(runs: readonly Run[], gap: Run): Run[] {
-  return runs
-    .flatMap(({ start, end }) => [
-      { start, end: Math.min(end, gap.start) },
-      { start: Math.max(start, gap.end), end },
-    ])
-    .filter(({ start, end }) => start < end);
+export function listIndexes(runs: readonly Run[]): number[] {
+  const indexes: number[] = [];
+  runs.forEach(({ start, end }) => {
+    for (let index = start; index < end; index++) indexes.push(index);
+  });
+  return indexes;
+}
+
+/** The parts of `run` around `excludedIndexes`, which must ascend. */
+export function excludeIndexes({ start, end }: Run, excludedIndexes: readonly number[]): Run[] {
+  const runs: Run[] = [];
+  for (let offset = lowerBound(excludedIndexes, start); excludedIndexes[offset] < end; offset++) {
+    const excluded = excludedIndexes[offset];
+    if (start < excluded) runs.push({ start, end: excluded });
+    start = excluded + 1;
+  }
+  if (start < end) runs.push({ start, end });
+  return runs;
 }

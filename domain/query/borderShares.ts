@@ -21,8 +21,8 @@ export function applySideFractions(
   fractions: ReadonlyMap<number, number>,
 ): Dataset {
   if (fractions.size === 0) return dataset;
-  const capacityMw = new Float64Array(dataset.plants.capacityMw);
-  const operatingMw = new Float64Array(dataset.plants.operatingMw);
+  const capacityMw = copyColumn(dataset.plants.capacityMw);
+  const operatingMw = copyColumn(dataset.plants.operatingMw);
   fractions.forEach((fraction, row) => {
     capacityMw[row] = removeFloatNoise(capacityMw[row] * fraction);
     operatingMw[row] = removeFloatNoise(operatingMw[row] * fraction);
@@ -36,4 +36,11 @@ export function applySideFractions(
       operatingMw: operatingMw[row],
     }),
   };
+}
+
+/** On Hermes, `set` copies memory, while the constructor converts each element. */
+function copyColumn(column: ArrayLike<number>): Float64Array {
+  const copy = new Float64Array(column.length);
+  copy.set(column);
+  return copy;
 }

@@ -1,3 +1,4 @@
+import { getAllRows } from '../dataset/allRows';
 import type { Dataset } from '../dataset/dataset';
 import { CONTINENTS } from '../model/continents';
 import { FUELS } from '../model/fuels';
@@ -33,9 +34,6 @@ const getSelector = oncePer((dataset: Dataset) =>
 // Hermes grows a long array slowly but copies one fast, so the rows are copied and then filtered.
 function computeSelection(dataset: Dataset, filter: Filter): Selection {
   const isCountryAllowed = getAllowedCountries(dataset, filter);
-  const sideFractions = computeSideFractions(dataset, isCountryAllowed);
-  const projection = applySideFractions(projectDataset(dataset, filter), sideFractions);
-
   const rows = filter.scope
     ? findRows(dataset, filter.scope.plantIds)
     : getAllRows(dataset).concat();
@@ -44,15 +42,12 @@ function computeSelection(dataset: Dataset, filter: Filter): Selection {
     const regionIds = dataset.regions.map(({ id }) => id);
     filterByColumn(rows, dataset.plants.region, getAllowed(regionIds, filter.regionIds));
   }
+
+  const sideFractions = computeSideFractions(dataset, isCountryAllowed);
+  const projection = applySideFractions(projectDataset(dataset, filter, rows), sideFractions);
   filterByCapacity(rows, projection.plants.capacityMw, filter.capacityMw);
   return { dataset: projection, rows, sideFractions };
 }
-
-const getAllRows = oncePer(({ count }: Dataset): readonly number[] => {
-  const rows = new Array<number>(count);
-  for (let row = 0; row < count; row++) rows[row] = row;
-  return rows;
-});
 
 function findRows(dataset: Dataset, ids: readonly string[]): number[] {
   return [...new Set(dataset.rowsOf(ids))].filter((row) => row !== undefined).sort((a, b) => a - b);

@@ -1,65 +1,142 @@
+import { getAllRows } from '../dataset/allRows';
 import type { Dataset } from '../dataset/dataset';
-import { NO_YEAR } from '../dataset/format';
-import type { PlantColumns } from '../dataset/plantColumns';
 import { decodeYear } from '../dataset/plantReader';
 import { getUnitTable } from '../dataset/unitTable';
 import { ESTIMATED_CO2 } from '../model/factors';
-import { retiredYearOf, type Plant } from '../model/plant';
-import { OPERATING, STATUS_PROFILES, STATUSES } from '../model/status';
+import { retiredYearOf, type Plant, type Unit } from '../model/plant';
+import { STATUS_PROFILES, STATUSES } from '../model/status';
 import { createLruCache } from '../util/lruCache';
 import { oncePer } from '../util/memo';
-import { isOpenRange } from '../util/range';
-import { removeFloatNoise } from '../util/sum';
-import { EXCLUDED, selectUnits, type UnitCriteria } from './unitSelection';
+import { getChangedRowsByYear } from './changedRows';
+import { createColumns, writeRows, type ProjectedColumns } from './projectedColumns';
+import { getServiceYears } from './serviceYears';
+import {
+  createUnitSelector,
+  EXCLUDED,
+  hasAttributeCriteria,
+  type UnitCriteria,
+  type UnitSelector,
+} from './unitSelection';
 
-/** A projection of the full dataset takes about 3 MB. */
+/** The columns of the full dataset take about 3 MB. */
 const MAX_CACHED_PROJECTIONS = 4;
 
-const PRECEDENCES = STATUSES.map((status) => STATUS_PROFILES[status].precedence);
+/** Below this share of all rows, projecting just those is faster than one step between years. */
+const MAX_SPARSE_ROW_SHARE = 1 / 32;
 
-type ProjectedColumns = Pick<
-  PlantColumns,
-  'capacityMw' | 'operatingMw' | 'status' | 'commissionYear'
->;
+/** The latest projection to a year, from which the next one is derived. */
+interface YearProjection {
+  statusKey: string;
+  year: number;
+  columns: ProjectedColumns;
+}
 
-const getProjectionCache = oncePer((_: Dataset) => createLruCache<Dataset>(MAX_CACHED_PROJECTIONS));
+const getColumnCache = oncePer((_: Dataset) =>
+  createLruCache<ProjectedColumns>(MAX_CACHED_PROJECTIONS),
+);
+const latestYearProjections = new WeakMap<Dataset, YearProjection>();
 
 /**
  * Returns a dataset with the same rows, in which each plant consists of only the units that meet
- * `criteria`. A plant with no such unit has `capacityMw` 0. The `units` table is not projected.
+ * `criteria`. A plant with no such unit has `capacityMw` 0, and so may any plant outside `rows`.
+ * The `units` table is not projected.
  */
-export function projectDataset(dataset: Dataset, criteria: UnitCriteria): Dataset {
-  const { statuses, year, technologies, commissionYear } = criteria;
-  const hasOnlyStatuses = year === null && technologies.length === 0 && isOpenRange(commissionYear);
-  if (hasOnlyStatuses && statuses.length === 0) return dataset;
+export function projectDataset(
+  dataset: Dataset,
+  criteria: UnitCriteria,
+  rows: readonly number[] = getAllRows(dataset),
+): Dataset {
+  const { statuses, year } = criteria;
+  if (year === null && !hasAttributeCriteria(criteria)) {
+    if (statuses.length === 0) return dataset;
+    if (statuses.every((status) => STATUS_PROFILES[status].isOperating)) {
+      return { ...dataset, plants: { ...dataset.plants, capacityMw: dataset.plants.operatingMw } };
+    }
+  }
 
-  const key = JSON.stringify([statuses, year, technologies, commissionYear]);
-  return getProjectionCache(dataset)(key, () => {
-    const { plants } = dataset;
-    return hasOnlyStatuses && statuses.every((status) => STATUS_PROFILES[status].isOperating)
-      ? { ...dataset, plants: { ...plants, capacityMw: plants.operatingMw } }
-      : projectUnits(dataset, criteria);
-  });
+  const selectUnit = createUnitSelector(dataset, criteria);
+  const isSparse =
+    hasAttributeCriteria(criteria) || rows.length < dataset.count * MAX_SPARSE_ROW_SHARE;
+  const columns = isSparse
+    ? projectRows(dataset, rows, selectUnit)
+    : getColumnCache(dataset)(JSON.stringify([statuses, year]), () =>
+        projectAllRows(dataset, criteria, selectUnit),
+      );
+  return createProjection(dataset, criteria, columns, selectUnit);
 }
 
-function projectUnits(dataset: Dataset, criteria: UnitCriteria): Dataset {
+function projectRows(
+  dataset: Dataset,
+  rows: readonly number[],
+  selectUnit: UnitSelector,
+): ProjectedColumns {
+  const columns = createColumns(dataset.count);
+  writeRows(columns, dataset, rows, selectUnit);
+  return columns;
+}
+
+/** Where only the year differs from the latest call, recomputes just the plants that change. */
+function projectAllRows(
+  dataset: Dataset,
+  { statuses, year }: UnitCriteria,
+  selectUnit: UnitSelector,
+): ProjectedColumns {
+  if (year === null) return projectRows(dataset, getAllRows(dataset), selectUnit);
+
+  const statusKey = statuses.join();
+  const latest = latestYearProjections.get(dataset);
+  const columns =
+    latest?.statusKey === statusKey
+      ? deriveColumns(dataset, latest, year, selectUnit)
+      : projectRows(dataset, getAllRows(dataset), selectUnit);
+  latestYearProjections.set(dataset, { statusKey, year, columns });
+  return columns;
+}
+
+function deriveColumns(
+  dataset: Dataset,
+  source: YearProjection,
+  year: number,
+  selectUnit: UnitSelector,
+): ProjectedColumns {
+  const columns = createColumns(dataset.count, source.columns);
+  const earlierYear = Math.min(source.year, year);
+  const laterYear = Math.max(source.year, year);
+  getChangedRowsByYear(dataset).forEach((rows, changeYear) => {
+    if (changeYear > earlierYear && changeYear <= laterYear) {
+      writeRows(columns, dataset, rows, selectUnit);
+    }
+  });
+  return columns;
+}
+
+function createProjection(
+  dataset: Dataset,
+  { year }: UnitCriteria,
+  columns: ProjectedColumns,
+  selectUnit: UnitSelector,
+): Dataset {
   const { offsets } = getUnitTable(dataset);
-  const unitStatuses = selectUnits(dataset, criteria);
-  const columns = sumSelectedUnits(dataset, unitStatuses);
+
+  function projectUnit(unit: Unit, index: number): Unit[] {
+    const statusIndex = selectUnit(index);
+    if (statusIndex === EXCLUDED) return [];
+    const status = STATUSES[statusIndex];
+    if (status === unit.status) return [unit];
+    const { isClosed } = STATUS_PROFILES[status];
+    const retiredYear = isClosed ? getServiceYears(dataset).closeYear[index] : null;
+    return [{ ...unit, status, retiredYear }];
+  }
 
   function readPlant(row: number): Plant {
     const plant = dataset.plantAt(row);
-    const capacityMw = columns.capacityMw[row];
     const operatingMw = columns.operatingMw[row];
-    const units = plant.units.flatMap((unit, offset) => {
-      const status = unitStatuses[offsets[row] + offset];
-      return status === EXCLUDED ? [] : { ...unit, status: STATUSES[status] };
-    });
+    const units = plant.units.flatMap((unit, offset) => projectUnit(unit, offsets[row] + offset));
     // A source's CO₂ figure describes all of today's operating units and nothing else.
-    const keepsCo2Basis = criteria.year === null && operatingMw === plant.operatingMw;
+    const keepsCo2Basis = year === null && operatingMw === plant.operatingMw;
     return {
       ...plant,
-      capacityMw,
+      capacityMw: columns.capacityMw[row],
       operatingMw,
       sharedWith: plant.sharedWith && scaleShare(plant.sharedWith, row),
       status: STATUSES[columns.status[row]],
@@ -82,35 +159,4 @@ function projectUnits(dataset: Dataset, criteria: UnitCriteria): Dataset {
     borderShares: dataset.borderShares.map((share) => scaleShare(share, share.row)),
     plantAt: readPlant,
   };
-}
-
-function sumSelectedUnits(dataset: Dataset, unitStatuses: Uint8Array): ProjectedColumns {
-  const { count, row: unitRow, capacityMw: unitMw, startYear } = getUnitTable(dataset);
-  const capacityMw = new Float64Array(dataset.count);
-  const operatingMw = new Float64Array(dataset.count);
-  const status = new Uint8Array(dataset.plants.status);
-  const commissionYear = new Uint16Array(dataset.count);
-
-  for (let index = 0, previousRow = -1; index < count; index++) {
-    const unitStatus = unitStatuses[index];
-    if (unitStatus === EXCLUDED) continue;
-    const row = unitRow[index];
-    const mw = unitMw[index];
-    const year = startYear[index];
-    if (row !== previousRow) {
-      previousRow = row;
-      capacityMw[row] = mw;
-      if (unitStatus === OPERATING) operatingMw[row] = mw;
-      status[row] = unitStatus;
-      commissionYear[row] = year;
-      continue;
-    }
-    capacityMw[row] = removeFloatNoise(capacityMw[row] + mw);
-    if (unitStatus === OPERATING) operatingMw[row] = removeFloatNoise(operatingMw[row] + mw);
-    if (PRECEDENCES[unitStatus] < PRECEDENCES[status[row]]) status[row] = unitStatus;
-    if (year !== NO_YEAR && (commissionYear[row] === NO_YEAR || year < commissionYear[row])) {
-      commissionYear[row] = year;
-    }
-  }
-  return { capacityMw, operatingMw, status, commissionYear };
 }

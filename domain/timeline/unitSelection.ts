@@ -26,71 +26,65 @@ const PLANNED = STATUSES.indexOf('planned');
 const MOTHBALLED = STATUSES.indexOf('mothballed');
 const RETIRED = STATUSES.indexOf('retired');
 
-/** For each unit of the dataset's `UnitTable`, its status index under `criteria`, or `EXCLUDED`. */
-export function selectUnits(dataset: Dataset, criteria: UnitCriteria): Uint8Array {
-  const { technologies, commissionYear } = criteria;
-  const { count, technologySet, startYear } = getUnitTable(dataset);
-  const statuses = selectByStatus(dataset, criteria);
+/** Takes an index of the dataset's `UnitTable`, and returns the unit's status index or `EXCLUDED`. */
+export type UnitSelector = (unitIndex: number) => number;
 
-  if (technologies.length > 0) {
-    const isAllowed = dataset.technologySets.map((set) =>
-      set.some((technology) => technologies.includes(technology)),
-    );
-    for (let index = 0; index < count; index++) {
-      if (!isAllowed[technologySet[index]]) statuses[index] = EXCLUDED;
-    }
-  }
-  if (!isOpenRange(commissionYear)) {
-    const minYear = Math.max(commissionYear.min ?? 0, NO_YEAR + 1);
-    const maxYear = commissionYear.max ?? Infinity;
-    for (let index = 0; index < count; index++) {
-      if (startYear[index] < minYear || startYear[index] > maxYear) statuses[index] = EXCLUDED;
-    }
-  }
-  return statuses;
+/** Whether `criteria` select by more than status and year. */
+export function hasAttributeCriteria({ technologies, commissionYear }: UnitCriteria): boolean {
+  return technologies.length > 0 || !isOpenRange(commissionYear);
 }
 
-function selectByStatus(dataset: Dataset, { statuses: names, year }: UnitCriteria): Uint8Array {
-  const { count, row, status } = getUnitTable(dataset);
-  const statuses =
+export function createUnitSelector(dataset: Dataset, criteria: UnitCriteria): UnitSelector {
+  const { statuses, year, technologies, commissionYear } = criteria;
+  const selectByStatus =
     year === null
-      ? new Uint8Array(status)
-      : computeStatusesInYear(dataset, year, names.includes('planned'));
+      ? createListedSelector(dataset, statuses)
+      : createYearSelector(dataset, statuses, year);
+  if (!hasAttributeCriteria(criteria)) return selectByStatus;
 
-  if (names.length === 0 && year === null) {
-    const plantStatus = dataset.plants.status;
-    for (let index = 0; index < count; index++) {
-      if (statuses[index] !== plantStatus[row[index]]) statuses[index] = EXCLUDED;
-    }
-    return statuses;
-  }
-  const allowedNames = names.length > 0 ? names : [STATUSES[OPERATING]];
-  const isAllowed = STATUSES.map((name) => allowedNames.includes(name));
-  for (let index = 0; index < count; index++) {
-    if (!isAllowed[statuses[index]]) statuses[index] = EXCLUDED;
-  }
-  return statuses;
+  const { technologySet, startYear } = getUnitTable(dataset);
+  const isSetAllowed = dataset.technologySets.map(
+    (set) => technologies.length === 0 || set.some((name) => technologies.includes(name)),
+  );
+  const minYear = isOpenRange(commissionYear)
+    ? NO_YEAR
+    : Math.max(commissionYear.min ?? 0, NO_YEAR + 1);
+  const maxYear = commissionYear.max ?? Infinity;
+  return (index) =>
+    startYear[index] >= minYear && startYear[index] <= maxYear && isSetAllowed[technologySet[index]]
+      ? selectByStatus(index)
+      : EXCLUDED;
 }
 
-function computeStatusesInYear(
+/** Maps each status index to itself if `statuses` has that status, and else to `EXCLUDED`. */
+function createStatusMask(statuses: readonly Status[]): number[] {
+  return STATUSES.map((name, index) => (statuses.includes(name) ? index : EXCLUDED));
+}
+
+function createListedSelector(dataset: Dataset, statuses: readonly Status[]): UnitSelector {
+  const { row, status } = getUnitTable(dataset);
+  const plantStatus = dataset.plants.status;
+  const mask = createStatusMask(statuses);
+  if (statuses.length > 0) return (index) => mask[status[index]];
+  return (index) => (status[index] === plantStatus[row[index]] ? status[index] : EXCLUDED);
+}
+
+function createYearSelector(
   dataset: Dataset,
+  statuses: readonly Status[],
   year: number,
-  includesPlanned: boolean,
-): Uint8Array {
-  const { count, status } = getUnitTable(dataset);
+): UnitSelector {
+  const { status } = getUnitTable(dataset);
   const { openYear, closeYear } = getServiceYears(dataset);
+  const mask = createStatusMask(statuses.length > 0 ? statuses : ['operating']);
+  const includesPlanned = statuses.includes('planned');
   const isHistory = year < getReleaseYear(dataset);
-  const statuses = new Uint8Array(count).fill(EXCLUDED);
-  for (let index = 0; index < count; index++) {
+  return (index) => {
     const listedStatus = status[index];
-    if (listedStatus === PLANNED && !includesPlanned) continue;
-    if (year >= closeYear[index]) {
-      statuses[index] = listedStatus === MOTHBALLED ? MOTHBALLED : RETIRED;
-    } else if (year >= openYear[index]) {
-      statuses[index] = OPERATING;
-    } else if (!isHistory) {
-      statuses[index] = listedStatus;
-    }
-  }
-  return statuses;
+    if (listedStatus === PLANNED && !includesPlanned) return EXCLUDED;
+    if (year >= closeYear[index]) return mask[listedStatus === MOTHBALLED ? MOTHBALLED : RETIRED];
+    if (year >= openYear[index]) return mask[OPERATING];
+    // The sources do not say when construction or planning began.
+    return isHistory ? EXCLUDED : mask[listedStatus];
+  };
 }

@@ -9,9 +9,7 @@ import type { Point, Shape } from './shapes';
 const FIT_MARGIN = 32;
 /** A lone plant is shown with its surroundings. */
 const CLOSEST_FIT_ZOOM = 8;
-const FLIGHT_MS = 600;
-/** The viewport reaches this far past the screen, so that a pan finds its markers already there. */
-const LOOK_AHEAD = 80;
+export const FLIGHT_MS = 600;
 
 const FARTHEST_LAT = 82;
 
@@ -59,14 +57,11 @@ export function reveal(map: Map, shape: Shape, insets: Insets): void {
   if (overlap > 0 && !map.isMoving()) map.panBy([0, overlap]);
 }
 
-export function viewportOf(map: Map): Viewport {
+export function getViewport(map: Map): Viewport {
   const { lat, lng } = map.getCenter();
   const { clientWidth, clientHeight } = map.getContainer();
-  const { lng: west, lat: north } = map.unproject([-LOOK_AHEAD, -LOOK_AHEAD]);
-  const { lng: east, lat: south } = map.unproject([
-    clientWidth + LOOK_AHEAD,
-    clientHeight + LOOK_AHEAD,
-  ]);
+  const { lng: west, lat: north } = map.unproject([0, 0]);
+  const { lng: east, lat: south } = map.unproject([clientWidth, clientHeight]);
   return { lat, lon: lng, zoom: map.getZoom(), bounds: { west, south, east, north } };
 }
 

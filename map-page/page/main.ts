@@ -1,3 +1,4 @@
+import './polyfills';
 import type { Scene } from '../protocol';
 import { loadFonts } from './fonts';
 import { listenToApp, tellError } from './host';

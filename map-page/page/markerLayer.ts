@@ -1,41 +1,47 @@
 import type { Feature, FeatureCollection } from 'geojson';
 import type { Map } from 'maplibre-gl';
+import { LABEL_FONT_SIZE, LABEL_GAP } from '../../domain/map/labels';
+import type { Marker, MarkerLabel } from '../../domain/map/markers';
 import type { MapPalette } from '../protocol';
+import { HATCH_IMAGE } from './areaLayer';
 import type { Shape } from './shapes';
-import { drawSprite, spriteName } from './sprites';
-import { PLANT_NAME_SIZE } from './style';
-import { formatMarkerName } from './wording';
+import { drawSprite, getSpriteName } from './sprites';
 
-const NAME_GAP = 3;
-/** With so few markers in view, there is room for every name. */
-const FEW_MARKERS = 12;
+/** The edge of the text that faces the dot. */
+const TEXT_ANCHORS: Record<MarkerLabel['side'], string> = {
+  below: 'top',
+  above: 'bottom',
+  right: 'left',
+  left: 'right',
+};
 
-/** The zoom from which a plant is named: 10 for 1 MW, and 4 for 1,000 MW. */
-const nameZoomOf = (capacityMw: number): number =>
-  Math.max(4, 10 - 2 * Math.log10(Math.max(1, capacityMw)));
+function createFeature({ lon, lat }: Marker, properties: Feature['properties']): Feature {
+  return { type: 'Feature', geometry: { type: 'Point', coordinates: [lon, lat] }, properties };
+}
 
-export function featuresOf(shapes: readonly Shape[]): FeatureCollection {
-  const features = shapes.map((shape): Feature => {
-    const { role, marker, radius } = shape;
-    const name = marker.kind === 'plant' && {
-      name: formatMarkerName(marker.name),
-      nameOffsetEm: (radius + NAME_GAP) / PLANT_NAME_SIZE,
-      nameZoom: shapes.length <= FEW_MARKERS ? 0 : nameZoomOf(marker.capacityMw),
-      rank: -marker.capacityMw,
-    };
-    return {
-      type: 'Feature',
-      geometry: { type: 'Point', coordinates: [marker.lon, marker.lat] },
-      properties: { role, sprite: spriteName(shape), ...name },
-    };
+export function createFeatures(
+  shapes: readonly Shape[],
+  markers: readonly Marker[],
+): FeatureCollection {
+  const sprites = shapes.map((shape) =>
+    createFeature(shape.marker, { role: shape.role, sprite: getSpriteName(shape) }),
+  );
+  const labels = markers.flatMap((marker) => {
+    if (marker.kind === 'cluster' || !marker.label) return [];
+    return createFeature(marker, {
+      role: 'label',
+      text: marker.label.text,
+      anchor: TEXT_ANCHORS[marker.label.side],
+      offsetEm: (marker.radius + LABEL_GAP) / LABEL_FONT_SIZE,
+    });
   });
-  return { type: 'FeatureCollection', features };
+  return { type: 'FeatureCollection', features: [...sprites, ...labels] };
 }
 
 export function addSprites(map: Map, shapes: readonly Shape[], palette: MapPalette): void {
   const pixelRatio = map.getPixelRatio();
   for (const shape of shapes) {
-    const name = spriteName(shape);
+    const name = getSpriteName(shape);
     if (map.hasImage(name)) continue;
     map.addImage(name, drawSprite(shape, palette, pixelRatio), { pixelRatio });
   }
@@ -43,6 +49,6 @@ export function addSprites(map: Map, shapes: readonly Shape[], palette: MapPalet
 
 /** Nearly every ring is unique, so the sprites of past views would pile up. */
 export function removeSpritesExcept(map: Map, shapes: readonly Shape[]): void {
-  const used = new Set(shapes.map(spriteName));
+  const used = new Set([HATCH_IMAGE, ...shapes.map(getSpriteName)]);
   for (const name of map.listImages()) if (!used.has(name)) map.removeImage(name);
 }

@@ -48,7 +48,7 @@ canvas {
 
 .maplibregl-ctrl-scale {
   position: absolute;
-  bottom: calc(var(--bottom-inset) + 10px);
+  top: calc(var(--top-inset) + 2px);
   left: 16px;
   border-bottom: 1.5px solid;
   font: 10px/16px JakartaText;

@@ -1,10 +1,11 @@
+import type { Point } from '../../domain/map/frame';
 import type { Marker, PlantMarker } from '../../domain/map/markers';
-import { clusterRadius, plantRadius } from '../../domain/map/markerSize';
+
+export type { Point };
 
 /** A thumb needs a target 44 points wide, however small the dot. */
 export const TOUCH_RADIUS = 22;
 
-const PIN_RADIUS = 16;
 const PIN_LIFT = 26;
 
 /** The circle that stands for a marker, in points. */
@@ -12,23 +13,14 @@ export type Shape = { radius: number; /** How far above its place it is drawn. *
   { role: Marker['kind']; marker: Marker } | { role: 'selection'; marker: PlantMarker }
 );
 
-export interface Point {
-  x: number;
-  y: number;
-}
-
 /** In drawing order: large under small, so that none is hidden, and the selection's pin on top. */
 export function shapesOf(markers: readonly Marker[], selection: PlantMarker | null): Shape[] {
   const shapes = markers
     .filter((marker) => marker.kind === 'cluster' || marker.row !== selection?.row)
-    .map((marker): Shape => {
-      const radius =
-        marker.kind === 'cluster' ? clusterRadius(marker.count) : plantRadius(marker.capacityMw);
-      return { role: marker.kind, marker, radius, lift: 0 };
-    })
+    .map((marker): Shape => ({ role: marker.kind, marker, radius: marker.radius, lift: 0 }))
     .sort((a, b) => b.radius - a.radius);
   if (!selection) return shapes;
-  return [...shapes, { role: 'selection', marker: selection, radius: PIN_RADIUS, lift: PIN_LIFT }];
+  return [...shapes, { role: 'selection', marker: selection, radius: selection.radius, lift: PIN_LIFT }];
 }
 
 /** The marker that a tap means: the topmost one under it, or else the nearest in a thumb's reach. */

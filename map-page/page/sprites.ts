@@ -1,7 +1,7 @@
 import type { ClusterMarker, PlantMarker } from '../../domain/map/markers';
-import { STATUS_PROFILES } from '../../domain/model/status';
+import { DOT_STYLES, getDashPattern } from '../../domain/map/markerStyle';
 import type { MapPalette } from '../protocol';
-import { STRONG_FONT } from './fonts';
+import { TEXT_FONT } from './fonts';
 import type { Shape } from './shapes';
 import { shortCount } from './wording';
 
@@ -13,10 +13,10 @@ const OUTLINE_WIDTH = 0.75;
 const canvas = document.createElement('canvas');
 
 /** The same for shapes that look the same. */
-export function spriteName({ role, marker, radius }: Shape): string {
+export function getSpriteName({ role, marker, radius }: Shape): string {
   const look =
     marker.kind === 'cluster'
-      ? [shortCount(marker.count), marker.mix]
+      ? [shortCount(marker.count), marker.mix, marker.isUnbuilt]
       : [marker.fuel, marker.status];
   return [role, Math.round(2 * radius), ...look].join();
 }
@@ -54,35 +54,47 @@ function drawPlate(pen: Pen, radius: number, rim: number, palette: MapPalette): 
   return radius - OUTLINE_WIDTH - rim;
 }
 
+/** Cuts gaps into a circular band that is already drawn. */
+function drawGaps(pen: Pen, radius: number, width: number, palette: MapPalette): void {
+  const [dash, gap] = getDashPattern(radius);
+  pen.beginPath();
+  pen.arc(0, 0, radius, 0, TURN);
+  pen.setLineDash([gap, dash]);
+  stroke(pen, width + 0.5, palette.markerSurface);
+  pen.setLineDash([]);
+}
+
 function drawRing(pen: Pen, cluster: ClusterMarker, radius: number, palette: MapPalette): void {
-  const outer = drawPlate(pen, radius, 0.5, palette);
-  const width = 0.22 * radius;
+  const width = Math.max(1.75, 0.36 * radius - 2.25);
+  const bandRadius = drawPlate(pen, radius, 0, palette) - width / 2;
   let start = -TURN / 4;
   for (const [fuel, sharePct] of cluster.mix) {
     const end = start + (TURN * sharePct) / 100;
     pen.beginPath();
-    pen.arc(0, 0, outer - width / 2, start, end);
+    pen.arc(0, 0, bandRadius, start, end);
     stroke(pen, width, palette.fuels[fuel]);
     start = end;
   }
+  if (cluster.isUnbuilt) drawGaps(pen, bandRadius, width, palette);
 
-  const size = radius < 18 ? 10.5 : 11;
-  pen.font = `${size}px ${STRONG_FONT}`;
+  pen.font = `${radius < 16 ? 9 : 10.5}px ${TEXT_FONT}`;
   pen.textAlign = 'center';
-  pen.fillStyle = palette.markerText;
-  pen.fillText(shortCount(cluster.count), 0, pen.measureText('0').actualBoundingBoxAscent / 2);
+  pen.fillStyle = palette.cityLabel;
+  const baseline = pen.measureText('0').actualBoundingBoxAscent / 2;
+  pen.fillText(shortCount(cluster.count), 0, baseline, 2 * bandRadius - width - 1);
 }
 
-/** Solid while it operates. Mothballed, it is hollow, and retired, it is also struck through. */
 function drawDot(pen: Pen, plant: PlantMarker, radius: number, palette: MapPalette): void {
+  const { fillFraction, isDashed, isStruck } = DOT_STYLES[plant.status];
   const color = palette.fuels[plant.fuel];
-  const outer = drawPlate(pen, radius, 0.75, palette);
-  disc(pen, outer, color);
-  if (STATUS_PROFILES[plant.status].isOperating) return;
-
+  const outer = drawPlate(pen, radius, radius > 6 ? 0.75 : 0, palette);
   const width = Math.max(1.25, 0.24 * outer);
+  disc(pen, outer, color);
   disc(pen, outer - width, palette.markerSurface);
-  if (!STATUS_PROFILES[plant.status].isClosed) return;
+  disc(pen, fillFraction * outer, color);
+  if (isDashed) drawGaps(pen, outer - width / 2, width, palette);
+  if (!isStruck) return;
+
   const reach = (outer - width / 2) * Math.SQRT1_2;
   pen.beginPath();
   pen.moveTo(-reach, -reach);

@@ -1,14 +1,16 @@
-import { addProtocol, Map, ScaleControl, type GeoJSONSource } from 'maplibre-gl';
+import { addProtocol, getWorkerUrl, Map, ScaleControl, setWorkerUrl, type GeoJSONSource } from 'maplibre-gl';
 import type { Marker } from '../../domain/map/markers';
 import { MAX_ZOOM, MIN_ZOOM } from '../../domain/map/markerSize';
 import type { Tiles } from '../basemap/schema';
 import type { Scene } from '../protocol';
-import { centreOf, constrainCamera, moveCamera, reveal, viewportOf } from './camera';
+import { addHatchImage, findTappedArea, shadeAreas } from './areaLayer';
+import { centreOf, constrainCamera, FLIGHT_MS, moveCamera, reveal, getViewport } from './camera';
 import { tellApp, tellError } from './host';
 import { placeButtons } from './markerButtons';
-import { addSprites, featuresOf, removeSpritesExcept } from './markerLayer';
+import { addSprites, createFeatures, removeSpritesExcept } from './markerLayer';
+import { installPolyfills } from './polyfills';
 import { markerAt, shapesOf, type Point, type Shape } from './shapes';
-import { mapStyle, MARKER_SOURCE, TILE_PROTOCOL } from './style';
+import { createStyle, MARKER_SOURCE, TILE_PROTOCOL } from './style';
 
 /** How often a moving map asks for markers. */
 const REPORT_EVERY_MS = 200;
@@ -24,11 +26,17 @@ function serveTiles(): void {
   });
 }
 
+function polyfillWorker(): void {
+  const source = `(${installPolyfills})(); importScripts(${JSON.stringify(getWorkerUrl())});`;
+  setWorkerUrl(URL.createObjectURL(new Blob([source], { type: 'text/javascript' })));
+}
+
 function createMap({ palette }: Scene): Map {
+  polyfillWorker();
   serveTiles();
   const map = new Map({
     container: 'map',
-    style: mapStyle(palette),
+    style: createStyle(palette, false),
     minZoom: MIN_ZOOM,
     maxZoom: MAX_ZOOM,
     transformConstrain: constrainCamera,
@@ -52,14 +60,14 @@ function styleBody({ palette, insets }: Scene): void {
   style.color = palette.cityLabel;
   style.setProperty('--water', palette.water);
   style.setProperty('--land', palette.land);
-  style.setProperty('--bottom-inset', `${insets.bottom}px`);
+  style.setProperty('--top-inset', `${insets.top}px`);
 }
 
 function reportViewports(map: Map): void {
   let reportedAt = 0;
   const report = (): void => {
     reportedAt = performance.now();
-    tellApp({ type: 'viewport', viewport: viewportOf(map) });
+    tellApp({ type: 'viewport', viewport: getViewport(map) });
   };
   map.on('moveend', report);
   map.on('move', () => performance.now() - reportedAt > REPORT_EVERY_MS && report());
@@ -72,23 +80,33 @@ export function openStage(first: Scene): (change: Partial<Scene>) => void {
   let shapes: Shape[] = [];
   /** Changes wait here while the map cannot draw: as it starts, and while it has lost the GPU. */
   let waiting: Partial<Scene> | null = first;
+  let hasAreaLayers = false;
+  let targetTimeMs = 0;
   const locate = (shape: Shape): Point => centreOf(map, shape);
   const press = (marker: Marker | null): void => tellApp({ type: 'press', marker });
 
   function draw(change: Partial<Scene>, animate: boolean): void {
-    const { palette, insets, markers, selection, target } = scene;
+    const { palette, insets, markers, selection, areas, target } = scene;
     const isReselected = 'selection' in change;
+    const isRestyled = change.palette !== undefined || hasAreaLayers !== (areas !== null);
     styleBody(scene);
-    if (change.palette) {
-      removeSpritesExcept(map, []);
-      map.setStyle(mapStyle(palette));
+    if (isRestyled) {
+      hasAreaLayers = areas !== null;
+      map.listImages().forEach((name) => map.removeImage(name));
+      addHatchImage(map, palette);
+      map.setStyle(createStyle(palette, hasAreaLayers));
     }
-    if (change.palette || change.markers || isReselected) {
+    if (areas && (isRestyled || change.areas)) shadeAreas(map, areas);
+    if (isRestyled || change.markers || isReselected) {
       shapes = shapesOf(markers, selection);
       addSprites(map, shapes, palette);
-      map.getSource<GeoJSONSource>(MARKER_SOURCE)?.setData(featuresOf(shapes));
+      map.getSource<GeoJSONSource>(MARKER_SOURCE)?.setData(createFeatures(shapes, markers));
     }
-    if (change.target) moveCamera(map, target, insets, animate);
+
+    // The app measures the controls that come with a target only after it has sent the target.
+    if (change.target) targetTimeMs = performance.now();
+    const hasLateInsets = change.insets && performance.now() - targetTimeMs < FLIGHT_MS;
+    if (change.target || hasLateInsets) moveCamera(map, target, insets, animate);
     else if (selection && (isReselected || change.insets))
       reveal(map, shapes[shapes.length - 1], insets);
   }
@@ -105,7 +123,12 @@ export function openStage(first: Scene): (change: Partial<Scene>) => void {
     map.getContainer().classList.add('drawn');
     tellApp({ type: 'ready' });
   });
-  map.on('click', ({ point }) => press(markerAt(point, shapes, locate)));
+  map.on('click', ({ point }) => {
+    const marker = markerAt(point, shapes, locate);
+    const code = !marker && hasAreaLayers ? findTappedArea(map, point) : null;
+    if (code === null) press(marker);
+    else tellApp({ type: 'areaPress', code });
+  });
   map.on('idle', () => {
     removeSpritesExcept(map, shapes);
     placeButtons(shapes, locate, press);

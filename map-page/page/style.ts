@@ -4,13 +4,14 @@ import type {
   StyleSpecification,
   SymbolLayerSpecification,
 } from 'maplibre-gl';
+import { LABEL_FONT_SIZE } from '../../domain/map/labels';
 import { MAX_TILE_ZOOM, type BasemapLayer } from '../basemap/schema';
 import type { MapColors } from '../protocol';
+import { BASEMAP_SOURCE, createAreaFillLayers, createAreaPointLayer } from './areaLayer';
 import { STRONG_FONT, TEXT_FONT } from './fonts';
 
 export const TILE_PROTOCOL = 'basemap';
 export const MARKER_SOURCE = 'markers';
-export const PLANT_NAME_SIZE = 11;
 
 const SIDES = ['top', 'bottom', 'left', 'right'] as const;
 const CORNERS = ['top-left', 'top-right', 'bottom-left', 'bottom-right'] as const;
@@ -19,7 +20,7 @@ const CORNERS = ['top-left', 'top-right', 'bottom-left', 'bottom-right'] as cons
 const byZoom = (...stops: number[]): ExpressionSpecification =>
   ['interpolate', ['linear'], ['zoom'], ...stops] as ExpressionSpecification;
 
-const from = (layer: BasemapLayer) => ({ source: 'basemap', 'source-layer': layer });
+const from = (layer: BasemapLayer) => ({ source: BASEMAP_SOURCE, 'source-layer': layer });
 
 function fill(layer: BasemapLayer, color: string): LayerSpecification {
   return { id: layer, type: 'fill', ...from(layer), paint: { 'fill-color': color } };
@@ -59,7 +60,7 @@ function placeNames(
   };
 }
 
-function basemapLayers(colors: MapColors): LayerSpecification[] {
+function createBasemapLayers(colors: MapColors, hasAreas: boolean): LayerSpecification[] {
   const countries = placeNames('countries', lettering(colors.countryLabel, colors.land), {
     'text-font': [STRONG_FONT],
     'text-size': byZoom(1, 9, 6, 13),
@@ -75,12 +76,12 @@ function basemapLayers(colors: MapColors): LayerSpecification[] {
     { id: 'sea', type: 'background', paint: { 'background-color': colors.water } },
     // Under the land, the coast's line does not show where the atlas is cut at the antimeridian.
     line('land', colors.coast, byZoom(0, 0.4, 3, 1, 8, 2.5)),
-    fill('land', colors.land),
-    // Rivers and states are true to a few kilometres, so they fade out before that shows.
-    line('rivers', colors.coast, byZoom(2, 0.5, 8, 1.6), byZoom(1.5, 0, 3, 0.8, 7.5, 0.8, 9, 0)),
+    ...(hasAreas ? createAreaFillLayers(colors) : [fill('land', colors.land)]),
+    line('rivers', colors.coast, byZoom(2, 0.5, 8, 1.6), byZoom(1.5, 0, 3, 0.8)),
     fill('lakes', colors.water),
-    line('states', colors.border, byZoom(2, 0.4, 8, 1), byZoom(1.5, 0, 3, 0.6, 8, 0.6, 9.5, 0)),
+    line('states', colors.border, byZoom(2, 0.5, 8, 1.1), byZoom(1, 0, 2.5, 0.75)),
     line('borders', colors.border, byZoom(1, 0.5, 4, 0.9, 9, 1.6)),
+    ...(hasAreas ? [createAreaPointLayer(colors)] : []),
     placeNames('cities', lettering(colors.cityLabel, colors.land), {
       'text-font': [TEXT_FONT],
       // A name grows as the map closes in on it, so that cities stand out from towns.
@@ -102,7 +103,7 @@ function basemapLayers(colors: MapColors): LayerSpecification[] {
 }
 
 /** Later layers claim their room first, so names give way to markers, and places to plants. */
-function markerLayers(colors: MapColors): LayerSpecification[] {
+function createMarkerLayers(colors: MapColors): LayerSpecification[] {
   const symbols = { type: 'symbol', source: MARKER_SOURCE } as const;
   const sprite: SymbolLayerSpecification['layout'] = {
     'icon-image': ['get', 'sprite'],
@@ -115,24 +116,23 @@ function markerLayers(colors: MapColors): LayerSpecification[] {
     {
       ...symbols,
       id: 'plant-names',
-      filter: ['all', ['==', ['get', 'role'], 'plant'], ['<=', ['get', 'nameZoom'], ['zoom']]],
+      filter: ['==', ['get', 'role'], 'label'],
       layout: {
-        'text-field': ['get', 'name'],
+        'text-field': ['get', 'text'],
         'text-font': [STRONG_FONT],
-        'text-max-width': 10,
-        'text-line-height': 1.15,
-        'text-size': PLANT_NAME_SIZE,
-        'text-variable-anchor': [...SIDES],
-        'text-radial-offset': ['get', 'nameOffsetEm'],
-        'text-justify': 'auto',
-        'symbol-sort-key': ['get', 'rank'],
+        'text-size': LABEL_FONT_SIZE,
+        'text-anchor': ['get', 'anchor'],
+        'text-radial-offset': ['get', 'offsetEm'],
+        // The app has reserved one line for each name.
+        'text-max-width': 100,
+        'text-allow-overlap': true,
       },
       paint: lettering(colors.markerText, colors.land),
     },
     {
       ...symbols,
       id: 'markers',
-      filter: ['!=', ['get', 'role'], 'selection'],
+      filter: ['in', ['get', 'role'], ['literal', ['plant', 'cluster']]],
       layout: { ...sprite, 'symbol-z-order': 'source' },
     },
     {
@@ -144,15 +144,16 @@ function markerLayers(colors: MapColors): LayerSpecification[] {
   ];
 }
 
-export function mapStyle(colors: MapColors): StyleSpecification {
+export function createStyle(colors: MapColors, hasAreas: boolean): StyleSpecification {
   return {
     version: 8,
     transition: { duration: 0 },
     sources: {
-      basemap: {
+      [BASEMAP_SOURCE]: {
         type: 'vector',
         tiles: [`${TILE_PROTOCOL}://{z}/{x}/{y}`],
         maxzoom: MAX_TILE_ZOOM,
+        promoteId: 'code',
       },
       [MARKER_SOURCE]: {
         type: 'geojson',
@@ -160,6 +161,6 @@ export function mapStyle(colors: MapColors): StyleSpecification {
         buffer: 0,
       },
     },
-    layers: [...basemapLayers(colors), ...markerLayers(colors)],
+    layers: [...createBasemapLayers(colors, hasAreas), ...createMarkerLayers(colors)],
   };
 }

@@ -1,9 +1,7 @@
 import { formatCount, formatMw } from '../../domain/format/format';
-import { getShortName } from '../../domain/format/shortName';
 import type { Marker } from '../../domain/map/markers';
 import { FUEL_PROFILES } from '../../domain/model/fuels';
-
-const MAX_NAME_LENGTH = 28;
+import { STATUS_PROFILES } from '../../domain/model/status';
 
 /** At most four characters, to fit inside a ring: 164, 2.4k, 38k. */
 export function shortCount(count: number): string {
@@ -11,19 +9,9 @@ export function shortCount(count: number): string {
   return `${Number((count / 1000).toFixed(count < 10_000 ? 1 : 0))}k`;
 }
 
-/** Returns the short name, truncated to `MAX_NAME_LENGTH` characters. */
-export function formatMarkerName(name: string): string {
-  const characters = [...getShortName({ name })];
-  if (characters.length <= MAX_NAME_LENGTH) return characters.join('');
-  return `${characters
-    .slice(0, MAX_NAME_LENGTH - 1)
-    .join('')
-    .trimEnd()}…`;
-}
-
 /** What a screen reader says for a marker. */
 export function spokenName(marker: Marker): string {
   if (marker.kind === 'cluster') return `Group of ${formatCount(marker.count, 'plant')}`;
   const { name, fuel, capacityMw, status } = marker;
-  return `${name}, ${FUEL_PROFILES[fuel].label}, ${formatMw(capacityMw)}, ${status}`;
+  return `${name}, ${FUEL_PROFILES[fuel].label}, ${formatMw(capacityMw)}, ${STATUS_PROFILES[status].label}`;
 }

@@ -28,7 +28,8 @@ function viewportOf(target: CameraTarget): Viewport {
 
 /**
  * A plain list of markers. A plant has the test id `plant-marker` and its name as its text, a
- * cluster `cluster-marker` and "Cluster of 3", and the selection `selected-marker`.
+ * cluster `cluster-marker` and "Cluster of 3", the selection `selected-marker`, and a shaded
+ * area `area:DEU`, with its colour as its text and ", stale" after it if it is.
  */
 export function ListMapView(props: MapViewProps) {
   const { markers, selection, target, label } = props;
@@ -47,6 +48,11 @@ export function ListMapView(props: MapViewProps) {
       {markers.map((marker, index) => (
         <Pressable key={index} testID={`${marker.kind}-marker`} onPress={() => press(marker)}>
           <Text>{marker.kind === 'plant' ? marker.name : `Cluster of ${marker.count}`}</Text>
+        </Pressable>
+      ))}
+      {props.areas?.map(({ code, color, isStale }) => (
+        <Pressable key={code} testID={`area:${code}`} onPress={() => props.onAreaPress?.(code)}>
+          <Text>{isStale ? `${color}, stale` : color}</Text>
         </Pressable>
       ))}
       {selection && <Text testID="selected-marker">Selected: {selection.name}</Text>}

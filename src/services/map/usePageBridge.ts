@@ -16,8 +16,8 @@ export function usePageBridge(
   props: MapViewProps,
   post: (message: string) => void,
 ): (message: string) => void {
-  const { palette, insets = NO_INSETS, markers, selection, target } = props;
-  const scene: Scene = { palette, insets, markers, selection, target };
+  const { palette, insets = NO_INSETS, markers, selection, areas = null, target } = props;
+  const scene: Scene = { palette, insets, markers, selection, areas, target };
   const sent = useRef<Scene | null>(null);
   /** Where the user has taken the map since its last target. */
   const camera = useRef<Camera | null>(null);
@@ -60,6 +60,8 @@ export function usePageBridge(
         return event.marker.kind === 'plant'
           ? props.onMarkerPress?.(event.marker)
           : props.onClusterPress?.(event.marker);
+      case 'areaPress':
+        return props.onAreaPress?.(event.code);
       case 'error':
         return props.onError?.(event.message);
     }

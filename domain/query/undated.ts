@@ -1,0 +1,34 @@
+import type { Dataset } from '../dataset/dataset';
+import { NO_YEAR } from '../dataset/format';
+import { getUnitTable } from '../dataset/unitTable';
+import { STATUS_PROFILES, STATUSES } from '../model/status';
+import { createUnitSelector, EXCLUDED } from '../timeline/unitSelection';
+import type { Filter } from './filter';
+import { selectPlants } from './selection';
+
+const COMMISSIONED_STATUSES = STATUSES.filter((status) => STATUS_PROFILES[status].isCommissioned);
+const IS_CLOSED = STATUSES.map((status) => STATUS_PROFILES[status].isClosed);
+
+/**
+ * The MW that past years leave out: commissioned units with no start year, or closed in an unknown
+ * year. The statuses and the year of `filter` are ignored.
+ */
+export function computeUndatedMw(dataset: Dataset, filter: Filter): number {
+  const commissioned: Filter = { ...filter, year: null, statuses: COMMISSIONED_STATUSES };
+  const { rows, sideFractions } = selectPlants(dataset, commissioned);
+  const selectUnit = createUnitSelector(dataset, commissioned);
+  const { offsets, capacityMw, status, startYear, retiredYear } = getUnitTable(dataset);
+
+  let undatedMw = 0;
+  for (let rowIndex = 0, rowCount = rows.length; rowIndex < rowCount; rowIndex++) {
+    const row = rows[rowIndex];
+    for (let index = offsets[row], end = offsets[row + 1]; index < end; index++) {
+      const isUndated =
+        startYear[index] === NO_YEAR || (IS_CLOSED[status[index]] && retiredYear[index] === NO_YEAR);
+      if (isUndated && selectUnit(index) !== EXCLUDED) {
+        undatedMw += capacityMw[index] * (sideFractions.get(row) ?? 1);
+      }
+    }
+  }
+  return undatedMw;
+}

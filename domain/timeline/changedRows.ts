@@ -1,0 +1,26 @@
+import type { Dataset } from '../dataset/dataset';
+import { getUnitTable } from '../dataset/unitTable';
+import { oncePer } from '../util/memo';
+import { getReleaseYear, getServiceYears } from './serviceYears';
+
+/** For each year, the rows that have a unit whose status can differ from that of the year before. */
+export const getChangedRowsByYear = oncePer((dataset: Dataset): Map<number, number[]> => {
+  const { count, row: unitRow } = getUnitTable(dataset);
+  const { openYear, closeYear } = getServiceYears(dataset);
+  const releaseYear = getReleaseYear(dataset);
+  const rowsByYear = new Map<number, number[]>();
+
+  function addRow(year: number, row: number): void {
+    const rows = rowsByYear.get(year);
+    if (!rows) rowsByYear.set(year, [row]);
+    else if (rows[rows.length - 1] !== row) rows.push(row);
+  }
+
+  for (let index = 0; index < count; index++) {
+    addRow(openYear[index], unitRow[index]);
+    addRow(closeYear[index], unitRow[index]);
+    // A unit that is not yet in service appears in the release year, with its listed status.
+    if (openYear[index] > releaseYear) addRow(releaseYear, unitRow[index]);
+  }
+  return rowsByYear;
+});
