@@ -30,6 +30,7 @@ export function applySideFractions(
   return {
     ...dataset,
     plants: { ...dataset.plants, capacityMw, operatingMw },
+    sideFractions: fractions,
     plantAt: (row) => ({
       ...dataset.plantAt(row),
       capacityMw: capacityMw[row],

@@ -1,8 +1,10 @@
 import type { Dataset } from '../dataset/dataset';
 import { foldedTextReader } from '../dataset/foldedText';
 import { NO_YEAR } from '../dataset/format';
+import { yearsInService } from '../emissions/emissions';
 import { getCo2TPerMw } from '../emissions/rates';
-import { OPERATING } from '../model/status';
+import { OPERATING, STATUS_PROFILES, STATUSES } from '../model/status';
+import { getReleaseYear } from '../timeline/serviceYears';
 
 export type SortKey = 'capacity' | 'co2' | 'age' | 'name';
 
@@ -12,16 +14,19 @@ export interface Sort {
   descending: boolean;
 }
 
+const IS_COMMISSIONED = STATUSES.map((status) => STATUS_PROFILES[status].isCommissioned);
+
 /**
- * The rows in order. Plants with no year, or no current CO₂, come last in either direction, and of
- * plants with the same year or CO₂ the largest comes first.
+ * The rows in order. Plants with no age, or no current CO₂, come last in either direction, and of
+ * plants with the same age or CO₂ the largest comes first. Ages are those in `year`, or at closure.
  */
 export function sortRows(
   dataset: Dataset,
   rows: readonly number[],
   { key, descending }: Sort,
+  year = getReleaseYear(dataset),
 ): readonly number[] {
-  const { capacityMw, commissionYear, status, factors } = dataset.plants;
+  const { capacityMw, operatingMw, commissionYear, status, factors } = dataset.plants;
   const sign = descending ? -1 : 1;
   const largestFirst = (): number[] => sortByNumber(rows, (row) => -capacityMw[row]);
 
@@ -30,14 +35,19 @@ export function sortRows(
       return sortByNumber(rows, (row) => sign * capacityMw[row]);
     case 'co2': {
       const ratesT = getCo2TPerMw(dataset);
-      const co2Of = (row: number): number =>
-        status[row] === OPERATING ? sign * capacityMw[row] * ratesT[factors[row]] : Infinity;
-      return sortByNumber(largestFirst(), co2Of);
+      const getCo2Key = (row: number): number =>
+        operatingMw[row] > 0 ? sign * operatingMw[row] * ratesT[factors[row]] : Infinity;
+      return sortByNumber(largestFirst(), getCo2Key);
     }
     case 'age': {
-      const ageOf = (row: number): number =>
-        commissionYear[row] === NO_YEAR ? Infinity : -sign * commissionYear[row];
-      return sortByNumber(largestFirst(), ageOf);
+      const getAgeKey = (row: number): number => {
+        if (commissionYear[row] === NO_YEAR || !IS_COMMISSIONED[status[row]]) return Infinity;
+        if (status[row] === OPERATING) return sign * (year - commissionYear[row]);
+        // Closing years are in no plant column, and few plants have one.
+        const ageYears = yearsInService(dataset.plantAt(row), year);
+        return ageYears === null ? Infinity : sign * ageYears;
+      };
+      return sortByNumber(largestFirst(), getAgeKey);
     }
     case 'name':
       return descending ? sortByName(dataset, rows).reverse() : sortByName(dataset, rows);

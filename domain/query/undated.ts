@@ -1,10 +1,15 @@
 import type { Dataset } from '../dataset/dataset';
 import { NO_YEAR } from '../dataset/format';
 import { getUnitTable } from '../dataset/unitTable';
+import { formatPower } from '../format/format';
+import type { Fuel } from '../model/fuels';
 import { STATUS_PROFILES, STATUSES } from '../model/status';
 import { createUnitSelector, EXCLUDED } from '../timeline/unitSelection';
 import type { Filter } from './filter';
 import { selectPlants } from './selection';
+
+/** The sources list no earlier closure of an oil or gas unit. */
+const FIRST_OIL_AND_GAS_CLOSURE_YEAR = 2020;
 
 const COMMISSIONED_STATUSES = STATUSES.filter((status) => STATUS_PROFILES[status].isCommissioned);
 const IS_CLOSED = STATUSES.map((status) => STATUS_PROFILES[status].isClosed);
@@ -31,4 +36,14 @@ export function computeUndatedMw(dataset: Dataset, filter: Filter): number {
     }
   }
   return undatedMw;
+}
+
+/** Says what the fleet at the end of a past `year` lacks. Empty `fuels` means all. */
+export function describeHistoryGaps(fuels: readonly Fuel[], year: number, undatedMw: number): string {
+  const hasOilOrGas = fuels.length === 0 || fuels.includes('oil') || fuels.includes('gas');
+  const gaps = undatedMw > 0 ? [`${formatPower(undatedMw)} undated`] : [];
+  if (hasOilOrGas && year + 1 < FIRST_OIL_AND_GAS_CLOSURE_YEAR) {
+    gaps.push(`oil and gas closed before ${FIRST_OIL_AND_GAS_CLOSURE_YEAR}`);
+  }
+  return gaps.length > 0 ? `Year’s end. Omits ${gaps.join(', and ')}` : 'Year’s end';
 }

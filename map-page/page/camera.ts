@@ -57,9 +57,11 @@ export function reveal(map: Map, shape: Shape, insets: Insets): void {
   if (overlap > 0 && !map.isMoving()) map.panBy([0, overlap]);
 }
 
-export function getViewport(map: Map): Viewport {
-  const { lat, lng } = map.getCenter();
+/** The centre is that of the area clear of `insets`, so that `moveCamera` restores the same view. */
+export function getViewport(map: Map, insets: Insets): Viewport {
   const { clientWidth, clientHeight } = map.getContainer();
+  const centreY = (clientHeight + insets.top - insets.bottom) / 2;
+  const { lat, lng } = map.unproject([clientWidth / 2, centreY]).wrap();
   const { lng: west, lat: north } = map.unproject([0, 0]);
   const { lng: east, lat: south } = map.unproject([clientWidth, clientHeight]);
   return { lat, lon: lng, zoom: map.getZoom(), bounds: { west, south, east, north } };

@@ -2,7 +2,7 @@ import { addProtocol, getWorkerUrl, Map, ScaleControl, setWorkerUrl, type GeoJSO
 import type { Marker } from '../../domain/map/markers';
 import { MAX_ZOOM, MIN_ZOOM } from '../../domain/map/markerSize';
 import type { Tiles } from '../basemap/schema';
-import type { Scene } from '../protocol';
+import type { Insets, Scene } from '../protocol';
 import { addHatchImage, findTappedArea, shadeAreas } from './areaLayer';
 import { centreOf, constrainCamera, FLIGHT_MS, moveCamera, reveal, getViewport } from './camera';
 import { tellApp, tellError } from './host';
@@ -63,11 +63,11 @@ function styleBody({ palette, insets }: Scene): void {
   style.setProperty('--top-inset', `${insets.top}px`);
 }
 
-function reportViewports(map: Map): void {
+function reportViewports(map: Map, getInsets: () => Insets): void {
   let reportedAt = 0;
   const report = (): void => {
     reportedAt = performance.now();
-    tellApp({ type: 'viewport', viewport: getViewport(map) });
+    tellApp({ type: 'viewport', viewport: getViewport(map, getInsets()) });
   };
   map.on('moveend', report);
   map.on('move', () => performance.now() - reportedAt > REPORT_EVERY_MS && report());
@@ -111,7 +111,7 @@ export function openStage(first: Scene): (change: Partial<Scene>) => void {
       reveal(map, shapes[shapes.length - 1], insets);
   }
 
-  reportViewports(map);
+  reportViewports(map, () => scene.insets);
   map.on('style.load', () => {
     if (!waiting) return;
     const change = waiting;

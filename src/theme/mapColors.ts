@@ -7,6 +7,7 @@ export const mapColors: Record<Scheme, MapColors> = {
   light: {
     water: '#C9DEE2',
     land: '#F4F3EC',
+    uncovered: '#E9EAE6',
     coast: '#AECBD1',
     border: '#B0B8B2',
     countryLabel: '#626E6B',
@@ -19,6 +20,7 @@ export const mapColors: Record<Scheme, MapColors> = {
   dark: {
     water: '#09161A',
     land: '#293637',
+    uncovered: '#222C2D',
     coast: '#35565E',
     border: '#556766',
     countryLabel: '#9AAAA7',

@@ -2,7 +2,8 @@ import { arc, pie, type PieArcDatum } from 'd3-shape';
 import type { ReactElement, ReactNode } from 'react';
 import Svg, { Circle, Path, Text } from 'react-native-svg';
 import type { ClusterMarker } from '../../../domain/map/markers';
-import { STATUS_PROFILES, type Status } from '../../../domain/model/status';
+import { DOT_STYLES, getDashPattern } from '../../../domain/map/markerStyle';
+import type { Status } from '../../../domain/model/status';
 import { faces, useAppTheme } from '../../theme';
 
 type Share = ClusterMarker['mix'][number];
@@ -36,17 +37,18 @@ export function RingSymbol(): ReactElement {
 
 export function DotSymbol({ status }: { status: Status }): ReactElement {
   const color = useAppTheme().colors.fuel.gas;
+  const { fillFraction, isDashed, isStruck } = DOT_STYLES[status];
   return (
     <Plate radius={10}>
+      <Circle r={8.75 * fillFraction} fill={color} />
       <Circle
         r={7.75}
+        fill="none"
         stroke={color}
         strokeWidth={2}
-        fill={STATUS_PROFILES[status].isOperating ? color : 'none'}
+        strokeDasharray={isDashed ? getDashPattern(7.75) : undefined}
       />
-      {STATUS_PROFILES[status].isClosed && (
-        <Path d="M-5.5 -5.5L5.5 5.5" stroke={color} strokeWidth={2} />
-      )}
+      {isStruck && <Path d="M-5.5 -5.5L5.5 5.5" stroke={color} strokeWidth={2} />}
     </Plate>
   );
 }

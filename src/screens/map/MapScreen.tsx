@@ -1,101 +1,108 @@
 import { useMemo, useState, type ReactElement } from 'react';
 import { View, type LayoutChangeEvent } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { useDataset } from '../../services/dataset/useDataset';
+import { useSession } from '../../services/session';
 import { column, makeStyles, space } from '../../theme';
+import { useReturnFromMap } from '../shared/navigation/mapOrigin';
 import { FilterBar } from './filter/FilterBar';
 import { FilterButton } from './filter/FilterButton';
-import { FilterSheet } from './filter/FilterSheet';
-import { FloatingButton } from './Floating';
-import { LegendSheet } from './LegendSheet';
 import { MapSummary } from './MapSummary';
+import { MapTools } from './MapTools';
 import { PlantMap } from './PlantMap';
 import { PlantsHere } from './PlantsHere';
 import { PreviewCard } from './PreviewCard';
 import { Search } from './search/Search';
 import { PlantTable } from './table/PlantTable';
 import { useBackButton } from './useBackButton';
-import { useMapFilter } from './useFiltered';
-import { useMapFocus } from './useMapFocus';
+import { useMapFocus, type MapFocus } from './useMapFocus';
 
 export function MapScreen(): ReactElement {
   const styles = useStyles();
   const safeArea = useSafeAreaInsets();
+  const dataset = useDataset();
   const focus = useMapFocus();
-  const filter = useMapFilter();
-  const [sheet, setSheet] = useState<'filter' | 'legend' | null>(null);
+  const isTable = useSession((session) => session.map.mode === 'table');
+  const showPlant = useSession((session) => session.showPlant);
   const [top, measureTop] = useHeight();
   const [bottom, measureBottom] = useHeight();
   const insets = useMemo(() => ({ top, bottom }), [top, bottom]);
-  const { view, searching, selected, listedRows } = focus;
-  const hasCard = selected !== null || listedRows !== null;
-  const showMap = (): void => focus.setView('map');
-  const closeSheet = (): void => setSheet(null);
-
-  useBackButton(view === 'table' || hasCard, view === 'table' ? showMap : focus.clear);
+  const goBack = useBackAction(focus);
+  useBackButton(goBack !== null, () => goBack?.());
 
   return (
     <View style={styles.screen}>
-      {/* The map stays alive under the table, so that it is there at once on the way back. */}
-      <View aria-hidden={searching} style={[styles.layer, view === 'table' && styles.hidden]}>
-        <PlantMap focus={focus} insets={insets} />
-        {!hasCard && (
-          <View style={[styles.tools, { bottom }]}>
-            <FloatingButton
-              icon="arrow-expand-all"
-              label="Fit the map to these plants"
-              onPress={() => focus.fit(filter)}
-            />
-            <FloatingButton
-              icon="information-outline"
-              label="Legend"
-              onPress={() => setSheet('legend')}
-            />
+      <View
+        aria-hidden={focus.searching || isTable}
+        collapsable={false}
+        style={[styles.layer, isTable && styles.hidden]}
+      >
+        <PlantMap focus={focus} insets={insets} isHidden={isTable} />
+        {!isTable && (
+          <View style={styles.dock} onLayout={measureBottom}>
+            <Dock focus={focus} />
           </View>
         )}
-        <View style={styles.dock} onLayout={measureBottom}>
-          {listedRows && <PlantsHere rows={listedRows} onClose={focus.clear} />}
-          {selected && <PreviewCard row={selected.row} onClose={focus.clear} />}
-          {!hasCard && <MapSummary onShowTable={() => focus.setView('table')} />}
-        </View>
       </View>
 
-      {view === 'table' && (
-        <View aria-hidden={searching} style={[styles.layer, { top }]}>
-          <PlantTable onShowMap={showMap} />
+      {isTable && (
+        <View aria-hidden={focus.searching} style={[styles.layer, { top }]}>
+          <PlantTable />
         </View>
       )}
 
       <Search
-        open={searching}
+        open={focus.searching}
         onOpenChange={focus.setSearching}
         paddingTop={safeArea.top + space.md}
-        beside={<FilterButton onPress={() => setSheet('filter')} />}
+        beside={<FilterButton onAreaChange={focus.fit} />}
         below={<FilterBar />}
         onLayout={measureTop}
-        onChoosePlant={focus.showPlant}
+        onChoosePlant={(row) => showPlant(dataset.plantAt(row).id)}
       />
-
-      <FilterSheet open={sheet === 'filter'} onClose={closeSheet} onPlacesChange={focus.fit} />
-      {sheet === 'legend' && <LegendSheet onClose={closeSheet} />}
     </View>
   );
 }
 
+function Dock({ focus }: { focus: MapFocus }): ReactElement {
+  const { listedRows, selected } = focus;
+  if (listedRows) return <PlantsHere rows={listedRows} onClose={focus.clear} />;
+  if (selected) return <PreviewCard selected={selected} onClose={focus.clear} />;
+  return (
+    <>
+      <MapTools onFit={focus.fit} />
+      <MapSummary />
+    </>
+  );
+}
+
+/** What Android's Back does: it undoes the last step, or is left to the system if this is null. */
+function useBackAction({ selected, listedRows, clear }: MapFocus): (() => void) | null {
+  const mode = useSession((session) => session.map.mode);
+  const request = useSession((session) => session.mapRequest);
+  const changeMap = useSession((session) => session.changeMap);
+  const returnFromMap = useReturnFromMap();
+  if (mode === 'map') return selected || listedRows ? clear : returnFromMap;
+  const wasOpenedAsTable = request?.kind === 'state' && request.state.mode === 'table';
+  return wasOpenedAsTable && returnFromMap ? returnFromMap : () => changeMap({ mode: 'map' });
+}
+
 function useHeight(): [height: number, onLayout: (event: LayoutChangeEvent) => void] {
   const [height, setHeight] = useState(0);
-  // A hidden view measures zero, and comes back as high as it was.
+  // A view in an inactive tab can measure zero, and returns at its former height.
   return [height, ({ nativeEvent }) => setHeight(nativeEvent.layout.height || height)];
 }
 
 const useStyles = makeStyles(({ colors }) => ({
   screen: { flex: 1, backgroundColor: colors.background },
   layer: { position: 'absolute', top: 0, right: 0, bottom: 0, left: 0 },
-  hidden: { display: 'none' },
-  tools: { position: 'absolute', right: space.md, gap: space.sm, paddingBottom: space.sm },
+  // On iOS, `display: 'none'` would destroy the map's WebView.
+  hidden: { opacity: 0, pointerEvents: 'none' },
   dock: {
     ...column,
     position: 'absolute',
     bottom: 0,
+    gap: space.sm,
     paddingHorizontal: space.md,
     paddingBottom: space.md,
     pointerEvents: 'box-none',

@@ -1,62 +1,69 @@
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { Text } from 'react-native-paper';
-import { formatCount, formatPower } from '../../../domain/format/format';
-import { DEFAULT_FILTER_SPEC } from '../../../domain/query/filter';
+import { formatCo2, formatCount, formatPower } from '../../../domain/format/format';
+import { STATUS_PROFILES } from '../../../domain/model/status';
 import { useSession } from '../../services/session';
 import { space } from '../../theme';
 import { FuelMixBar } from '../shared/plant/FuelMixBar';
 import { Button } from '../shared/ui/Button';
 import { Muted } from '../shared/ui/Muted';
+import { Text } from '../shared/ui/Text';
 import { Floating } from './Floating';
-import { useSelection, useFilteredTotals } from './useFiltered';
+import { YearSlider } from './timeline/YearSlider';
+import { TotalsHeading } from './TotalsHeading';
+import { useFilteredTotals, useMapFilter, useSelection } from './useFiltered';
 
-/** What the filter comes to, and the way to its table. */
-export function MapSummary({ onShowTable }: { onShowTable(): void }): ReactElement {
-  const changeFilter = useSession((session) => session.changeFilter);
-  const count = useSelection().rows.length;
-  const { capacityMw, operatingMw, mwByFuel } = useFilteredTotals();
+/** The filter's totals, its year, and the way to its table. */
+export function MapSummary(): ReactElement {
+  const changeMap = useSession((session) => session.changeMap);
+  const resetFilter = useSession((session) => session.resetFilter);
+  const hasPlants = useSelection().rows.length > 0;
 
-  if (count === 0) {
-    return (
-      <Floating style={styles.card}>
-        <Text variant="titleSmall" style={styles.figures}>
-          No plants match these filters
-        </Text>
-        <Button mode="contained-tonal" onPress={() => changeFilter(DEFAULT_FILTER_SPEC)}>
-          Reset filters
-        </Button>
-      </Floating>
-    );
-  }
-
+  // The card grows upwards, so the parts that come and go are above the controls.
   return (
     <Floating style={styles.card}>
-      <View accessible aria-live="polite" testID="map-summary" style={styles.figures}>
-        <View>
-          <Text variant="titleSmall">{formatCount(count, 'plant')}</Text>
-          <Muted>
-            {formatPower(capacityMw)}
-            {formatPower(operatingMw) === formatPower(capacityMw) && ' operating'}
-          </Muted>
+      <TotalsHeading />
+      <View style={styles.row}>
+        <View accessible aria-live="polite" testID="map-summary" style={styles.figures}>
+          {hasPlants ? <Totals /> : <Text variant="titleSmall">No plants match</Text>}
         </View>
-        {capacityMw > 0 && <FuelMixBar mwByFuel={mwByFuel} height={6} />}
+        {hasPlants ? (
+          <Button mode="contained-tonal" icon="table" onPress={() => changeMap({ mode: 'table' })}>
+            Table
+          </Button>
+        ) : (
+          <Button mode="contained-tonal" onPress={resetFilter}>
+            Reset filters
+          </Button>
+        )}
       </View>
-      <Button mode="contained-tonal" icon="table" onPress={onShowTable}>
-        Table
-      </Button>
+      <YearSlider />
     </Floating>
   );
 }
 
+function Totals(): ReactElement {
+  const { plantCount, capacityMw, annualCo2T, operatingCount, mwByFuel } = useFilteredTotals();
+  const { statuses } = useMapFilter();
+  const sizing = useSession((session) => session.map.sizing);
+  const status = statuses.length === 1 ? ` ${STATUS_PROFILES[statuses[0]].label}` : '';
+  const showsCo2 = sizing === 'co2' && operatingCount > 0;
+  return (
+    <>
+      <View>
+        <Text variant="titleSmall">{formatCount(plantCount, 'plant')}</Text>
+        <Muted>
+          {formatPower(capacityMw)}
+          {showsCo2 ? ` · ${formatCo2(annualCo2T)} CO₂/yr` : status.toLowerCase()}
+        </Muted>
+      </View>
+      <FuelMixBar mwByFuel={mwByFuel} height={6} />
+    </>
+  );
+}
+
 const styles = StyleSheet.create({
-  card: {
-    flexDirection: 'row',
-    alignItems: 'center',
-    gap: space.md,
-    padding: space.sm,
-    paddingLeft: space.lg,
-    paddingRight: space.md,
-  },
-  figures: { flex: 1, gap: space.xs, paddingBottom: space.xs },
+  card: { paddingTop: space.sm, paddingLeft: space.lg, paddingRight: space.md },
+  row: { flexDirection: 'row', alignItems: 'center', gap: space.md, minHeight: 52 },
+  figures: { flex: 1, gap: space.xs },
 });

@@ -1,30 +1,46 @@
 import { useMemo, useState, type ReactElement } from 'react';
-import { ActivityIndicator, View } from 'react-native';
-import { markersFor } from '../../../domain/map/cluster';
+import { View } from 'react-native';
+import { layOutMarkers, type MarkerLayout } from '../../../domain/map/layout';
 import type { Viewport } from '../../../domain/map/markers';
 import type { Insets } from '../../../map-page/protocol';
-import { useDataset } from '../../services/dataset/useDataset';
 import { useMapPalette } from '../../services/map/useMapPalette';
+import { useMapPhase } from '../../services/map/useMapPhase';
 import { useServices } from '../../services/Services';
+import { useSession } from '../../services/session';
 import { makeStyles } from '../../theme';
+import { MapSpinner } from '../shared/plant/EmbeddedMap';
 import { EmptyState } from '../shared/ui/EmptyState';
-import { useMapFilter } from './useFiltered';
+import { useSelection } from './useFiltered';
 import type { MapFocus } from './useMapFocus';
 
+const EMPTY_LAYOUT: MarkerLayout = { markers: [], getClusterRows: () => [] };
+
+interface PlantMapProps {
+  focus: MapFocus;
+  insets: Insets;
+  /** The table covers the map. */
+  isHidden: boolean;
+}
+
 /** The filtered plants on the map, or a notice where the map cannot be drawn. */
-export function PlantMap({ focus, insets }: { focus: MapFocus; insets: Insets }): ReactElement {
+export function PlantMap({ focus, insets, isHidden }: PlantMapProps): ReactElement {
   const styles = useStyles();
-  const { MapView, logger } = useServices();
+  const { MapView } = useServices();
   const palette = useMapPalette();
-  const dataset = useDataset();
-  const filter = useMapFilter();
-  const [phase, setPhase] = useState<'loading' | 'ready' | 'failed'>('loading');
+  const selection = useSelection();
+  const sizing = useSession((session) => session.map.sizing);
+  const changeMap = useSession((session) => session.changeMap);
+  const { phase, onReady, onError, retry } = useMapPhase();
   const [viewport, setViewport] = useState<Viewport | null>(null);
-  const selectedRow = focus.selected?.row;
-  const markers = useMemo(
-    () => (viewport ? markersFor(dataset, filter, viewport, selectedRow) : []),
-    [dataset, filter, viewport, selectedRow],
+  const { markers, getClusterRows } = useMemo(
+    () => (viewport ? layOutMarkers(selection, viewport, sizing) : EMPTY_LAYOUT),
+    [selection, viewport, sizing],
   );
+
+  function changeViewport(next: Viewport): void {
+    setViewport(next);
+    changeMap({ camera: { lat: next.lat, lon: next.lon, zoom: next.zoom } });
+  }
 
   if (phase === 'failed') {
     return (
@@ -33,7 +49,7 @@ export function PlantMap({ focus, insets }: { focus: MapFocus; insets: Insets })
           icon="map-marker-off-outline"
           title="The map could not be shown"
           text="Search, filters and the table still work."
-          action={{ label: 'Try again', onPress: () => setPhase('loading') }}
+          action={{ label: 'Try again', onPress: retry }}
         />
       </View>
     );
@@ -46,30 +62,21 @@ export function PlantMap({ focus, insets }: { focus: MapFocus; insets: Insets })
         markers={markers}
         palette={palette}
         target={focus.target}
-        selection={focus.selected}
+        selection={focus.selected?.marker ?? null}
         insets={insets}
+        still={isHidden}
         onMarkerPress={({ row }) => focus.select(row)}
-        onClusterPress={focus.openCluster}
+        onClusterPress={({ id }) => viewport && focus.openCluster(getClusterRows(id), viewport.zoom)}
         onBackgroundPress={focus.clear}
-        onViewportChange={setViewport}
-        onReady={() => setPhase((current) => (current === 'failed' ? current : 'ready'))}
-        onError={(cause) => {
-          logger.logError('Drawing the map', cause);
-          setPhase('failed');
-        }}
+        onViewportChange={changeViewport}
+        onReady={onReady}
+        onError={onError}
       />
-      {phase === 'loading' && (
-        <ActivityIndicator
-          aria-label="Drawing the map"
-          color={palette.selection}
-          style={styles.spinner}
-        />
-      )}
+      {phase === 'loading' && <MapSpinner />}
     </View>
   );
 }
 
 const useStyles = makeStyles(({ colors }) => ({
   sea: { flex: 1, backgroundColor: colors.map.water },
-  spinner: { position: 'absolute', top: '50%', alignSelf: 'center' },
 }));

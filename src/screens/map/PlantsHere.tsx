@@ -1,12 +1,13 @@
-import type { ReactElement } from 'react';
+import { useMemo, type ReactElement } from 'react';
 import { FlatList, StyleSheet, useWindowDimensions } from 'react-native';
 import { formatCount } from '../../../domain/format/format';
-import { useDataset } from '../../services/dataset/useDataset';
+import { sortRows } from '../../../domain/query/sort';
 import { space } from '../../theme';
 import { PlantRow } from '../shared/plant/PlantRow';
 import { IconButton } from '../shared/ui/Button';
 import { Floating } from './Floating';
 import { PanelHeader } from './PanelHeader';
+import { useSelection } from './useFiltered';
 
 /** Leaves the tapped cluster in sight above the list. */
 const SHARE_OF_SCREEN = 0.38;
@@ -16,9 +17,13 @@ interface PlantsHereProps {
   onClose(): void;
 }
 
-/** Plants that share a site, or that their source places only roughly, on one point. */
+/** The plants of a cluster that are too close together for any zoom to separate. */
 export function PlantsHere({ rows, onClose }: PlantsHereProps): ReactElement {
-  const dataset = useDataset();
+  const { dataset } = useSelection();
+  const sortedRows = useMemo(
+    () => sortRows(dataset, rows, { key: 'capacity', descending: true }),
+    [dataset, rows],
+  );
   const maxHeight = SHARE_OF_SCREEN * useWindowDimensions().height;
   return (
     <Floating aria-live="polite" testID="plants-here" style={[styles.card, { maxHeight }]}>
@@ -27,7 +32,7 @@ export function PlantsHere({ rows, onClose }: PlantsHereProps): ReactElement {
       </PanelHeader>
       <FlatList
         key={rows[0]}
-        data={rows}
+        data={sortedRows}
         keyExtractor={String}
         renderItem={({ item }) => <PlantRow plant={dataset.plantAt(item)} />}
       />

@@ -1,25 +1,37 @@
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { Text } from 'react-native-paper';
+import { formatCo2Basis } from '../../../domain/citation/plantBasis';
 import { currentAnnualCo2T } from '../../../domain/emissions/emissions';
 import { formatCo2, formatMw } from '../../../domain/format/format';
 import { fuelAndPlaceOf } from '../../../domain/format/plantWords';
 import type { Plant } from '../../../domain/model/plant';
+import { STATUS_PROFILES } from '../../../domain/model/status';
+import { describeYear } from '../../../domain/timeline/period';
 import { useDataset } from '../../services/dataset/useDataset';
 import { space, TOUCH_TARGET, useAppTheme } from '../../theme';
 import { useGoTo } from '../shared/navigation/useGoTo';
 import { FuelIcon } from '../shared/plant/FuelIcon';
 import { StatusBadge } from '../shared/plant/StatusBadge';
+import { Badge } from '../shared/ui/Badge';
 import { IconButton } from '../shared/ui/Button';
 import { Icon } from '../shared/ui/Icon';
 import { Muted } from '../shared/ui/Muted';
 import { Tappable } from '../shared/ui/Tappable';
+import { Text } from '../shared/ui/Text';
 import { Floating } from './Floating';
+import { useMapFilter } from './useFiltered';
+import type { SelectedPlant } from './useSelectedPlant';
+
+interface PreviewCardProps {
+  selected: SelectedPlant;
+  onClose(): void;
+}
 
 /** The selected plant in brief. The whole card leads to its profile. */
-export function PreviewCard({ row, onClose }: { row: number; onClose(): void }): ReactElement {
+export function PreviewCard({ selected, onClose }: PreviewCardProps): ReactElement {
   const dataset = useDataset();
-  const plant = dataset.plantAt(row);
+  const { plant, isInFilter } = selected;
+  const { year } = useMapFilter();
   const goTo = useGoTo();
   const { colors } = useAppTheme();
 
@@ -38,12 +50,16 @@ export function PreviewCard({ row, onClose }: { row: number; onClose(): void }):
               {plant.name}
             </Text>
             <Muted numberOfLines={1}>{fuelAndPlaceOf(dataset, plant)}</Muted>
-            <StatusBadge status={plant.status} />
+            <View style={styles.badges}>
+              <StatusBadge status={plant.status} />
+              {!isInFilter && <Badge label="Outside the filter" tone="caution" />}
+              {isInFilter && year !== null && <Badge label={describeYear(dataset, year)} />}
+            </View>
           </View>
         </View>
         <View style={styles.foot}>
           <View style={styles.figures}>
-            {figuresOf(plant).map(([label, value]) => (
+            {listFigures(plant).map(([label, value]) => (
               <View key={label}>
                 <Text variant="titleMedium">{value}</Text>
                 <Muted>{label}</Muted>
@@ -58,12 +74,13 @@ export function PreviewCard({ row, onClose }: { row: number; onClose(): void }):
   );
 }
 
-function figuresOf(plant: Plant): [label: string, value: string][] {
+function listFigures(plant: Plant): [label: string, value: string][] {
   const co2T = currentAnnualCo2T(plant);
   const figures: [string, string][] = [['Capacity', formatMw(plant.capacityMw)]];
-  if (plant.commissionYear) figures.push(['Opened', String(plant.commissionYear)]);
+  const startLabel = STATUS_PROFILES[plant.status].isCommissioned ? 'Opened' : 'Expected';
+  if (plant.commissionYear) figures.push([startLabel, String(plant.commissionYear)]);
   if (plant.retiredYear) figures.push(['Closed', String(plant.retiredYear)]);
-  if (co2T) figures.push(['Est. CO₂/year', formatCo2(co2T)]);
+  if (co2T) figures.push([`CO₂/yr · ${formatCo2Basis(plant.factors)}`, formatCo2(co2T)]);
   return figures;
 }
 
@@ -71,6 +88,7 @@ const styles = StyleSheet.create({
   card: { gap: space.md, padding: space.lg, paddingRight: space.md },
   head: { flexDirection: 'row', gap: space.md, paddingRight: TOUCH_TARGET - space.md },
   titles: { flex: 1, gap: 2 },
+  badges: { flexDirection: 'row', flexWrap: 'wrap', gap: space.xs },
   foot: { flexDirection: 'row', alignItems: 'center' },
   figures: { flex: 1, flexDirection: 'row', flexWrap: 'wrap', columnGap: '7%', rowGap: space.sm },
   close: { position: 'absolute', top: space.xs, right: 2 },

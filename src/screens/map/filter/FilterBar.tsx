@@ -1,57 +1,41 @@
-import { useEffect, useRef, type ReactElement } from 'react';
-import { ScrollView, StyleSheet } from 'react-native';
-import { FUEL_PROFILES, FUELS, type Fuel } from '../../../../domain/model/fuels';
+import type { ReactElement } from 'react';
+import { StyleSheet, View } from 'react-native';
 import { listCriteria } from '../../../../domain/query/criteria';
 import { useDataset } from '../../../services/dataset/useDataset';
 import { useSession } from '../../../services/session';
-import { space } from '../../../theme';
-import { FuelIcon } from '../../shared/plant/FuelIcon';
+import { useReturnFromMap } from '../../shared/navigation/mapOrigin';
 import { Chip } from '../../shared/ui/Chip';
+import { Icon } from '../../shared/ui/Icon';
 import { useMapFilter } from '../useFiltered';
+import { ChipRow } from './ChipRow';
 import { CriterionChips } from './CriterionChips';
+import { FuelBar } from './FuelBar';
 
-/** The colours that fill most of the map come first, so that the bar also serves as its key. */
-const OFFERED_FUELS = [
-  ...new Set<Fuel>([
-    'coal',
-    'gas',
-    'hydro',
-    'wind',
-    'solar',
-    'nuclear',
-    'oil',
-    'biomass',
-    ...FUELS,
-  ]),
-];
-
-/** What the filter asks for, each part removable, then the fuels that a tap would add. */
+/** The fuels and, under them, a removable chip for each other criterion. The slider shows the year. */
 export function FilterBar(): ReactElement {
-  const filter = useMapFilter();
   const changeFilter = useSession((session) => session.changeFilter);
-  const bar = useRef<ScrollView>(null);
-  useEffect(() => bar.current?.scrollTo({ x: 0 }), [filter]);
+  const returnFromMap = useReturnFromMap();
+  const criteria = listCriteria(useDataset(), useMapFilter()).filter(
+    ({ group }) => group !== 'fuels' && group !== 'year',
+  );
 
   return (
-    <ScrollView
-      ref={bar}
-      horizontal
-      showsHorizontalScrollIndicator={false}
-      contentContainerStyle={styles.chips}
-    >
-      <CriterionChips criteria={listCriteria(useDataset(), filter)} onChange={changeFilter} />
-      {OFFERED_FUELS.filter((fuel) => !filter.fuels.includes(fuel)).map((fuel) => (
-        <Chip
-          key={fuel}
-          role="button"
-          label={FUEL_PROFILES[fuel].label}
-          spokenLabel={`Add filter: ${FUEL_PROFILES[fuel].label}`}
-          leading={<FuelIcon fuel={fuel} size={22} />}
-          onPress={() => changeFilter({ fuels: [...filter.fuels, fuel] })}
-        />
-      ))}
-    </ScrollView>
+    <View style={styles.bar}>
+      <FuelBar />
+      <ChipRow>
+        {returnFromMap && (
+          <Chip
+            role="button"
+            label="Back"
+            spokenLabel="Back to the previous view"
+            leading={<Icon name="arrow-left" size={18} />}
+            onPress={returnFromMap}
+          />
+        )}
+        <CriterionChips criteria={criteria} onChange={changeFilter} />
+      </ChipRow>
+    </View>
   );
 }
 
-const styles = StyleSheet.create({ chips: { gap: 6, paddingHorizontal: space.md } });
+const styles = StyleSheet.create({ bar: { pointerEvents: 'box-none' } });

@@ -1,4 +1,4 @@
-import { useRef, useState, type ReactElement } from 'react';
+import { useState, type ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import type { Range } from '../../../../domain/util/range';
 import { space } from '../../../theme';
@@ -12,21 +12,16 @@ interface RangeProps {
 }
 
 /** Two fields for an inclusive range. One that is empty or cannot be read leaves its end open. */
-export function RangeFields({
-  onFocus,
-  ...props
-}: RangeProps & { onFocus(y: number): void }): ReactElement {
-  const y = useRef(0);
+export function RangeFields(props: RangeProps): ReactElement {
   return (
-    <View style={styles.ends} onLayout={({ nativeEvent }) => (y.current = nativeEvent.layout.y)}>
-      <EndField {...props} end="min" onFocus={() => onFocus(y.current)} />
-      <EndField {...props} end="max" onFocus={() => onFocus(y.current)} />
+    <View style={styles.ends}>
+      <EndField {...props} end="min" />
+      <EndField {...props} end="max" />
     </View>
   );
 }
 
-function EndField(props: RangeProps & { end: keyof Range; onFocus(): void }): ReactElement {
-  const { rule, range, end, onChange, onFocus } = props;
+function EndField({ rule, range, end, onChange }: RangeProps & { end: keyof Range }): ReactElement {
   const [text, setText] = useState(String(range[end] ?? ''));
   const [focused, setFocused] = useState(false);
   const isReversed = end === 'max' && (range.min ?? 0) > (range.max ?? Infinity);
@@ -50,10 +45,7 @@ function EndField(props: RangeProps & { end: keyof Range; onFocus(): void }): Re
         value={text}
         error={isUnreadable ? rule.unreadable : isReversed ? rule.reversed : null}
         onChangeText={type}
-        onFocus={() => {
-          setFocused(true);
-          onFocus();
-        }}
+        onFocus={() => setFocused(true)}
         onBlur={() => setFocused(false)}
       />
     </View>

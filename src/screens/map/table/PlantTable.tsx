@@ -1,6 +1,5 @@
 import { useMemo, useState, type ReactElement } from 'react';
-import { DEFAULT_FILTER_SPEC } from '../../../../domain/query/filter';
-import { sortRows, type Sort } from '../../../../domain/query/sort';
+import { sortRows } from '../../../../domain/query/sort';
 import { useCurrentYear } from '../../../services/clock';
 import { useSearchIndexing } from '../../../services/dataset/useSearchIndexing';
 import { useSession } from '../../../services/session';
@@ -17,14 +16,16 @@ import { TableRow } from './TableRow';
 const FIRST_ROWS = 500;
 
 /** The filter's plants as a sortable table with totals. */
-export function PlantTable({ onShowMap }: { onShowMap(): void }): ReactElement {
+export function PlantTable(): ReactElement {
   const currentYear = useCurrentYear();
-  const changeFilter = useSession((session) => session.changeFilter);
-  const [sort, setSort] = useState<Sort>({ key: 'capacity', descending: true });
+  const year = useSession((session) => session.map.filter.year) ?? currentYear;
+  const sort = useSession((session) => session.map.sort);
+  const changeMap = useSession((session) => session.changeMap);
+  const resetFilter = useSession((session) => session.resetFilter);
   // Sorting by name reuses the folded names of the search index.
   useSearchIndexing();
   const { dataset, rows: filtered } = useSelection();
-  const rows = useMemo(() => sortRows(dataset, filtered, sort), [dataset, filtered, sort]);
+  const rows = useMemo(() => sortRows(dataset, filtered, sort, year), [dataset, filtered, sort, year]);
 
   const [loaded, setLoaded] = useState({ rows, rowCount: FIRST_ROWS });
   const rowCount = loaded.rows === rows ? loaded.rowCount : FIRST_ROWS;
@@ -33,13 +34,13 @@ export function PlantTable({ onShowMap }: { onShowMap(): void }): ReactElement {
 
   return (
     <>
-      <TableHead sort={sort} onSort={setSort} />
+      <TableHead sort={sort} onSort={(next) => changeMap({ sort: next })} />
       <ListScreen
         ref={listRef}
         testID="plant-table"
         data={loadedRows}
         renderItem={({ item }) => (
-          <TableRow plant={dataset.plantAt(item)} currentYear={currentYear} />
+          <TableRow plant={dataset.plantAt(item)} year={year} />
         )}
         onEndReachedThreshold={8}
         onEndReached={() => rowCount < rows.length && setLoaded({ rows, rowCount: 2 * rowCount })}
@@ -49,11 +50,11 @@ export function PlantTable({ onShowMap }: { onShowMap(): void }): ReactElement {
             icon="filter-off-outline"
             title="No plants match these filters"
             text="Remove one of them, or start again."
-            action={{ label: 'Reset filters', onPress: () => changeFilter(DEFAULT_FILTER_SPEC) }}
+            action={{ label: 'Reset filters', onPress: resetFilter }}
           />
         }
       />
-      <TableFooter rows={rows} onShowMap={onShowMap} />
+      <TableFooter rows={rows} />
     </>
   );
 }

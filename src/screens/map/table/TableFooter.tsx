@@ -3,7 +3,10 @@ import { View } from 'react-native';
 import { Text } from 'react-native-paper';
 import { plantTable } from '../../../../domain/export/plantTable';
 import { formatCo2, formatNumber, formatPower } from '../../../../domain/format/format';
+import { YearSlider } from '../timeline/YearSlider';
+import { TotalsHeading } from '../TotalsHeading';
 import { describeFilter } from '../../../../domain/query/criteria';
+import { useSession } from '../../../services/session';
 import { column, hairline, makeStyles, space, useMaxFontScale } from '../../../theme';
 import { SaveToListSheet } from '../../shared/saved/SaveToListSheet';
 import { useCsvExport } from '../../shared/share/useCsvExport';
@@ -14,28 +17,29 @@ import { useFilteredTotals, useMapFilter, useSelection } from '../useFiltered';
 interface TableFooterProps {
   /** In the table's order. */
   rows: readonly number[];
-  onShowMap(): void;
 }
 
 /** The table's totals, and what can be done with it. */
-export function TableFooter({ rows, onShowMap }: TableFooterProps): ReactElement {
+export function TableFooter({ rows }: TableFooterProps): ReactElement {
   const styles = useStyles();
   const maxFontScale = useMaxFontScale();
   const { dataset } = useSelection();
   const filter = useMapFilter();
   const title = describeFilter(dataset, filter);
   const { exportCsv, isExporting } = useCsvExport();
+  const changeMap = useSession((session) => session.changeMap);
   const [saving, setSaving] = useState(false);
-  const { capacityMw, annualCo2T } = useFilteredTotals();
+  const { capacityMw, annualCo2T, operatingCount } = useFilteredTotals();
   const totals = [
     [formatNumber(rows.length), rows.length === 1 ? 'Plant' : 'Plants'],
     [formatPower(capacityMw), 'Capacity'],
-    [formatCo2(annualCo2T), 'Est. CO₂/year'],
+    [operatingCount > 0 ? formatCo2(annualCo2T) : '–', filter.year === null ? 'CO₂/yr' : 'CO₂/yr at today’s rates'],
   ];
 
   return (
     <View style={styles.footer}>
       <View style={styles.content}>
+        <TotalsHeading />
         <View accessible aria-live="polite" testID="table-totals" style={styles.line}>
           {totals.map(([value, label]) => (
             <View key={label}>
@@ -46,6 +50,7 @@ export function TableFooter({ rows, onShowMap }: TableFooterProps): ReactElement
             </View>
           ))}
         </View>
+        <YearSlider />
         <View style={styles.actions}>
           <Button
             maxFontSizeMultiplier={maxFontScale}
@@ -70,7 +75,7 @@ export function TableFooter({ rows, onShowMap }: TableFooterProps): ReactElement
             icon="map-outline"
             accessibilityLabel="Show map"
             style={styles.last}
-            onPress={onShowMap}
+            onPress={() => changeMap({ mode: 'map' })}
           >
             Map
           </Button>
@@ -91,9 +96,8 @@ const useStyles = makeStyles(({ colors }) => ({
   },
   content: {
     ...column,
-    gap: space.sm,
     paddingHorizontal: space.lg,
-    paddingTop: space.md,
+    paddingTop: space.sm,
     paddingBottom: space.sm,
   },
   // The first button's label lines up with the totals above it.

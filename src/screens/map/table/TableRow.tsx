@@ -15,10 +15,10 @@ import { FIGURE_COLUMNS, NAME_COLUMN } from './columns';
 /** The name has a line to itself, so that three columns of figures fit the narrowest phone. */
 export function TableRow({
   plant,
-  currentYear,
+  year,
 }: {
   plant: Plant;
-  currentYear: number;
+  year: number;
 }): ReactElement {
   const styles = useStyles();
   const maxFontScale = useMaxFontScale();
@@ -41,14 +41,14 @@ export function TableRow({
         >
           {placeOf(dataset, plant)}
         </Muted>
-        {FIGURE_COLUMNS.map(({ key, flex, textOf }) => (
+        {FIGURE_COLUMNS.map(({ key, flex, formatCell }) => (
           <Text
             key={key}
             variant="bodyMedium"
             maxFontSizeMultiplier={maxFontScale}
             style={[styles.figure, { flex }]}
           >
-            {textOf(plant, currentYear) ?? '–'}
+            {formatCell(plant, year) ?? '–'}
           </Text>
         ))}
       </View>

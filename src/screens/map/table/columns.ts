@@ -1,4 +1,4 @@
-import { currentAnnualCo2T } from '../../../../domain/emissions/emissions';
+import { currentAnnualCo2T, yearsInService } from '../../../../domain/emissions/emissions';
 import { formatCo2, formatMw } from '../../../../domain/format/format';
 import type { Plant } from '../../../../domain/model/plant';
 import type { SortKey } from '../../../../domain/query/sort';
@@ -13,7 +13,7 @@ export interface Column {
 
 interface FigureColumn extends Column {
   /** Null where the plant has no such figure. */
-  textOf(plant: Plant, currentYear: number): string | null;
+  formatCell(plant: Plant, year: number): string | null;
 }
 
 export const NAME_COLUMN: Column = { key: 'name', title: 'Name', spokenTitle: 'name', flex: 9 };
@@ -24,14 +24,14 @@ export const FIGURE_COLUMNS: FigureColumn[] = [
     title: 'Capacity',
     spokenTitle: 'capacity',
     flex: 8.5,
-    textOf: (plant) => formatMw(plant.capacityMw),
+    formatCell: (plant) => formatMw(plant.capacityMw),
   },
   {
     key: 'co2',
     title: 'Est. CO₂',
     spokenTitle: 'CO₂',
     flex: 7,
-    textOf(plant: Plant): string | null {
+    formatCell(plant: Plant): string | null {
       const co2T = currentAnnualCo2T(plant);
       return co2T === null ? null : formatCo2(co2T);
     },
@@ -41,7 +41,9 @@ export const FIGURE_COLUMNS: FigureColumn[] = [
     title: 'Age',
     spokenTitle: 'age',
     flex: 5,
-    textOf: ({ commissionYear }, currentYear) =>
-      commissionYear === null ? null : `${Math.max(0, currentYear - commissionYear)} yr`,
+    formatCell(plant: Plant, year: number): string | null {
+      const ageYears = yearsInService(plant, year);
+      return ageYears === null ? null : `${ageYears} yr`;
+    },
   },
 ];

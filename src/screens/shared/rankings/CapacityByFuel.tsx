@@ -7,6 +7,7 @@ import { sharePct, sumOf } from '../../../../domain/util/sum';
 import { listRow, space, tabular, useAppTheme } from '../../../theme';
 import { RingChart } from '../charts/RingChart';
 import { powerFormatFor } from '../charts/scales';
+import { BatteryCoverageNote } from '../plant/BatteryCoverageNote';
 import { FuelIcon } from '../plant/FuelIcon';
 import { RowsCard } from '../ui/Card';
 import { Muted } from '../ui/Muted';
@@ -55,6 +56,7 @@ export function CapacityByFuel({
           <Muted style={styles.share}>{formatPct(sharePct(mw, totalMw))}</Muted>
         </Tappable>
       ))}
+      {mwByFuel.storage > 0 && <BatteryCoverageNote style={styles.note} />}
     </RowsCard>
   );
 }
@@ -62,6 +64,7 @@ export function CapacityByFuel({
 const styles = StyleSheet.create({
   ring: { padding: space.lg },
   row: { ...listRow, paddingVertical: space.sm },
+  note: { paddingHorizontal: space.lg, paddingVertical: space.md },
   label: { flex: 1 },
   share: { ...tabular, minWidth: 36, textAlign: 'right' },
 });

@@ -1,0 +1,9 @@
+import { findCountry, type Dataset } from '../dataset/dataset';
+
+/** A sentence that says which countries a storage total covers. */
+export function describeBatteryCoverage(dataset: Dataset): string {
+  const names = dataset.batteryCountryCodes.map((code) => findCountry(dataset, code)?.name ?? code);
+  return names.length > 0
+    ? `Storage covers batteries in full only for: ${names.join(', ')}.`
+    : 'Storage covers no country’s batteries in full.';
+}

@@ -1,0 +1,56 @@
+import { useState, type ReactElement } from 'react';
+import type { Dataset } from '../../../../domain/dataset/dataset';
+import { findArea, listAreas, type AreaId } from '../../../../domain/query/area';
+import { oncePer } from '../../../../domain/util/memo';
+import { useDataset } from '../../../services/dataset/useDataset';
+import { Sheet } from '../navigation/Sheet';
+import { Chip } from '../ui/Chip';
+import { Icon } from '../ui/Icon';
+import { OptionList } from './OptionList';
+
+interface AreaPickerProps {
+  areaId: AreaId;
+  onChange(areaId: AreaId): void;
+}
+
+/** The search also matches `code`, such as "GBR" or "eu". */
+const listOptions = oncePer((dataset: Dataset) =>
+  listAreas(dataset).map(({ id, name, caption, area }) => {
+    const code = area.countryCodes[0] ?? area.countryGroupIds[0] ?? '';
+    return { id, name, caption, code };
+  }),
+);
+
+/** A chip that names one area, and opens a choice of the world, a continent, group, country or region. */
+export function AreaPicker({ areaId, onChange }: AreaPickerProps): ReactElement {
+  const dataset = useDataset();
+  const [isOpen, setIsOpen] = useState(false);
+  const name = findArea(dataset, areaId)?.name ?? 'Unknown area';
+  return (
+    <>
+      <Chip
+        role="button"
+        label={name}
+        spokenLabel={`Area: ${name}`}
+        selected={areaId !== 'world'}
+        leading={<Icon name="earth" size={18} />}
+        trailingIcon="menu-down"
+        onPress={() => setIsOpen(true)}
+      />
+      {isOpen && (
+        <Sheet title="Area" tall onClose={() => setIsOpen(false)}>
+          <OptionList
+            noun="areas"
+            role="radio"
+            options={listOptions(dataset)}
+            isChosen={({ id }) => id === areaId}
+            onPress={({ id }) => {
+              setIsOpen(false);
+              onChange(id);
+            }}
+          />
+        </Sheet>
+      )}
+    </>
+  );
+}
