@@ -90,6 +90,7 @@ function getAllowed<Value>(values: readonly Value[], chosen: readonly Value[]): 
 }
 
 function filterByColumn(rows: number[], column: ArrayLike<number>, isAllowed: boolean[]): void {
+  if (!isAllowed.includes(false)) return;
   let keptCount = 0;
   for (let index = 0, count = rows.length; index < count; index++) {
     const row = rows[index];
