@@ -10,7 +10,7 @@ describe('sorting plants', () => {
     aPlant({ name: 'Zolling', capacityMw: 470, commissionYear: 1986 }),
     aPlant({ name: 'Łagisza', capacityMw: 460, commissionYear: null }),
     aPlant({ name: 'alpha', capacityMw: 600, commissionYear: 1986, fuel: 'wind' }),
-    aPlant({ name: '(Moorburg)', capacityMw: 1600, commissionYear: 2015, status: 'retired' }),
+    aPlant({ name: '(Moorburg)', capacityMw: 1600, commissionYear: 2015, status: 'retired', retiredYear: 2021 }),
   ]);
 
   it.each<[SortKey, boolean, string]>([
@@ -25,6 +25,16 @@ describe('sorting plants', () => {
   ])('by %s, descending %s, gives %s', (key, descending, names) => {
     const rows = sortRows(dataset, [0, 1, 2, 3], { key, descending });
     expect(rows.map((row) => dataset.plantAt(row).name).join(' ')).toBe(names);
+  });
+
+  it('by age uses the age at closure, and puts unbuilt plants last', () => {
+    const mixed = datasetOf([
+      aPlant({ name: 'Unbuilt', commissionYear: 2030, status: 'construction' }),
+      aPlant({ name: 'Closed at 47', commissionYear: 1956, status: 'retired', retiredYear: 2003 }),
+      aPlant({ name: 'Running for 57', commissionYear: 1970 }),
+    ]);
+    const rows = sortRows(mixed, [0, 1, 2], { key: 'age', descending: false }, 2027);
+    expect(rows.map((row) => mixed.plantAt(row).name)).toEqual(['Closed at 47', 'Running for 57', 'Unbuilt']);
   });
 
   it('agrees with a plain sort of any selection', () => {

@@ -15,6 +15,9 @@ const MAX_LABEL_LENGTH = 20;
 const CHARACTER_WIDTH = 0.57 * LABEL_FONT_SIZE;
 const HALF_HEIGHT = LABEL_FONT_SIZE / 2;
 
+/** A remark in brackets, or more words for the type of plant. */
+const NAME_SUFFIX = / (\(|generating |(clean )?energy cent|power (generation|complex)).*/i;
+
 /** In order of preference, each with its direction from the dot. */
 const SIDES: (Point & Pick<MarkerLabel, 'side'>)[] = [
   { side: 'below', x: 0, y: 1 },
@@ -25,7 +28,7 @@ const SIDES: (Point & Pick<MarkerLabel, 'side'>)[] = [
 
 /** Returns the short name, truncated to `MAX_LABEL_LENGTH` characters. */
 export function formatLabelText(name: string): string {
-  const shortName = getShortName({ name });
+  const shortName = getShortName({ name }).replace(NAME_SUFFIX, '');
   if (shortName.length <= MAX_LABEL_LENGTH) return shortName;
   // The pattern also drops half a surrogate pair.
   return `${shortName.slice(0, MAX_LABEL_LENGTH - 1).replace(/[ \ud800-\udbff]$/, '')}…`;

@@ -14,6 +14,11 @@ import { countIndexes, excludeIndexes, listIndexes, type Run } from './runs';
 /** How many of the largest plants in view stand alone with their names. */
 const MAX_FEATURED_PLANTS = 14;
 
+/** Only this many of them are placed before the large rings, which more would push out to sea. */
+const LEADING_PLANT_COUNT = 3;
+const MIN_LARGE_RING_PLANTS = 200;
+const MIN_LARGE_RING_RADIUS = 17;
+
 /** Each cell this many levels below a ring's, about a dot wide, offers one plant to feature. */
 const FEATURE_DEPTH = 2;
 
@@ -33,9 +38,8 @@ interface Dot {
 }
 
 /**
- * Lays out the markers of a view, with no overlaps. The largest plants are placed first, at their
- * true positions, and then their names. The rest of each grid cell becomes a ring in the nearest
- * free space.
+ * Lays out the markers of a view, with no overlaps. The largest plants stand at their true
+ * positions, with their names. The rest of each grid cell becomes a ring in the nearest free space.
  */
 export function layOutMarkers(
   selection: Selection,
@@ -49,6 +53,8 @@ export function layOutMarkers(
   const scale = createSizeScale(viewport.zoom);
   const occupancy = createOccupancy(frame.worldSize);
   const cells = mapIndex.findCells(frame.getCellBox(frame.clusterLevel));
+  const featureBox = frame.getCellBox(frame.clusterLevel + FEATURE_DEPTH);
+  const takeHeaviest = createHeaviestPlantQueue(mapIndex, cells, featureBox);
   const markers: Marker[] = [];
   const runsByClusterId = new Map<number, Run[]>();
 
@@ -63,12 +69,10 @@ export function layOutMarkers(
     return { index, centre, marker };
   }
 
-  /** Returns the indexes of the featured plants, ascending. */
-  function addFeaturedPlants(): number[] {
-    const box = frame.getCellBox(frame.clusterLevel + FEATURE_DEPTH);
-    const takeHeaviest = createHeaviestPlantQueue(mapIndex, cells, box);
+  /** Adds the next largest plants that fit, then their names, and returns their indexes. */
+  function addFeaturedPlants(maxCount: number): number[] {
     const dots: Dot[] = [];
-    while (dots.length < MAX_FEATURED_PLANTS) {
+    while (dots.length < maxCount) {
       const index = takeHeaviest();
       if (index === null) break;
       const dot = tryAddDot(index);
@@ -77,7 +81,15 @@ export function layOutMarkers(
     dots.forEach(({ marker, centre }) => {
       marker.label = placeLabel(marker, centre, frame, occupancy);
     });
-    return dots.map(({ index }) => index).sort((a, b) => a - b);
+    return dots.map(({ index }) => index);
+  }
+
+  /** Reserves room for all of a large cell's plants. Its ring has fewer, so it fits there. */
+  function reserveLargeRing(cell: Cell): Point | null {
+    if (cell.end - cell.start < MIN_LARGE_RING_PLANTS) return null;
+    const { weight, count, centre } = summarizeCluster(mapIndex, [cell], frame);
+    const radius = scale.getClusterRadius(weight, count);
+    return radius < MIN_LARGE_RING_RADIUS ? null : occupancy.reserveNearest(centre, radius);
   }
 
   /** Returns the plants that still need a marker. */
@@ -94,20 +106,24 @@ export function layOutMarkers(
     markers.push(Object.assign(createPlantMarker(dataset, row, radius), frame.unproject(centre)));
   }
 
-  function addCluster({ start: id }: Cell, runs: Run[]): void {
+  function addCluster(id: number, runs: Run[], reservedCentre: Point | null): void {
     const { count, weight, mix, isUnbuilt, centre } = summarizeCluster(mapIndex, runs, frame);
     const radius = scale.getClusterRadius(weight, count);
-    const { lat, lon } = frame.unproject(occupancy.reserveNearest(centre, radius));
+    const { lat, lon } = frame.unproject(reservedCentre ?? occupancy.reserveNearest(centre, radius));
     markers.push({ kind: 'cluster', id, lat, lon, radius, count, mix, isUnbuilt });
     runsByClusterId.set(id, runs);
   }
 
-  const featuredIndexes = addFeaturedPlants();
-  cells.forEach((cell) => {
+  const leadingIndexes = addFeaturedPlants(LEADING_PLANT_COUNT);
+  const ringCentres = cells.map(reserveLargeRing);
+  const featuredIndexes = leadingIndexes
+    .concat(addFeaturedPlants(MAX_FEATURED_PLANTS - LEADING_PLANT_COUNT))
+    .sort((a, b) => a - b);
+  cells.forEach((cell, cellIndex) => {
     const runs = addUnclusteredPlants(excludeIndexes(cell, featuredIndexes));
     const count = countIndexes(runs);
     if (count === 1) addDisplacedDot(rows[runs[0].start]);
-    else if (count > 1) addCluster(cell, runs);
+    else if (count > 1) addCluster(cell.start, runs, ringCentres[cellIndex]);
   });
 
   return {

@@ -3,6 +3,10 @@ import type { Point } from './frame';
 /** The least distance between two markers or labels, in points. */
 const MIN_GAP = 2;
 
+/** Footprints are hashed into horizontal bands 32 points high. The count is a power of two. */
+const BAND_HEIGHT_LOG2 = 5;
+const BAND_COUNT = 32;
+
 const SEARCH_STEP = 9;
 const DIRECTIONS: Point[] = [0, 4, 2, 6, 1, 5, 3, 7].map((eighths) => ({
   x: Math.cos((eighths * Math.PI) / 4),
@@ -24,11 +28,20 @@ export interface Occupancy {
 }
 
 export function createOccupancy(worldSize: number): Occupancy {
-  const footprints: Footprint[] = [];
+  const bands: Footprint[][] = [];
+  for (let band = 0; band < BAND_COUNT; band++) bands.push([]);
 
   function tryReserve({ x, y }: Point, radius: number, halfLength = 0): boolean {
-    if (hasOverlap(footprints, x, y, radius + MIN_GAP, halfLength)) return false;
-    footprints.push({ x, y, radius, halfLength });
+    const reach = radius + MIN_GAP;
+    const firstBand = (y - reach) >> BAND_HEIGHT_LOG2;
+    const lastBand = (y + reach) >> BAND_HEIGHT_LOG2;
+    for (let band = firstBand; band <= lastBand; band++) {
+      if (hasOverlap(bands[band & (BAND_COUNT - 1)], x, y, reach, halfLength)) return false;
+    }
+    const footprint = { x, y, radius, halfLength };
+    for (let band = firstBand; band <= lastBand; band++) {
+      bands[band & (BAND_COUNT - 1)].push(footprint);
+    }
     return true;
   }
 
@@ -46,9 +59,8 @@ export function createOccupancy(worldSize: number): Occupancy {
   return { tryReserve, reserveNearest };
 }
 
-/** Also moves an overlapping footprint to the front, because the next attempt is likely to hit it too. */
 function hasOverlap(
-  footprints: Footprint[],
+  footprints: readonly Footprint[],
   x: number,
   y: number,
   radius: number,
@@ -56,14 +68,11 @@ function hasOverlap(
 ): boolean {
   for (let index = 0, count = footprints.length; index < count; index++) {
     const other = footprints[index];
-    const minDistance = radius + other.radius;
+    const gapX = (other.x > x ? other.x - x : x - other.x) - halfLength - other.halfLength;
+    const dx = gapX > 0 ? gapX : 0;
     const dy = other.y - y;
-    if (dy >= minDistance || dy <= -minDistance) continue;
-    const dx = (other.x > x ? other.x - x : x - other.x) - halfLength - other.halfLength;
-    if (dx > 0 && dx * dx + dy * dy >= minDistance * minDistance) continue;
-    footprints[index] = footprints[0];
-    footprints[0] = other;
-    return true;
+    const minDistance = radius + other.radius;
+    if (dx * dx + dy * dy < minDistance * minDistance) return true;
   }
   return false;
 }

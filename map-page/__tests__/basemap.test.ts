@@ -1,4 +1,5 @@
 import * as fc from 'fast-check';
+import { listCountryParts, listSmallAreas, listStateParts } from '../basemap/areas';
 import { areaOf, flattenPolygon, smooth } from '../basemap/flatten';
 import { cityLabels } from '../basemap/places';
 
@@ -61,4 +62,32 @@ test('a remote town is named before a larger suburb, and a district never', () =
     { name: 'Outpost', zoom: 5 },
     { name: 'Suburb', zoom: 8 },
   ]);
+});
+
+describe('area codes', () => {
+  const createArea = (id, properties, ...squares) => ({
+    id,
+    properties,
+    geometry: { type: 'MultiPolygon', coordinates: squares.map((square) => [square]) },
+  });
+  const getCodes = (features) => features.map(({ properties }) => properties.code);
+  const france = createArea('250', {}, createSquare(1, 45, 3), createSquare(55.3, -21.3, 0.4));
+
+  test('an overseas territory has a code apart from its mainland', () => {
+    expect(getCodes(listCountryParts([france]))).toEqual(['FRA', 'REU']);
+  });
+
+  test('only a small area gets a point', () => {
+    expect(getCodes(listSmallAreas(listCountryParts([france])))).toEqual(['REU']);
+  });
+
+  test('Crimea is shaded with Ukraine, as the statistics count it', () => {
+    const russia = createArea('643', {}, createSquare(40, 55, 9), createSquare(33.5, 44.6, 1));
+    expect(getCodes(listCountryParts([russia]))).toEqual(['RUS', 'UKR']);
+  });
+
+  test('states with the same postal code get their ISO codes', () => {
+    const states = ['AUS', 'CAN'].map((gu) => createArea('NS', { gu }, createSquare(0, 0, 1)));
+    expect(getCodes(listStateParts(states))).toEqual(['AU-NSW', 'CA-NS']);
+  });
 });

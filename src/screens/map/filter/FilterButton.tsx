@@ -1,14 +1,13 @@
 import { useState, type ReactElement } from 'react';
 import { View } from 'react-native';
 import { Badge } from 'react-native-paper';
-import { useMapFilter } from '../useFiltered';
-import { FilterSheet } from './FilterSheet';
 import { listCriteria } from '../../../../domain/query/criteria';
 import type { Filter } from '../../../../domain/query/filter';
 import { useDataset } from '../../../services/dataset/useDataset';
 import { faces, makeStyles } from '../../../theme';
 import { FloatingButton } from '../Floating';
 import { useMapFilter } from '../useFiltered';
+import { FilterSheet } from './FilterSheet';
 
 export function FilterButton({ onAreaChange }: { onAreaChange(filter: Filter): void }): ReactElement {
   const styles = useStyles();
