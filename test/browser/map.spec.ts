@@ -96,6 +96,7 @@ test('the map page makes no network request', async ({ page }) => {
 
 test('a tap on a cluster zooms in until its plants are separate', async ({ page }) => {
   await routeDataset(page, [
+    aPlant({ name: 'Largest', capacityMw: 2000 }),
     aPlant({ name: 'West', lon: 9.9 }),
     aPlant({ name: 'East', lon: 10.1 }),
   ]);
@@ -107,7 +108,7 @@ test('a tap on a cluster zooms in until its plants are separate', async ({ page 
 });
 
 test('a tap on plants that share one point opens a list', async ({ page }) => {
-  await routeDataset(page, [aPlant({ name: 'First' }), aPlant({ name: 'Second' })]);
+  await routeDataset(page, ['First', 'Second', 'Third'].map((name) => aPlant({ name })));
   await openApp(page);
 
   await tapMarker(page, 'Group of 2 plants');
@@ -125,6 +126,20 @@ test('a view across 180° draws the plants on both sides', async ({ page }) => {
   await press(page, 'Fit the map to these plants');
 
   await expect.poll(() => getDrawnFuels(page)).toEqual(['gas', 'solar']);
+});
+
+test('Fit keeps a plant in the south-east corner clear of the buttons', async ({ page }) => {
+  await routeDataset(page, [
+    aPlant({ name: 'North-west', lat: -4, lon: -80 }),
+    aPlant({ name: 'South-east', lat: -18, lon: -71 }),
+  ]);
+  await openApp(page);
+
+  await press(page, 'Fit the map to these plants');
+
+  const marker = await getMarkers(page, /^South-east/).boundingBox();
+  const legendButton = await page.getByRole('button', { name: 'Legend' }).boundingBox();
+  expect(marker.y + marker.height).toBeLessThan(legendButton.y);
 });
 
 test('a reloaded map page returns to its camera and markers', async ({ page }) => {

@@ -1,7 +1,7 @@
 import { fireEvent, screen } from '@testing-library/react-native';
 import { listCriteria, describeFilter } from '../../../domain/query/criteria';
 import { DEFAULT_FILTER } from '../../../domain/query/filter';
-import { datasetOf } from '../../../test/fixtures/plants';
+import { aPlant, datasetOf, IN } from '../../../test/fixtures/plants';
 import { launchApp, press } from '../../../test/launchApp';
 import { standInServices } from '../../../test/standIns/services';
 import { typeText } from '../../../test/userActions';
@@ -27,6 +27,10 @@ describe('the filter sheet', () => {
     await press('Retired');
     await press('Operating');
     expect(getMarkerNames()).toEqual(['Deccan Coal']);
+  });
+
+  test('does not offer "Other status" when no plant has it', () => {
+    expect(screen.queryByText('Other status')).toBeNull();
   });
 
   test('reads a capacity as people type it, and includes both ends', async () => {
@@ -75,6 +79,42 @@ describe('the filter sheet', () => {
   });
 });
 
+describe('with regions, groups, technologies and batteries in the dataset', () => {
+  beforeEach(async () => {
+    const region = { id: 'tx', name: 'Texas', countryCode: 'USA' };
+    const plants = [
+      aPlant({ name: 'Texan', ...IN.usa, region, fuel: 'storage' }),
+      aPlant({ name: 'At sea', ...IN.china, fuel: 'wind', technologies: ['Offshore wind'] }),
+      aPlant({ name: 'German' }),
+      aPlant({ name: 'Unusual', ...IN.india, status: 'other' }),
+    ];
+    const countryGroups = [{ id: 'eu', name: 'EU', countryCodes: ['DEU'] }];
+    await launchApp(standInServices(plants, { countryGroups, batteryCountryCodes: ['USA'] }));
+  });
+
+  test.each([
+    [['EU'], 'German'],
+    [['Choose regions', /Texas/, 'Done'], 'Texan'],
+    [['Choose technologies', /Offshore wind/, 'Done'], 'At sea'],
+    [['Other status', 'Operating'], 'Unusual'],
+  ])('pressing %p leaves only %s', async (controlNames, expectedName) => {
+    for (const name of ['Filters', ...controlNames, 'Show 1 plant']) await press(name);
+    expect(getMarkerNames()).toEqual([expectedName]);
+  });
+
+  test('the storage total names the countries that it covers', async () => {
+    await press('Add filter: Storage');
+    expect(screen.getByText(/batteries in full only for: United States/)).toBeOnTheScreen();
+  });
+});
+
+test('the fuel chips keep their order when one is chosen', async () => {
+  await launchApp(standInServices(SCATTERED_PLANTS));
+  await press('Add filter: Hydro');
+  const labels = screen.getAllByLabelText(/ filter: /).map(({ props }) => props.accessibilityLabel);
+  expect(labels.slice(0, 3)).toEqual(['Add filter: Coal', 'Add filter: Gas', 'Remove filter: Hydro']);
+});
+
 test('a filter that matches nothing can be reset from the map', async () => {
   await launchApp(standInServices(SCATTERED_PLANTS));
   await press('Add filter: Nuclear');
@@ -92,6 +132,7 @@ test.each([
   [{ capacityMw: { min: 100, max: 1000 } }, '100–1,000 MW'],
   [{ commissionYear: { min: null, max: 1989 } }, 'Built 1989 or earlier'],
   [{ commissionYear: { min: 2020, max: 2020 } }, 'Built in 2020'],
+  [{ year: 2035 }, 'Outlook for 2035'],
   [{ statuses: [] }, 'Any status'],
   [{ statuses: ['retired', 'operating'] }, 'Operating or retired'],
 ])('%j has a chip named %s that removes it', (change, label) => {

@@ -63,6 +63,7 @@ function renderMapView({ MapView, deliverMessage }) {
     target: { lat: 0, lon: 0, zoom: 1 },
     onMarkerPress: jest.fn(),
     onClusterPress: jest.fn(),
+    onAreaPress: jest.fn(),
     onBackgroundPress: jest.fn(),
     onViewportChange: jest.fn(),
     onReady: jest.fn(),
@@ -109,12 +110,14 @@ describe.each([phone, preview])('the $name’s MapView', (host) => {
     emitPageEvent('ready');
     emitPageEvent('viewport', { viewport });
     for (const marker of [plant, cluster, null]) emitPageEvent('press', { marker });
+    emitPageEvent('areaPress', { code: 'REU' });
     emitPageEvent('error', { message: 'No WebGL' });
 
     expect(props.onReady.mock.calls).toEqual([[]]);
     expect(props.onViewportChange.mock.calls).toEqual([[viewport]]);
     expect(props.onMarkerPress.mock.calls).toEqual([[plant]]);
     expect(props.onClusterPress.mock.calls).toEqual([[cluster]]);
+    expect(props.onAreaPress.mock.calls).toEqual([['REU']]);
     expect(props.onBackgroundPress.mock.calls).toEqual([[]]);
     expect(props.onError.mock.calls).toEqual([['No WebGL']]);
   });

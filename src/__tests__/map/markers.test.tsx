@@ -10,11 +10,33 @@ import { homeCamera } from '../../screens/map/homeCamera';
 import { getMarkerNames, SCATTERED_PLANTS, pressText, getTitles } from './helpers';
 
 test('a tap on a cluster zooms in until its plants are separate', async () => {
-  await launchApp(
-    standInServices([aPlant({ name: 'West', lon: 9.9 }), aPlant({ name: 'East', lon: 10.1 })]),
+  const plants = ['West', 'Middle', 'East'].map((name, index) =>
+    aPlant({ name, lon: 10 + index / 10, capacityMw: name === 'Middle' ? 2000 : 100 }),
   );
+  await launchApp(standInServices(plants));
   await pressText('Cluster of 2');
-  expect(getMarkerNames()).toEqual(['East', 'West']);
+  expect(getMarkerNames()).toEqual(['East', 'Middle', 'West']);
+});
+
+test('sizing by CO₂ sets the largest emitter apart, not the largest plant', async () => {
+  await launchApp(
+    standInServices([
+      aPlant({ name: 'Dam', fuel: 'hydro', capacityMw: 4000 }),
+      aPlant({ name: 'Wind', fuel: 'wind' }),
+      aPlant({ name: 'Coal' }),
+    ]),
+  );
+  expect(getMarkerNames()).toEqual(['Dam']);
+  await press('CO₂', 'radio');
+  expect(getMarkerNames()).toEqual(['Coal']);
+});
+
+test('a filter that leaves out the selected plant removes its pin and card', async () => {
+  await launchApp(standInServices(SCATTERED_PLANTS));
+  await pressText('Atlantic Wind');
+  await press('Add filter: Coal');
+  expect(screen.queryByTestId('selected-marker')).toBeNull();
+  expect(screen.getByTestId('map-summary')).toHaveTextContent(/^3 plants/);
 });
 
 describe('the list of plants on one point', () => {
@@ -22,6 +44,7 @@ describe('the list of plants on one point', () => {
     const plants = [
       aPlant({ name: 'Small', fuel: 'gas', capacityMw: 5 }),
       aPlant({ name: 'Large' }),
+      aPlant({ name: 'Largest', capacityMw: 3000 }),
     ];
     await launchApp(standInServices(plants));
     await pressText('Cluster of 2');

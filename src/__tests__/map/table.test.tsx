@@ -31,6 +31,13 @@ test.each([
   expect(getRowOrder()).toEqual(expectedOrder);
 });
 
+test('the sort is kept after a visit to the map', async () => {
+  await press('Sort by name');
+  await press('Show map');
+  await press('Table');
+  expect(getRowOrder()).toEqual(['Arctic', 'Atlantic', 'Prairie', 'Rhine', 'Yangtze']);
+});
+
 test('the totals follow the filter and add up its rows', async () => {
   await press('Add filter: Coal');
   // 6,300 MW × 0.5 × 8,760 h × 1 t/MWh

@@ -1,0 +1,55 @@
+import { screen } from '@testing-library/react-native';
+import { aPlant, IN } from '../../../test/fixtures/plants';
+import { launchApp, press } from '../../../test/launchApp';
+import { standInServices } from '../../../test/standIns/services';
+import { addPlants, createList, typeSearchQuery } from '../../../test/userActions';
+import { getMarkerNames, pressText, SCATTERED_PLANTS } from './helpers';
+
+const OWNED = aPlant({ name: 'Cerrado Coal', ...IN.brazil, owners: [{ name: 'Energia SA', sharePct: 100 }] });
+
+beforeEach(() => launchApp(standInServices([...SCATTERED_PLANTS, OWNED])));
+
+describe('Back after "Show on map"', () => {
+  beforeEach(async () => {
+    await press('Add filter: Gas');
+    await typeSearchQuery('energia');
+    await pressText('Energia SA');
+    await press('Show on map');
+    expect(getMarkerNames()).toEqual(['Cerrado Coal']);
+    await press('Back to the previous view');
+  });
+
+  test('reopens the screen', () => {
+    expect(screen.getByRole('button', { name: 'Show on map' })).toBeOnTheScreen();
+  });
+
+  test('restores the user’s filter', async () => {
+    await press(/^Back$/);
+    expect(getMarkerNames()).toEqual(['Prairie Gas']);
+  });
+});
+
+describe('a list on the map', () => {
+  beforeEach(async () => {
+    await createList('Watch');
+    await addPlants('Rhine Coal');
+    await press('Show on map');
+    await press('Saved');
+  });
+
+  test('follows a later edit', async () => {
+    await pressText('Watch');
+    await addPlants('Prairie Gas');
+    await press(/^Back$/);
+    await press('Map');
+    expect(getMarkerNames()).toEqual(['Prairie Gas', 'Rhine Coal']);
+  });
+
+  test('has no plants once it is deleted', async () => {
+    await press(/options.*Watch/i);
+    await press('Delete');
+    await press('Map');
+    expect(screen.getByLabelText('Remove filter: Deleted list')).toBeOnTheScreen();
+    expect(getMarkerNames()).toEqual([]);
+  });
+});

@@ -1,0 +1,79 @@
+import { act, fireEvent, screen } from '@testing-library/react-native';
+import { aPlant, createPlantWithUnits, IN } from '../../../test/fixtures/plants';
+import { launchApp, press } from '../../../test/launchApp';
+import { standInServices } from '../../../test/standIns/services';
+import { getMarkerNames, pressText } from './helpers';
+
+const PLANTS = [
+  createPlantWithUnits(
+    [
+      { status: 'retired', capacityMw: 600, startYear: 1970, retiredYear: 2001 },
+      { status: 'retired', capacityMw: 400, startYear: 1980, retiredYear: 2020 },
+    ],
+    { name: 'Old Coal' },
+  ),
+  aPlant({ name: 'Undated Dam', ...IN.india, fuel: 'hydro', capacityMw: 70, commissionYear: null }),
+  aPlant({ name: 'New Reactor', ...IN.china, fuel: 'nuclear', status: 'construction', commissionYear: 2030 }),
+];
+
+const slideToYear = (year) =>
+  act(async () => fireEvent(screen.getByLabelText('Year'), 'valueChange', year));
+
+beforeEach(() => launchApp(standInServices(PLANTS)));
+afterEach(() => jest.useRealTimers());
+
+test('a past year shows and totals the units that ran then', async () => {
+  await slideToYear(2010);
+  expect(getMarkerNames()).toEqual(['Old Coal']);
+  expect(screen.getByTestId('map-summary')).toHaveTextContent('1 plant400 MW operating');
+});
+
+test('a past year says how much is undated', async () => {
+  await slideToYear(2022);
+  expect(screen.getByTestId('year-heading')).toHaveTextContent('2022Year’s end. Omits 70 MW undated');
+});
+
+test('a future year is marked as an outlook, and has the plants that open by then', async () => {
+  await slideToYear(2030);
+  expect(screen.getByTestId('year-heading')).toHaveTextContent(/^2030Outlook/);
+  expect(getMarkerNames()).toEqual(['New Reactor', 'Undated Dam']);
+});
+
+test('one tap returns to today', async () => {
+  await slideToYear(2010);
+  await press('Today');
+  expect(getMarkerNames()).toEqual(['Undated Dam']);
+});
+
+test('a plant’s card has its capacity in the year', async () => {
+  await slideToYear(2010);
+  await pressText('Old Coal');
+  expect(screen.getByTestId('preview-card')).toHaveTextContent(/End of 2010400 MW/);
+});
+
+test('the table’s slider gives each row its capacity and age in the year', async () => {
+  await press('Table');
+  await slideToYear(2000);
+  expect(screen.getByTestId('table-row')).toHaveTextContent(/Old Coal.*1,000 MW.*30 yr$/);
+});
+
+describe('playback', () => {
+  const advanceOneStep = () => act(async () => jest.advanceTimersByTime(400));
+
+  beforeEach(async () => {
+    jest.useFakeTimers();
+    await press('Play through the years');
+  });
+
+  test('starts in 2000 and steps through the years', async () => {
+    expect(screen.getByTestId('map-summary')).toHaveTextContent(/1,000 MW/);
+    await advanceOneStep();
+    expect(screen.getByTestId('map-summary')).toHaveTextContent(/400 MW/);
+  });
+
+  test('stays on its year when paused', async () => {
+    await press('Pause');
+    await advanceOneStep();
+    expect(screen.getByTestId('year-heading')).toHaveTextContent(/^2000/);
+  });
+});
