@@ -26,11 +26,14 @@ test('a year’s projection is the same whichever years came before it', () => {
       fc.array(anyYear, { minLength: 1, maxLength: 6 }),
       anyYear,
       (plants, statuses, earlierYears, lastYear) => {
-        const project = (dataset, year) => projectDataset(dataset, { ...DEFAULT_FILTER, statuses, year });
+        const project = (dataset, year) =>
+          projectDataset(dataset, { ...DEFAULT_FILTER, statuses, year });
         const dataset = datasetOf(plants);
         earlierYears.forEach((year) => project(dataset, year));
 
-        expect(project(dataset, lastYear).plants).toEqual(project(datasetOf(plants), lastYear).plants);
+        expect(project(dataset, lastYear).plants).toEqual(
+          project(datasetOf(plants), lastYear).plants,
+        );
       },
     ),
     { numRuns: 60 },
@@ -39,7 +42,11 @@ test('a year’s projection is the same whichever years came before it', () => {
 
 test('a plant that the outlook closes has its closing year', () => {
   const dataset = datasetOf([createPlantWithUnits([{ announcedYear: 2035 }])]);
-  const projection = projectDataset(dataset, { ...DEFAULT_FILTER, statuses: ['retired'], year: 2040 });
+  const projection = projectDataset(dataset, {
+    ...DEFAULT_FILTER,
+    statuses: ['retired'],
+    year: 2040,
+  });
   expect(projection.plantAt(0)).toMatchObject({ status: 'retired', retiredYear: 2035 });
 });
 

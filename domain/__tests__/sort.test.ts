@@ -10,7 +10,13 @@ describe('sorting plants', () => {
     aPlant({ name: 'Zolling', capacityMw: 470, commissionYear: 1986 }),
     aPlant({ name: 'Łagisza', capacityMw: 460, commissionYear: null }),
     aPlant({ name: 'alpha', capacityMw: 600, commissionYear: 1986, fuel: 'wind' }),
-    aPlant({ name: '(Moorburg)', capacityMw: 1600, commissionYear: 2015, status: 'retired', retiredYear: 2021 }),
+    aPlant({
+      name: '(Moorburg)',
+      capacityMw: 1600,
+      commissionYear: 2015,
+      status: 'retired',
+      retiredYear: 2021,
+    }),
   ]);
 
   it.each<[SortKey, boolean, string]>([
@@ -34,7 +40,11 @@ describe('sorting plants', () => {
       aPlant({ name: 'Running for 57', commissionYear: 1970 }),
     ]);
     const rows = sortRows(mixed, [0, 1, 2], { key: 'age', descending: false }, 2027);
-    expect(rows.map((row) => mixed.plantAt(row).name)).toEqual(['Closed at 47', 'Running for 57', 'Unbuilt']);
+    expect(rows.map((row) => mixed.plantAt(row).name)).toEqual([
+      'Closed at 47',
+      'Running for 57',
+      'Unbuilt',
+    ]);
   });
 
   it('agrees with a plain sort of any selection', () => {

@@ -52,7 +52,12 @@ function hasCommissionedPlant({ dataset, rows }: MapIndex, runs: Run[]): boolean
   return false;
 }
 
-function estimateCentre({ dataset, rows }: MapIndex, runs: Run[], count: number, frame: Frame): Point {
+function estimateCentre(
+  { dataset, rows }: MapIndex,
+  runs: Run[],
+  count: number,
+  frame: Frame,
+): Point {
   const { latSteps, lonSteps } = dataset.plants;
   const sampleSize = Math.min(SAMPLE_SIZE, count);
   const stride = count / sampleSize;

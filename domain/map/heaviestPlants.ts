@@ -25,7 +25,7 @@ export function createHeaviestPlantQueue(
     const index = findHeaviest(cell);
     const weight = weights[rows[index]];
     let low = 0;
-    for (let high = candidates.length; low < high; ) {
+    for (let high = candidates.length; low < high;) {
       const middle = (low + high) >> 1;
       if (candidates[middle].weight < weight) low = middle + 1;
       else high = middle;

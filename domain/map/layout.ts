@@ -109,7 +109,9 @@ export function layOutMarkers(
   function addCluster(id: number, runs: Run[], reservedCentre: Point | null): void {
     const { count, weight, mix, isUnbuilt, centre } = summarizeCluster(mapIndex, runs, frame);
     const radius = scale.getClusterRadius(weight, count);
-    const { lat, lon } = frame.unproject(reservedCentre ?? occupancy.reserveNearest(centre, radius));
+    const { lat, lon } = frame.unproject(
+      reservedCentre ?? occupancy.reserveNearest(centre, radius),
+    );
     markers.push({ kind: 'cluster', id, lat, lon, radius, count, mix, isUnbuilt });
     runsByClusterId.set(id, runs);
   }

@@ -86,7 +86,7 @@ function findHeaviest(
   let maxWeight = -1;
   let block = Math.ceil(start / BLOCK_SIZE);
   let blockStart = block * BLOCK_SIZE;
-  for (let index = start; index < end; ) {
+  for (let index = start; index < end;) {
     let candidate = index;
     if (index === blockStart && index + BLOCK_SIZE <= end) {
       candidate = heaviestByBlock[block++];

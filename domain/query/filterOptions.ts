@@ -42,7 +42,9 @@ export const listTechnologies = oncePer((dataset: Dataset): Technology[] => {
 /** The regions of the countries that `area` allows, by country and then by name. */
 export function listRegions(dataset: Dataset, area: Area): (Region & { countryName: string })[] {
   const isAllowed = getAllowedCountries(dataset, { ...area, regionIds: [] });
-  const regionsByCountry = new Map<string, Region[]>(dataset.countries.map(({ code }) => [code, []]));
+  const regionsByCountry = new Map<string, Region[]>(
+    dataset.countries.map(({ code }) => [code, []]),
+  );
   dataset.regions.forEach((region) => regionsByCountry.get(region.countryCode)?.push(region));
   return dataset.countries
     .filter((_, index) => isAllowed[index])

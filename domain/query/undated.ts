@@ -29,7 +29,8 @@ export function computeUndatedMw(dataset: Dataset, filter: Filter): number {
     const row = rows[rowIndex];
     for (let index = offsets[row], end = offsets[row + 1]; index < end; index++) {
       const isUndated =
-        startYear[index] === NO_YEAR || (IS_CLOSED[status[index]] && retiredYear[index] === NO_YEAR);
+        startYear[index] === NO_YEAR ||
+        (IS_CLOSED[status[index]] && retiredYear[index] === NO_YEAR);
       if (isUndated && selectUnit(index) !== EXCLUDED) {
         undatedMw += capacityMw[index] * (sideFractions.get(row) ?? 1);
       }
@@ -39,7 +40,11 @@ export function computeUndatedMw(dataset: Dataset, filter: Filter): number {
 }
 
 /** Says what the fleet at the end of a past `year` lacks. Empty `fuels` means all. */
-export function describeHistoryGaps(fuels: readonly Fuel[], year: number, undatedMw: number): string {
+export function describeHistoryGaps(
+  fuels: readonly Fuel[],
+  year: number,
+  undatedMw: number,
+): string {
   const hasOilOrGas = fuels.length === 0 || fuels.includes('oil') || fuels.includes('gas');
   const gaps = undatedMw > 0 ? [`${formatPower(undatedMw)} undated`] : [];
   if (hasOilOrGas && year + 1 < FIRST_OIL_AND_GAS_CLOSURE_YEAR) {

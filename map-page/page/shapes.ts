@@ -20,7 +20,10 @@ export function shapesOf(markers: readonly Marker[], selection: PlantMarker | nu
     .map((marker): Shape => ({ role: marker.kind, marker, radius: marker.radius, lift: 0 }))
     .sort((a, b) => b.radius - a.radius);
   if (!selection) return shapes;
-  return [...shapes, { role: 'selection', marker: selection, radius: selection.radius, lift: PIN_LIFT }];
+  return [
+    ...shapes,
+    { role: 'selection', marker: selection, radius: selection.radius, lift: PIN_LIFT },
+  ];
 }
 
 /** The marker that a tap means: the topmost one under it, or else the nearest in a thumb's reach. */

@@ -1,4 +1,11 @@
-import { addProtocol, getWorkerUrl, Map, ScaleControl, setWorkerUrl, type GeoJSONSource } from 'maplibre-gl';
+import {
+  addProtocol,
+  getWorkerUrl,
+  Map,
+  ScaleControl,
+  setWorkerUrl,
+  type GeoJSONSource,
+} from 'maplibre-gl';
 import type { Marker } from '../../domain/map/markers';
 import { MAX_ZOOM, MIN_ZOOM } from '../../domain/map/markerSize';
 import type { Tiles } from '../basemap/schema';

@@ -108,7 +108,10 @@ test('a tap on a cluster zooms in until its plants are separate', async ({ page 
 });
 
 test('a tap on plants that share one point opens a list', async ({ page }) => {
-  await routeDataset(page, ['First', 'Second', 'Third'].map((name) => aPlant({ name })));
+  await routeDataset(
+    page,
+    ['First', 'Second', 'Third'].map((name) => aPlant({ name })),
+  );
   await openApp(page);
 
   await tapMarker(page, 'Group of 2 plants');

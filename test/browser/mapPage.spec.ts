@@ -27,7 +27,9 @@ async function openMapPage(page: Page, target) {
     window.pageEvents = [];
     window.ReactNativeWebView = { postMessage: (text) => window.pageEvents.push(JSON.parse(text)) };
   });
-  await page.route('**/map-page', (route) => route.fulfill({ body: mapPageHtml, contentType: 'text/html' }));
+  await page.route('**/map-page', (route) =>
+    route.fulfill({ body: mapPageHtml, contentType: 'text/html' }),
+  );
   await page.goto('/map-page');
   const palette = { ...mapColors.light, fuels: fuelColors.light };
   const insets = { top: 0, bottom: 0 };
@@ -61,7 +63,9 @@ test('a tap on a shaded state reports its code', async ({ page }) => {
   expect(await getEvents(page)).toContainEqual({ type: 'areaPress', code: 'US-TX' });
 });
 
-test('the page and its worker draw without the built-ins that Chrome 90 lacks', async ({ page }) => {
+test('the page and its worker draw without the built-ins that Chrome 90 lacks', async ({
+  page,
+}) => {
   const removeBuiltIns = 'delete Object.hasOwn; delete Array.prototype.at;';
   await page.addInitScript(`${removeBuiltIns}
     window.Worker = class extends Worker {

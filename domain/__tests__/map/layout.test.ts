@@ -61,7 +61,9 @@ describe('markers', () => {
   });
 
   it.each([180, -180, 540])('show both sides of the antimeridian from longitude %d', (lon) => {
-    const plants = [178, -178, 0].map((plantLon) => aPlant({ id: `${plantLon}`, lat: 0, lon: plantLon }));
+    const plants = [178, -178, 0].map((plantLon) =>
+      aPlant({ id: `${plantLon}`, lat: 0, lon: plantLon }),
+    );
     const markers = getMarkers(plants, phoneViewOf({ lat: 0, lon, zoom: 5 }));
     expect(markers.map((marker) => marker.lon).sort()).toEqual([-178, 178]);
   });
@@ -101,7 +103,11 @@ describe('markers', () => {
   it('give each fuel its share of a ring’s MW to within a point', () => {
     assertProperty(
       fc.property(anyPlants, fc.nat(150), (plants, westCount) => {
-        const crowds = plants.map((plant, index) => ({ ...plant, lat: 0, lon: index < westCount ? 0 : 90 }));
+        const crowds = plants.map((plant, index) => ({
+          ...plant,
+          lat: 0,
+          lon: index < westCount ? 0 : 90,
+        }));
         const selection = selectPlants(datasetOf(crowds), ANY_STATUS);
         const { markers, getClusterRows } = layOutMarkers(selection, worldViewAt(3), 'capacity');
         for (const { id, mix } of clustersAmong(markers)) {
@@ -133,7 +139,11 @@ test.each([
 
 describe('the camera for a tapped cluster', () => {
   const findCamera = (lons, zoom) =>
-    findClusterCamera(datasetOf(lons.map((lon, index) => aPlant({ id: `${index}`, lon }))), [0, 1], zoom);
+    findClusterCamera(
+      datasetOf(lons.map((lon, index) => aPlant({ id: `${index}`, lon }))),
+      [0, 1],
+      zoom,
+    );
 
   it.each([
     [[10, 12], 11],

@@ -21,7 +21,10 @@ test('stacked profiles keep two map pages: the main one and the top screen’s',
   await press(/Mobile Gas/);
 
   const maps = screen.getAllByTestId('map', { includeHiddenElements: true });
-  expect(maps.map(({ props }) => props.accessibilityLabel)).toEqual(['Map of power plants', 'Map around Mobile Gas']);
+  expect(maps.map(({ props }) => props.accessibilityLabel)).toEqual([
+    'Map of power plants',
+    'Map around Mobile Gas',
+  ]);
 });
 
 test('"Open in Maps" hands the plant’s position to the platform’s maps app', async () => {
@@ -45,7 +48,11 @@ test('an area map reports the code of a pressed area', () => {
     <ServicesContext value={standInServices([])}>
       <PaperProvider theme={themes.light}>
         <NavigationContext value={focusedScreen}>
-          <AreaMap label="Grids" areas={[{ code: 'REU', color: 'red' }]} onAreaPress={onAreaPress} />
+          <AreaMap
+            label="Grids"
+            areas={[{ code: 'REU', color: 'red' }]}
+            onAreaPress={onAreaPress}
+          />
         </NavigationContext>
       </PaperProvider>
     </ServicesContext>,

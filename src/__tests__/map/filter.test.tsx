@@ -112,7 +112,11 @@ test('the fuel chips keep their order when one is chosen', async () => {
   await launchApp(standInServices(SCATTERED_PLANTS));
   await press('Add filter: Hydro');
   const labels = screen.getAllByLabelText(/ filter: /).map(({ props }) => props.accessibilityLabel);
-  expect(labels.slice(0, 3)).toEqual(['Add filter: Coal', 'Add filter: Gas', 'Remove filter: Hydro']);
+  expect(labels.slice(0, 3)).toEqual([
+    'Add filter: Coal',
+    'Add filter: Gas',
+    'Remove filter: Hydro',
+  ]);
 });
 
 test('a filter that matches nothing can be reset from the map', async () => {

@@ -22,7 +22,9 @@ test('a chosen plant is flown to and drawn, even though the filter leaves it out
 
   expect(getCameraTarget()).toMatchObject({ lat: IN.india.lat, lon: IN.india.lon });
   expect(screen.getByTestId('selected-marker')).toHaveTextContent('Selected: Deccan Coal');
-  expect(screen.getByTestId('preview-card')).toHaveTextContent(/RetiredOutside the filter.*2015Closed/);
+  expect(screen.getByTestId('preview-card')).toHaveTextContent(
+    /RetiredOutside the filter.*2015Closed/,
+  );
 });
 
 test('a plant found by another name says which', async () => {

@@ -5,7 +5,11 @@ import { standInServices } from '../../../test/standIns/services';
 import { addPlants, createList, typeSearchQuery } from '../../../test/userActions';
 import { getMarkerNames, pressText, SCATTERED_PLANTS } from './helpers';
 
-const OWNED = aPlant({ name: 'Cerrado Coal', ...IN.brazil, owners: [{ name: 'Energia SA', sharePct: 100 }] });
+const OWNED = aPlant({
+  name: 'Cerrado Coal',
+  ...IN.brazil,
+  owners: [{ name: 'Energia SA', sharePct: 100 }],
+});
 
 beforeEach(() => launchApp(standInServices([...SCATTERED_PLANTS, OWNED])));
 
@@ -46,7 +50,7 @@ describe('a list on the map', () => {
   });
 
   test('has no plants once it is deleted', async () => {
-    await press(/options.*Watch/i);
+    await press('Rename or delete Watch');
     await press('Delete');
     await press('Map');
     expect(screen.getByLabelText('Remove filter: Deleted list')).toBeOnTheScreen();

@@ -5,9 +5,25 @@ import { standInServices } from '../../../test/standIns/services';
 import { pressText } from './helpers';
 
 const PLANTS = [
-  aPlant({ name: 'Itaipu', ...IN.brazil, fuel: 'hydro', capacityMw: 14_000, sharedWith: { countryCode: 'PRY', capacityMw: 7000 } }),
-  aPlant({ name: 'Calder Hall', fuel: 'nuclear', capacityMw: 240, status: 'retired', commissionYear: 1956, retiredYear: 2003 }),
-  createPlantWithUnits([{}, { status: 'construction', capacityMw: 660, startYear: 2029 }], { name: 'Growing Coal', ...IN.india }),
+  aPlant({
+    name: 'Itaipu',
+    ...IN.brazil,
+    fuel: 'hydro',
+    capacityMw: 14_000,
+    sharedWith: { countryCode: 'PRY', capacityMw: 7000 },
+  }),
+  aPlant({
+    name: 'Calder Hall',
+    fuel: 'nuclear',
+    capacityMw: 240,
+    status: 'retired',
+    commissionYear: 1956,
+    retiredYear: 2003,
+  }),
+  createPlantWithUnits([{}, { status: 'construction', capacityMw: 660, startYear: 2029 }], {
+    name: 'Growing Coal',
+    ...IN.india,
+  }),
 ];
 
 beforeEach(async () => {
@@ -56,6 +72,8 @@ describe('under construction', () => {
 
   test('a card has only the unbuilt MW and their expected year', async () => {
     await pressText('Growing Coal');
-    expect(screen.getByTestId('preview-card')).toHaveTextContent(/Under construction660 MWCapacity2029Expected\W*$/);
+    expect(screen.getByTestId('preview-card')).toHaveTextContent(
+      /Under construction660 MWCapacity2029Expected\W*$/,
+    );
   });
 });

@@ -13,7 +13,13 @@ const PLANTS = [
     { name: 'Old Coal' },
   ),
   aPlant({ name: 'Undated Dam', ...IN.india, fuel: 'hydro', capacityMw: 70, commissionYear: null }),
-  aPlant({ name: 'New Reactor', ...IN.china, fuel: 'nuclear', status: 'construction', commissionYear: 2030 }),
+  aPlant({
+    name: 'New Reactor',
+    ...IN.china,
+    fuel: 'nuclear',
+    status: 'construction',
+    commissionYear: 2030,
+  }),
 ];
 
 const slideToYear = (year) =>
@@ -30,7 +36,9 @@ test('a past year shows and totals the units that ran then', async () => {
 
 test('a past year says how much is undated', async () => {
   await slideToYear(2022);
-  expect(screen.getByTestId('year-heading')).toHaveTextContent('2022Year’s end. Omits 70 MW undated');
+  expect(screen.getByTestId('year-heading')).toHaveTextContent(
+    '2022Year’s end. Omits 70 MW undated',
+  );
 });
 
 test('a future year is marked as an outlook, and has the plants that open by then', async () => {

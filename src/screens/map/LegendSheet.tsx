@@ -30,8 +30,8 @@ export function LegendSheet({ onClose }: { onClose(): void }): ReactElement {
         </Group>
         <Group title="Markers">
           <Entry symbol={<DotSymbol status="operating" />} title="One plant">
-            The largest in view stand alone, with their names. Size shows MW or CO₂, on a scale
-            that changes with the zoom.
+            The largest in view stand alone, with their names. Size shows MW or CO₂, on a scale that
+            changes with the zoom.
           </Entry>
           <Entry symbol={<RingSymbol />} title="The other plants nearby">
             Sized by their total and split by fuel, with their number inside. Dashed if none is

@@ -66,7 +66,9 @@ export function PlantMap({ focus, insets, isHidden }: PlantMapProps): ReactEleme
         insets={insets}
         still={isHidden}
         onMarkerPress={({ row }) => focus.select(row)}
-        onClusterPress={({ id }) => viewport && focus.openCluster(getClusterRows(id), viewport.zoom)}
+        onClusterPress={({ id }) =>
+          viewport && focus.openCluster(getClusterRows(id), viewport.zoom)
+        }
         onBackgroundPress={focus.clear}
         onViewportChange={changeViewport}
         onReady={onReady}

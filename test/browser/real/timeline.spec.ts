@@ -29,7 +29,12 @@ async function sumExportedMw(page: Page) {
 }
 
 const HISTORIES = [
-  { country: 'United Kingdom', fuel: 'Coal', mwByYear: { 2000: 34_657, 2012: 27_279, 2020: 6328 }, exitYear: 2024 },
+  {
+    country: 'United Kingdom',
+    fuel: 'Coal',
+    mwByYear: { 2000: 34_657, 2012: 27_279, 2020: 6328 },
+    exitYear: 2024,
+  },
   { country: 'Germany', fuel: 'Nuclear', mwByYear: { 2000: 22_552, 2020: 8545 }, exitYear: 2023 },
 ];
 
@@ -45,7 +50,11 @@ for (const { country, fuel, mwByYear, exitYear } of HISTORIES) {
   });
 }
 
-for (const [country, expectedMw] of Object.entries({ China: 204_171, India: 40_530, Indonesia: 5270 })) {
+for (const [country, expectedMw] of Object.entries({
+  China: 204_171,
+  India: 40_530,
+  Indonesia: 5270,
+})) {
   test(`${country} has ${expectedMw} MW of coal under construction`, async ({ page }) => {
     await openTable(page, country, ['Under construction', 'Operating', 'Coal']);
     expect(await sumExportedMw(page)).toBe(expectedMw);

@@ -9,7 +9,11 @@ import { FloatingButton } from '../Floating';
 import { useMapFilter } from '../useFiltered';
 import { FilterSheet } from './FilterSheet';
 
-export function FilterButton({ onAreaChange }: { onAreaChange(filter: Filter): void }): ReactElement {
+export function FilterButton({
+  onAreaChange,
+}: {
+  onAreaChange(filter: Filter): void;
+}): ReactElement {
   const styles = useStyles();
   const filter = useMapFilter();
   const count = listCriteria(useDataset(), filter).filter(({ group }) => group !== 'year').length;

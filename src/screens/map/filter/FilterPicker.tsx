@@ -30,7 +30,10 @@ export const PICKER_CONFIGS: Record<PickedGroup, PickerConfig> = {
     title: 'Technologies',
     listOptions: (dataset, filter) =>
       listTechnologies(dataset)
-        .filter(({ fuels }) => filter.fuels.length === 0 || fuels.some((fuel) => filter.fuels.includes(fuel)))
+        .filter(
+          ({ fuels }) =>
+            filter.fuels.length === 0 || fuels.some((fuel) => filter.fuels.includes(fuel)),
+        )
         .map(({ name, fuels }) => ({
           code: name,
           name,
@@ -47,7 +50,12 @@ interface FilterPickerProps {
 }
 
 /** Offers the values of `group` that fit the filter's countries or fuels. */
-export function FilterPicker({ group, filter, onChange, onClose }: FilterPickerProps): ReactElement {
+export function FilterPicker({
+  group,
+  filter,
+  onChange,
+  onClose,
+}: FilterPickerProps): ReactElement {
   const dataset = useDataset();
   const { title, listOptions } = PICKER_CONFIGS[group];
   const [options] = useState(() => listOptions(dataset, filter));

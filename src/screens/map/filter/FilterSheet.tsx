@@ -42,8 +42,18 @@ export function FilterSheet({ onClose, onAreaChange }: FilterSheetProps): ReactE
 
   return (
     <>
-      <Sheet title="Filters" tall action={<Button onPress={resetForm}>Reset</Button>} onClose={onClose}>
-        <FilterForm key={resetCount} filter={filter} onChange={applyChange} onPick={setPickedGroup} />
+      <Sheet
+        title="Filters"
+        tall
+        action={<Button onPress={resetForm}>Reset</Button>}
+        onClose={onClose}
+      >
+        <FilterForm
+          key={resetCount}
+          filter={filter}
+          onChange={applyChange}
+          onPick={setPickedGroup}
+        />
         <View aria-live="polite" style={styles.footer}>
           <Button mode={count > 0 ? 'contained' : 'outlined'} onPress={onClose}>
             {count > 0 ? `Show ${formatCount(count, 'plant')}` : 'No plants match'}

@@ -25,7 +25,10 @@ export function PlantTable(): ReactElement {
   // Sorting by name reuses the folded names of the search index.
   useSearchIndexing();
   const { dataset, rows: filtered } = useSelection();
-  const rows = useMemo(() => sortRows(dataset, filtered, sort, year), [dataset, filtered, sort, year]);
+  const rows = useMemo(
+    () => sortRows(dataset, filtered, sort, year),
+    [dataset, filtered, sort, year],
+  );
 
   const [loaded, setLoaded] = useState({ rows, rowCount: FIRST_ROWS });
   const rowCount = loaded.rows === rows ? loaded.rowCount : FIRST_ROWS;
@@ -39,9 +42,7 @@ export function PlantTable(): ReactElement {
         ref={listRef}
         testID="plant-table"
         data={loadedRows}
-        renderItem={({ item }) => (
-          <TableRow plant={dataset.plantAt(item)} year={year} />
-        )}
+        renderItem={({ item }) => <TableRow plant={dataset.plantAt(item)} year={year} />}
         onEndReachedThreshold={8}
         onEndReached={() => rowCount < rows.length && setLoaded({ rows, rowCount: 2 * rowCount })}
         ListHeaderComponent={ConflictNote}

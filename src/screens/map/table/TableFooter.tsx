@@ -3,8 +3,6 @@ import { View } from 'react-native';
 import { Text } from 'react-native-paper';
 import { plantTable } from '../../../../domain/export/plantTable';
 import { formatCo2, formatNumber, formatPower } from '../../../../domain/format/format';
-import { YearSlider } from '../timeline/YearSlider';
-import { TotalsHeading } from '../TotalsHeading';
 import { describeFilter } from '../../../../domain/query/criteria';
 import { useSession } from '../../../services/session';
 import { column, hairline, makeStyles, space, useMaxFontScale } from '../../../theme';
@@ -12,6 +10,8 @@ import { SaveToListSheet } from '../../shared/saved/SaveToListSheet';
 import { useCsvExport } from '../../shared/share/useCsvExport';
 import { Button } from '../../shared/ui/Button';
 import { Muted } from '../../shared/ui/Muted';
+import { YearSlider } from '../timeline/YearSlider';
+import { TotalsHeading } from '../TotalsHeading';
 import { useFilteredTotals, useMapFilter, useSelection } from '../useFiltered';
 
 interface TableFooterProps {
@@ -33,7 +33,10 @@ export function TableFooter({ rows }: TableFooterProps): ReactElement {
   const totals = [
     [formatNumber(rows.length), rows.length === 1 ? 'Plant' : 'Plants'],
     [formatPower(capacityMw), 'Capacity'],
-    [operatingCount > 0 ? formatCo2(annualCo2T) : '–', filter.year === null ? 'CO₂/yr' : 'CO₂/yr at today’s rates'],
+    [
+      operatingCount > 0 ? formatCo2(annualCo2T) : '–',
+      filter.year === null ? 'CO₂/yr' : 'CO₂/yr at today’s rates',
+    ],
   ];
 
   return (

@@ -13,13 +13,7 @@ import { Tappable } from '../../shared/ui/Tappable';
 import { FIGURE_COLUMNS, NAME_COLUMN } from './columns';
 
 /** The name has a line to itself, so that three columns of figures fit the narrowest phone. */
-export function TableRow({
-  plant,
-  year,
-}: {
-  plant: Plant;
-  year: number;
-}): ReactElement {
+export function TableRow({ plant, year }: { plant: Plant; year: number }): ReactElement {
   const styles = useStyles();
   const maxFontScale = useMaxFontScale();
   const goTo = useGoTo();

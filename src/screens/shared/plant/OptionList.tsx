@@ -33,7 +33,9 @@ const ICONS: Record<OptionListProps<never>['role'], { on: IconName; off: IconNam
 };
 
 /** A search field over a list of options, for a tall sheet. */
-export function OptionList<Option extends PickerOption>(props: OptionListProps<Option>): ReactElement {
+export function OptionList<Option extends PickerOption>(
+  props: OptionListProps<Option>,
+): ReactElement {
   const { noun, role, options, isChosen, onPress } = props;
   const { colors } = useAppTheme();
   const [query, setQuery] = useState('');
@@ -43,7 +45,12 @@ export function OptionList<Option extends PickerOption>(props: OptionListProps<O
   function renderOption({ item: option }: { item: Option }): ReactElement {
     const isChecked = isChosen(option);
     return (
-      <Tappable role={role} aria-checked={isChecked} style={styles.row} onPress={() => onPress(option)}>
+      <Tappable
+        role={role}
+        aria-checked={isChecked}
+        style={styles.row}
+        onPress={() => onPress(option)}
+      >
         <Icon
           name={isChecked ? ICONS[role].on : ICONS[role].off}
           size={24}
