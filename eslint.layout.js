@@ -23,6 +23,7 @@ const LAYERS = {
     'rankings',
   ],
   server: ['dataset', 'grid', 'routes'],
+  'server/dataset': ['util', 'geo', 'table', 'read', 'plants', 'co2', 'checks'],
   src: ['theme', 'services', 'screens'],
   'src/screens/shared': [
     'ui',

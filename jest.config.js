@@ -37,6 +37,11 @@ module.exports = {
       displayName: 'node',
       testMatch: ['<rootDir>/(domain|server|map-page|dev)/**/*.test.ts'],
     },
-    { ...onNode, displayName: 'data', testMatch: ['<rootDir>/test/data/**/*.test.ts'] },
+    {
+      ...onNode,
+      displayName: 'data',
+      globalSetup: '<rootDir>/test/data/globalSetup.ts',
+      testMatch: ['<rootDir>/test/data/**/*.test.ts'],
+    },
   ],
 };

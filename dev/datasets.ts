@@ -1,8 +1,11 @@
+import { existsSync } from 'node:fs';
 import { gzipSync } from 'node:zlib';
 import type { FastifyBaseLogger } from 'fastify';
+import { DATASET_FORMAT } from '../domain/dataset/format';
 import { buildDataset, SourceUnavailableError } from '../server/dataset/build';
 import { packDataset } from '../server/dataset/pack';
 import { toServed, watchDataset, type DatasetHolder } from '../server/dataset/served';
+import { metaPathOf, readPublishedDataset } from '../server/dataset/store';
 import type { Settings } from '../server/settings';
 import { sampleContent } from './sample/sampleContent';
 
@@ -14,19 +17,23 @@ export function sampleDataset(): DatasetHolder {
   return { current: () => served, close() {} };
 }
 
-/** The published dataset, built now if there is none to read. Without its sources, the sample. */
+/**
+ * The published dataset, built now if there is none in the current format. Without the sources, an
+ * earlier dataset is used, or else the sample.
+ */
 export async function bestDataset(
   settings: Settings,
   log: FastifyBaseLogger,
 ): Promise<DatasetHolder> {
-  const published = await watchDataset(settings.dataDir, log).catch(() => null);
-  if (published) return published;
+  const { dataDir } = settings;
+  const published = existsSync(metaPathOf(dataDir)) ? await readPublishedDataset(dataDir) : null;
   try {
-    await buildDataset(settings, console.log);
+    if (published?.meta.format !== DATASET_FORMAT) await buildDataset(settings, console.log);
   } catch (error) {
     if (!(error instanceof SourceUnavailableError)) throw error;
     console.log(error.message);
-    return sampleDataset();
+    if (!published) return sampleDataset();
+    console.log('Using the dataset of an earlier release.');
   }
-  return watchDataset(settings.dataDir, log);
+  return watchDataset(dataDir, log);
 }

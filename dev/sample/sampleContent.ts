@@ -2,20 +2,28 @@ import { readFileSync } from 'node:fs';
 import path from 'node:path';
 import Papa from 'papaparse';
 import type { DatasetContent } from '../../domain/dataset/content';
-import { groupBy } from '../../server/dataset/collections';
+import { impliedUrl } from '../../domain/dataset/implied';
 import { composeContent } from '../../server/dataset/compose';
+import { createRegion } from '../../server/dataset/geo/regions';
 import { MANIFEST } from '../../server/dataset/manifest';
-import { wikiUrlOf } from '../../server/dataset/read/gem';
 import { parseStakes } from '../../server/dataset/read/owners';
 import type { UnitRecord } from '../../server/dataset/read/record';
-import { creditsOf, type PlantSourceId } from '../../server/dataset/read/sources';
+import type { PlantSourceId } from '../../server/dataset/read/sourceData';
+import { getCredit } from '../../server/dataset/sources';
+import { groupBy } from '../../server/dataset/util/collections';
 
 type UnitFacts = 'fuel' | 'status' | 'capacityMw' | 'startYear' | 'retiredYear' | 'announcedYear';
 
 /** A line of plants.csv: a whole plant, told as one unit. */
-interface SampleRow extends Pick<UnitRecord, UnitFacts | 'lat' | 'lon'> {
+interface SampleRow extends Pick<
+  UnitRecord,
+  UnitFacts | 'lat' | 'lon' | 'idPrefix' | 'regionName'
+> {
   name: string;
   country: string;
+  /** Separated by semicolons. */
+  technologies: string | null;
+  storageMwh: number | null;
   mainOwner: string | null;
   partner: string | null;
   partnerMw: number;
@@ -32,34 +40,53 @@ export function sampleContent(): DatasetContent {
     skipEmptyLines: true,
   });
   const bySource = [...groupBy(data, (row) => row.source)];
-  const rows = new Map(bySource.map(([source, own]) => [source, own.map(recordOf)]));
+  const rows = new Map(bySource.map(([source, own]) => [source, own.map(createRecord)]));
   const content = composeContent(
     {
       coalPhaseOutYears: new Map(),
       statistics: new Map(),
       reports: new Map(),
       wriPlants: [],
-      credits: creditsOf(MANIFEST, new Set(rows.keys())),
+      countryGroups: [],
+      batteryCountryCodes: ['USA', 'GBR'],
+      findRegion: ({ countryCode, regionName }) =>
+        regionName === null ? null : createRegion(countryCode, regionName),
+      credits: [...rows.keys()].map((id) => getCredit(MANIFEST, id)),
+      missingSources: [],
     },
     { rows },
   );
   return { ...content, notice: `Sample data: ${data.length} of the world's plants` };
 }
 
-function recordOf(row: SampleRow): UnitRecord {
-  const { name, country, mainOwner, partner, partnerMw, source, siteId, ...facts } = row;
+function createRecord(row: SampleRow): UnitRecord {
+  const {
+    name,
+    country,
+    mainOwner,
+    partner,
+    partnerMw,
+    source,
+    siteId,
+    technologies,
+    storageMwh,
+    ...facts
+  } = row;
   return {
     ...facts,
     siteId: String(siteId),
     plantName: name,
     name: null,
     otherNames: [],
-    url: source === 'wri' ? null : wikiUrlOf(name),
+    url: source === 'gem' ? impliedUrl('https://www.gem.wiki/', name) : null,
     countryCode: country,
     partner: partner ? { countryCode: partner, share: partnerMw / facts.capacityMw } : undefined,
-    technology: null,
+    isLocationApproximate: false,
+    technologies: technologies?.split(';') ?? [],
+    storageMwh: storageMwh ?? undefined,
     owners: parseStakes(mainOwner),
     parents: [],
     wriIds: [],
+    eiaIds: [],
   };
 }

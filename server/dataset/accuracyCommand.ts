@@ -12,7 +12,7 @@ import {
 } from './co2/accuracy';
 import { fitModel } from './co2/fit';
 import type { ReportedSite } from './co2/reportedSites';
-import { roundTo } from './collections';
+import { roundTo } from './util/collections';
 
 function burnsCoal({ operating }: ReportedSite): boolean {
   return operating.some(({ plant }) => plant.fuel === 'coal');
@@ -58,9 +58,7 @@ function printScores(trial: Trial): void {
 runCommand(async () => {
   const { values } = parseArgs({ options: { fit: { type: 'boolean' } } });
   const data = await loadSources(readSettings(process.env), console.error);
-  if (data.reports.size === 0 || data.statistics.size === 0) {
-    throw new Error('Accuracy cannot be measured without both eGRID and Ember.');
-  }
+  if (data.reports.size === 0) throw new Error('Accuracy cannot be measured without eGRID.');
   const trial = trialOf(data);
   if (values.fit) console.log(fitModel(trial));
   else printScores(trial);

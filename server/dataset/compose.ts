@@ -1,43 +1,37 @@
 import { DateTime } from 'luxon';
 import type { CountryFacts, DatasetContent, Source } from '../../domain/dataset/content';
-import { currentAnnualCo2T } from '../../domain/emissions/emissions';
 import type { Plant } from '../../domain/model/plant';
-import { sumOf } from '../../domain/util/sum';
-import { assignFactors } from './co2/estimate';
+import { assignFactors, totalCo2T } from './co2/estimate';
 import { conflictingCo2T } from './co2/national';
 import { linkReports } from './co2/reportedSites';
-import { compareNames, groupBy } from './collections';
-import { continentOf, countryNameOf } from './countries';
-import { assemble, type Draft } from './plants/assemble';
+import { continentOf, countryNameOf } from './geo/countries';
+import { assemblePlants } from './plants/assemble';
+import { collectFormerIds } from './plants/renamedIds';
 import type { Selection } from './plants/select';
-import { linkSiblings } from './plants/siblings';
-import { unitsIn } from './read/record';
-import type { SourceData } from './read/sources';
-
-/** The selected rows as plants, which still have their fuel's default factors. */
-export function draftPlants({ rows }: Pick<Selection, 'rows'>): Draft[] {
-  const drafts = [...rows].flatMap(([source, results]) => assemble(source, unitsIn(results)));
-  linkSiblings(drafts);
-  return drafts;
-}
+import type { SourceData } from './read/sourceData';
+import { compareNames, groupBy } from './util/collections';
 
 export function composeContent(
-  data: Omit<SourceData, 'rows'>,
+  data: Omit<SourceData, 'rows' | 'totals'>,
   selection: Pick<Selection, 'rows'>,
 ): DatasetContent {
-  const drafts = draftPlants(selection);
+  const drafts = assemblePlants(selection.rows, data.findRegion);
   assignFactors(drafts, data.statistics, linkReports(drafts, data));
   const plants = drafts.map(({ plant }) => plant);
-  const renamed = drafts.flatMap(({ plant, formerIds }) => formerIds.map((id) => [id, plant.id]));
+  const countries = countriesOf(plants, data);
+  const listedCodes = new Set(countries.map(({ code }) => code));
+  const filterListed = (codes: string[]): string[] => codes.filter((code) => listedCodes.has(code));
   return {
     publishedDate: data.credits.map(releaseDateOf).sort().reverse()[0],
     notice: null,
     sources: data.credits,
-    missingSources: [],
-    countries: countriesOf(plants, data),
-    countryGroups: [],
-    batteryCountryCodes: [],
-    renamedIds: Object.fromEntries(renamed.sort()),
+    missingSources: data.missingSources,
+    countries,
+    countryGroups: data.countryGroups
+      .map((group) => ({ ...group, countryCodes: filterListed(group.countryCodes) }))
+      .filter(({ countryCodes }) => countryCodes.length > 0),
+    batteryCountryCodes: filterListed(data.batteryCountryCodes),
+    renamedIds: collectFormerIds(drafts),
     plants,
   };
 }
@@ -74,8 +68,4 @@ function countriesOf(
       };
     })
     .sort((a, b) => compareNames(a.name, b.name));
-}
-
-export function totalCo2T(plants: readonly Plant[]): number {
-  return sumOf(plants, (plant) => currentAnnualCo2T(plant) ?? 0);
 }

@@ -2,18 +2,23 @@ import type { DatasetContent } from '../../domain/dataset/content';
 import { formatCount, formatNumber } from '../../domain/format/format';
 import { FUELS } from '../../domain/model/fuels';
 import type { Plant } from '../../domain/model/plant';
-import { groupBy } from './collections';
-import { totalCo2T } from './compose';
+import { STATUS_PROFILES, STATUSES } from '../../domain/model/status';
+import { totalCo2T } from './co2/estimate';
 import { capacityMwOf } from './plants/assemble';
 import { CORRECTIONS, type Correction } from './plants/corrections';
 import type { Selection } from './plants/select';
 import { unitsIn, type RowResult, type UnitRecord } from './read/record';
+import { groupBy } from './util/collections';
 
 /** What the build did, and what an operator should look over before serving it. */
-export function reportOf(content: DatasetContent, selection: Selection): string[] {
-  const operating = content.plants.filter(({ status }) => status === 'operating');
+export function formatReport(content: DatasetContent, selection: Selection): string[] {
+  const operating = content.plants.filter(({ status }) => STATUS_PROFILES[status].isOperating);
   const byFuel = groupBy(operating, (plant) => plant.fuel);
   const byCountry = groupBy(operating, (plant) => plant.countryCode);
+  const unitsByStatus = groupBy(
+    content.plants.flatMap(({ units }) => units),
+    (unit) => unit.status,
+  );
   const unused = CORRECTIONS.filter((correction) => !selection.corrections.has(correction));
   const conflicts = content.countries.flatMap(({ code, name, conflictingCo2T }) =>
     conflictingCo2T === null
@@ -29,6 +34,10 @@ export function reportOf(content: DatasetContent, selection: Selection): string[
     "Countries whose CO₂ is over 2× from what Ember's generation implies, marked in the app":
       conflicts,
     Rows: [...selection.rows].map(([source, results]) => rowsLine(source, results)),
+    'Units by status': STATUSES.flatMap((status) => {
+      const units = unitsByStatus.get(status);
+      return units ? `${status}: ${formatNumber(capacityMwOf(units) / 1000, 1)} GW` : [];
+    }),
     'Operating plants': [
       ...FUELS.map((fuel) => formatFleetLine(fuel, byFuel.get(fuel) ?? [])),
       formatFleetLine('total', operating),

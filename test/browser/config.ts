@@ -4,15 +4,20 @@ import { chromiumOptions } from '../../dev/chromium';
 import { PROJECT_DIR } from '../../server/settings';
 
 /**
- * Runs browser tests on a phone-sized page served by `command`, with a data folder of their own.
+ * Runs browser tests on a phone-sized page served by `command`, with `dataDir` as its DATA_DIR.
  * Set PREVIEW_URL to use a preview that is already running.
  */
-export function browserTests(name: string, port: number, command: string): PlaywrightTestConfig {
+export function browserTests(
+  name: string,
+  port: number,
+  command: string,
+  dataDir = path.join(PROJECT_DIR, '.data', `test-${name}`),
+): PlaywrightTestConfig {
   const url = process.env.PREVIEW_URL ?? `http://127.0.0.1:${port}`;
   const env = {
     PORT: String(port),
     HOST: '127.0.0.1',
-    DATA_DIR: path.join(PROJECT_DIR, '.data', `test-${name}`),
+    DATA_DIR: dataDir,
   };
   return {
     outputDir: path.join(PROJECT_DIR, 'test-results', name),

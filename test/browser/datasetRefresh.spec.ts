@@ -2,7 +2,7 @@ import Fastify from 'fastify';
 import { watchDataset } from '../../server/dataset/served';
 import { datasetRoutes } from '../../server/routes/dataset';
 import { writeSmallSources } from '../fixtures/sourceFiles';
-import { createFarmRow, createWorkbookRow } from '../fixtures/sourceRows';
+import { createWindRow } from '../fixtures/sourceRows';
 import { addPlants, createList, expect, forwardRequests, openApp, openTab, test } from './app';
 
 const EIGHT_DAYS_MS = 8 * 24 * 60 * 60 * 1000;
@@ -11,7 +11,7 @@ test('a new workbook reaches a saved list through a running server and the weekl
   page,
 }, testInfo) => {
   const sources = await writeSmallSources(testInfo.outputPath(), {
-    'gem-wind': [createFarmRow(6, 'Fairwind wind farm'), createFarmRow(7, 'Dropped wind farm')],
+    gem: [createWindRow(6, 'Fairwind wind farm'), createWindRow(7, 'Dropped wind farm')],
   });
   await sources.build();
   const server = Fastify({ forceCloseConnections: true });
@@ -25,11 +25,9 @@ test('a new workbook reaches a saved list through a running server and the weekl
   await expect(page.getByTestId('figure:Total capacity')).toContainText('200 MW');
 
   // The new release drops one farm, and gives the other a new id and capacity.
-  await sources.writeSource(
-    'gem-wind',
-    [createWorkbookRow(60, 'Fairwind wind farm', { 'Capacity (MW)': 350 })],
-    { file: 'wind.xlsx', release: 'August 2026' },
-  );
+  await sources.writeSource('gem', [
+    createWindRow(60, 'Fairwind wind farm', { 'Capacity (MW)': 350 }),
+  ]);
   const { meta } = await sources.build();
   await expect.poll(() => dataset.current().meta.version).toBe(meta.version);
   await page.clock.setSystemTime(Date.now() + EIGHT_DAYS_MS);

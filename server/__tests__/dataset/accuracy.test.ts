@@ -14,9 +14,9 @@ const SITES = [
 
 async function loadTrial() {
   const sources = await createSmallSources({
-    'gem-coal': SITES.map(({ eiaId, capacityMw }) =>
+    gem: SITES.map(({ eiaId, capacityMw }) =>
       createCoalRow(100 + eiaId, `Site ${eiaId}`, {
-        'Country/Area': 'United States',
+        'Country/area': 'United States',
         Latitude: 31,
         Longitude: -99,
         'Capacity (MW)': capacityMw,

@@ -2,6 +2,8 @@ import { createHash } from 'node:crypto';
 import { existsSync } from 'node:fs';
 import { readFile, rm } from 'node:fs/promises';
 import type { ServerResponse } from 'node:http';
+import { gunzipSync } from 'node:zlib';
+import { zipSync } from 'fflate';
 import { serveOnLoopback } from '../../../test/loopback';
 import { SourceUnavailableError } from '../../dataset/build';
 import { downloadMissing } from '../../dataset/download';
@@ -30,16 +32,16 @@ async function createSourcesWithout(
   });
   const url = `${server.origin}/copy`;
   const sha256 = createHash('sha256').update(bytes).digest('hex');
-  sources.manifest.downloads[sources.manifest.sources[id].file] = { url, sha256 };
+  sources.manifest.downloads[sources.manifest.sources[id].files[0].file] = { url, sha256 };
   return { ...sources, url, requests };
 }
 
 test('downloads a missing source once, with progress, and builds from it', async () => {
-  const sources = await createSourcesWithout('gem-coal');
+  const sources = await createSourcesWithout('gem');
   const { log, findByName } = await sources.build();
   await sources.build();
 
-  expect(log).toMatch(/Downloading gem-coal\.xlsx\n {2}gem-coal\.xlsx: [\d.]+ MB/);
+  expect(log).toMatch(/Downloading gem-integrated\.xlsx\n {2}gem-integrated\.xlsx: [\d.]+ MB/);
   expect(findByName('Ashfield')).toHaveLength(1);
   expect(sources.requests).toEqual(['/copy']);
 });
@@ -57,21 +59,46 @@ test.each<[string, Reply, RegExp]>([
 ])(
   'names the source and the cause, and keeps no file, when a download %s',
   async (_, reply, cause) => {
-    const { manifest, sourcesDir, getSourcePath } = await createSourcesWithout('gem-coal', reply);
+    const { manifest, sourcesDir, getSourcePath } = await createSourcesWithout('gem', reply);
     const timeoutMs = cause.test('nothing arrived') ? 200 : undefined;
     const error = await downloadMissing(manifest, sourcesDir, () => {}, timeoutMs).catch((e) => e);
 
     expect(error).toBeInstanceOf(SourceUnavailableError);
-    expect(error.message).toContain('Global Coal Plant Tracker');
+    expect(error.message).toContain('Global Integrated Power Tracker');
     expect(error.message).toMatch(cause);
-    expect(existsSync(getSourcePath('gem-coal'))).toBe(false);
+    expect(existsSync(getSourcePath('gem'))).toBe(false);
   },
 );
 
 test('continues when an optional source cannot be downloaded', async () => {
-  const sources = await createSourcesWithout('ember', (response) => response.writeHead(503).end());
+  const sources = await createSourcesWithout('egrid', (response) => response.writeHead(503).end());
 
-  expect((await sources.build()).log).toMatch(/Ember.*HTTP 503.*Without it/);
+  expect((await sources.build()).log).toMatch(/eGRID.*HTTP 503.*Without it/);
+});
+
+test('stops when Ember cannot be downloaded', async () => {
+  const sources = await createSourcesWithout('ember', (response) =>
+    response.end('This file has moved.'),
+  );
+
+  await expect(sources.build()).rejects.toThrow(SourceUnavailableError);
+});
+
+test('extracts a source file from a zip archive', async () => {
+  const archive = zipSync({ 'data/regions.json': Buffer.from('{"features":[]}') });
+  const sources = await createSourcesWithout('regions', (response) => response.end(archive));
+  const sha256 = createHash('sha256').update(archive).digest('hex');
+  sources.manifest.downloads['natural-earth-admin1.geojson.gz'] = {
+    url: sources.url,
+    sha256,
+    zipEntry: 'regions.json',
+  };
+
+  await downloadMissing(sources.manifest, sources.sourcesDir, () => {});
+
+  expect(String(gunzipSync(await readFile(sources.getSourcePath('regions'))))).toBe(
+    '{"features":[]}',
+  );
 });
 
 test('checks a file without a checksum by its columns and row count', async () => {
@@ -94,9 +121,9 @@ test('checks a file without a checksum by its columns and row count', async () =
 });
 
 test('does not fill in a newer release with the copy of an older one', async () => {
-  const sources = await createSourcesWithout('gem-coal');
-  sources.manifest.sources['gem-coal'].file = 'coal-july-2026.xlsx';
+  const sources = await createSourcesWithout('gem');
+  sources.manifest.sources.gem.files[0].file = 'gem-2027.xlsx';
 
-  await expect(sources.build()).rejects.toThrow(/coal-july-2026\.xlsx.*no address/);
+  await expect(sources.build()).rejects.toThrow(/gem-2027\.xlsx.*no address/);
   expect(sources.requests).toEqual([]);
 });

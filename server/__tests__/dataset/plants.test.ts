@@ -1,13 +1,12 @@
 import { findCountry } from '../../../domain/dataset/dataset';
 import {
+  createBioenergyRow,
   createCoalRow,
-  createFarmRow,
-  createFullBioenergyRow,
-  createFullHydroRow,
+  createHydroRow,
+  createNuclearRow,
   createOilGasRow,
-  createShortBioenergyRow,
-  createShortHydroRow,
-  createWorkbookRow,
+  createSolarRow,
+  createWindRow,
   createWriRow,
   type Cells,
 } from '../../../test/fixtures/sourceRows';
@@ -19,10 +18,10 @@ describe('units', () => {
 
   test('the best status among them decides which make up capacity and age', async () => {
     const { findByName } = await buildFromTables({
-      'gem-coal': [
+      gem: [
         createUnit(1, 'retired', 50, 1960, { 'Retired year': 2000 }),
-        createUnit(1, 'operating', 300, 1990, { 'Planned retirement': 2030 }),
-        createUnit(1, 'operating', 300, 1990, { 'Planned retirement': 2030 }),
+        createUnit(1, 'operating', 300, 1990, { 'Retired year': 2030 }),
+        createUnit(1, 'operating', 300, 1990, { 'Retired year': 2030 }),
         createUnit(1, 'mothballed', 70, 1970),
         createUnit(2, 'mothballed', 70, 1970),
         createUnit(2, 'retired', 50, 1960, { 'Retired year': 2000 }),
@@ -44,12 +43,25 @@ describe('units', () => {
     ]);
   });
 
+  test.each([
+    [['retired', 'construction'], 'construction'],
+    [['construction', 'operating'], 'operating'],
+    [['announced', 'mothballed'], 'mothballed'],
+    [['retired', 'pre-construction'], 'planned'],
+  ])('with the statuses %j make a plant that is %s', async (statuses, status) => {
+    const { findByName } = await buildFromTables({
+      gem: statuses.map((unitStatus) => createUnit(1, unitStatus, 300, 2020)),
+    });
+
+    expect(findByName('Mine')).toMatchObject([{ status, capacityMw: 300 }]);
+  });
+
   test("a running reactor's retirement year is an announcement, and a solar farm's is not", async () => {
     const { findByName } = await buildFromTables({
-      'gem-nuclear': [
-        createWorkbookRow(3, 'Cool', { 'Retired year': 2033, 'Planned Retirement': 'Y' }),
+      gem: [
+        createNuclearRow(3, 'Cool', { 'Retired year': 2033 }),
+        createSolarRow(5, 'East', { 'Retired year': 2030 }),
       ],
-      'gem-solar': [createFarmRow(5, 'East', { 'Retired year': 2030 })],
     });
 
     expect(findByName('Cool')[0].units).toMatchObject([
@@ -61,13 +73,16 @@ describe('units', () => {
   test.each([
     [
       'a unit name stored as a date',
-      { 'Unit name': new Date('2026-02-01T00:00Z') },
+      { 'Unit / Phase name': new Date('2026-02-01T00:00Z') },
       { name: '2-1' },
     ],
+    ['a date serial as a name', { 'Unit / Phase name': 44_228 }, { name: '2-1' }],
+    ['a timepoint', { 'Unit / Phase name': 'Unit 1, timepoint 2' }, { name: 'Unit 1' }],
+    ['the year of a converted unit', { 'Unit conversion year': 2018 }, { startYear: 2018 }],
     ['the start year "not found"', { 'Start year': 'not found' }, { startYear: null }],
   ])('%s is normalised', async (_cell, cells, expectedUnit) => {
     const { findByName } = await buildFromTables({
-      'gem-oil-gas': [createOilGasRow(2, 'Blue', cells)],
+      gem: [createOilGasRow(2, 'Blue', cells)],
     });
 
     expect(findByName('Blue')[0].units).toMatchObject([expectedUnit]);
@@ -75,13 +90,16 @@ describe('units', () => {
 
   test("owners' shares are weighted by unit, and what is no company is left out", async () => {
     const { findByName } = await buildFromTables({
-      'gem-coal': [
+      gem: [
         createUnit(1, 'operating', 300, 1990, {
-          Owner: 'A [40%]; B [50%]; unknown [10%]',
-          Parent: 'P',
+          'Owner(s)': 'A [40%]; B [50%]; unknown [10%]',
+          'Parent(s)': 'P',
         }),
-        createUnit(1, 'operating', 100, 1990, { Owner: 'A [test] [100%]', Parent: 'other [100%]' }),
-        createUnit(1, 'retired', 100, 1950, { Owner: 'Gone [100%]' }),
+        createUnit(1, 'operating', 100, 1990, {
+          'Owner(s)': 'A [test] [100%]',
+          'Parent(s)': 'other [100%]',
+        }),
+        createUnit(1, 'retired', 100, 1950, { 'Owner(s)': 'Gone [100%]' }),
       ],
       wri: [createWriRow('WRI1', 'Juniper', { owner: 'C (80%) / D (20%)' })],
     });
@@ -102,20 +120,18 @@ describe('units', () => {
 
 test('a site is one plant for each fuel, and they link to each other', async () => {
   const { findByName } = await buildFromTables({
-    'gem-coal': [
+    gem: [
       createCoalRow(1, 'Ashfield', {
-        'Plant name (other)': 'Old Ash (A, B), Ashfield',
-        'Plant name (local)': '灰田',
+        'Plant / Project name (other)': 'Old Ash (A, B), Ashfield',
+        'Plant / Project name (local)': '灰田',
+      }),
+      createOilGasRow(1, 'Ashfield', {
+        'Fuel (combustion only)': 'fossil gas: LNG [90%], fossil liquids: diesel',
+      }),
+      createOilGasRow(1, 'Ashfield', {
+        'Fuel (combustion only)': 'fossil liquids: diesel, fossil gas: LNG',
       }),
     ],
-    'gem-oil-gas': {
-      Units: [
-        createOilGasRow(1, 'Ashfield', { Fuel: 'fossil gas: LNG [90%], fossil liquids: diesel' }),
-      ],
-      'Small units': [
-        createOilGasRow(1, 'Ashfield', { Fuel: 'fossil liquids: diesel, fossil gas: LNG' }),
-      ],
-    },
   });
 
   expect(findByName('Ashfield')).toMatchObject([
@@ -136,9 +152,9 @@ test('a site is one plant for each fuel, and they link to each other', async () 
 
 test('a plant takes its territory and continent from where it lies, offshore too', async () => {
   const createWindFarm = (site: number, country: string, Latitude: number, Longitude: number) =>
-    createFarmRow(site, 'Gale', { 'Country/Area': country, Latitude, Longitude });
+    createWindRow(site, 'Gale', { 'Country/area': country, Latitude, Longitude });
   const { findByName } = await buildFromTables({
-    'gem-wind': [
+    gem: [
       createWindFarm(1, 'Russia', 55.7, 37.6),
       createWindFarm(2, 'Russia', 55, 83),
       createWindFarm(3, 'Russia', 66.3, -179.1),
@@ -164,63 +180,122 @@ test('a plant takes its territory and continent from where it lies, offshore too
   ]);
 });
 
-test('an earlier release fills in the shortened hydro file', async () => {
+test('a binational dam is one plant with a share for the second country', async () => {
   const { findByName, dataset } = await buildFromTables({
-    'gem-hydro': [
-      createShortHydroRow(600001, 'Dam on the border', { 'Capacity (MW)': 200 }),
-      createShortHydroRow(600002, 'Dam built since'),
-      createShortHydroRow(700003, 'Dam Pumped Storage', { Latitude: 52, Longitude: 19 }),
-    ],
-    'gem-hydro-lookup': [
-      createFullHydroRow(0, 'Dam', {
-        'GEM location ID': 'L600001',
-        'Country/Area 2': 'Austria',
-        'Country/Area 2 Capacity (MW)': 40,
-      }),
-      createFullHydroRow(600002, 'Dam', {
-        Status: 'construction',
-        'Start Year': 2030,
-        'Technology Type': 'pumped storage',
+    gem: [
+      createHydroRow(7, 'Dam', {
+        'Country/area 2 (hydropower only)': 'Austria',
+        'Country/area 2 Capacity (MW) (hydropower only)': 40,
       }),
     ],
   });
 
   expect(findByName('Dam')).toMatchObject([
-    {
-      fuel: 'hydro',
-      capacityMw: 200,
-      commissionYear: 1960,
-      sharedWith: { countryCode: 'AUT', capacityMw: 80 },
-    },
-    { fuel: 'pumped_storage', commissionYear: null, sharedWith: null },
-    { fuel: 'pumped_storage', commissionYear: null, countryCode: 'POL' },
+    { capacityMw: 100, sharedWith: { countryCode: 'AUT', capacityMw: 40 } },
   ]);
   expect(findCountry(dataset, 'AUT')?.name).toBe('Austria');
 });
 
-test('an earlier release fills in the shortened bioenergy file, unit by unit', async () => {
-  const refuse = { Fuel: 'bioenergy: refuse (municipal and industrial wastes)', Owner: 'City' };
-  const { findByName } = await buildFromTables({
-    'gem-bioenergy': ['Tip', 'Tip', 'Tip', 'Kerb Waste to Energy', 'Sluice Waste Water Works'].map(
-      (name) => createShortBioenergyRow(name),
-    ),
-    'gem-bioenergy-lookup': [2001, 2015].map((year) =>
-      createFullBioenergyRow(8, 'Tip', { ...refuse, 'Start year': year }),
-    ),
+describe('hydro powerhouses on one point', () => {
+  const buildPowerhouses = (cells: Cells = {}) =>
+    buildFromTables({
+      gem: [
+        createHydroRow(7, 'Great Gorge Left hydroelectric plant'),
+        createHydroRow(8, 'Great Gorge Right hydroelectric plant', cells),
+      ],
+    });
+
+  test('are one plant, which both ids lead to', async () => {
+    const { findByName, dataset } = await buildPowerhouses();
+
+    expect(findByName('Great')).toMatchObject([
+      {
+        id: 'hydro-7',
+        name: 'Great Gorge hydroelectric plant',
+        capacityMw: 200,
+        units: [{ name: 'Great Gorge Left' }, { name: 'Great Gorge Right' }],
+      },
+    ]);
+    expect(dataset.currentId('hydro-8')).toBe('hydro-7');
   });
 
-  expect(findByName('Tip')).toMatchObject([
-    { id: 'bio-8', fuel: 'waste', owners: [{ name: 'City' }] },
+  test.each<Cells>([{ 'Location accuracy': 'approximate' }, { Technology: 'pumped storage' }])(
+    'stay apart when one has %j',
+    async (cells) => {
+      expect((await buildPowerhouses(cells)).findByName('Great')).toHaveLength(2);
+    },
+  );
+});
+
+test('bioenergy namesakes under one location id are separate plants', async () => {
+  const { findByName } = await buildFromTables({
+    gem: [
+      createBioenergyRow(8, 'Mill', { 'Capacity (MW)': 16, Latitude: 48.5 }),
+      createBioenergyRow(8, 'Mill'),
+    ],
+  });
+
+  expect(findByName('Mill')).toMatchObject([
+    { id: 'bio-8', capacityMw: 100 },
+    { id: 'bio-8b', capacityMw: 16 },
   ]);
-  expect(findByName('Tip')[0].units.map((unit) => unit.startYear)).toEqual([2001, 2015, null]);
-  expect([findByName('Kerb')[0].fuel, findByName('Sluice')[0].fuel]).toEqual(['waste', 'biomass']);
+});
+
+test('technologies have the labels that users filter by', async () => {
+  const { findByName } = await buildFromTables({
+    gem: [
+      createCoalRow(1, 'Site', {
+        'Fuel (combustion only)': 'coal: lignite with CCS',
+        Technology: 'supercritical/CCS',
+      }),
+      createSolarRow(2, 'Site', { Technology: 'Assumed PV' }),
+      createSolarRow(2, 'Site', { Technology: 'Solar Thermal', 'Capacity (MW)': 200 }),
+      createWindRow(3, 'Site', { Technology: 'Offshore floating' }),
+    ],
+  });
+
+  expect(findByName('Site').map(({ technologies }) => technologies)).toEqual([
+    ['Lignite', 'Supercritical'],
+    ['Solar thermal', 'Photovoltaic'],
+    ['Offshore wind', 'Floating wind'],
+  ]);
+});
+
+test('a plant has the location accuracy that the source gives', async () => {
+  const { findByName } = await buildFromTables({
+    gem: [
+      createWindRow(1, 'Gale'),
+      createWindRow(2, 'Gale', { 'Location accuracy': 'Approximate' }),
+    ],
+  });
+
+  expect(findByName('Gale').map((plant) => plant.isLocationApproximate)).toEqual([false, true]);
+});
+
+test('double-encoded names are repaired, and real accents are kept', async () => {
+  const names = ['Farm ElmÂ Court', 'Farm NÃ¸rre', 'Farm CERÂMICA'];
+  const { findByName } = await buildFromTables({
+    gem: names.map((name, index) => createSolarRow(index, name)),
+  });
+
+  expect(findByName('Farm').map(({ name }) => name)).toEqual([
+    'Farm Elm Court',
+    'Farm Nørre',
+    'Farm CERÂMICA',
+  ]);
 });
 
 test('WRI adds only what GEM does not track', async () => {
   const nextToGem = { latitude: 51.51, longitude: 10.5 };
   const { plants, log } = await buildFromTables({
-    'gem-coal': [createCoalRow(1, 'Ashfield power station', { Status: 'retired', Latitude: 53 })],
-    'gem-oil-gas': [
+    gem: [
+      createCoalRow(1, 'Ashfield power station', { Status: 'retired', Latitude: 53 }),
+      createWindRow(6, 'Fairwind wind farm'),
+      createHydroRow(7, 'Proposal beside the small dam', {
+        Status: 'announced',
+        Latitude: 49.5,
+        Longitude: 11.5,
+      }),
       createOilGasRow(2, 'Blueflame', {
         'Other IDs (location)': 'World Resources Institute: Wri7',
       }),
@@ -250,9 +325,8 @@ test('WRI adds only what GEM does not track', async () => {
 
 test('a correction applies only while the source has the wrong value', async () => {
   const getBuiltCapacityMw = async (capacity: number) => {
-    const row = createShortBioenergyRow('PT Musim Mas power station', { capacity });
-    return (await buildFromTables({ 'gem-bioenergy': [row] })).findByName('PT Musim Mas')[0]
-      .capacityMw;
+    const row = createBioenergyRow(8, 'PT Musim Mas power station', { 'Capacity (MW)': capacity });
+    return (await buildFromTables({ gem: [row] })).findByName('PT Musim Mas')[0].capacityMw;
   };
 
   expect([await getBuiltCapacityMw(2134), await getBuiltCapacityMw(3)]).toEqual([2.13, 3]);

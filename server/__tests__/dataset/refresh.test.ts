@@ -1,100 +1,106 @@
 import { findPlant } from '../../../domain/dataset/dataset';
+import FORMAT_1_FILE from '../../../test/fixtures/plantFileFormat1.json';
+import { publishFormat1File } from '../../../test/fixtures/sourceFiles';
 import {
-  createFarmRow,
-  createFullBioenergyRow,
-  createFullHydroRow,
+  createBioenergyRow,
   createOilGasRow,
-  createWorkbookRow,
+  createWindRow,
+  type Cells,
 } from '../../../test/fixtures/sourceRows';
-import { createSmallSources } from './helpers';
+import { buildFromTables, createSmallSources } from './helpers';
 
-const createNewerEntry = (name: string) => ({ file: `${name}.xlsx`, release: 'August 2099' });
+const createOilRow = (cells: Cells = {}) =>
+  createOilGasRow(2, 'Blueflame', { 'Fuel (combustion only)': 'fossil liquids: diesel', ...cells });
 
-test("GEM's own workbooks replace the shortened files by being named in the manifest", async () => {
-  const sources = await createSmallSources();
-  const before = await sources.build();
-  const createPhase = (name: string) =>
-    createWorkbookRow(5, 'Eastlight', { 'Unit Name': name, 'Technology Type': 'Assumed PV' });
-  await sources.writeSource(
-    'gem-solar',
-    { Large: [createPhase('1')], Small: [createPhase('2')] },
-    createNewerEntry('solar'),
-  );
-  await sources.writeSource(
-    'gem-wind',
-    [createWorkbookRow(6, 'Fairwind', { 'Installation Type': 'Onshore' })],
-    createNewerEntry('wind'),
-  );
-  await sources.writeSource(
-    'gem-hydro',
-    [createFullHydroRow(7, 'Gorge', { 'Technology Type': 'pumped storage' })],
-    createNewerEntry('hydro'),
-  );
-  const after = await sources.build();
+/** Builds each release of GEM's rows in turn, in one data directory. */
+async function buildReleases(first: Cells[], ...later: Cells[][]) {
+  const sources = await createSmallSources({ gem: first });
+  let published = await sources.build();
+  for (const rows of later) {
+    await sources.writeSource('gem', rows);
+    published = await sources.build();
+  }
+  return { ...published, sources };
+}
 
-  expect(['solar-5', 'wind-6', 'hydro-7'].map((id) => findPlant(after.dataset, id))).toMatchObject([
-    { capacityMw: 200, technologies: ['Photovoltaic'], units: [{ name: '1' }, { name: '2' }] },
-    { technologies: ['Onshore'] },
-    { fuel: 'pumped_storage' },
-  ]);
-  expect(after.plants.map(({ id }) => id).sort()).toEqual(before.plants.map(({ id }) => id).sort());
-  expect(after.meta.publishedDate).toBe('2099-08-01');
-  expect(after.dataset.sources.map(({ id }) => id)).not.toContain('gem-hydro-lookup');
-});
+test('the name-based id of release 1.0.0 resolves in a new data directory', async () => {
+  const inBrazil = { 'Country/area': 'Brazil', Latitude: -7, Longitude: -36 };
+  const { dataset } = await buildFromTables({
+    gem: [createBioenergyRow(9, 'Monte Alegre power station', inBrazil)],
+  });
 
-test('a bioenergy plant that had no id still resolves by its generated id, even in a new data directory', async () => {
-  const [{ id: oldId }] = (await (await createSmallSources()).build()).findByName('Ivywood');
-  const sources = await createSmallSources();
-  await sources.writeSource(
-    'gem-bioenergy',
-    [createFullBioenergyRow(9, 'Ivywood power station')],
-    createNewerEntry('bio'),
-  );
-
-  expect(findPlant((await sources.build()).dataset, oldId)?.id).toBe('bio-9');
+  expect(dataset.currentId('bio-x3572d6c374')).toBe('bio-9');
 });
 
 test('when a site gains a second fuel, its id leads to the plant that was there first', async () => {
-  const oil = createOilGasRow(2, 'Blueflame', {
-    Fuel: 'fossil liquids: diesel',
-    'Start year': 1980,
-  });
-  const sources = await createSmallSources({
-    'gem-oil-gas': [createOilGasRow(2, 'Blueflame'), oil],
+  const { dataset } = await buildFromTables({
+    gem: [createOilGasRow(2, 'Blueflame'), createOilRow({ 'Start year': 1980 })],
   });
 
-  expect(findPlant((await sources.build()).dataset, 'oilgas-2')?.id).toBe('oilgas-2-oil');
+  expect(dataset.currentId('oilgas-2')).toBe('oilgas-2-oil');
 });
 
-test('ids that a release changes are followed through later releases, and a rebuild changes nothing', async () => {
-  const sources = await createSmallSources();
-  await sources.build();
-  await sources.writeSource('gem-wind', [
-    createFarmRow(60, 'Fairwind wind farm', { Latitude: 52 }),
-  ]);
-  await sources.build();
-  await sources.writeSource('gem-wind', [
-    createFarmRow(600, 'Renamed wind farm', { Latitude: 52 }),
-  ]);
-  const { dataset, meta } = await sources.build();
+test("a site's id leads to its undated built plant, not to a dated proposal", async () => {
+  const { dataset } = await buildFromTables({
+    gem: [
+      createOilGasRow(2, 'Blueflame', { Status: 'announced', 'Start year': 2030 }),
+      createOilRow({ 'Start year': null }),
+    ],
+  });
+
+  expect(dataset.currentId('oilgas-2')).toBe('oilgas-2-oil');
+});
+
+test('a served id keeps its fuel when an older unit of another fuel is added', async () => {
+  const { dataset } = await buildReleases(
+    [createOilRow()],
+    [createOilRow(), createOilGasRow(2, 'Blueflame', { 'Start year': 1970 })],
+  );
+
+  expect(dataset.currentId('oilgas-2')).toBe('oilgas-2-oil');
+});
+
+test('changed ids are followed through later releases', async () => {
+  const { dataset } = await buildReleases(
+    [createWindRow(6, 'Fairwind')],
+    [createWindRow(60, 'Fairwind', { Latitude: 51.52 })],
+    [createWindRow(600, 'Renamed', { Latitude: 51.52 })],
+  );
 
   expect(dataset.renamedIds).toEqual({ 'wind-6': 'wind-600', 'wind-60': 'wind-600' });
+});
+
+test('a rebuild after an id has changed gives the same version', async () => {
+  const { meta, sources } = await buildReleases(
+    [createWindRow(6, 'Fairwind')],
+    [createWindRow(60, 'Fairwind')],
+  );
+
   expect((await sources.build()).meta).toEqual(meta);
 });
 
-test('a plant that a release drops is not mistaken for a new one', async () => {
-  const sources = await createSmallSources();
-  await sources.build();
-  await sources.writeSource('gem-wind', [
-    createFarmRow(60, 'Newcomer wind farm', { 'Capacity (MW)': 40 }),
-  ]);
+test.each([
+  ['another plant on its position', createWindRow(60, 'Newcomer', { 'Capacity (MW)': 40 })],
+  ['a namesake 100 km away', createWindRow(60, 'Fairwind', { Latitude: 52.4 })],
+])('a dropped plant is not mistaken for %s', async (_, row) => {
+  const { dataset } = await buildReleases([createWindRow(6, 'Fairwind')], [row]);
 
-  expect(findPlant((await sources.build()).dataset, 'wind-6')).toBeUndefined();
+  expect(findPlant(dataset, 'wind-6')).toBeUndefined();
+});
+
+test('the renamed ids of a served format 1 file are kept', async () => {
+  const sources = await createSmallSources();
+  const file = { ...FORMAT_1_FILE, renamedIds: { 'wind-0': 'wind-6' } };
+  await publishFormat1File(sources.dataDir, file);
+
+  const { dataset } = await sources.build({ acceptChanges: true });
+
+  expect(dataset.currentId('wind-0')).toBe('wind-6');
 });
 
 test('a release without a date is refused', async () => {
   const sources = await createSmallSources();
-  sources.manifest.sources['gem-wind'].release = 'the latest';
+  sources.manifest.sources.gem.release = 'the latest';
 
-  await expect(sources.build()).rejects.toThrow('gem-wind must end like "March 2026"');
+  await expect(sources.build()).rejects.toThrow('gem must end like "March 2026"');
 });

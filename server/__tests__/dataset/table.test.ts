@@ -1,11 +1,12 @@
 import * as fc from 'fast-check';
-import { parseNumber } from '../../dataset/read/cells';
-import { readTable } from '../../dataset/read/table';
+import { parseNumber } from '../../dataset/table/cells';
+import { parseSheets } from '../../dataset/table/sheets';
+import { parseTable } from '../../dataset/table/table';
 
 const LAYOUT = { required: { name: ['Plant name'], capacityMw: ['Capacity (MW)'] } };
 
 async function readPlants(content: string | Buffer) {
-  const rows = await readTable(Buffer.from(content), { file: 'plants.csv' }, LAYOUT);
+  const rows = parseTable(await parseSheets(Buffer.from(content), { file: 'plants.csv' }), LAYOUT);
   return rows.map((row) => [row.text('name'), row.number('capacityMw')]);
 }
 
@@ -26,16 +27,30 @@ test.each([
   ]);
 });
 
-test('a CSV file in another encoding is rejected with its name and the expected encoding', async () => {
+test.each([' ', '\u00a0', '\u202f'])(
+  'a group separator of %j goes with a decimal comma',
+  async (space) => {
+    expect(await readPlants(`Plant name;Capacity (MW)\nAll;137${space}787,538`)).toEqual([
+      ['All', 137_787.538],
+    ]);
+  },
+);
+
+test('a number with two kinds of group separator is not a number', () => {
+  expect(parseNumber('137 787,538', '.')).toBeUndefined();
+});
+
+test('a CSV file in another encoding is rejected with the remedy', async () => {
   const bytes = Buffer.from('Plant name,Capacity (MW)\nTurów,1', 'latin1');
 
-  await expect(readPlants(bytes)).rejects.toThrow(/plants\.csv.*utf-8/);
+  await expect(readPlants(bytes)).rejects.toThrow('Save it as utf-8, or set its "encoding"');
 });
 
 test.each([
   ['en-US', '.'],
   ['de-DE', ','],
   ['de-CH', '.'],
+  ['fr-FR', ','],
 ] as const)('parseNumber reads any number formatted for %s', (locale, decimalMark) => {
   fc.assert(
     fc.property(fc.integer(), (thousandths) => {

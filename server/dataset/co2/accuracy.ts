@@ -1,10 +1,9 @@
 import { defaultFactors } from '../../../domain/model/factors';
 import { sumOf } from '../../../domain/util/sum';
-import { draftPlants, totalCo2T } from '../compose';
-import { capacityMwOf, type Draft } from '../plants/assemble';
+import { assemblePlants, capacityMwOf, type Draft } from '../plants/assemble';
 import { selectRows } from '../plants/select';
-import type { SourceData } from '../read/sources';
-import { estimateFactors, type Statistics } from './estimate';
+import type { SourceData } from '../read/sourceData';
+import { estimateFactors, totalCo2T, type Statistics } from './estimate';
 import { MODEL } from './model';
 import { FOSSIL_FUELS, nationalCapacityFactor } from './national';
 import { linkReports, type ReportedSite } from './reportedSites';
@@ -30,7 +29,7 @@ export interface Score {
 }
 
 export function trialOf(data: SourceData): Trial {
-  const drafts = draftPlants(selectRows(data.rows));
+  const drafts = assemblePlants(selectRows(data.rows).rows, data.findRegion);
   const sites = linkReports(drafts, data).filter(({ co2T }) => co2T > 0);
   return {
     fleet: drafts.filter(

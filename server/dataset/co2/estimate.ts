@@ -1,10 +1,12 @@
 import type { NationalStatistics } from '../../../domain/dataset/content';
+import { currentAnnualCo2T } from '../../../domain/emissions/emissions';
 import { defaultFactors, type Factors } from '../../../domain/model/factors';
 import type { Plant } from '../../../domain/model/plant';
+import { STATUS_PROFILES } from '../../../domain/model/status';
 import { sumOf } from '../../../domain/util/sum';
-import { groupBy, maxBy, roundTo } from '../collections';
 import { capacityMwOf, type Draft } from '../plants/assemble';
 import type { UnitRecord } from '../read/record';
+import { groupBy, maxBy, roundTo } from '../util/collections';
 import { MODEL, cycleOf, emissionFactorOf, meritOf, type Model, type RangeGroup } from './model';
 import { FOSSIL_FUELS, MAX_CAPACITY_FACTOR, nationalCapacityFactor } from './national';
 import { emitsCo2, getReportedFactors, type ReportedSite } from './reportedSites';
@@ -61,7 +63,7 @@ function estimateFleet(
   for (const draft of fleet) {
     const factors = plantFactors(draft.counted, shared, capacityFactorOf, model);
     draft.plant.factors = factors;
-    if (status !== 'operating' || !emitsCo2(fuel)) continue;
+    if (!STATUS_PROFILES[status].isOperating || !emitsCo2(fuel)) continue;
     const [low, high] = model.likelyRanges[getRangeGroup(draft)];
     const atFullOutput = roundTo(1 / factors.capacityFactor, 2);
     factors.likelyRange = [low, Math.min(high, atFullOutput)];
@@ -73,7 +75,7 @@ function estimateFleet(
  * countries keep their national capacity factor.
  */
 function usesUnitModel({ fuel, status, countryCode }: Plant): boolean {
-  if (status !== 'operating') return false;
+  if (!STATUS_PROFILES[status].isOperating) return false;
   return fuel === 'coal' ? countryCode === 'USA' : FOSSIL_FUELS.includes(fuel);
 }
 
@@ -114,6 +116,10 @@ function plantFactors(
     emissionFactor: roundTo(co2TPerHour / outputMw, 3),
     emissionFactorBasis: units[0].fuel === 'coal' ? 'units' : 'technology',
   };
+}
+
+export function totalCo2T(plants: readonly Plant[]): number {
+  return sumOf(plants, (plant) => currentAnnualCo2T(plant) ?? 0);
 }
 
 export function getRangeGroup({ plant, counted }: Draft): RangeGroup {

@@ -1,5 +1,5 @@
 import { sumOf } from '../../../domain/util/sum';
-import { roundTo } from '../collections';
+import { roundTo } from '../util/collections';
 import { estimatedT, isLargeFossil, isOnePlant, METHODS, scoreOf, type Trial } from './accuracy';
 import { estimateFactors, getRangeGroup } from './estimate';
 import { cycleOf, MODEL, type Model, type RangeGroup } from './model';

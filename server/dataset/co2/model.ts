@@ -47,13 +47,16 @@ const TYPICAL_AGE_YEARS = 20;
 const MAX_AGE_YEARS = 60;
 const CLOSING_WITHIN_YEARS = 10;
 
+const CYCLES: Partial<Record<string, Cycle>> = {
+  'Combined cycle': 'combinedCycle',
+  'Gas turbine': 'gasTurbine',
+  'Steam turbine': 'steam',
+  Engine: 'engine',
+};
+
 /** Undefined unless the unit burns oil or gas and the source says how. */
-export function cycleOf({ fuel, technology }: UnitRecord): Cycle | undefined {
-  if ((fuel !== 'gas' && fuel !== 'oil') || technology === null) return undefined;
-  if (technology.startsWith('Internal combustion')) return 'engine';
-  if (/combined cycle$/i.test(technology)) return 'combinedCycle';
-  if (technology === 'Gas turbine') return 'gasTurbine';
-  return technology === 'Steam turbine' ? 'steam' : undefined;
+export function cycleOf({ fuel, technologies }: UnitRecord): Cycle | undefined {
+  return fuel === 'gas' || fuel === 'oil' ? CYCLES[technologies[0]] : undefined;
 }
 
 /** How readily a unit is run in `year`, compared with the others of its country and fuel. */

@@ -1,13 +1,14 @@
 import { HOURS_PER_YEAR } from '../../../domain/emissions/emissions';
 import { ESTIMATED_CO2, type Factors } from '../../../domain/model/factors';
 import { FUEL_PROFILES, type Fuel } from '../../../domain/model/fuels';
+import { STATUS_PROFILES } from '../../../domain/model/status';
 import { sumOf } from '../../../domain/util/sum';
-import { groupBy } from '../collections';
+import { createNearbyFinder } from '../geo/geography';
 import { capacityMwOf, type Draft } from '../plants/assemble';
-import { createNearbyFinder } from '../plants/geography';
 import { REPORTED_YEAR, type SiteReport } from '../read/egrid';
 import type { UnitRecord } from '../read/record';
-import type { SourceData } from '../read/sources';
+import type { SourceData } from '../read/sourceData';
+import { groupBy } from '../util/collections';
 import { FOSSIL_FUELS } from './national';
 
 /** A US site with what it reported. Where it reports under several EIA ids, `eiaId` is the lowest. */
@@ -40,13 +41,18 @@ export function linkReports(
   const reporting = wriPlants.filter(({ siteId }) => reports.has(siteId));
   const wriFuels = new Map(reporting.map(({ siteId, fuel }) => [siteId, fuel]));
   const near = createNearbyFinder(reporting);
-  const inUsa = drafts.filter(({ plant }) => plant.countryCode === 'USA');
+  // A battery shares its EIA id with the plant beside it, and has no part in that plant's report.
+  const inUsa = drafts.filter(
+    ({ plant }) => plant.countryCode === 'USA' && plant.fuel !== 'storage',
+  );
 
   const claims = [...groupBy(inUsa, ({ records }) => records[0].siteId).values()].flatMap(
     (site) => {
-      const operating = site.filter(({ plant }) => plant.status === 'operating');
+      const operating = site.filter(({ plant }) => STATUS_PROFILES[plant.status].isOperating);
       if (operating.length === 0) return [];
-      const units = site.flatMap(({ records }) => records);
+      const units = site
+        .flatMap(({ records }) => records)
+        .filter(({ status }) => STATUS_PROFILES[status].isCommissioned);
       const isAlike = (fuel: Fuel): boolean =>
         operating.some(({ plant }) => plant.fuel === fuel || [plant.fuel, fuel].every(emitsCo2));
 
@@ -83,7 +89,8 @@ export function linkReports(
 function isSameSize(wriMw: number, units: readonly UnitRecord[]): boolean {
   const stoodThen = units.filter(
     ({ status, startYear, retiredYear }) =>
-      (startYear ?? 0) <= WRI_YEAR && (status !== 'retired' || (retiredYear ?? 0) > WRI_YEAR),
+      (startYear ?? 0) <= WRI_YEAR &&
+      (!STATUS_PROFILES[status].isClosed || (retiredYear ?? 0) > WRI_YEAR),
   );
   return Math.abs(capacityMwOf(stoodThen) - wriMw) <= SAME_CAPACITY_WITHIN * wriMw;
 }

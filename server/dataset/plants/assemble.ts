@@ -2,92 +2,70 @@ import { defaultFactors } from '../../../domain/model/factors';
 import { retiredYearOf, type Plant, type Stake, type Unit } from '../../../domain/model/plant';
 import { STATUS_PROFILES } from '../../../domain/model/status';
 import { sumOf } from '../../../domain/util/sum';
-import { compareNames, groupBy, maxBy, roundTo } from '../collections';
-import { continentAt, countryNameOf } from '../countries';
-import type { UnitRecord } from '../read/record';
-import type { PlantSourceId } from '../read/sources';
+import { continentAt, countryNameOf } from '../geo/countries';
+import type { RegionFinder } from '../geo/regions';
+import { unitsIn, type RowResult, type UnitRecord } from '../read/record';
+import { groupBy, maxBy, roundTo } from '../util/collections';
+import { groupUnits, type UnitGroup } from './grouping';
+import { selectOtherNames } from './otherNames';
+import { mergePowerhouses } from './powerhouses';
+import { linkSiblings } from './siblings';
 
 /** A plant that the build is still filling in, with the rows that it was made from. */
-export interface Draft {
+export interface Draft extends Omit<UnitGroup, 'id'> {
   plant: Plant;
-  records: UnitRecord[];
   /** The records that have the plant's status, and so make up its capacity. */
   counted: UnitRecord[];
-  /** Ids that the plant may have had in a dataset built from other releases. */
-  formerIds: string[];
 }
 
-/** Saved items hold plant ids, so these never change. */
-const ID_PREFIXES: Record<PlantSourceId, string> = {
-  'gem-coal': 'coal',
-  'gem-oil-gas': 'oilgas',
-  'gem-nuclear': 'nuclear',
-  'gem-geothermal': 'geo',
-  'gem-solar': 'solar',
-  'gem-wind': 'wind',
-  'gem-hydro': 'hydro',
-  'gem-bioenergy': 'bio',
-  wri: 'wri',
-};
-
-/** Groups one source's units into plants: one for each site and fuel. Row order makes no difference. */
-export function assemble(sourceId: PlantSourceId, units: readonly UnitRecord[]): Draft[] {
-  const idOf = (siteId: string): string => `${ID_PREFIXES[sourceId]}-${siteId}`;
-  return [...groupBy(units, (unit) => unit.siteId)].flatMap(([siteId, siteUnits]) => {
-    const byFuel = [...groupBy(siteUnits.sort(oldestFirst), (unit) => unit.fuel)];
-    return byFuel.map(([fuel, records], position) => {
-      const id = byFuel.length > 1 ? `${idOf(siteId)}-${fuel}` : idOf(siteId);
-      // Before the site had a second fuel, its bare id meant the plant that was there first.
-      const formerSiteIds = position === 0 ? [siteId, records[0].formerSiteId ?? siteId] : [];
-      const formerIds = formerSiteIds.map(idOf).filter((formerId) => formerId !== id);
-      const { status } = maxBy(records, (unit) => -STATUS_PROFILES[unit.status].precedence);
-      const counted = records.filter((unit) => unit.status === status);
-      return { plant: plantOf(id, sourceId, records, counted), records, counted, formerIds };
-    });
-  });
+/** Groups each source's units into plants, which still have their fuel's default factors. */
+export function assemblePlants(
+  rowsBySourceId: ReadonlyMap<string, RowResult[]>,
+  findRegion: RegionFinder,
+): Draft[] {
+  const drafts = [...rowsBySourceId].flatMap(([sourceId, results]) =>
+    mergePowerhouses(groupUnits(unitsIn(results))).map((group) =>
+      createDraft(group, sourceId, findRegion),
+    ),
+  );
+  linkSiblings(drafts);
+  return drafts;
 }
 
 export function capacityMwOf(units: readonly Pick<Unit, 'capacityMw'>[]): number {
   return sumOf(units, (unit) => unit.capacityMw);
 }
 
-function oldestFirst(a: UnitRecord, b: UnitRecord): number {
-  return (
-    (a.startYear ?? Infinity) - (b.startYear ?? Infinity) ||
-    compareNames(a.name ?? '', b.name ?? '') ||
-    compareNames(JSON.stringify(a), JSON.stringify(b))
-  );
-}
-
-function plantOf(
-  id: string,
+function createDraft(
+  { id, records, formerIds }: UnitGroup,
   sourceId: string,
-  records: UnitRecord[],
-  counted: UnitRecord[],
-): Plant {
+  findRegion: RegionFinder,
+): Draft {
+  const { status } = maxBy(records, (unit) => -STATUS_PROFILES[unit.status].precedence);
+  const counted = records.filter((unit) => unit.status === status);
   // A farm's phases can lie far apart, and a point between them would be on none.
   const main = maxBy(counted, (unit) => unit.capacityMw);
   const capacityMw = roundTo(capacityMwOf(counted), 2);
   const partnerMw = sumOf(counted, (unit) => unit.capacityMw * (unit.partner?.share ?? 0));
   const partner = counted.find((unit) => unit.partner)?.partner;
   const units = records.map(toUnit);
-  return {
+  const plant: Plant = {
     id,
     name: main.plantName,
-    otherNames: otherNamesOf(main.plantName, records),
+    otherNames: selectOtherNames(main.plantName, records),
     countryCode: main.countryCode,
     countryName: countryNameOf(main.countryCode),
     continent: continentAt(main.countryCode, main),
-    region: null,
+    region: findRegion(main),
     sharedWith: partner
       ? { countryCode: partner.countryCode, capacityMw: roundTo(partnerMw, 2) }
       : null,
     lat: main.lat,
     lon: main.lon,
-    isLocationApproximate: false,
+    isLocationApproximate: main.isLocationApproximate,
     capacityMw,
     operatingMw: STATUS_PROFILES[main.status].isOperating ? capacityMw : 0,
-    storageMwh: null,
+    storageMwh: sumStorageMwh(counted),
     fuel: main.fuel,
     technologies: listTechnologies(counted),
     status: main.status,
@@ -102,26 +80,30 @@ function plantOf(
     sourceId,
     url: main.url,
   };
+  return { plant, records, counted, formerIds };
 }
 
 function toUnit(record: UnitRecord): Unit {
-  const { name, capacityMw, status, startYear, retiredYear, announcedYear } = record;
-  const technologies = listTechnologies([record]);
+  const { name, capacityMw, status, technologies, startYear, retiredYear, announcedYear } = record;
   return { name, capacityMw, status, technologies, startYear, retiredYear, announcedYear };
 }
 
-function otherNamesOf(name: string, records: UnitRecord[]): string[] {
-  const names = [name, ...records.flatMap((unit) => [unit.plantName, ...unit.otherNames])];
-  return [...groupBy(names, (each) => each.toLowerCase()).values()]
-    .slice(1)
-    .map(([first]) => first);
+/** Null unless every unit has a figure, since a partial sum would understate the duration. */
+function sumStorageMwh(units: UnitRecord[]): number | null {
+  if (units.some((unit) => unit.storageMwh === undefined)) return null;
+  return roundTo(
+    sumOf(units, (unit) => unit.storageMwh ?? 0),
+    2,
+  );
 }
 
 /** The units' technologies, the one with the most MW first. */
 function listTechnologies(units: UnitRecord[]): string[] {
-  return [...groupBy(units, (unit) => unit.technology)]
-    .sort(([, a], [, b]) => capacityMwOf(b) - capacityMwOf(a))
-    .flatMap(([technology]) => technology ?? []);
+  const getCapacityMw = (technology: string): number =>
+    capacityMwOf(units.filter((unit) => unit.technologies.includes(technology)));
+  return [...new Set(units.flatMap((unit) => unit.technologies))].sort(
+    (a, b) => getCapacityMw(b) - getCapacityMw(a),
+  );
 }
 
 /** A company's share of the plant is its share of each unit, weighted by the unit's capacity. */

@@ -1,10 +1,11 @@
 import type { Fuel } from '../../../domain/model/fuels';
-import { fold } from '../../../domain/util/fold';
-import { groupBy } from '../collections';
+import { STATUS_PROFILES } from '../../../domain/model/status';
+import { createNearbyFinder, distanceKm } from '../geo/geography';
 import type { RowResult, UnitRecord } from '../read/record';
-import { distanceKm, createNearbyFinder } from './geography';
+import { groupBy } from '../util/collections';
+import { isSameName } from './nameMatch';
 
-// WRI overlaps GEM almost entirely and is older, so it adds only what GEM does not track.
+// WRI overlaps the other lists almost entirely and is older, so it adds only what they lack.
 
 /** WRI's plants count below this size. */
 const UNTRACKED_BELOW_MW: Record<Fuel, number> = {
@@ -35,12 +36,8 @@ const RELATED_FUELS: Fuel[][] = [
 
 const SAME_SITE_KM = 3;
 const SAME_NAME_KM = 30;
+const CAPACITY_TOLERANCE = 0.05;
 const WORTH_A_LOOK_MW = 300;
-
-const GENERIC_WORDS = new Set(
-  `power plant station project energy center centre facility generating generation hydro
-   hydroelectric hydropower dam wind farm park llc inc the de la le del da do`.split(/\s+/),
-);
 
 export interface Supplement {
   results: RowResult[];
@@ -48,16 +45,32 @@ export interface Supplement {
   unmatched: UnitRecord[];
 }
 
-export function supplement(gem: readonly UnitRecord[], wri: readonly RowResult[]): Supplement {
-  const isInGem = gemMatcher(gem);
+/**
+ * Drops the WRI rows that `listed` covers. Where a dropped row is surely the plant of a listed
+ * unit, its id is added to that unit's `formerIds`.
+ */
+export function selectWriRows(
+  listed: readonly UnitRecord[],
+  wri: readonly RowResult[],
+): Supplement {
+  // A proposal cannot be the plant that WRI found operating.
+  const findOverlaps = createOverlapFinder(
+    listed.filter(({ status }) => STATUS_PROFILES[status].isCommissioned),
+  );
   const unmatched: UnitRecord[] = [];
   const results = wri.map((plant) => {
     if ('reason' in plant || plant.isUntracked) return plant;
-    if (plant.capacityMw < UNTRACKED_BELOW_MW[plant.fuel]) {
-      return isInGem(plant) ? { reason: 'GEM has the plant' } : plant;
+    if (plant.capacityMw >= UNTRACKED_BELOW_MW[plant.fuel]) {
+      if (plant.capacityMw > WORTH_A_LOOK_MW && findOverlaps(plant).length === 0) {
+        unmatched.push(plant);
+      }
+      return { reason: 'GEM tracks this fuel and size' };
     }
-    if (plant.capacityMw > WORTH_A_LOOK_MW && !isInGem(plant)) unmatched.push(plant);
-    return { reason: 'GEM tracks this fuel and size' };
+    const overlaps = findOverlaps(plant);
+    if (overlaps.length === 0) return plant;
+    const successor = findSamePlant(plant, overlaps);
+    if (successor) successor.formerIds = [...(successor.formerIds ?? []), `wri-${plant.siteId}`];
+    return { reason: 'a newer list has the plant' };
   });
   return { results, unmatched };
 }
@@ -66,34 +79,45 @@ function familyOf(fuel: Fuel): Fuel {
   return RELATED_FUELS.find((family) => family.includes(fuel))?.[0] ?? fuel;
 }
 
-function gemMatcher(gem: readonly UnitRecord[]): (plant: UnitRecord) => boolean {
+/** Finds the units of a related fuel that have a plant's id, or else its position or name. */
+function createOverlapFinder(listed: readonly UnitRecord[]): (plant: UnitRecord) => UnitRecord[] {
   const families = new Map(
-    [...groupBy(gem, (unit) => familyOf(unit.fuel))].map(([family, units]) => [
+    [...groupBy(listed, (unit) => familyOf(unit.fuel))].map(([family, units]) => [
       family,
-      { ids: new Set(units.flatMap((unit) => unit.wriIds)), near: createNearbyFinder(units) },
+      {
+        unitsById: groupBy(
+          units.flatMap((unit) => unit.wriIds.map((id) => ({ id, unit }))),
+          ({ id }) => id,
+        ),
+        findNearby: createNearbyFinder(units),
+      },
     ]),
   );
   return (plant) => {
     const family = families.get(familyOf(plant.fuel));
-    if (!family) return false;
-    if (family.ids.has(plant.siteId)) return true;
-    return family
-      .near(plant, SAME_NAME_KM)
-      .some(
-        (unit) =>
-          distanceKm(unit, plant) <= SAME_SITE_KM || isSameName(unit.plantName, plant.plantName),
-      );
+    if (!family) return [];
+    return (
+      family.unitsById.get(plant.siteId)?.map(({ unit }) => unit) ??
+      family
+        .findNearby(plant, SAME_NAME_KM)
+        .filter(
+          (unit) =>
+            distanceKm(unit, plant) <= SAME_SITE_KM || isSameName(unit.plantName, plant.plantName),
+        )
+    );
   };
 }
 
-/** Whether the telling words of one name are all in the other. */
-function isSameName(a: string, b: string): boolean {
-  const [shorter, longer] = [wordsOf(a), wordsOf(b)].sort((x, y) => x.length - y.length);
-  return shorter.length > 0 && shorter.every((word) => longer.includes(word));
-}
-
-function wordsOf(name: string): string[] {
-  return fold(name)
-    .split(' ')
-    .filter((word) => word !== '' && !GENERIC_WORDS.has(word));
+/** A neighbour is not enough: the first kind of evidence that selects a single site decides. */
+function findSamePlant(plant: UnitRecord, overlaps: UnitRecord[]): UnitRecord | undefined {
+  const onSite = overlaps.filter((unit) => distanceKm(unit, plant) <= SAME_SITE_KM);
+  const hasSameName = (unit: UnitRecord): boolean => isSameName(unit.plantName, plant.plantName);
+  const hasSameCapacity = (unit: UnitRecord): boolean =>
+    Math.abs(unit.capacityMw - plant.capacityMw) <= CAPACITY_TOLERANCE * plant.capacityMw;
+  return [
+    overlaps.filter((unit) => unit.wriIds.includes(plant.siteId)),
+    overlaps.filter(hasSameName).filter(hasSameCapacity),
+    onSite.filter(hasSameName),
+    onSite.filter(hasSameCapacity),
+  ].find((units) => new Set(units.map(({ siteId, fuel }) => `${siteId} ${fuel}`)).size === 1)?.[0];
 }

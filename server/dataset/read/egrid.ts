@@ -1,5 +1,7 @@
-import { wriIdOf } from './record';
-import type { TableReader } from './table';
+import { sumOf } from '../../../domain/util/sum';
+import type { SourceFile } from '../table/sourceFile';
+import { assertUniqueIds } from '../table/table';
+import { wriIdOf, type SourceTotals } from './record';
 
 /** The year that eGRID's figures describe. */
 export const REPORTED_YEAR = 2023;
@@ -23,11 +25,21 @@ export interface SiteReport {
 }
 
 /** Reports by the id that WRI gives the site. */
-export async function readEgrid(read: TableReader): Promise<Map<string, SiteReport>> {
-  const reports = (await read(EGRID_COLUMNS)).map((row) => ({
+export async function readEgrid(
+  file: SourceFile,
+): Promise<{ reports: Map<string, SiteReport>; totals: SourceTotals }> {
+  const rows = await file.readTable(EGRID_COLUMNS);
+  assertUniqueIds(rows, (row) => row.requiredText('eiaId'));
+  const reports = rows.map((row) => ({
     eiaId: row.requiredNumber('eiaId'),
     generationMwh: row.number('generationMwh') ?? 0,
     co2T: (row.number('co2ShortTons') ?? 0) * T_PER_SHORT_TON,
   }));
-  return new Map(reports.map((report) => [wriIdOf(report.eiaId), report]));
+  return {
+    reports: new Map(reports.map((report) => [wriIdOf(report.eiaId), report])),
+    totals: {
+      MWh: sumOf(reports, (report) => report.generationMwh),
+      't CO₂': sumOf(reports, (report) => report.co2T),
+    },
+  };
 }

@@ -3,79 +3,121 @@ import {
   type GenerationFuel,
   type NationalStatistics,
 } from '../../../domain/dataset/content';
-import { groupBy, roundTo } from '../collections';
-import { countryIn } from './record';
-import type { TableReader } from './table';
+import { sumOf } from '../../../domain/util/sum';
+import type { SourceFile } from '../table/sourceFile';
+import { assertUniqueIds, type RowOf } from '../table/table';
+import { groupBy, roundTo } from '../util/collections';
+import { countryIn, type SourceTotals } from './record';
 
-export const EMBER_COLUMNS = {
+const COLUMNS = {
   required: {
-    country: ['ISO 3 code', 'Country code'],
+    country: ['ISO 3 code'],
     year: ['Year'],
-    category: ['Category'],
-    variable: ['Variable'],
-    unit: ['Unit'],
-    value: ['Value'],
+    source: ['Electricity source'],
+    generationTwh: ['Generation (TWh)'],
+    capacityGw: ['Capacity (GW)'],
   },
 };
 
 const FIRST_YEAR = 2000;
-const CAPACITY = 'capacity in gw';
-const GENERATION = 'electricity generation in twh';
 
-interface Figure {
+type Measure = 'generationTwh' | 'capacityMw';
+
+interface Figure extends Record<Measure, number | null> {
   countryCode: string;
-  measure: string;
   fuel: GenerationFuel;
   year: number;
-  value: number;
 }
 
-/** Each country's statistics, by code. Regions, aggregates and other measures are passed over. */
-export async function readEmber(read: TableReader): Promise<Map<string, NationalStatistics>> {
-  const figures = (await read(EMBER_COLUMNS)).flatMap((row): Figure | [] => {
-    const measure = `${row.text('category')} in ${row.text('unit')}`.toLowerCase();
-    if (measure !== CAPACITY && measure !== GENERATION) return [];
-    const variable = row.requiredText('variable').toLowerCase().replace(' ', '_');
-    const fuel = GENERATION_FUELS.find((name) => name === variable);
-    if (!fuel || row.text('country') === null) return [];
-    const year = row.requiredNumber('year');
-    const value = row.number('value');
-    if (value === null || year < FIRST_YEAR) return [];
-    return { countryCode: countryIn(row, 'country'), measure, fuel, year, value };
-  });
-  const countries = groupBy(figures, (figure) => figure.countryCode);
-  return new Map([...countries].map(([code, own]) => [code, statisticsOf(own)]));
-}
-
-function statisticsOf(figures: Figure[]): NationalStatistics {
-  const capacity = figures.filter(({ measure }) => measure === CAPACITY);
-  const generation = figures.filter(({ measure }) => measure === GENERATION);
-  const capacityYear = reportedYears(capacity).at(-1) ?? null;
-  const years = reportedYears(generation);
-  const statistics: NationalStatistics = {
-    capacityYear,
-    capacityMw: {},
-    years,
-    generationTwh: {},
-    capacityMwByYear: {},
+/** Each country's statistics, by code. */
+export async function readEmber(
+  file: SourceFile,
+): Promise<{ statistics: Map<string, NationalStatistics>; totals: SourceTotals }> {
+  // Rows without a code are groups of countries.
+  const rows = (await file.readTable(COLUMNS)).filter((row) => row.text('country') !== null);
+  assertUniqueIds(
+    rows,
+    (row) => `${row.text('country')} ${row.text('year')} ${row.text('source')}`,
+  );
+  const figures = rows.flatMap((row) => readFigure(row) ?? []);
+  const byCountry = groupBy(figures, (figure) => figure.countryCode);
+  return {
+    statistics: new Map([...byCountry].map(([code, own]) => [code, computeStatistics(own)])),
+    totals: {
+      countries: byCountry.size,
+      'TWh over all years': sumOf(figures, (figure) => figure.generationTwh ?? 0),
+      'MW over all years': sumOf(figures, (figure) => figure.capacityMw ?? 0),
+    },
   };
+}
 
+/** Null for an aggregate such as "Fossil", for net imports and for a year before `FIRST_YEAR`. */
+function readFigure(row: RowOf<typeof COLUMNS>): Figure | null {
+  const source = row.requiredText('source').toLowerCase().replace(' ', '_');
+  const fuel = GENERATION_FUELS.find((name) => name === source);
+  const year = row.requiredNumber('year');
+  if (!fuel || year < FIRST_YEAR) return null;
+  const generationTwh = row.number('generationTwh');
+  const capacityGw = row.number('capacityGw', 0);
+  return {
+    countryCode: countryIn(row, 'country'),
+    fuel,
+    year,
+    // Ember's estimates for the latest year can be negative.
+    generationTwh: generationTwh === null ? null : roundTo(Math.max(0, generationTwh), 3),
+    capacityMw: capacityGw === null ? null : Math.round(capacityGw * 1000),
+  };
+}
+
+function computeStatistics(figures: Figure[]): NationalStatistics {
+  const years = listReportedYears(figures, 'generationTwh');
+  const capacityYear =
+    listReportedYears(figures, 'capacityMw')
+      .filter((year) => isCapacityComplete(figures, year))
+      .at(-1) ?? null;
+  const latestCapacities = figures.filter(
+    ({ year, capacityMw }) => year === capacityYear && capacityMw,
+  );
+  return {
+    capacityYear,
+    capacityMw: Object.fromEntries(
+      latestCapacities.map(({ fuel, capacityMw }) => [fuel, capacityMw]).sort(),
+    ),
+    years,
+    generationTwh: collectSeries(figures, 'generationTwh', years),
+    capacityMwByYear: collectSeries(figures, 'capacityMw', years),
+  };
+}
+
+/** Ember's latest year can have the capacity of only some fuels. */
+function isCapacityComplete(figures: Figure[], year: number): boolean {
+  const reportedFuels = figures
+    .filter((figure) => figure.year === year && figure.capacityMw !== null)
+    .map(({ fuel }) => fuel);
+  return figures
+    .filter((figure) => figure.year === year - 1 && figure.capacityMw)
+    .every(({ fuel }) => reportedFuels.includes(fuel));
+}
+
+/** Omits a fuel that has only zeros and gaps. */
+function collectSeries(
+  figures: Figure[],
+  measure: Measure,
+  years: number[],
+): NationalStatistics['generationTwh'] {
+  const seriesByFuel: NationalStatistics['generationTwh'] = {};
   for (const fuel of GENERATION_FUELS) {
-    const valueIn = (series: Figure[], year: number | null): number | undefined =>
-      series.find((figure) => figure.fuel === fuel && figure.year === year)?.value;
-    const capacityGw = valueIn(capacity, capacityYear);
-    if (capacityGw) statistics.capacityMw[fuel] = Math.round(capacityGw * 1000);
-    const generationTwh = years.map((year) => {
-      const twh = valueIn(generation, year);
-      return twh === undefined ? null : roundTo(Math.max(0, twh), 2);
-    });
-    if (generationTwh.some(Boolean)) statistics.generationTwh[fuel] = generationTwh;
+    const own = figures.filter((figure) => figure.fuel === fuel);
+    const series = years.map(
+      (year) => own.find((figure) => figure.year === year)?.[measure] ?? null,
+    );
+    if (series.some(Boolean)) seriesByFuel[fuel] = series;
   }
-  return statistics;
+  return seriesByFuel;
 }
 
 /** Ember writes 0 for a missing figure, so a year with nothing else was not reported. */
-function reportedYears(figures: Figure[]): number[] {
-  const years = figures.filter(({ value }) => value > 0).map(({ year }) => year);
+function listReportedYears(figures: Figure[], measure: Measure): number[] {
+  const years = figures.filter((figure) => figure[measure]).map(({ year }) => year);
   return [...new Set(years)].sort((a, b) => a - b);
 }

@@ -1,197 +1,183 @@
-import { unescape } from 'node:querystring';
-import { STATUSES, type Status } from '../../../domain/model/status';
+import { createHash } from 'node:crypto';
+import type { CountryGroup } from '../../../domain/dataset/content';
+import { canRetire, STATUS_PROFILES } from '../../../domain/model/status';
+import type { SourceFile } from '../table/sourceFile';
+import { assertUniqueIds, type RowOf } from '../table/table';
+import { readCountryGroups } from './countryGroups';
+import { readGemId, type CoalLookup, type OilGasLookup } from './gemLookups';
+import { FUEL_PREFIXES, GEM_STATUSES, ID_PREFIXES, TECHNOLOGY_LABELS } from './gemVocabulary';
+import { cleanUnitName, repairName, splitNames } from './names';
 import { parseStakes } from './owners';
-import { capacityMwIn, pointIn, wriIdOf, type RowResult, type UnitRecord } from './record';
-import type { Layout, Row } from './table';
+import {
+  capacityMwIn,
+  countryIn,
+  pointIn,
+  sumCapacityByGroup,
+  type EntityStake,
+  type PlantList,
+  type RowResult,
+  type UnitRecord,
+} from './record';
 
-// What all of Global Energy Monitor's trackers have in common.
-
-const HEADINGS = {
-  siteId: ['GEM location ID'],
-  url: ['Wiki URL', 'url'],
-  plantName: ['Plant name', 'Project name', 'name'],
-  otherNames: ['Other name(s)', 'Plant name (other)'],
-  localNames: [
-    'Plant name (local)',
-    'Plant name in local language / script',
-    'Project name in local language / script',
-    'Project name (local lang/script)',
-  ],
-  unitName: ['Unit name', 'Phase name'],
-  country: ['Country/Area', 'Country/Area 1', 'Country'],
-  secondCountry: ['Country/Area 2', 'Country 2'],
-  secondCountryMw: ['Country/Area 2 Capacity (MW)', 'Country 2 Capacity (MW)'],
-  lat: ['Latitude', 'lat'],
-  lon: ['Longitude', 'lon', 'lng'],
-  capacityMw: ['Capacity (MW)', 'Unit Capacity (MW)', 'capacity'],
-  status: ['Status'],
-  startYear: ['Start year'],
-  retiredYear: ['Retired year', 'Retirement year'],
-  announcedYear: ['Planned retirement', 'Planned retire'],
-  fuel: ['Fuel'],
-  technology: [
-    'Technology',
-    'Technology type',
-    'Combustion technology',
-    'Turbine/Engine Technology',
-    'Reactor type',
-    'Installation type',
-  ],
-  owners: ['Owner', 'Owner(s)'],
-  parents: ['Parent', 'Parent(s)'],
-  otherIds: ['Other IDs (location)'],
-  chp: ['CHP'],
-  captiveIndustry: ['Captive industry type'],
-  heatRate: ['Heat rate (Btu per kWh)'],
-  fuelCo2: ['Emission factor (kg of CO2 per TJ)'],
-  phaseOutYear: ['Coal phaseout year'],
+const COLUMNS = {
+  required: {
+    type: ['Type'],
+    siteId: ['GEM location ID'],
+    unitId: ['GEM unit/phase ID'],
+    url: ['GEM.Wiki URL'],
+    plantName: ['Plant / Project name'],
+    otherNames: ['Plant / Project name (other)'],
+    localNames: ['Plant / Project name (local)'],
+    unitName: ['Unit / Phase name'],
+    country: ['Country/area'],
+    secondCountry: ['Country/area 2 (hydropower only)'],
+    secondCountryMw: ['Country/area 2 Capacity (MW) (hydropower only)'],
+    region: ['Subnational unit (state, province)'],
+    lat: ['Latitude'],
+    lon: ['Longitude'],
+    accuracy: ['Location accuracy'],
+    capacityMw: ['Capacity (MW)'],
+    status: ['Status'],
+    startYear: ['Start year'],
+    conversionYear: ['Unit conversion year'],
+    retiredYear: ['Retired year'],
+    fuel: ['Fuel (combustion only)'],
+    technology: ['Technology'],
+    owners: ['Owner(s)'],
+    ownerIds: ['Owner(s) GEM Entity ID'],
+    parents: ['Parent(s)'],
+    parentIds: ['Parent(s) GEM Entity ID'],
+    chp: ['CHP'],
+    captiveIndustry: ['Captive Industry Type'],
+  },
 };
 
-export type GemColumn = keyof typeof HEADINGS;
-export type GemRow = Row<GemColumn>;
+type GemRow = RowOf<typeof COLUMNS>;
 
-const ALWAYS_REQUIRED: GemColumn[] = ['capacityMw', 'status', 'lat', 'lon'];
-const ALWAYS_OPTIONAL: GemColumn[] = [
-  'plantName',
-  'otherNames',
-  'localNames',
-  'unitName',
-  'technology',
-  'parents',
-  'otherIds',
-];
-
-/** The further columns that each of GEM's own workbooks has. */
-export const WORKBOOK_COLUMNS: GemColumn[] = [
-  'siteId',
-  'url',
-  'country',
-  'startYear',
-  'retiredYear',
-  'owners',
-];
-
-export function gemLayout(required: GemColumn[], optional: GemColumn[] = []): Layout<GemColumn> {
-  const pick = (columns: GemColumn[]): Layout['required'] =>
-    Object.fromEntries(columns.map((column) => [column, HEADINGS[column]]));
-  return {
-    required: pick([...ALWAYS_REQUIRED, ...required]),
-    optional: pick([...ALWAYS_OPTIONAL, ...optional]),
-  };
+interface Lookups {
+  coal: Pick<CoalLookup, 'factsByUnitId'>;
+  oilGas: Pick<OilGasLookup, 'idsBySiteId'>;
 }
 
-const NEVER_BUILT =
-  /^(announced|pre-permit|permitted|(pre-)?construction|(shelved|cancelled)( - inferred \d y)?)$/;
-
-/** Null for a unit that is only planned, or was given up. */
-export function statusIn(row: GemRow): Status | null {
-  const text = row.requiredText('status');
-  if (NEVER_BUILT.test(text.toLowerCase())) return null;
-  return (
-    STATUSES.find((name) => name === text.toLowerCase()) ?? row.fail(`unknown status "${text}"`)
+/** Reads GEM's Global Integrated Power Tracker, which has a row for each unit or phase. */
+export async function readGem(
+  file: SourceFile,
+  lookups: Lookups,
+): Promise<PlantList & { countryGroups: CountryGroup[] }> {
+  const rows = await file.readTable(COLUMNS);
+  assertUniqueIds(rows, (row) => row.requiredText('unitId'));
+  const results = rows.map((row) => readUnit(row, lookups));
+  const capacities = sumCapacityByGroup(results, ({ status, idPrefix }) =>
+    STATUS_PROFILES[status].isOperating ? `${status} ${idPrefix}` : status,
   );
-}
-
-/** The number in a location id: L100000600001, which releases before 2025 wrote as L600001. */
-export function siteIdIn(row: GemRow): string {
-  const text = row.requiredText('siteId');
-  const match =
-    /^L(?:1(\d{11})|(\d{1,11}))$/i.exec(text) ?? row.fail(`unknown location id "${text}"`);
-  return String(Number(match[1] ?? match[2]));
-}
-
-/** The title of the plant's page on GEM's wiki, which is also its name. */
-function pageTitleIn(row: GemRow): string | null {
-  return row.text('url')?.replace(/^(https?:\/\/)?[^/]+\//, '') ?? null;
-}
-
-export function wikiUrlOf(pageTitle: string): string {
-  return `https://www.gem.wiki/${pageTitle.replace(/ /g, '_')}`;
-}
-
-export function plantNameIn(row: GemRow): string {
-  const fromPage = (): string =>
-    unescape(pageTitleIn(row) ?? '')
-      .replace(/[_\s]+/g, ' ')
-      .trim();
-  return row.text('plantName') ?? (fromPage() || row.fail('the plant has no name'));
-}
-
-/** The first of the fuels that a row lists, such as "fossil gas: natural gas". */
-export function firstFuelIn(row: GemRow): string {
-  return row.requiredText('fuel').split(/[,;[]/)[0].trim().toLowerCase();
-}
-
-const TECHNOLOGY_NAMES: Partial<Record<string, string | null>> = {
-  unknown: null,
-  'unknown type': null,
-  iccc: 'Internal combustion combined cycle',
-  iscc: 'Integrated solar combined cycle',
-  igcc: 'Integrated gasification combined cycle',
-  afc: 'Allam-Fetvedt cycle',
-  pv: 'Photovoltaic',
-  'assumed pv': 'Photovoltaic',
-  'flash steam - unknown': 'Flash steam',
-  'offshore mount unknown': 'Offshore',
-};
-
-function technologyIn(row: GemRow): string | null {
-  const text = row.text('technology')?.toLowerCase() ?? 'unknown';
-  const name = TECHNOLOGY_NAMES[text];
-  return name !== undefined
-    ? name
-    : text.replace(/^.|\b(ccs|egs)\b/g, (part) => part.toUpperCase());
-}
-
-/** Commas in Latin, Arabic and Chinese script part names, except inside brackets. */
-const BETWEEN_NAMES = /[,;،，；](?![^(（]*[)）])/;
-
-/** What an earlier release can supply when a shortened copy of a tracker lacks it. */
-export function detailsIn(
-  row: GemRow,
-): Pick<UnitRecord, 'otherNames' | 'startYear' | 'technology' | 'wriIds'> {
-  const otherIds = row.text('otherIds')?.toUpperCase() ?? '';
   return {
-    otherNames: [row.text('otherNames'), row.text('localNames')]
-      .flatMap((names) => names?.split(BETWEEN_NAMES) ?? [])
-      .map((name) => name.trim())
-      .filter(Boolean),
-    startYear: row.year('startYear'),
-    technology: technologyIn(row),
-    wriIds: [...otherIds.matchAll(/\bEIA: ?(\d+)|WORLD RESOURCES INSTITUTE: ?(\w+)/g)].map(
-      ([, eiaId, wriId]) => wriId ?? wriIdOf(Number(eiaId)),
-    ),
+    results,
+    totals: { rows: rows.length, ...capacities },
+    countryGroups: await readCountryGroups(file),
   };
 }
 
-export type TrackerFields = Pick<UnitRecord, 'siteId' | 'countryCode' | 'fuel'> &
-  Partial<UnitRecord>;
-
-/** Reads a row. `trackerFields` is asked only about units that were built. */
-export function readGemRow(
-  row: GemRow,
-  trackerFields: (unit: BuiltUnit) => TrackerFields,
-): RowResult {
-  const status = statusIn(row);
-  if (status === null) return { reason: 'never built' };
+function readUnit(row: GemRow, { coal, oilGas }: Lookups): RowResult {
+  const statusTerm = row.requiredText('status').replace(/ - inferred.*/i, '');
+  const status = translateTerm(row, 'status', statusTerm, GEM_STATUSES);
+  if (status === null) return { reason: 'shelved or cancelled' };
   const capacityMw = capacityMwIn(row, 'capacityMw');
   if (capacityMw === 0) return { reason: 'no capacity' };
   const point = pointIn(row);
   if (point === null) return { reason: 'no coordinates' };
 
-  const plantName = plantNameIn(row);
-  const unit = { ...point, plantName, status, capacityMw };
+  const idPrefix = translateTerm(row, 'type', row.requiredText('type'), ID_PREFIXES);
+  const siteId = readGemId(row, 'siteId');
+  const plantName = row.requiredText('plantName');
+  const countryCode = countryIn(row, 'country');
+  const { fuel, technologies, coalType } = readFuel(row);
+  const { isClosed, isCommissioned } = STATUS_PROFILES[status];
+  const closingYear = row.year('retiredYear');
+  const coalFacts = fuel === 'coal' ? coal.factsByUnitId.get(readGemId(row, 'unitId')) : undefined;
+  const otherIds = oilGas.idsBySiteId.get(siteId);
   return {
-    ...unit,
-    url: wikiUrlOf(pageTitleIn(row) ?? plantName),
-    name: row.text('unitName'),
-    retiredYear: status === 'retired' ? row.year('retiredYear') : null,
-    announcedYear: status === 'retired' ? null : row.year('announcedYear'),
+    idPrefix,
+    siteId,
+    formerIds:
+      idPrefix === 'bio' && isCommissioned
+        ? [computeNameBasedId(countryCode, plantName)]
+        : undefined,
+    plantName: repairName(plantName),
+    otherNames: [...splitNames(row.text('otherNames')), ...splitNames(row.text('localNames'))],
+    url: row.text('url'),
+    countryCode,
+    partner: readPartner(row, capacityMw),
+    regionName: row.text('region'),
+    lat: point.lat,
+    lon: point.lon,
+    isLocationApproximate: row.text('accuracy')?.toLowerCase() !== 'exact',
+    name: cleanUnitName(row.text('unitName'), countryCode),
+    capacityMw,
+    status,
+    fuel,
+    technologies,
+    // The start year of a unit converted to bioenergy is that of its earlier fuel.
+    startYear: row.year('conversionYear') ?? row.year('startYear'),
+    retiredYear: isClosed ? closingYear : null,
+    // A solar farm's year is the end of its tariff or assumed life, not an announced closure.
+    announcedYear: canRetire(status) && fuel !== 'solar' ? closingYear : null,
     owners: parseStakes(row.text('owners')),
     parents: parseStakes(row.text('parents')),
-    ...detailsIn(row),
-    ...trackerFields(unit),
+    ownerEntities: parseEntityStakes(row.text('ownerIds')),
+    parentEntities: parseEntityStakes(row.text('parentIds')),
+    wriIds: otherIds?.wriIds ?? [],
+    eiaIds: otherIds?.eiaIds ?? [],
+    coalType,
+    heatRateBtuPerKwh: coalFacts?.heatRateBtuPerKwh,
+    emissionFactor: coalFacts?.emissionFactor,
+    isChp: row.text('chp')?.toLowerCase() === 'yes',
+    isCaptive: row.text('captiveIndustry') !== null,
   };
 }
 
-export type BuiltUnit = Pick<UnitRecord, 'plantName' | 'status' | 'capacityMw' | 'lat' | 'lon'>;
+function translateTerm<Value>(
+  row: GemRow,
+  fieldName: string,
+  term: string,
+  vocabulary: ReadonlyMap<string, Value>,
+): Value {
+  const value = vocabulary.get(term.toLowerCase());
+  return value === undefined ? rejectTerm(row, fieldName, term) : value;
+}
+
+function rejectTerm(row: GemRow, fieldName: string, term: string): never {
+  return row.fail(`unknown ${fieldName} "${term}". Add it to server/dataset/read/gemVocabulary.ts`);
+}
+
+function readFuel(row: GemRow): Pick<UnitRecord, 'fuel' | 'technologies' | 'coalType'> {
+  // The cell is a list, such as "fossil gas: LNG [90%], fossil liquids: diesel".
+  const firstFuel = row.text('fuel')?.split(/[,;[]/)[0].trim().toLowerCase();
+  const technology = row.text('technology')?.replace(/\/ccs$/i, '') ?? 'unknown';
+  const description = `${row.requiredText('type')} ${firstFuel ?? technology}`.toLowerCase();
+  const [, fuel] =
+    FUEL_PREFIXES.find(([prefix]) => description.startsWith(prefix)) ??
+    rejectTerm(row, 'fuel', firstFuel ?? '');
+  const technologies = translateTerm(row, 'technology', technology, TECHNOLOGY_LABELS);
+  if (fuel !== 'coal') return { fuel, technologies };
+
+  const coalType = firstFuel?.replace(/^coal: | with ccs$/g, '') ?? 'unknown';
+  const coalLabels = translateTerm(row, 'coal type', coalType, TECHNOLOGY_LABELS);
+  return { fuel, technologies: [...coalLabels, ...technologies], coalType };
+}
+
+function readPartner(row: GemRow, capacityMw: number): UnitRecord['partner'] {
+  const share = capacityMwIn(row, 'secondCountryMw') / capacityMw;
+  if (share > 1) row.fail("the second country's capacity is above the plant's");
+  return share > 0 ? { countryCode: countryIn(row, 'secondCountry'), share } : undefined;
+}
+
+function parseEntityStakes(text: string | null): EntityStake[] | undefined {
+  if (text === null) return undefined;
+  return parseStakes(text).map(({ name, sharePct }) => ({ entityId: name, sharePct }));
+}
+
+/** The id that release 1.0.0 gave a bioenergy plant whose location id it lacked. */
+function computeNameBasedId(countryCode: string, plantName: string): string {
+  const hash = createHash('sha256').update(`${countryCode} ${plantName.toLowerCase()}`);
+  return `bio-x${hash.digest('hex').slice(0, 10)}`;
+}

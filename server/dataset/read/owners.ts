@@ -13,6 +13,7 @@ const NOT_A_COMPANY = new Set([
   'natural person(s)',
   'publicly traded shares',
   'private',
+  'private developer',
   'private owners',
   'produção independente de energia elétrica (pie)',
 ]);

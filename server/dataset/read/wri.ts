@@ -1,7 +1,16 @@
 import { FUELS, FUEL_PROFILES } from '../../../domain/model/fuels';
+import type { SourceFile } from '../table/sourceFile';
+import { assertUniqueIds } from '../table/table';
+import { repairName } from './names';
 import { parseStakes } from './owners';
-import { capacityMwIn, countryIn, pointIn, type RowResult } from './record';
-import type { TableReader } from './table';
+import {
+  capacityMwIn,
+  countryIn,
+  pointIn,
+  sumCapacityByGroup,
+  type PlantList,
+  type RowResult,
+} from './record';
 
 export const WRI_COLUMNS = {
   required: {
@@ -23,9 +32,11 @@ function inGemStyle(owners: string): string {
 }
 
 /** WRI lists whole plants, all as operating, and names their fuels as we do. */
-export async function readWri(read: TableReader): Promise<RowResult[]> {
+export async function readWri(file: SourceFile): Promise<PlantList> {
   const fuels = new Map(FUELS.map((fuel) => [FUEL_PROFILES[fuel].label.toLowerCase(), fuel]));
-  return (await read(WRI_COLUMNS)).map((row): RowResult => {
+  const rows = await file.readTable(WRI_COLUMNS);
+  assertUniqueIds(rows, (row) => row.requiredText('id'));
+  const results = rows.map((row): RowResult => {
     const capacityMw = capacityMwIn(row, 'capacityMw');
     if (capacityMw === 0) return { reason: 'no capacity' };
     const point = pointIn(row);
@@ -35,14 +46,18 @@ export async function readWri(read: TableReader): Promise<RowResult[]> {
     const fuelName = row.requiredText('fuel');
     return {
       ...point,
+      idPrefix: 'wri',
       siteId,
       wriIds: [siteId],
-      plantName: row.requiredText('name'),
+      eiaIds: /^USA\d+$/.test(siteId) ? [Number(siteId.slice('USA'.length))] : [],
+      plantName: repairName(row.requiredText('name')),
       otherNames: [],
       url: null,
       countryCode: countryIn(row, 'country'),
+      regionName: null,
+      isLocationApproximate: false,
       fuel: fuels.get(fuelName.toLowerCase()) ?? row.fail(`unknown fuel "${fuelName}"`),
-      technology: null,
+      technologies: [],
       owners: parseStakes(inGemStyle(row.text('owner') ?? '')),
       parents: [],
       name: null,
@@ -53,4 +68,5 @@ export async function readWri(read: TableReader): Promise<RowResult[]> {
       announcedYear: null,
     };
   });
+  return { results, totals: sumCapacityByGroup(results, (unit) => unit.status) };
 }

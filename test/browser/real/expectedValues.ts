@@ -1,7 +1,6 @@
 // Computes expected values from the source files, with none of the data build's code.
 import { readFileSync } from 'node:fs';
 import path from 'node:path';
-import { gunzipSync } from 'node:zlib';
 import { parse } from 'papaparse';
 import { readSheet } from 'read-excel-file/node';
 
@@ -15,8 +14,7 @@ export const sum = (values: number[]) => values.reduce((total, value) => total +
 const getCapacityMw = (unit: Row) => Number(unit['Capacity (MW)']);
 
 function readCsvRows(file: string): Row[] {
-  const bytes = readFileSync(path.join(SOURCES, file));
-  const text = String(file.endsWith('.gz') ? gunzipSync(bytes) : bytes);
+  const text = readFileSync(path.join(SOURCES, file), 'utf8');
   return parse<Row>(text, { header: true, comments: '#', delimiter: ',' }).data;
 }
 
@@ -25,6 +23,13 @@ async function readSheetRows(file: string, sheet: string): Promise<Row[]> {
   return rows.map((cells) =>
     Object.fromEntries(header.map((name, index) => [name, String(cells[index] ?? '')])),
   );
+}
+
+let trackerRows: Promise<Row[]> | undefined;
+
+async function readTrackerUnits(type: string): Promise<Row[]> {
+  trackerRows ??= readSheetRows('gem-integrated.xlsx', 'Power facilities');
+  return (await trackerRows).filter((row) => row.Type === type);
 }
 
 /** The operating units of each site. */
@@ -38,42 +43,49 @@ function groupOperatingUnits(units: Row[]): Row[][] {
 
 /** How many hours a year the country's coal plants would run at full power. */
 function getNationalCoalHours(ember: Row[], country: string) {
-  const coal = ember.filter((row) => row.Area === country && row.Variable === 'Coal');
-  const gw = coal.find((row) => row.Unit === 'GW')!;
-  const twh = coal.find((row) => row.Unit === 'TWh' && row.Year === gw.Year)!;
-  return (1000 * Number(twh.Value)) / Number(gw.Value);
+  const [latest] = ember
+    .filter(
+      (row) => row.Area === country && row['Electricity source'] === 'Coal' && row['Capacity (GW)'],
+    )
+    .slice(-1);
+  return (1000 * Number(latest['Generation (TWh)'])) / Number(latest['Capacity (GW)']);
 }
 
 /** Largest first. `annualCo2T` gives every unit its country's capacity factor. */
 export async function readCoalPlants(...countries: string[]) {
-  const ember = readCsvRows('ember-yearly.csv');
-  const getEmissionFactor = (unit: Row) =>
-    Number(unit['Heat rate (Btu per kWh)']) *
-    Number(unit['Emission factor (kg of CO2 per TJ)']) *
-    1.05506e-9;
-  return groupOperatingUnits(await readSheetRows('gem-coal.xlsx', 'Units'))
-    .filter(([unit]) => countries.includes(unit['Country/Area']))
+  const ember = readCsvRows('ember-yearly-global.csv');
+  const emissionFactors = new Map(
+    (await readSheetRows('gem-coal.xlsx', 'Units')).map((unit) => [
+      unit['GEM unit/phase ID'],
+      Number(unit['Heat rate (Btu per kWh)']) *
+        Number(unit['Emission factor (kg of CO2 per TJ)']) *
+        1.05506e-9,
+    ]),
+  );
+  const getEmissionFactor = (unit: Row) => emissionFactors.get(unit['GEM unit/phase ID']) ?? 1;
+  return groupOperatingUnits(await readTrackerUnits('coal'))
+    .filter(([unit]) => countries.includes(unit['Country/area']))
     .map((units) => ({
-      name: units[0]['Plant name'],
+      name: units[0]['Plant / Project name'],
       mw: sum(units.map(getCapacityMw)),
       year: Math.min(...units.map((unit) => Number(unit['Start year']) || Infinity)),
       annualCo2T:
         sum(units.map((unit) => getCapacityMw(unit) * getEmissionFactor(unit))) *
-        getNationalCoalHours(ember, units[0]['Country/Area']),
+        getNationalCoalHours(ember, units[0]['Country/area']),
     }))
     .sort((a, b) => b.mw - a.mw);
 }
 
 export async function readCompanyPlants(company: string) {
   const trackers = {
-    coal: await readSheetRows('gem-coal.xlsx', 'Units'),
-    gas: await readSheetRows('gem-oil-gas.xlsx', 'Gas & Oil Units'),
-    solar: readCsvRows('gem-solar.csv.gz'),
-    wind: readCsvRows('gem-wind.csv.gz'),
-    hydro: readCsvRows('gem-hydro.csv.gz'),
+    coal: await readTrackerUnits('coal'),
+    gas: await readTrackerUnits('oil/gas'),
+    solar: await readTrackerUnits('utility-scale solar'),
+    wind: await readTrackerUnits('wind'),
+    hydro: await readTrackerUnits('hydropower'),
   };
   const parseShares = (unit: Row) =>
-    ['Owner', 'Owner(s)', 'Parent', 'Parent(s)']
+    ['Owner(s)', 'Parent(s)']
       .flatMap((column) => unit[column]?.split('; ') ?? [])
       .filter((stake) => stake.startsWith(`${company} [`))
       .map((stake) => parseFloat(stake.split('[')[1]) / 100);
@@ -82,7 +94,7 @@ export async function readCompanyPlants(company: string) {
       .filter((units) => units.flatMap(parseShares).length > 0)
       .map((units) => ({
         fuel,
-        country: units[0]['Country/Area'],
+        country: units[0]['Country/area'],
         mw: sum(units.map(getCapacityMw)),
         ownMw: sum(units.map((unit) => getCapacityMw(unit) * Math.max(0, ...parseShares(unit)))),
       })),

@@ -1,5 +1,5 @@
-import { groupBy } from '../collections';
-import { countryCodesAt, type Point } from '../countries';
+import { groupBy } from '../util/collections';
+import { countryCodesAt, type Point } from './countries';
 
 const KM_PER_DEGREE = 111.2;
 

@@ -1,6 +1,6 @@
-import { maxBy } from '../collections';
-import { decimalMarkOf, parseNumber, textOf, type DecimalMark } from './cells';
-import { readSheets, type FileFormat, type Sheet } from './sheets';
+import { maxBy } from '../util/collections';
+import { detectDecimalMark, parseNumber, getCellText, type DecimalMark } from './cells';
+import type { Sheet } from './sheets';
 
 /** The columns that a reader uses, each with the headings that it goes by. */
 export interface Layout<Column extends string = string> {
@@ -11,9 +11,6 @@ export interface Layout<Column extends string = string> {
 export type RowOf<Columns extends Layout> = Row<
   Extract<keyof Columns['required'] | keyof NonNullable<Columns['optional']>, string>
 >;
-
-/** Reads one source's file. */
-export type TableReader = <Columns extends Layout>(layout: Columns) => Promise<RowOf<Columns>[]>;
 
 interface Header {
   sheet: Sheet;
@@ -38,12 +35,8 @@ export class Row<Column extends string> {
     throw new Error(`${this.header.sheet.label}, row ${this.rowIndex + 1}: ${cause}`);
   }
 
-  hasColumn(column: Column): boolean {
-    return this.header.positions.has(column);
-  }
-
   text(column: Column): string | null {
-    return textOf(this.cell(column));
+    return getCellText(this.cell(column));
   }
 
   requiredText(column: Column): string {
@@ -52,7 +45,8 @@ export class Row<Column extends string> {
 
   number(column: Column, min = -Infinity, max = Infinity): number | null {
     const cell = this.cell(column);
-    const text = textOf(cell);
+    if (typeof cell === 'number' && cell >= min && cell <= max) return cell;
+    const text = getCellText(cell);
     if (text === null) return null;
     const value = typeof cell === 'number' ? cell : parseNumber(text, this.decimalMark);
     if (value === undefined) this.refuse(column, `is "${text}", which is not a number`);
@@ -76,7 +70,7 @@ export class Row<Column extends string> {
   }
 
   private refuse(column: Column, fault: string): never {
-    this.fail(`"${textOf(this.cell(column, this.header.rowIndex))}" ${fault}`);
+    this.fail(`"${getCellText(this.cell(column, this.header.rowIndex))}" ${fault}`);
   }
 }
 
@@ -84,15 +78,14 @@ export class Row<Column extends string> {
  * The rows of every sheet that has this layout. A sheet with most of the required columns is data
  * and must have them all; the others are notes.
  */
-export async function readTable<Columns extends Layout>(
-  bytes: Buffer,
-  format: FileFormat,
+export function parseTable<Columns extends Layout>(
+  sheets: readonly Sheet[],
   layout: Columns,
-): Promise<RowOf<Columns>[]> {
+): RowOf<Columns>[] {
   const required = Object.keys(layout.required);
   const missingFrom = (header: Header): string[] =>
     required.filter((column) => !header.positions.has(column));
-  const headers = (await readSheets(bytes, format)).map((sheet) => findHeader(sheet, layout));
+  const headers = sheets.map((sheet) => findHeader(sheet, layout));
   const fullest = maxBy(headers, (header) => header.positions.size);
   const tables = headers.filter(
     (header) => header === fullest || missingFrom(header).length < required.length / 2,
@@ -109,13 +102,26 @@ export async function readTable<Columns extends Layout>(
   }
 
   const rows = tables.flatMap(rowsUnder);
-  if (rows.length === 0) throw new Error(`${format.file} has no rows under its header`);
+  if (rows.length === 0) throw new Error(`${fullest.sheet.label} has no rows under its header`);
   return rows;
+}
+
+/** Throws if two rows have the same id, as they do when rows are pasted twice. */
+export function assertUniqueIds<TableRow extends Pick<Row<string>, 'fail'>>(
+  rows: readonly TableRow[],
+  getId: (row: TableRow) => string,
+): void {
+  const ids = new Set<string>();
+  for (const row of rows) {
+    const id = getId(row).toUpperCase();
+    if (ids.has(id)) row.fail(`the id "${id}" is repeated`);
+    ids.add(id);
+  }
 }
 
 /** Case, spaces and punctuation differ between trackers and releases. */
 function headingKey(cell: unknown): string {
-  return (textOf(cell) ?? '').toLowerCase().replace(/[^a-z0-9]/g, '');
+  return (getCellText(cell) ?? '').toLowerCase().replace(/[^a-z0-9]/g, '');
 }
 
 function findHeader(sheet: Sheet, layout: Layout): Header {
@@ -134,9 +140,9 @@ function findHeader(sheet: Sheet, layout: Layout): Header {
 
 function rowsUnder(header: Header): Row<string>[] {
   const { cells } = header.sheet;
-  const decimalMark = decimalMarkOf(cells);
+  const decimalMark = detectDecimalMark(cells);
   return cells.flatMap((row, rowIndex) =>
-    rowIndex > header.rowIndex && row.some((cell) => textOf(cell) !== null)
+    rowIndex > header.rowIndex && row.some((cell) => getCellText(cell) !== null)
       ? new Row(header, decimalMark, rowIndex)
       : [],
   );

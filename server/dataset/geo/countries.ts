@@ -1,5 +1,5 @@
 import { feature, featuresContaining } from '@rapideditor/country-coder';
-import type { Continent } from '../../domain/model/continents';
+import type { Continent } from '../../../domain/model/continents';
 
 export interface Point {
   lat: number;

@@ -1,49 +1,54 @@
-import { gunzipSync } from 'node:zlib';
 import Papa from 'papaparse';
 import readWorkbook from 'read-excel-file/node';
-import { messageOf } from '../../../domain/util/errors';
 
 export interface FileFormat {
-  /** An .xlsx workbook, or CSV, which may be gzipped (.gz). */
+  /** An .xlsx workbook, or CSV or JSON, which may be gzipped (.gz). */
   file: string;
-  /** For CSV that is not UTF-8. */
+  /** For text that is not UTF-8. */
   encoding?: string;
   /** The sheets to read, for a workbook that also holds other tables. */
   sheets?: string[];
 }
 
 export interface Sheet {
+  /** Null for CSV. */
+  name: string | null;
   /** The file and, in a workbook, the sheet, as errors name them. */
   label: string;
   cells: unknown[][];
 }
 
-export async function readSheets(bytes: Buffer, format: FileFormat): Promise<Sheet[]> {
+export async function parseSheets(bytes: Buffer, format: FileFormat): Promise<Sheet[]> {
+  return /\.xls.?$/i.test(format.file) ? parseWorkbook(bytes, format) : [parseCsv(bytes, format)];
+}
+
+export function decodeText(bytes: Buffer, encoding = 'utf-8'): string {
   try {
-    return /\.xls.?$/i.test(format.file)
-      ? await sheetsOf(bytes, format)
-      : [parseCsv(bytes, format)];
+    return new TextDecoder(encoding, { fatal: true }).decode(bytes);
   } catch (cause) {
-    throw new Error(`${format.file} cannot be read: ${messageOf(cause)}`, { cause });
+    throw new Error(
+      `it is not valid ${encoding}. Save it as ${encoding}, or set its "encoding" in ` +
+        'server/dataset/manifest.ts, for example to "windows-1252" or "utf-16le"',
+      { cause },
+    );
   }
 }
 
-async function sheetsOf(bytes: Buffer, { file, sheets }: FileFormat): Promise<Sheet[]> {
+async function parseWorkbook(bytes: Buffer, { file, sheets }: FileFormat): Promise<Sheet[]> {
   const workbook = await readWorkbook(bytes);
   const missing = sheets?.find((name) => !workbook.some(({ sheet }) => sheet === name));
   if (missing) throw new Error(`it has no sheet "${missing}"`);
   return workbook
     .filter(({ sheet }) => sheets?.includes(sheet) ?? true)
-    .map(({ sheet, data }) => ({ label: `${file}, sheet "${sheet}"`, cells: data }));
+    .map(({ sheet, data }) => ({ name: sheet, label: `${file}, sheet "${sheet}"`, cells: data }));
 }
 
 function parseCsv(bytes: Buffer, { file, encoding }: FileFormat): Sheet {
-  const plain = /\.gz$/i.test(file) ? gunzipSync(bytes) : bytes;
   // Papa assumes one line ending for the whole file, and would merge the rows that use another.
-  const text = new TextDecoder(encoding, { fatal: true }).decode(plain).replace(/\r\n?/g, '\n');
+  const text = decodeText(bytes, encoding).replace(/\r\n?/g, '\n');
   const { data, errors } = Papa.parse<string[]>(text, { delimiter: commonestDelimiter });
   if (errors.length > 0) throw new Error(`${errors[0].message} in row ${(errors[0].row ?? 0) + 1}`);
-  return { label: file, cells: data };
+  return { name: null, label: file, cells: data };
 }
 
 /** Papa's own guess looks at ten lines, and notes above the header mislead it. */

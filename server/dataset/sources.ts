@@ -1,0 +1,76 @@
+import { existsSync } from 'node:fs';
+import path from 'node:path';
+import type { Source } from '../../domain/dataset/content';
+import { createRegionFinder } from './geo/regions';
+import type { Manifest, SourceId } from './manifest';
+import { readEgrid } from './read/egrid';
+import { EIA_COUNTRY_CODES, readEiaBatteries } from './read/eia';
+import { readEmber } from './read/ember';
+import { readGem } from './read/gem';
+import { readCoalLookup, readOilGasLookup } from './read/gemLookups';
+import { readRegionAreas } from './read/naturalEarth';
+import { unitsIn, type SourceTotals } from './read/record';
+import { readRepdBatteries, REPD_COUNTRY_CODE } from './read/repd';
+import type { SourceData } from './read/sourceData';
+import { readWri } from './read/wri';
+import { openSourceFile, type SourceFile } from './table/sourceFile';
+
+/** Takes the files of a manifest entry, in order. */
+type Reader<Result> = (...files: SourceFile[]) => Promise<Result & { totals: SourceTotals }>;
+
+export async function readSources(manifest: Manifest, directory: string): Promise<SourceData> {
+  const totals = new Map<string, SourceTotals>();
+
+  async function readRequired<Result>(id: SourceId, read: Reader<Result>): Promise<Result> {
+    const files = manifest.sources[id].files.map((format) => openSourceFile(directory, format));
+    const result = await read(...files);
+    totals.set(id, result.totals);
+    return result;
+  }
+
+  async function readOptional<Result>(id: SourceId, read: Reader<Result>): Promise<Result | null> {
+    const paths = manifest.sources[id].files.map(({ file }) => path.resolve(directory, file));
+    return paths.every(existsSync) ? readRequired(id, read) : null;
+  }
+
+  const coal = await readRequired('gem-coal', readCoalLookup);
+  const oilGas = await readRequired('gem-oil-gas', readOilGasLookup);
+  // Parsing this workbook takes 1 GB, so it comes before the other sources fill the heap.
+  const gem = await readRequired('gem', (file) => readGem(file, { coal, oilGas }));
+  const eia = await readOptional('eia', readEiaBatteries);
+  const repd = await readOptional('repd', readRepdBatteries);
+  const wri = await readRequired('wri', readWri);
+  const ember = await readRequired('ember', readEmber);
+  const egrid = await readOptional('egrid', readEgrid);
+  const regions = await readOptional('regions', readRegionAreas);
+
+  const ids = Object.keys(manifest.sources) as SourceId[];
+  return {
+    rows: {
+      gem: gem.results,
+      eia: eia?.results ?? [],
+      repd: repd?.results ?? [],
+      wri: wri.results,
+    },
+    wriPlants: unitsIn(wri.results),
+    coalPhaseOutYears: coal.phaseOutYears,
+    countryGroups: gem.countryGroups,
+    batteryCountryCodes: [...(eia ? EIA_COUNTRY_CODES : []), ...(repd ? [REPD_COUNTRY_CODE] : [])],
+    findRegion: createRegionFinder(regions?.areas ?? []),
+    statistics: ember.statistics,
+    reports: egrid?.reports ?? new Map(),
+    credits: ids.filter((id) => totals.has(id)).map((id) => getCredit(manifest, id)),
+    missingSources: ids
+      .filter((id) => !totals.has(id))
+      .map((id) => ({
+        ...getCredit(manifest, id),
+        note: `Without it, ${manifest.sources[id].ifMissing}.`,
+      })),
+    totals,
+  };
+}
+
+export function getCredit(manifest: Manifest, id: SourceId): Source {
+  const { publisher, title, release, licence, licenceUrl, url, note } = manifest.sources[id];
+  return { id, publisher, title, release, licence, licenceUrl, url, note };
+}
