@@ -1,11 +1,14 @@
-import { unwatchFile, watchFile } from 'node:fs';
+import { readdir, stat } from 'node:fs/promises';
+import path from 'node:path';
+import { clearInterval, setInterval } from 'node:timers';
 import { gzipSync } from 'node:zlib';
 import type { FastifyBaseLogger } from 'fastify';
 import { openDataset, type Dataset } from '../../domain/dataset/dataset';
 import { DATASET_FORMAT, type DatasetMeta } from '../../domain/dataset/format';
 import { validateDataset } from '../../domain/dataset/validate';
+import { messageOf } from '../../domain/util/errors';
 import { repackDataset } from './pack';
-import { metaPathOf, readPublishedDataset, type StoredDataset } from './store';
+import { getDatasetDirectory, readPublishedDataset, type StoredDataset } from './store';
 
 /** One version of the dataset, ready to send. */
 export interface ServedDataset {
@@ -19,6 +22,8 @@ export interface ServedDataset {
 /** Where the server gets the version to serve now. */
 export interface DatasetHolder {
   current(): ServedDataset;
+  /** Whether the files in `DATA_DIR` cannot be loaded, so that `current` is served from memory only. */
+  hasLoadError?(): boolean;
   close(): void;
 }
 
@@ -40,20 +45,50 @@ export async function watchDataset(
   dataDir: string,
   log: Pick<FastifyBaseLogger, 'info' | 'error'>,
 ): Promise<DatasetHolder> {
+  let fingerprint = await readFingerprint(dataDir);
   let served = toServed(await readPublishedDataset(dataDir));
-  let reloads = Promise.resolve();
+  let hasLoadError = false;
 
-  async function reload(): Promise<void> {
+  async function reloadIfChanged(): Promise<void> {
+    const previousFingerprint = fingerprint;
+    fingerprint = await readFingerprint(dataDir);
+    if (fingerprint === previousFingerprint) return;
     try {
-      served = toServed(await readPublishedDataset(dataDir));
-      log.info({ version: served.meta.version }, 'Serving a new dataset');
+      const stored = await readPublishedDataset(dataDir);
+      if (stored.meta.md5 !== served.meta.md5) {
+        served = toServed(stored);
+        log.info({ version: served.meta.version }, 'Serving a new dataset');
+      }
+      hasLoadError = false;
     } catch (err) {
+      hasLoadError = true;
       log.error({ err, version: served.meta.version }, 'Keeping the current dataset');
     }
   }
-  const onChange = (): void => void (reloads = reloads.then(reload));
 
   // Polling also works on network and container volumes, where change events do not arrive.
-  watchFile(metaPathOf(dataDir), { interval: WATCH_INTERVAL_MS, persistent: false }, onChange);
-  return { current: () => served, close: () => unwatchFile(metaPathOf(dataDir), onChange) };
+  let reloads = Promise.resolve();
+  const timer = setInterval(() => {
+    reloads = reloads.then(reloadIfChanged);
+  }, WATCH_INTERVAL_MS).unref();
+  return {
+    current: () => served,
+    hasLoadError: () => hasLoadError,
+    close: () => clearInterval(timer),
+  };
+}
+
+/**
+ * Changes with any file of the dataset, so a plant file that arrives after meta.json causes another
+ * load. An error is a state too, and the load that follows reports its cause.
+ */
+async function readFingerprint(dataDir: string): Promise<string> {
+  const directory = getDatasetDirectory(dataDir);
+  try {
+    const names = await readdir(directory);
+    const stats = await Promise.all(names.map((name) => stat(path.join(directory, name))));
+    return stats.map(({ size, ctimeMs }, index) => `${names[index]} ${size} ${ctimeMs}`).join();
+  } catch (error) {
+    return messageOf(error);
+  }
 }
