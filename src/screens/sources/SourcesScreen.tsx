@@ -20,7 +20,8 @@ import { METHOD } from './method';
 import { ShareLogRow } from './ShareLogRow';
 
 export function SourcesScreen(): ReactElement {
-  const sources = [...useDataset().sources, ...BASEMAP_SOURCES];
+  const dataset = useDataset();
+  const sources = [...dataset.sources, ...BASEMAP_SOURCES];
   return (
     <Screen>
       {sources.some(({ licence }) => licence.includes('-NC')) && (
@@ -28,6 +29,11 @@ export function SourcesScreen(): ReactElement {
           This dataset is for non-commercial use, because some of its records are licensed that way.
         </Note>
       )}
+      {dataset.missingSources.map(({ id, title, publisher, note }) => (
+        <Note key={id} tone="caution">
+          {`${title} (${publisher}) is missing from this dataset. ${note}`}
+        </Note>
+      ))}
       <Section title="Method">
         <RowsCard>
           {METHOD.map(({ title, text }) => (
