@@ -1,5 +1,5 @@
 import { MINUTE_MS } from '../../domain/grid/time';
-import { maxBy } from '../dataset/collections';
+import { maxBy } from '../dataset/util/collections';
 import { sleep } from './pace';
 
 const FIRST_BACK_OFF_MS = 2 * MINUTE_MS;

@@ -1,4 +1,4 @@
-import { groupBy } from '../../dataset/collections';
+import { groupBy } from '../../dataset/util/collections';
 
 /** Why data is not served. docs/live-grid.md has the rule behind each reason. */
 export const DROP_REASONS = [

@@ -1,6 +1,6 @@
 import type { GridFuel, GridMix } from '../../../domain/grid/fuels';
 import { HOUR_MS, hourOf } from '../../../domain/grid/time';
-import { groupBy } from '../../dataset/collections';
+import { groupBy } from '../../dataset/util/collections';
 import type { Reading, SeriesFuels } from './readings';
 
 /** The mean generation of one UTC hour. */

@@ -6,7 +6,7 @@ import {
 } from '../../../domain/grid/fuels';
 import { FUEL_PROFILES } from '../../../domain/model/fuels';
 import { sumOf } from '../../../domain/util/sum';
-import { roundTo } from '../../dataset/collections';
+import { roundTo } from '../../dataset/util/collections';
 import type { GridHour } from '../ingest/hours';
 import type { EmissionFactors } from '../profile/emissionFactors';
 

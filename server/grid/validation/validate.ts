@@ -1,5 +1,5 @@
 import { hourOf, HOURS_PER_DAY } from '../../../domain/grid/time';
-import { groupBy } from '../../dataset/collections';
+import { groupBy } from '../../dataset/util/collections';
 import type { Drop } from '../ingest/drops';
 import { averageHours, type FeedHour, type GridHour } from '../ingest/hours';
 import type { Reading } from '../ingest/readings';
