@@ -7,6 +7,9 @@ import { openLiveGrid } from './grid/liveGrid';
 import { realSources } from './grid/sources';
 import { readSettings } from './settings';
 
+/** How long downloads under way may continue after SIGTERM. */
+const SHUTDOWN_TIMEOUT_MS = 60_000;
+
 runCommand(async () => {
   const settings = readSettings(process.env);
   const log = pino();
@@ -19,7 +22,7 @@ runCommand(async () => {
   });
   const app = buildApp({ dataset, grid, log });
 
-  closeWithGrace({ logger: log }, async ({ err, signal }) => {
+  closeWithGrace({ logger: log, delay: SHUTDOWN_TIMEOUT_MS }, async ({ err, signal }) => {
     log[err ? 'fatal' : 'info']({ err, signal }, 'Shutting down');
     await app.close();
   });

@@ -67,6 +67,9 @@ function createCountryFinder(areas: RegionArea[]): (site: Site) => Region | unde
   return ({ lat, lon, regionName, isLocationApproximate }) => {
     const entries = regionName === null ? [] : (entriesByKey.get(getNameKey(regionName)) ?? []);
     const named = entries.map(({ region }) => region);
+    const isUnambiguous = named.length > 0 && named.every(({ id }) => id === named[0].id);
+    if (isUnambiguous && isLocationApproximate) return named[0];
+
     const isNamed = ({ id }: Region): boolean => named.some((region) => region.id === id);
     const containing = polygonIndex([lon, lat]);
     if (containing && (named.length === 0 || isNamed(containing))) return containing;

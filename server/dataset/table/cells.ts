@@ -3,9 +3,13 @@ export type DecimalMark = '.' | ',';
 /** What the sources, and spreadsheets, write for "no value". */
 const BLANK = /^(-*|not found|#?n\/a)$/i;
 
+/** Most of the millions of cells in a build need no cleaning. */
+const CLEAN_ASCII = /^[!-~]+( [!-~]+)*$/;
+
 /** A cell as one line of text, or null where it holds nothing. */
 export function getCellText(cell: unknown): string | null {
   if (cell === null || cell === undefined) return null;
+  if (typeof cell === 'string' && CLEAN_ASCII.test(cell)) return BLANK.test(cell) ? null : cell;
   // A spreadsheet turns the unit name "2-1" into 1 February.
   if (cell instanceof Date) return `${cell.getUTCMonth() + 1}-${cell.getUTCDate()}`;
   const text = String(cell)
