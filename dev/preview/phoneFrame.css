@@ -18,3 +18,12 @@
     box-shadow: 0 0 0 1px #8884;
   }
 }
+
+/* An SVG that is captured into an image cannot use the page's fonts, and would fall back to serif. */
+svg [font-family='PlusJakartaSans_400Regular'] {
+  font-family: PlusJakartaSans_400Regular, sans-serif;
+}
+
+svg [font-family='PlusJakartaSans_600SemiBold'] {
+  font-family: PlusJakartaSans_600SemiBold, sans-serif;
+}

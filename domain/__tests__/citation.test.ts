@@ -48,7 +48,7 @@ describe('the basis of a plant', () => {
 describe('the basis of a total', () => {
   test('gives the share of CO₂ on each basis', () => {
     expect(describeTotalCo2(dataset, [0, 1]).method).toContain(
-      'It rests on reported figures (75%), our estimates (25%).',
+      'It rests on reported figures (75%) and our estimates (25%).',
     );
   });
 

@@ -49,7 +49,7 @@ export const describeTotalCo2 = memoizeBySelection((dataset, rows) => {
   });
 
   const sentences = ['The sum of each listed plant’s direct fossil CO₂ in one year.'];
-  if (shares.length > 0) sentences.push(`It rests on ${shares.join(', ')}.`);
+  if (shares.length > 0) sentences.push(`It rests on ${shares.join(' and ')}.`);
   const co2SourceIds = parts.flatMap(({ provenance }) => getCo2SourceIds(provenance));
   return {
     label: LABEL,

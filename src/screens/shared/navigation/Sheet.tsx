@@ -19,8 +19,6 @@ import { ScreenBoundary } from './ScreenBoundary';
 import { CLOSED_INDEX, SheetPanel } from './SheetPanel';
 import { useSheetToastPlacement } from './Toast';
 
-const CLOSE_ANIMATION = { duration: 160 };
-
 interface SheetProps {
   title: string;
   /** Fills the screen, as a list needs. Otherwise the sheet is as high as its content. */
@@ -54,7 +52,7 @@ export function Sheet({
   function dismissSheet(): void {
     // The library reports no close for a sheet that is already off the screen.
     if (animatedIndex.get() === CLOSED_INDEX) onClose();
-    else sheetRef.current?.forceClose(CLOSE_ANIMATION);
+    else sheetRef.current?.forceClose();
   }
 
   function handleClosed(): void {

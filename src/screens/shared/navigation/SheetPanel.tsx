@@ -8,7 +8,7 @@ import {
   type Ref,
 } from 'react';
 import { Pressable, StyleSheet, View } from 'react-native';
-import Animated, { useAnimatedStyle, type SharedValue } from 'react-native-reanimated';
+import Animated, { Easing, useAnimatedStyle, type SharedValue } from 'react-native-reanimated';
 import { useSafeAreaFrame, useSafeAreaInsets } from 'react-native-safe-area-context';
 import { column, makeStyles, radius, space, TOUCH_TARGET } from '../../../theme';
 import { IconButton } from '../ui/Button';
@@ -18,6 +18,9 @@ import { useSheetLayer } from './SheetHost';
 
 /** The library's `animatedIndex` runs from this value to 0, where the sheet is fully open. */
 export const CLOSED_INDEX = -1;
+
+/** The default spring runs longer when frames are dropped, and reports its end late. */
+const ANIMATION = { duration: 240, easing: Easing.out(Easing.cubic) };
 
 const MIN_HEADER_HEIGHT = TOUCH_TARGET + space.lg;
 
@@ -91,6 +94,7 @@ export function SheetPanel(props: SheetPanelProps): ReactElement {
           ref={sheetRef}
           animatedIndex={animatedIndex}
           topInset={topInset}
+          animationConfigs={ANIMATION}
           enablePanDownToClose
           // Only the header drags, so the content can use plain scroll views and lists.
           enableContentPanningGesture={false}

@@ -1,6 +1,6 @@
 import type { ReactElement } from 'react';
-import { Pressable, View, type ViewStyle } from 'react-native';
-import { makeStyles, radius, space, TOUCH_TARGET } from '../../../theme';
+import { Pressable, View } from 'react-native';
+import { makeStyles, radius, space, TOUCH_TARGET, useIsLargeText } from '../../../theme';
 import { Text } from './Text';
 
 const MAX_OPTIONS_PER_ROW = 4;
@@ -13,7 +13,7 @@ interface SegmentsProps<Value> {
   onChange(value: Value): void;
 }
 
-/** A choice of one among up to eight. Options wrap where Paper's segmented buttons would cut them off. */
+/** A choice of one among up to eight. Labels wrap where Paper's segmented buttons would cut them off. */
 export function Segments<Value>({
   label,
   options,
@@ -21,48 +21,53 @@ export function Segments<Value>({
   onChange,
 }: SegmentsProps<Value>): ReactElement {
   const styles = useStyles();
-  const wrapStyle = getWrapStyle(options.length);
+  const isLargeText = useIsLargeText();
+
+  function renderOption(option: (typeof options)[number]): ReactElement {
+    const checked = option.value === value;
+    const canWrapLabel = option.label.includes(' ');
+    return (
+      <Pressable
+        key={option.label}
+        role="radio"
+        aria-checked={checked}
+        style={({ pressed }) => [
+          styles.segment,
+          canWrapLabel && styles.shrinkable,
+          checked && styles.checked,
+          pressed && styles.pressed,
+        ]}
+        onPress={() => onChange(option.value)}
+      >
+        <Text variant="labelMedium" style={[styles.label, checked && styles.checkedLabel]}>
+          {option.label}
+        </Text>
+      </Pressable>
+    );
+  }
+
   return (
     <View role="radiogroup" aria-label={label} style={styles.track}>
-      {options.map((option) => {
-        const checked = option.value === value;
-        return (
-          <Pressable
-            key={option.label}
-            role="radio"
-            aria-checked={checked}
-            style={({ pressed }) => [
-              styles.segment,
-              wrapStyle,
-              checked && styles.checked,
-              pressed && styles.pressed,
-            ]}
-            onPress={() => onChange(option.value)}
-          >
-            <Text variant="labelMedium" style={[styles.label, checked && styles.checkedLabel]}>
-              {option.label}
-            </Text>
-          </Pressable>
-        );
-      })}
+      {splitIntoRows(options).map((rowOptions, index) => (
+        <View key={index} style={[styles.row, isLargeText && styles.wrappingRow]}>
+          {rowOptions.map(renderOption)}
+        </View>
+      ))}
     </View>
   );
 }
 
-/** Makes options too wide for more than half of them to share a row, so that none wraps alone. */
-function getWrapStyle(optionCount: number): ViewStyle | null {
-  if (optionCount <= MAX_OPTIONS_PER_ROW) return null;
-  const optionsPerRow = Math.ceil(optionCount / 2);
-  return { minWidth: `${101 / (optionsPerRow + 1)}%` };
+function splitIntoRows<Option>(options: readonly Option[]): (readonly Option[])[] {
+  if (options.length <= MAX_OPTIONS_PER_ROW) return [options];
+  const middle = Math.ceil(options.length / 2);
+  return [options.slice(0, middle), options.slice(middle)];
 }
 
 const useStyles = makeStyles(({ colors }) => ({
-  track: {
-    flexDirection: 'row',
-    flexWrap: 'wrap',
-    borderRadius: radius.md,
-    backgroundColor: colors.surfaceVariant,
-  },
+  track: { borderRadius: radius.md, backgroundColor: colors.surfaceVariant },
+  row: { flexDirection: 'row' },
+  wrappingRow: { flexWrap: 'wrap' },
+  shrinkable: { flexShrink: 1 },
   segment: {
     flexGrow: 1,
     justifyContent: 'center',
