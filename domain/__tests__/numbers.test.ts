@@ -56,6 +56,20 @@ describe('reading a typed number', () => {
     },
   );
 
+  test.each(['٠٫٩٥', '۰٫۹۵', '०.९५', '০.৯৫', '๐.๙๕', '０．９５', '𝟶.𝟿𝟻', '\u200f٠٫٩٥'])(
+    '"%s" is 0.95',
+    (text) => {
+      expect(parseDecimal(text)).toBe(0.95);
+    },
+  );
+
+  test.each([
+    ['١٬٢٠٠', 1200],
+    ['١٫٢٠٠', 1.2],
+  ])('the Arabic amount "%s" is %d', (text, expected) => {
+    expect(parseAmount(text)).toBe(expected);
+  });
+
   test('a factor with three decimals is not read as thousands', () => {
     expect(parseDecimal('1,200')).toBe(1.2);
   });
