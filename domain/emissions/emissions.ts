@@ -54,29 +54,6 @@ export function lifetimeCo2T(
   return years === null ? null : annualCo2T(plant.capacityMw, factors) * years;
 }
 
-/**
- * CO₂ to date with each of the units that make up the plant's capacity counted from its own start.
- * Null where they are all of one age, since `lifetimeCo2T` then says the same.
- */
-export function lifetimeCo2ByUnitT(
-  plant: Plant,
-  currentYear: number,
-  factors: FactorValues = plant.factors,
-): number | null {
-  const { commissionYear } = plant;
-  const plantYears = yearsInService(plant, currentYear);
-  if (commissionYear === null || plantYears === null) return null;
-
-  const runs = plant.units
-    .filter((unit) => unit.status === plant.status)
-    .map(({ capacityMw, startYear, retiredYear }) => ({
-      capacityMw,
-      years: yearsRun(startYear ?? commissionYear, retiredYear ?? plant.retiredYear, currentYear),
-    }));
-  if (runs.every((run) => run.years === plantYears)) return null;
-  return runs.reduce((sum, run) => sum + annualCo2T(run.capacityMw, factors) * run.years, 0);
-}
-
 export function equivalentsOf(annualT: number): Equivalents {
   return {
     cars: Math.round(annualT / T_PER_YEAR.cars),

@@ -1,12 +1,15 @@
+import type { Basis } from '../citation/basis';
+import { describePlantCo2, formatCo2Basis } from '../citation/plantBasis';
+import { sourceOf, type Dataset } from '../dataset/dataset';
 import {
   annualCo2T,
   equivalentsOf,
-  lifetimeCo2ByUnitT,
   lifetimeCo2T,
   likelyAnnualCo2T,
   yearsInService,
   type FactorValues,
 } from '../emissions/emissions';
+import { computeLifetimeByUnit } from '../emissions/lifetimeByUnit';
 import { formatCo2Range } from '../format/format';
 import { parseDecimal } from '../format/typedNumber';
 import type { Plant } from '../model/plant';
@@ -23,15 +26,25 @@ interface Outcome {
   errors: Partial<Record<FactorName, string>>;
 }
 
-/** The worst lignite plants stay under this, in t/MWh. More is probably a figure in g/kWh. */
-const PLAUSIBLE_EMISSION_FACTOR = 2;
+/** No plant's own factor exceeds this, in t/MWh. More is probably a figure in g/kWh. */
+const PLAUSIBLE_EMISSION_FACTOR = 2.5;
+
+const OVERRIDDEN_LABEL = 'Your factors';
 
 const RULES: Record<FactorName, { max: number; message: string }> = {
   capacityFactor: { max: 1, message: 'Enter a number from 0 to 1, such as 0.5 for 50%' },
   emissionFactor: { max: Infinity, message: 'Enter a number that is 0 or more, such as 0.9' },
 };
 
-function estimateFor(plant: Plant, factors: FactorValues, currentYear: number): Estimate {
+function hasOwnFactors(plant: Plant, { capacityFactor, emissionFactor }: FactorValues): boolean {
+  return (
+    capacityFactor === plant.factors.capacityFactor &&
+    emissionFactor === plant.factors.emissionFactor
+  );
+}
+
+function computeEstimate(plant: Plant, factors: FactorValues, currentYear: number): Estimate {
+  const byUnit = computeLifetimeByUnit(plant, currentYear, factors);
   return {
     status: plant.status,
     capacityMw: plant.capacityMw,
@@ -40,7 +53,10 @@ function estimateFor(plant: Plant, factors: FactorValues, currentYear: number): 
     annualT: annualCo2T(plant.capacityMw, factors),
     yearsInService: yearsInService(plant, currentYear),
     lifetimeT: lifetimeCo2T(plant, currentYear, factors),
-    lifetimeByUnitT: lifetimeCo2ByUnitT(plant, currentYear, factors),
+    lifetimeByUnitT: byUnit?.co2T ?? null,
+    retiredUnitCount: byUnit?.retiredUnitCount,
+    undatedUnitCount: byUnit?.undatedUnitCount,
+    basisLabel: hasOwnFactors(plant, factors) ? formatCo2Basis(plant.factors) : OVERRIDDEN_LABEL,
   };
 }
 
@@ -62,7 +78,7 @@ export function calculate(
   };
   if (Object.keys(errors).length > 0) return { estimate: null, errors };
 
-  const estimate = estimateFor(plant, factors, currentYear);
+  const estimate = computeEstimate(plant, factors, currentYear);
   // Beyond this, whole numbers are no longer exact. The comparison also fails for NaN.
   const largest = Math.max(equivalentsOf(estimate.annualT).trees, estimate.lifetimeT ?? 0);
   return largest <= Number.MAX_SAFE_INTEGER
@@ -76,13 +92,35 @@ export function unitHint({ emissionFactor }: FactorValues): string | null {
   return 'That is very high. The unit is t/MWh, not g/kWh: 900 g/kWh is 0.9 t/MWh.';
 }
 
-/** The likely range was measured for our own estimate, and says nothing about any other. */
-export function likelyRangeNote(plant: Plant, estimate: Estimate): string | null {
+/** The likely range was measured for the plant's own factors, and applies to no others. */
+export function formatLikelyRange(plant: Plant, factors: FactorValues): string | null {
   const rangeT = likelyAnnualCo2T(plant);
-  if (!rangeT || estimate.annualT !== annualCo2T(plant.capacityMw, plant.factors)) return null;
-  return `Likely ${formatCo2Range(rangeT)}, going by errors on US plants`;
+  return rangeT && hasOwnFactors(plant, factors) ? `Likely ${formatCo2Range(rangeT)}` : null;
 }
 
-export function isSameEstimate(fresh: Estimate, saved: Estimate): boolean {
-  return (Object.keys(fresh) as (keyof Estimate)[]).every((field) => fresh[field] === saved[field]);
+export function describeEstimate(dataset: Dataset, plant: Plant, factors: FactorValues): Basis {
+  if (hasOwnFactors(plant, factors)) return describePlantCo2(dataset, plant);
+  return {
+    label: OVERRIDDEN_LABEL,
+    method: `Capacity × capacity factor × 8,760 hours × emission factor, with your values of ${factors.capacityFactor} and ${factors.emissionFactor} t/MWh.`,
+    sources: [sourceOf(dataset, plant)],
+  };
+}
+
+/** Such as "Capacity factor 0.5 · 1 t/MWh". */
+export function formatFactors({ capacityFactor, emissionFactor }: FactorValues): string {
+  return `Capacity factor ${capacityFactor} · ${emissionFactor}\u00a0t/MWh`;
+}
+
+const RESULT_FIELDS = [
+  'status',
+  'capacityMw',
+  'annualT',
+  'yearsInService',
+  'lifetimeT',
+  'lifetimeByUnitT',
+] as const;
+
+export function isSameEstimate(current: Estimate, saved: Estimate): boolean {
+  return RESULT_FIELDS.every((field) => current[field] === saved[field]);
 }

@@ -1,110 +1,110 @@
+import { formatCo2Basis } from '../citation/plantBasis';
 import {
   currentAnnualCo2T,
-  lifetimeCo2ByUnitT,
   lifetimeCo2T,
   likelyAnnualCo2T,
   yearsInService,
 } from '../emissions/emissions';
-import {
-  co2,
-  formatCo2,
-  formatCo2Range,
-  formatNumber,
-  megawatts,
-  type Quantity,
-} from '../format/format';
-import { getShortName } from '../format/shortName';
+import { co2, formatCo2Range, formatNumber, megawatts, type Quantity } from '../format/format';
 import type { Plant } from '../model/plant';
 import { MAX_COMPARED, type PlantRef } from './items';
+import { formatLifetimeBasis, STATUS_WORDING } from './statusWording';
+
+const COMPARE_FULL_MESSAGE = 'Remove a plant first';
 
 /** Why no plant can join these, or null if one can. */
 export function compareSetProblem(plants: readonly PlantRef[]): string | null {
-  return plants.length < MAX_COMPARED ? null : 'Remove a plant first';
+  return plants.length < MAX_COMPARED ? null : COMPARE_FULL_MESSAGE;
+}
+
+/** Returns `plants`, or throws a message for the user if they are too many to compare. */
+export function checkCompareLimit(plants: PlantRef[]): PlantRef[] {
+  if (plants.length > MAX_COMPARED) throw new Error(COMPARE_FULL_MESSAGE);
+  return plants;
 }
 
 interface Measure {
   label: string;
   /** The unit of every figure in the row, which a tight layout gives once. */
   sharedUnit?: string;
-  isEstimate?: true;
-  amountOf(plant: Plant, currentYear: number): number | null;
-  quantityOf(amount: number): Quantity;
-  /** Said in place of a figure that a plant does not have. */
-  absent: string;
-  /** A second figure that qualifies the first. */
-  asideOf?(plant: Plant, currentYear: number): string | null;
+  getAmount(plant: Plant, currentYear: number): number | null;
+  toQuantity(amount: number): Quantity;
+  getAbsenceText(plant: Plant): string;
+  getBasisLabel?(plant: Plant): string;
+  getCaption?(plant: Plant, currentYear: number): string | null;
 }
 
 const MEASURES: Measure[] = [
   {
     label: 'Capacity',
     sharedUnit: 'MW',
-    amountOf: (plant) => plant.capacityMw,
-    quantityOf: megawatts,
-    absent: 'Unknown',
+    getAmount: (plant) => plant.capacityMw,
+    toQuantity: megawatts,
+    getAbsenceText: () => 'Unknown',
   },
   {
     label: 'Age',
     sharedUnit: 'years',
-    amountOf: yearsInService,
-    quantityOf: (years) => ({ value: formatNumber(years), unit: years === 1 ? 'year' : 'years' }),
-    absent: 'Unknown',
-    asideOf: ({ retiredYear }) => (retiredYear === null ? null : `closed in ${retiredYear}`),
+    getAmount: yearsInService,
+    toQuantity: (years) => ({ value: formatNumber(years), unit: years === 1 ? 'year' : 'years' }),
+    getAbsenceText: ({ status }) => STATUS_WORDING[status].noHistoryText,
+    getCaption: ({ retiredYear }) => (retiredYear === null ? null : `closed in ${retiredYear}`),
   },
   {
     label: 'Annual CO₂',
-    isEstimate: true,
-    amountOf: currentAnnualCo2T,
-    quantityOf: co2,
-    absent: 'Not running',
-    asideOf(plant) {
-      const range = likelyAnnualCo2T(plant);
-      return range && `likely ${formatCo2Range(range)}`;
+    getAmount: currentAnnualCo2T,
+    toQuantity: co2,
+    getAbsenceText: ({ status }) => STATUS_WORDING[status].noAnnualText,
+    getBasisLabel: (plant) => formatCo2Basis(plant.factors),
+    getCaption(plant) {
+      const rangeT = likelyAnnualCo2T(plant);
+      return rangeT && `likely ${formatCo2Range(rangeT)}`;
     },
   },
   {
     label: 'Lifetime CO₂',
-    isEstimate: true,
-    amountOf: lifetimeCo2T,
-    quantityOf: co2,
-    absent: 'Unknown',
-    asideOf(plant, currentYear) {
-      const byUnitT = lifetimeCo2ByUnitT(plant, currentYear);
-      return byUnitT ? `${formatCo2(byUnitT)} by\u00a0unit` : null;
+    getAmount: lifetimeCo2T,
+    toQuantity: co2,
+    getAbsenceText: ({ status }) => STATUS_WORDING[status].noHistoryText,
+    getCaption(plant, currentYear) {
+      const yearCount = yearsInService(plant, currentYear);
+      return yearCount === null ? null : formatLifetimeBasis(yearCount, plant.status);
     },
   },
 ];
 
-/** One plant's figure, and its size beside the largest in the row, from 0 to 1. */
-interface ComparedCell {
+/** One plant's figure for one measure. */
+export interface ComparedCell {
   quantity: Quantity | null;
+  /** The figure with its unit, or why there is none: "Unknown", "Not running" or "Not built". */
+  text: string;
+  /** Relative to the largest figure in the row, from 0 to 1. */
   fraction: number;
-  aside: string | null;
+  /** The basis of an annual CO₂ figure, such as "Reported 2025". */
+  basisLabel: string | null;
+  caption: string | null;
 }
 
-export interface ComparedRow extends Pick<
-  Measure,
-  'label' | 'sharedUnit' | 'isEstimate' | 'absent'
-> {
+export interface ComparedRow extends Pick<Measure, 'label' | 'sharedUnit'> {
   cells: ComparedCell[];
 }
 
 /** A row for each measure, with a cell for each plant. */
 export function comparePlants(plants: readonly Plant[], currentYear: number): ComparedRow[] {
-  return MEASURES.map(({ amountOf, quantityOf, asideOf, ...words }) => {
-    const amounts = plants.map((plant) => amountOf(plant, currentYear));
-    const largest = Math.max(...amounts.map((amount) => amount ?? 0));
-    const cells = amounts.map((amount, at) => ({
-      quantity: amount === null ? null : quantityOf(amount),
-      fraction: amount ? amount / largest : 0,
-      aside: asideOf?.(plants[at], currentYear) ?? null,
-    }));
-    return { ...words, cells };
+  return MEASURES.map((measure) => {
+    const amounts = plants.map((plant) => measure.getAmount(plant, currentYear));
+    const maxAmount = Math.max(...amounts.map((amount) => amount ?? 0));
+    const cells = plants.map((plant, index) => {
+      const amount = amounts[index];
+      const quantity = amount === null ? null : measure.toQuantity(amount);
+      return {
+        quantity,
+        text: quantity ? `${quantity.value} ${quantity.unit}` : measure.getAbsenceText(plant),
+        fraction: amount ? amount / maxAmount : 0,
+        basisLabel: quantity && (measure.getBasisLabel?.(plant) ?? null),
+        caption: measure.getCaption?.(plant, currentYear) ?? null,
+      };
+    });
+    return { label: measure.label, sharedUnit: measure.sharedUnit, cells };
   });
-}
-
-/** Such as "Drax vs Neurath" or "Drax and 3 others". */
-export function titleOf(plants: readonly PlantRef[]): string {
-  const names = plants.map(getShortName);
-  return names.length > 2 ? `${names[0]} and ${names.length - 1} others` : names.join(' vs ');
 }

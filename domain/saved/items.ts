@@ -10,7 +10,13 @@ const plantRefSchema = z.object({ id: z.string().min(1), name: z.string() });
 const tonnes = z.number().nonnegative();
 
 // A name's length is checked when it is typed, not here: a later Unicode may count differently.
-const itemSchema = z.object({ id: z.uuid(), name: z.string().min(1), createdAt: z.iso.datetime() });
+const itemSchema = z.object({
+  id: z.uuid(),
+  name: z.string().min(1),
+  createdAt: z.iso.datetime(),
+  /** Version 1.0.0 stored it only for lists. */
+  updatedAt: z.iso.datetime().optional(),
+});
 
 const listSchema = itemSchema.extend({
   kind: z.literal('list'),
@@ -36,6 +42,12 @@ const calculationSchema = itemSchema.extend({
   yearsInService: z.int().nonnegative().nullable(),
   lifetimeT: tonnes.nullable(),
   lifetimeByUnitT: tonnes.nullable(),
+  // Version 1.0.0 stored none of the following fields.
+  /** The label of `annualT`, such as "Reported 2025". */
+  basisLabel: z.string().optional(),
+  /** The retired units that `lifetimeByUnitT` includes, and those it omits for lack of dates. */
+  retiredUnitCount: z.int().nonnegative().optional(),
+  undatedUnitCount: z.int().nonnegative().optional(),
 });
 
 export const savedItemSchema = z.discriminatedUnion('kind', [
@@ -60,4 +72,15 @@ export type Content<Item = SavedItem> = Item extends SavedItem
 
 export function plantsOf(item: SavedItem): PlantRef[] {
   return item.kind === 'calculation' ? [item.plant] : item.plants;
+}
+
+/** When `item` was last written, as an ISO timestamp. */
+export function getUpdatedAt(item: SavedItem): string {
+  return item.updatedAt ?? item.createdAt;
+}
+
+/** Stamps an edit. The stamp increases even if the clock goes back, since a restore compares them. */
+export function stampEdit<Item extends SavedItem>(item: Item, now: Date): Item {
+  const updatedAtMs = Math.max(now.getTime(), Date.parse(getUpdatedAt(item)) + 1);
+  return { ...item, updatedAt: new Date(updatedAtMs).toISOString() };
 }

@@ -3,6 +3,8 @@ import { textReader } from '../dataset/textColumn';
 import { computeTotals, type Totals } from '../query/totals';
 import type { PlantRef } from './items';
 
+export const PLANT_GONE = 'Plant no longer in dataset';
+
 type Renames = Pick<Dataset, 'currentId'>;
 
 export const refOf = ({ id, name }: PlantRef): PlantRef => ({ id, name });
@@ -48,6 +50,36 @@ export function withPlants(
   const isThere = isAmong(dataset, plants);
   const fresh = distinctPlants(dataset, added).filter((plant) => !isThere(plant));
   return [...plants, ...fresh.map(refOf)];
+}
+
+/** The index of `plant` in `plants`, under any of its ids, or -1. */
+export function findPlantIndex(
+  dataset: Renames,
+  plants: readonly PlantRef[],
+  plant: PlantRef,
+): number {
+  return plants.findIndex(isAmong(dataset, [plant]));
+}
+
+/** Inserts `plant` at `index`, unless `plants` has it already. */
+export function insertPlant(
+  dataset: Renames,
+  plants: PlantRef[],
+  plant: PlantRef,
+  index: number,
+): PlantRef[] {
+  if (findPlantIndex(dataset, plants, plant) >= 0) return plants;
+  return [...plants.slice(0, index), refOf(plant), ...plants.slice(index)];
+}
+
+export function replacePlant(
+  dataset: Renames,
+  plants: readonly PlantRef[],
+  replaced: PlantRef,
+  replacement: PlantRef,
+): PlantRef[] {
+  const replacedIndex = findPlantIndex(dataset, plants, replaced);
+  return plants.map((plant, index) => (index === replacedIndex ? refOf(replacement) : plant));
 }
 
 /** Saved plants as the open dataset sees them. */

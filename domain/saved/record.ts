@@ -2,28 +2,62 @@ import { z } from 'zod';
 import { parseJson } from '../util/json';
 import { savedItemSchema, type SavedItem } from './items';
 
-/** Raised whenever an older app could misread or strip a record. See docs/stored-formats.md. */
+/** An added optional field needs no new format. See docs/stored-formats.md. */
 const SAVED_FORMAT = 1;
 
 const KEY_PREFIX = 'saved/';
 
-const envelopeSchema = z.object({ format: z.int().positive(), item: z.unknown().optional() });
+/** How long a deleted item can be recovered. */
+export const RETENTION_DAYS = 30;
+const DAY_MS = 86_400_000;
 
-/** Why a record could not be opened. */
-export type Unreadable = 'damaged' | 'newer';
+const envelopeSchema = z.looseObject({ format: z.int().positive() });
+const recordSchema = z.object({ item: savedItemSchema, deletedAt: z.iso.datetime().optional() });
 
-export const keyOf = (id: string): string => `${KEY_PREFIX}${id}`;
+export type SavedRecord = z.infer<typeof recordSchema>;
+
+export interface DeletedRecord {
+  item: SavedItem;
+  deletedAt: string;
+}
+
+/** Why a record could not be opened. `inaccessible` means that reading its text failed. */
+export type Unreadable = 'damaged' | 'newer' | 'inaccessible';
+
+/** What storage holds, or will hold, under one key. */
+export interface StoredRecord {
+  key: string;
+  sizeBytes: number;
+  content: SavedRecord | Unreadable;
+}
+
+export const getRecordKey = (id: string): string => `${KEY_PREFIX}${id}`;
 
 export const isSavedKey = (key: string): boolean => key.startsWith(KEY_PREFIX);
 
-export function encodeRecord(item: SavedItem): string {
-  return JSON.stringify({ format: SAVED_FORMAT, item });
+export function isDeletedRecord(content: SavedRecord | Unreadable): content is DeletedRecord {
+  return typeof content !== 'string' && content.deletedAt !== undefined;
 }
 
-export function decodeRecord(key: string, text: string | null): SavedItem | Unreadable {
+/** The days, rounded up, until `record` is purged. Zero or less once it has expired. */
+export function countDaysLeft({ deletedAt }: DeletedRecord, nowMs: number): number {
+  const elapsedDays = Math.max(0, nowMs - Date.parse(deletedAt)) / DAY_MS;
+  return Math.ceil(RETENTION_DAYS - elapsedDays);
+}
+
+export function encodeRecord(record: SavedRecord): string {
+  return JSON.stringify({ format: SAVED_FORMAT, ...record });
+}
+
+export function decodeRecord(key: string, text: string): StoredRecord {
+  const sizeBytes = new TextEncoder().encode(text).length;
+  return { key, sizeBytes, content: decodeContent(key, text) };
+}
+
+function decodeContent(key: string, text: string): SavedRecord | Unreadable {
   const envelope = parseJson(text, envelopeSchema);
   if (envelope && envelope.format > SAVED_FORMAT) return 'newer';
-  const item = savedItemSchema.safeParse(envelope?.item).data;
+  const record = recordSchema.safeParse(envelope).data;
   // An item under another's key would overwrite that other when it is edited.
-  return item && keyOf(item.id) === key ? item : 'damaged';
+  return record && getRecordKey(record.item.id) === key ? record : 'damaged';
 }

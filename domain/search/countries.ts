@@ -1,4 +1,5 @@
 import { packText } from '../dataset/textColumn';
+import { fold } from '../util/fold';
 import { oncePer } from '../util/memo';
 import { findBestMatches } from './ranking';
 import { indexText } from './textIndex';
@@ -42,4 +43,22 @@ export function matchCountries<Country extends NamedCountry>(
   if (query.trim() === '') return countries;
   const matches = findBestMatches([indexOf(countries)], query, countries.length);
   return matches.map(({ row }) => countries[row]);
+}
+
+const getCodesByFoldedName = oncePer((countries: readonly NamedCountry[]) => {
+  const entries = countries.flatMap(({ code, name }) =>
+    [code, name, ...(EVERYDAY_NAMES[code]?.split(', ') ?? [])].map(
+      (text) => [fold(text), code] as const,
+    ),
+  );
+  return new Map(entries);
+});
+
+/** The country whose whole name, everyday name or code is `text`, apart from case and accents. */
+export function findCountryByName<Country extends NamedCountry>(
+  countries: readonly Country[],
+  text: string,
+): Country | undefined {
+  const code = getCodesByFoldedName(countries).get(fold(text));
+  return countries.find((country) => country.code === code);
 }

@@ -1,19 +1,27 @@
 import { screen } from '@testing-library/react-native';
 import { aPlant } from '../../test/fixtures/plants';
+import { createReportedFactors } from '../../test/fixtures/savedItems';
 import { launchApp, press } from '../../test/launchApp';
 import { readCsv } from '../../test/readCsv';
 import { standInServices } from '../../test/standIns/services';
 import { addPlants } from '../../test/userActions';
 
 const PLANTS = [
-  aPlant({ name: 'Alpha', capacityMw: 1000, commissionYear: 2017 }),
+  aPlant({
+    name: 'Alpha',
+    capacityMw: 1000,
+    commissionYear: 2017,
+    factors: createReportedFactors(),
+  }),
   aPlant({ name: 'Bravo', capacityMw: 500, commissionYear: null }),
 ];
 
 let services: ReturnType<typeof standInServices>;
 
 const getCellLabels = (measure: string) =>
-  screen.getAllByTestId(`compared:${measure}`).map(({ props }) => props['aria-label']);
+  screen
+    .getAllByTestId(`compared:${measure}`)
+    .map(({ props }) => props['aria-label'] ?? props.accessibilityLabel);
 
 beforeEach(async () => {
   services = standInServices(PLANTS);
@@ -26,10 +34,16 @@ beforeEach(async () => {
 test.each([
   ['Capacity', ['Alpha, 1,000 MW', 'Bravo, 500 MW']],
   ['Age', ['Alpha, 10 years', 'Bravo, Unknown']],
-  ['Annual CO₂', ['Alpha, 4.38 Mt', 'Bravo, 2.19 Mt']],
-  ['Lifetime CO₂', ['Alpha, 43.8 Mt', 'Bravo, Unknown']],
+  ['Annual CO₂', ['Alpha, 4.38 Mt, Reported 2025', 'Bravo, 2.19 Mt, Estimated']],
+  ['Lifetime CO₂', ['Alpha, 43.8 Mt, 10 years at today’s rate', 'Bravo, Unknown']],
 ])('the %s row has a cell for each plant', (measure, expectedLabels) => {
   expect(getCellLabels(measure)).toEqual(expectedLabels);
+});
+
+test('an annual figure opens its basis', async () => {
+  await press(/Alpha, 4\.38 Mt/);
+
+  expect(screen.getByTestId('basis-sheet')).toHaveTextContent(/Alpha · Reported 2025/);
 });
 
 test('adding a plant twice changes nothing', async () => {
@@ -71,11 +85,11 @@ test('the CSV export adds age and lifetime columns', async () => {
   ]);
 });
 
-test('the summary card has the names, figures, "estimated", date and source', async () => {
+test('the summary card has the names, figures, bases, date and source', async () => {
   await press('Share');
 
   expect(screen.getByTestId('summary-card')).toHaveTextContent(
-    /estimated.*Alpha.*4\.38 Mt.*Bravo.*15 Jun 2027.*Test Publisher/,
+    /Alpha.*4\.38 MtReported 2025.*10 years at today’s rate.*Bravo.*Unknown2\.19 MtEstimatedUnknown.*15 Jun 2027.*Test Publisher/,
   );
 });
 

@@ -2,13 +2,16 @@ import { NavigationContainer, useNavigationContainerRef } from '@react-navigatio
 import { createStackNavigator, type StackNavigationOptions } from '@react-navigation/stack';
 import { useRef, type ReactElement } from 'react';
 import { navigationThemeOf, useAppTheme } from '../theme';
+import { BackupScreen } from './backup/BackupScreen';
 import { CalculatorScreen } from './calculator/CalculatorScreen';
 import { CompareScreen } from './compare/CompareScreen';
 import { CountryScreen } from './country/CountryScreen';
 import { CountryGridScreen } from './countryGrid/CountryGridScreen';
+import { ImportListScreen } from './importList/ImportListScreen';
 import { OwnerScreen } from './owner/OwnerScreen';
 import { PlantScreen } from './plant/PlantScreen';
 import { PlantListScreen } from './plantList/PlantListScreen';
+import { RecentlyDeletedScreen } from './recentlyDeleted/RecentlyDeletedScreen';
 import { RetiringSoonScreen } from './retiringSoon/RetiringSoonScreen';
 import { useMarkTransition } from './shared/navigation/DoubleTapGuard';
 import { Header } from './shared/navigation/Header';
@@ -76,6 +79,21 @@ export function Navigator(): ReactElement {
         <Stack.Screen name="Calculator" component={CalculatorScreen} />
         <Stack.Screen name="Compare" component={CompareScreen} />
         <Stack.Screen name="PlantList" component={PlantListScreen} options={{ title: 'List' }} />
+        <Stack.Screen
+          name="ImportList"
+          component={ImportListScreen}
+          options={{ title: 'Import a list' }}
+        />
+        <Stack.Screen
+          name="Backup"
+          component={BackupScreen}
+          options={{ title: 'Back up and restore' }}
+        />
+        <Stack.Screen
+          name="RecentlyDeleted"
+          component={RecentlyDeletedScreen}
+          options={{ title: 'Recently deleted' }}
+        />
         <Stack.Screen
           name="Sources"
           component={SourcesScreen}

@@ -6,10 +6,16 @@ import { perApp } from './Services';
 export interface CompareSet {
   plants: PlantRef[];
   setPlants(plants: PlantRef[]): void;
+  /** `change` is given the current plants. Use it in a callback that outlives its render. */
+  changePlants(change: (plants: PlantRef[]) => PlantRef[]): void;
 }
 
 const useCompareStore = perApp(() =>
-  createStore<CompareSet>((set) => ({ plants: [], setPlants: (plants) => set({ plants }) })),
+  createStore<CompareSet>((set) => ({
+    plants: [],
+    setPlants: (plants) => set({ plants }),
+    changePlants: (change) => set(({ plants }) => ({ plants: change(plants) })),
+  })),
 );
 
 /** The plants gathered while browsing. They last until the app closes. */

@@ -101,6 +101,23 @@ test('a saved calculation opens after a reload', async ({ page }) => {
   await expect(page.getByTestId('annual')).toContainText('2,190,000 t');
 });
 
+test('a double tap on a remove button in Compare removes one column', async ({ page }) => {
+  await comparePlants(page, 'Belchatow', 'Eraring', 'Itaipu', 'Kusile');
+
+  await page.getByRole('button', { name: /^Remove Belchatow/ }).dblclick({ delay: 50 });
+
+  await expect(page.getByTestId('compare-column')).toHaveText([/Eraring/, /Itaipu/, /Kusile/]);
+});
+
+test('the headings of Compare stay in view at the end of the table', async ({ page }) => {
+  await page.setViewportSize({ width: 320, height: 480 });
+  await comparePlants(page, 'Belchatow', 'Eraring');
+
+  await page.getByTestId('compared:Lifetime CO₂').first().scrollIntoViewIfNeeded();
+
+  await expect(page.getByTestId('compare-column').first()).toBeInViewport({ ratio: 1 });
+});
+
 test('the shared image of a plant has a title band in the colour of its fuel', async ({ page }) => {
   await openPlantProfile(page, 'Itaipu');
   await press(page, 'Share');

@@ -1,27 +1,14 @@
 import { screen } from '@testing-library/react-native';
-import type { DatasetContent } from '../../../domain/dataset/content';
 import { aPlant, contentOf, IN } from '../../../test/fixtures/plants';
 import { launchApp, press } from '../../../test/launchApp';
 import { standInServices } from '../../../test/standIns/services';
 import { addPlants, createList, openCalculator, typeText } from '../../../test/userActions';
+import { restartOnSavedTab, updateDataset } from './appHelpers';
 
 const COAL_PLANT = aPlant({ name: 'Alpha', capacityMw: 1000 });
 const WIND_PLANT = aPlant({ name: 'Bravo', ...IN.brazil, fuel: 'wind', capacityMw: 250 });
 
 let services: ReturnType<typeof standInServices>;
-
-async function restartOnSavedTab() {
-  screen.unmount();
-  await launchApp(services);
-  await press('Saved');
-}
-
-/** Publishes `content` and restarts a month later, so that the weekly check downloads it. */
-async function updateDataset(content: DatasetContent) {
-  services.api.publish(content);
-  services.now.mockReturnValue(new Date('2027-07-15T12:00:00Z'));
-  await restartOnSavedTab();
-}
 
 beforeEach(async () => {
   services = standInServices([COAL_PLANT, WIND_PLANT, aPlant({ name: 'Charlie' })]);
@@ -36,7 +23,7 @@ describe('a list', () => {
 
   test('shows its total capacity, CO₂ and fuel mix', () => {
     expect(screen.getByTestId('figure:Total capacity')).toHaveTextContent(/1,250 MW/);
-    expect(screen.getByTestId('figure:CO₂ a year, estimated')).toHaveTextContent(/4\.38 Mt/);
+    expect(screen.getByTestId('figure:CO₂ a year')).toHaveTextContent(/4\.38 Mt.*Estimated/);
     expect(screen.getByTestId('fuel-mix')).toHaveTextContent(/Coal 80%.*Wind 20%/);
   });
 
@@ -52,12 +39,12 @@ describe('a list', () => {
 
     await press('Undo');
 
-    await restartOnSavedTab();
+    await restartOnSavedTab(services);
     expect(screen.getByTestId('saved-list')).toHaveTextContent(/Watch list2 plants/);
   });
 
   test('shows a plant that the dataset dropped under its saved name', async () => {
-    await updateDataset(contentOf([COAL_PLANT]));
+    await updateDataset(services, contentOf([COAL_PLANT]));
     await press('Watch list');
 
     expect(screen.getByTestId('missing-plant')).toHaveTextContent(
@@ -66,7 +53,7 @@ describe('a list', () => {
   });
 
   test('lets the user remove a plant that the dataset dropped', async () => {
-    await updateDataset(contentOf([COAL_PLANT]));
+    await updateDataset(services, contentOf([COAL_PLANT]));
     await press('Watch list');
 
     await press('Remove Bravo');
@@ -76,7 +63,7 @@ describe('a list', () => {
 
   test('follows a plant whose id the dataset changed', async () => {
     const plants = [COAL_PLANT, { ...WIND_PLANT, id: 'wind-2' }];
-    await updateDataset(contentOf(plants, { renamedIds: { [WIND_PLANT.id]: 'wind-2' } }));
+    await updateDataset(services, contentOf(plants, { renamedIds: { [WIND_PLANT.id]: 'wind-2' } }));
 
     expect(screen.getByTestId('saved-list')).toHaveTextContent(/2 plants · 1,250 MW operating$/);
   });
@@ -94,14 +81,14 @@ describe('a calculation', () => {
     ['changes its plant', [{ ...COAL_PLANT, capacityMw: 2000 }]],
     ['drops its plant', [WIND_PLANT]],
   ])('keeps its figures when the dataset %s', async (_change, plants) => {
-    await updateDataset(contentOf(plants));
+    await updateDataset(services, contentOf(plants));
     await press('Alpha');
 
     expect(screen.getByTestId('annual')).toHaveTextContent(/2,190,000 t/);
   });
 
   test('can be recalculated with the new dataset', async () => {
-    await updateDataset(contentOf([{ ...COAL_PLANT, capacityMw: 2000 }]));
+    await updateDataset(services, contentOf([{ ...COAL_PLANT, capacityMw: 2000 }]));
     await press('Alpha');
 
     await press('Recalculate');
@@ -125,7 +112,7 @@ test.each([
 ])('a %s record is reported', async (_kind, recordText, expectedMessage) => {
   services.records.texts.set('saved/unreadable', recordText);
 
-  await restartOnSavedTab();
+  await restartOnSavedTab(services);
 
   expect(screen.getByText(expectedMessage)).toBeVisible();
 });

@@ -2,30 +2,11 @@ import * as fc from 'fast-check';
 import { MAX_ITEMS, MAX_LIST_PLANTS } from '../../../domain/saved/limits';
 import FORMAT_1_RECORDS from '../../../test/fixtures/savedFormat1.json';
 import { memoryRecords } from '../../../test/standIns/memoryStores';
-import { TEST_NOW } from '../../../test/standIns/services';
-import { createSavedStore } from '../../services/saved/savedStore';
+import { createListContent, DAY_MS, openStore } from './storeHelpers';
 
 const FORMAT_1_ENTRIES = Object.fromEntries(
   Object.entries(FORMAT_1_RECORDS).map(([key, record]) => [key, JSON.stringify(record)]),
 );
-
-async function openStore(records = memoryRecords()) {
-  const { getState } = createSavedStore({
-    records,
-    logger: { logError: jest.fn(), readLog: jest.fn() },
-    now: () => new Date(TEST_NOW),
-  });
-  await getState().actions.open();
-  return { ...getState().actions, getState };
-}
-
-function createListContent(plantCount = 0, nameLength = 10) {
-  const plants = Array.from({ length: plantCount }, (_, index) => ({
-    id: `plant-${index}`,
-    name: 'x'.repeat(nameLength),
-  }));
-  return { kind: 'list' as const, plants };
-}
 
 // Devices hold records like these. Never edit the fixture: add a migration instead.
 test('every item of format 1 opens unchanged', async () => {
@@ -65,6 +46,8 @@ describe('a name', () => {
 
   test.each([
     ['   ', 'Enter a name'],
+    ['\u200b\u200d\u2060', 'Enter a name'],
+    ['\u3164 \u2800\ufe0f\u00ad', 'Enter a name'],
     ['电'.repeat(61), 'at most 60 characters'],
   ])('"%s" is rejected', async (name, expectedMessage) => {
     const store = await openStore();
@@ -103,6 +86,56 @@ describe('the store rejects', () => {
 
     await expect(store.create('Over', createListContent())).rejects.toThrow('at most 500');
   });
+});
+
+describe('a deleted item', () => {
+  async function createDeletedList() {
+    const records = memoryRecords();
+    const store = await openStore(records);
+    const list = await store.create('Coal EU', createListContent(2));
+    await store.deleteItem(list.id);
+    return { records, list };
+  }
+
+  test('can be recovered until 30 days have passed', async () => {
+    const { records, list } = await createDeletedList();
+    const store = await openStore(records, 30 * DAY_MS - 1);
+
+    await store.recoverItem(list.id);
+
+    expect(store.getState().items).toEqual([list]);
+  });
+
+  test('is removed from storage after 30 days', async () => {
+    const { records } = await createDeletedList();
+
+    await openStore(records, 30 * DAY_MS);
+
+    expect(records.texts.size).toBe(0);
+  });
+
+  test('counts against the 4 MB until it is purged', async () => {
+    const store = await openStore();
+    const content = createListContent(1000, 900);
+    for (let index = 0; index < 3; index++) await store.create('Large', content);
+    const { id } = await store.create('Deleted', content);
+    await store.deleteItem(id);
+    await expect(store.create('New', content)).rejects.toThrow('also from Recently deleted');
+
+    await store.purgeItem(id);
+
+    await expect(store.create('New', content)).resolves.toMatchObject({ name: 'New' });
+  });
+});
+
+test('a name that the user typed stays when the plants of a comparison change', async () => {
+  const store = await openStore();
+  const { plants } = createListContent(3);
+  const { id } = await store.create('Lignite', { kind: 'comparison', plants });
+
+  const comparison = await store.changePlants(id, () => plants.slice(1));
+
+  expect(comparison.name).toBe('Lignite');
 });
 
 test('two concurrent edits of one list are both stored', async () => {
@@ -153,7 +186,7 @@ test('after random edits with failing writes, storage holds exactly the edits th
           await store.changePlants(id, (plants) => [...plants, { id: name, name }]);
           expectedLists.get(id).plants.push({ id: name, name });
         } else {
-          await store.remove(id);
+          await store.deleteItem(id);
           expectedLists.delete(id);
         }
       }

@@ -1,114 +1,58 @@
-import { useNavigation } from '@react-navigation/native';
 import { useState, type ReactElement } from 'react';
-import { StyleSheet } from 'react-native';
-import { STATUS_PROFILES } from '../../../domain/model/status';
-import type { Calculation } from '../../../domain/saved/items';
 import { usePlant } from '../../services/dataset/useDataset';
 import { useSavedItem } from '../../services/saved/useSaved';
-import { space } from '../../theme';
 import type { ScreenProps } from '../shared/navigation/routes';
-import { PlantPicker } from '../shared/plant/PlantPicker';
-import { PlantRow } from '../shared/plant/PlantRow';
-import { ItemGone, ItemHeading } from '../shared/saved/ItemPage';
-import { MissingPlantRow } from '../shared/saved/RemovableRows';
-import { useDeleteItem } from '../shared/saved/useUndoable';
-import { IconButton } from '../shared/ui/Button';
-import { RowsCard } from '../shared/ui/Card';
-import { EmptyState } from '../shared/ui/EmptyState';
-import { Screen } from '../shared/ui/Screen';
-import { Equivalents, Results } from './Results';
-import { Worksheet } from './Worksheet';
+import { ItemGone } from '../shared/saved/ItemPage';
+import { FormScreen } from '../shared/ui/Screen';
+import { PlantSelector } from './PlantSelector';
+import { SaveButton } from './SaveButton';
+import { SavedCalculation } from './SavedCalculation';
+import { Worksheet, type FactorOverrides } from './Worksheet';
 
-export function CalculatorScreen({ route }: ScreenProps<'Calculator'>): ReactElement {
+export function CalculatorScreen({ route, navigation }: ScreenProps<'Calculator'>): ReactElement {
   const { plantId = '', calculationId } = route.params ?? {};
   const calculation = useSavedItem('calculation', calculationId);
 
-  if (calculation) return <SavedCalculation calculation={calculation} />;
-  if (calculationId !== undefined) return <ItemGone kind="calculation" />;
-  return <NewCalculation firstPlantId={plantId} />;
-}
-
-function NewCalculation({ firstPlantId }: { firstPlantId: string }): ReactElement {
-  const [plantId, setPlantId] = useState(firstPlantId);
-  const [isPicking, setIsPicking] = useState(false);
-  const plant = usePlant(plantId);
-  const startPicking = (): void => setIsPicking(true);
-
-  function pick(id: string): void {
-    setPlantId(id);
-    setIsPicking(false);
+  if (calculation) {
+    return (
+      <SavedCalculation
+        key={calculation.id}
+        calculation={calculation}
+        onCopied={({ id }) => navigation.setParams({ calculationId: id })}
+      />
+    );
   }
-
+  if (calculationId !== undefined) return <ItemGone kind="calculation" />;
   return (
-    <Screen>
-      {plant ? (
-        <>
-          <RowsCard>
-            <PlantRow
-              plant={plant}
-              value={undefined}
-              trailing={
-                <IconButton
-                  icon="swap-horizontal"
-                  label="Change plant"
-                  style={styles.change}
-                  onPress={startPicking}
-                />
-              }
-            />
-          </RowsCard>
-          <Worksheet key={plantId} plant={plant} />
-        </>
-      ) : (
-        <EmptyState
-          icon="calculator-variant-outline"
-          title="Estimate a plant’s CO₂"
-          text="See what any plant emits in a year and over its life, and try your own factors."
-          action={{ label: 'Choose a plant', onPress: startPicking }}
-        />
-      )}
-      {isPicking && (
-        <PlantPicker
-          title="Choose a plant"
-          rowFor={({ id }) => ({ onPress: () => pick(id) })}
-          onClose={() => setIsPicking(false)}
-        />
-      )}
-    </Screen>
+    <NewCalculation
+      plantId={plantId}
+      onSelectPlant={(id) => navigation.setParams({ plantId: id })}
+    />
   );
 }
 
-function SavedCalculation({ calculation }: { calculation: Calculation }): ReactElement {
-  const navigation = useNavigation();
-  const deleteItem = useDeleteItem();
-  const plant = usePlant(calculation.plant.id);
-  return (
-    <Screen>
-      <ItemHeading item={calculation} />
-      {plant ? (
-        <>
-          <RowsCard>
-            <PlantRow plant={plant} />
-          </RowsCard>
-          <Worksheet plant={plant} saved={calculation} />
-        </>
-      ) : (
-        <>
-          <RowsCard>
-            <MissingPlantRow
-              plant={calculation.plant}
-              onRemove={() => deleteItem(calculation, navigation.goBack)}
-            />
-          </RowsCard>
-          <Results
-            estimate={calculation}
-            isOperating={STATUS_PROFILES[calculation.status].isOperating}
-          />
-          <Equivalents estimate={calculation} />
-        </>
-      )}
-    </Screen>
-  );
+interface NewCalculationProps {
+  plantId: string;
+  onSelectPlant(plantId: string): void;
 }
 
-const styles = StyleSheet.create({ change: { marginHorizontal: space.xs } });
+/** Typed factors stay when the plant changes. The others follow the plant. */
+function NewCalculation({ plantId, onSelectPlant }: NewCalculationProps): ReactElement {
+  const plant = usePlant(plantId);
+  const [overrides, setOverrides] = useState<FactorOverrides>({});
+  return (
+    <FormScreen>
+      <PlantSelector plant={plant} onSelect={onSelectPlant} />
+      {plant && (
+        <Worksheet
+          plant={plant}
+          overrides={overrides}
+          onChangeOverrides={setOverrides}
+          renderActions={(content) => (
+            <SaveButton mode="contained" label="Save" content={content} />
+          )}
+        />
+      )}
+    </FormScreen>
+  );
+}

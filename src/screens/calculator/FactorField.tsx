@@ -35,6 +35,7 @@ interface FactorFieldProps {
   text: string;
   error?: string;
   onChange(text: string): void;
+  onReset(): void;
 }
 
 export function FactorField({
@@ -43,6 +44,7 @@ export function FactorField({
   text,
   error,
   onChange,
+  onReset,
 }: FactorFieldProps): ReactElement {
   const { colors } = useAppTheme();
   const { label, unit, basisOf } = FIELDS[name];
@@ -64,7 +66,7 @@ export function FactorField({
               icon="restore"
               label={`Reset ${label.toLowerCase()}`}
               iconColor={colors.primary}
-              onPress={() => onChange(String(factors[name]))}
+              onPress={() => onReset()}
             />
           )}
         </>

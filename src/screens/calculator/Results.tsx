@@ -1,16 +1,18 @@
-import { useState, type ReactElement } from 'react';
+import { useState, type ReactElement, type ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { Divider, Text } from 'react-native-paper';
+import { Divider } from 'react-native-paper';
 import { equivalentsOf, HOURS_PER_YEAR, T_PER_YEAR } from '../../../domain/emissions/emissions';
 import { formatCount, formatNumber } from '../../../domain/format/format';
-import { STATUS_PROFILES } from '../../../domain/model/status';
+import type { Status } from '../../../domain/model/status';
 import type { Estimate } from '../../../domain/saved/calculator';
-import { tabular } from '../../theme';
+import { formatLifetimeBasis, STATUS_WORDING } from '../../../domain/saved/statusWording';
+import { space, tabular, TOUCH_TARGET } from '../../theme';
 import { Card, RowsCard } from '../shared/ui/Card';
 import { IconTile } from '../shared/ui/IconTile';
 import { ListRow } from '../shared/ui/ListRow';
 import { Muted } from '../shared/ui/Muted';
 import { Section } from '../shared/ui/Section';
+import { Text } from '../shared/ui/Text';
 
 /** Null while a factor is not valid. */
 type Props = { estimate: Estimate | null };
@@ -20,29 +22,27 @@ const NO_FIGURE = '–';
 /** In characters, on a 320-point screen. */
 const LONGEST_LARGE_FIGURE = 13;
 
-const tonnes = (amountT: number): string => `${formatNumber(amountT)}\u00a0t`;
+export const formatTonnes = (amountT: number): string => `${formatNumber(amountT)}\u00a0t`;
 
 interface ResultsProps extends Props {
-  isOperating: boolean;
-  /** How far to trust the annual figure. */
-  trust?: string | null;
+  status: Status;
+  /** The basis of the annual figure. By default it is the estimate's label, as plain text. */
+  basis?: ReactNode;
 }
 
 /** Exact figures, each above the sum that gives it. */
-export function Results({ estimate, isOperating, trust }: ResultsProps): ReactElement {
+export function Results({ estimate, status, basis }: ResultsProps): ReactElement {
   // The card keeps its height while it has no figures, or the field being edited would jump.
   const [minHeight, setMinHeight] = useState(0);
-  const annual = estimate ? tonnes(estimate.annualT) : NO_FIGURE;
-  const [lifetime, lifetimeBasis] = estimate ? lifetimeOf(estimate) : [NO_FIGURE, ''];
+  const annual = estimate ? formatTonnes(estimate.annualT) : NO_FIGURE;
+  const [lifetime, lifetimeBasis] = estimate ? formatLifetime(estimate) : [NO_FIGURE, ''];
   return (
     <Card
       style={!estimate && { minHeight }}
       onLayout={({ nativeEvent }) => setMinHeight(nativeEvent.layout.height)}
     >
       <View accessible testID="annual">
-        <Muted variant="labelMedium">
-          Annual CO₂{isOperating ? '' : ' when it ran'}, estimated
-        </Muted>
+        <Muted variant="labelMedium">Annual CO₂{STATUS_WORDING[status].annualSuffix}</Muted>
         <Text
           variant={annual.length > LONGEST_LARGE_FIGURE ? 'headlineSmall' : 'displaySmall'}
           maxFontSizeMultiplier={1.1}
@@ -50,22 +50,34 @@ export function Results({ estimate, isOperating, trust }: ResultsProps): ReactEl
         >
           {annual}
         </Text>
-        <Muted>{estimate ? formulaOf(estimate) : 'Correct the factor below'}</Muted>
-        {trust ? <Muted>{trust}</Muted> : null}
+        <Muted>{estimate ? formatFormula(estimate) : 'Correct the factor below'}</Muted>
+      </View>
+      <View testID="annual-basis" style={styles.basis}>
+        {basis ?? (
+          <Muted variant="labelMedium">{estimate && (estimate.basisLabel ?? 'As saved')}</Muted>
+        )}
       </View>
       <Divider />
       <View accessible testID="lifetime" style={styles.lifetime}>
-        <Muted variant="labelMedium">Lifetime CO₂, to date</Muted>
+        <Muted variant="labelMedium">Lifetime CO₂</Muted>
         <Text variant="titleLarge" maxFontSizeMultiplier={1.5} style={tabular}>
           {lifetime}
         </Text>
         <Muted>{lifetimeBasis}</Muted>
       </View>
+      {estimate && estimate.lifetimeByUnitT !== null && (
+        <View accessible testID="lifetime-by-unit" style={styles.lifetime}>
+          <Text variant="labelLarge" style={tabular}>
+            Unit by unit: {formatTonnes(estimate.lifetimeByUnitT)}
+          </Text>
+          <Muted>{formatUnitBasis(estimate)}</Muted>
+        </View>
+      )}
     </Card>
   );
 }
 
-function formulaOf({ capacityMw, capacityFactor, emissionFactor }: Estimate): string {
+function formatFormula({ capacityMw, capacityFactor, emissionFactor }: Estimate): string {
   return [
     `${formatNumber(capacityMw, 3)} MW`,
     capacityFactor,
@@ -74,17 +86,18 @@ function formulaOf({ capacityMw, capacityFactor, emissionFactor }: Estimate): st
   ].join(' × ');
 }
 
-function lifetimeOf(estimate: Estimate): [figure: string, basis: string] {
-  const { lifetimeT, lifetimeByUnitT, yearsInService, status } = estimate;
-  if (lifetimeT === null || yearsInService === null) {
-    const unknown = STATUS_PROFILES[status].isClosed ? 'commission or closing' : 'commission';
-    return ['Lifetime unavailable', `The ${unknown} year is not known`];
-  }
-  const size = STATUS_PROFILES[status].isClosed
-    ? 'until it closed, at full size'
-    : 'at today’s size';
-  const byUnit = lifetimeByUnitT ? `\nUnit by unit: ${tonnes(lifetimeByUnitT)}` : '';
-  return [tonnes(lifetimeT), `${formatCount(yearsInService, 'year')} ${size}${byUnit}`];
+function formatLifetime(estimate: Estimate): [figure: string, basis: string] {
+  const { lifetimeT, yearsInService, status } = estimate;
+  return lifetimeT === null || yearsInService === null
+    ? ['Lifetime unavailable', STATUS_WORDING[status].noLifetimeReason]
+    : [formatTonnes(lifetimeT), formatLifetimeBasis(yearsInService, status)];
+}
+
+function formatUnitBasis({ retiredUnitCount, undatedUnitCount }: Estimate): string {
+  const clauses = ['Each unit over its own years'];
+  if (retiredUnitCount) clauses.push(`${formatCount(retiredUnitCount, 'retired unit')} included`);
+  if (undatedUnitCount) clauses.push(`${formatCount(undatedUnitCount, 'undated unit')} left out`);
+  return clauses.join(', ');
 }
 
 const EQUIVALENTS = [
@@ -112,4 +125,15 @@ export function Equivalents({ estimate }: Props): ReactElement {
   );
 }
 
-const styles = StyleSheet.create({ lifetime: { gap: 2 } });
+const styles = StyleSheet.create({
+  lifetime: { gap: 2 },
+  basis: {
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    alignItems: 'center',
+    alignContent: 'center',
+    columnGap: space.md,
+    minHeight: TOUCH_TARGET,
+    marginVertical: -space.md,
+  },
+});

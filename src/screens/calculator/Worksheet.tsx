@@ -1,63 +1,75 @@
-import { useState, type ReactElement } from 'react';
+import type { ReactElement, ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import type { Plant } from '../../../domain/model/plant';
-import { STATUS_PROFILES } from '../../../domain/model/status';
 import {
   calculate,
+  describeEstimate,
+  formatLikelyRange,
   isSameEstimate,
-  likelyRangeNote,
   unitHint,
+  type Estimate,
   type FactorName,
 } from '../../../domain/saved/calculator';
-import type { Calculation } from '../../../domain/saved/items';
+import type { Calculation, Content } from '../../../domain/saved/items';
 import { refOf } from '../../../domain/saved/plantRefs';
+import { STATUS_WORDING } from '../../../domain/saved/statusWording';
 import { useCurrentYear } from '../../services/clock';
 import { useDataset } from '../../services/dataset/useDataset';
 import { space } from '../../theme';
-import { SaveSheet } from '../shared/saved/SaveSheet';
+import { BasisLabel } from '../shared/share/CitedFigures';
 import { Button } from '../shared/ui/Button';
+import { Muted } from '../shared/ui/Muted';
 import { Note } from '../shared/ui/Note';
 import { FactorField } from './FactorField';
-import { Equivalents, Results } from './Results';
+import { Equivalents, formatTonnes, Results } from './Results';
 
 const FACTOR_NAMES: FactorName[] = ['capacityFactor', 'emissionFactor'];
 
+/** The text of each factor that does not follow the plant. */
+export type FactorOverrides = Partial<Record<FactorName, string>>;
+
 interface WorksheetProps {
   plant: Plant;
-  /** Its figures are shown as they were saved, until the user asks for new ones. */
-  saved?: Calculation;
+  overrides: FactorOverrides;
+  onChangeOverrides(overrides: FactorOverrides): void;
+  /** Shown in place of the current results, and without the actions. */
+  savedEstimate?: Estimate;
+  /** `content` is null while a factor is not valid. */
+  renderActions(content: Content<Calculation> | null): ReactNode;
 }
 
-export function Worksheet({ plant, saved }: WorksheetProps): ReactElement {
+export function Worksheet(props: WorksheetProps): ReactElement {
+  const { plant, overrides, onChangeOverrides, savedEstimate, renderActions } = props;
   const datasetVersion = useDataset().version;
-  const [edits, setEdits] = useState<Partial<Record<FactorName, string>> | null>(null);
-  const [isSaving, setIsSaving] = useState(false);
-
-  const { capacityFactor, emissionFactor } = saved ?? plant.factors;
-  const typed = {
-    capacityFactor: String(capacityFactor),
-    emissionFactor: String(emissionFactor),
-    ...edits,
+  const texts = {
+    capacityFactor: overrides.capacityFactor ?? String(plant.factors.capacityFactor),
+    emissionFactor: overrides.emissionFactor ?? String(plant.factors.emissionFactor),
   };
-  const { estimate: fresh, errors } = calculate(plant, typed, useCurrentYear());
-  const kept = edits === null ? saved : undefined;
-  const estimate = kept ?? fresh;
+  const { estimate: current, errors } = calculate(plant, texts, useCurrentYear());
+  const estimate = savedEstimate ?? current;
+  const isOutdated = savedEstimate && current && !isSameEstimate(current, savedEstimate);
   const hint = estimate && unitHint(estimate);
+  const content: Content<Calculation> | null = current && {
+    kind: 'calculation',
+    plant: refOf(plant),
+    datasetVersion,
+    ...current,
+  };
 
   return (
     <>
       <View style={styles.sheet}>
         <Results
           estimate={estimate}
-          isOperating={STATUS_PROFILES[(kept ?? plant).status].isOperating}
-          trust={estimate && likelyRangeNote(plant, estimate)}
+          status={(savedEstimate ?? plant).status}
+          basis={current && !isOutdated ? <EstimateBasis plant={plant} estimate={current} /> : null}
         />
-        {kept && fresh && !isSameEstimate(fresh, kept) && (
+        {isOutdated && (
           <>
             <Note tone="caution">
               These are the figures that you saved. The plant’s data or age has changed since.
             </Note>
-            <Button mode="outlined" icon="refresh" onPress={() => setEdits({})}>
+            <Button mode="outlined" icon="refresh" onPress={() => onChangeOverrides(overrides)}>
               Recalculate
             </Button>
           </>
@@ -67,26 +79,31 @@ export function Worksheet({ plant, saved }: WorksheetProps): ReactElement {
             key={name}
             name={name}
             factors={plant.factors}
-            text={typed[name]}
+            text={texts[name]}
             error={errors[name]}
-            onChange={(text) => setEdits({ ...edits, [name]: text })}
+            onChange={(text) => onChangeOverrides({ ...overrides, [name]: text })}
+            onReset={() => onChangeOverrides({ ...overrides, [name]: undefined })}
           />
         ))}
         {hint !== null && <Note tone="caution">{hint}</Note>}
-        {!kept && (
-          <Button mode="contained" disabled={!fresh} onPress={() => setIsSaving(true)}>
-            {saved ? 'Save as new' : 'Save'}
-          </Button>
-        )}
+        {!savedEstimate && renderActions(content)}
       </View>
       <Equivalents estimate={estimate} />
-      {isSaving && fresh && (
-        <SaveSheet
-          content={{ kind: 'calculation', plant: refOf(plant), datasetVersion, ...fresh }}
-          suggestedName={plant.name}
-          onClose={() => setIsSaving(false)}
-        />
-      )}
+    </>
+  );
+}
+
+function EstimateBasis({ plant, estimate }: { plant: Plant; estimate: Estimate }): ReactElement {
+  const likelyRange = formatLikelyRange(plant, estimate);
+  return (
+    <>
+      <BasisLabel
+        subject={plant.name}
+        label={`Annual CO₂${STATUS_WORDING[plant.status].annualSuffix}`}
+        value={formatTonnes(estimate.annualT)}
+        basis={describeEstimate(useDataset(), plant, estimate)}
+      />
+      {likelyRange !== null && <Muted>{likelyRange}</Muted>}
     </>
   );
 }

@@ -1,18 +1,20 @@
-import { useMemo, type ReactElement } from 'react';
+import { useIsFocused } from '@react-navigation/native';
+import { useMemo, useState, type ReactElement } from 'react';
 import { View } from 'react-native';
-import { Text } from 'react-native-paper';
 import { formatCount } from '../../../domain/format/format';
 import { getShortName } from '../../../domain/format/shortName';
+import { checkCompareLimit } from '../../../domain/saved/compare';
 import { MIN_COMPARED } from '../../../domain/saved/items';
-import { locate } from '../../../domain/saved/plantRefs';
+import { locate, withPlants } from '../../../domain/saved/plantRefs';
 import { useCompareSet } from '../../services/compareSet';
 import { useDataset } from '../../services/dataset/useDataset';
 import { column, makeStyles, space, useAppTheme } from '../../theme';
-import { useToast } from '../shared/navigation/Toast';
+import { useToastBottomInset, useUndoToast } from '../shared/navigation/Toast';
 import { useGoTo } from '../shared/navigation/useGoTo';
 import { FuelIcon } from '../shared/plant/FuelIcon';
 import { IconButton } from '../shared/ui/Button';
 import { Tappable } from '../shared/ui/Tappable';
+import { Text } from '../shared/ui/Text';
 
 /** Keeps the Compare set in sight above the tab bar. */
 export function CompareTray(): ReactElement | null {
@@ -20,18 +22,25 @@ export function CompareTray(): ReactElement | null {
   const { colors } = useAppTheme();
   const dataset = useDataset();
   const goTo = useGoTo();
-  const toast = useToast();
-  const { plants, setPlants } = useCompareSet();
+  const offerUndo = useUndoToast();
+  const isFocused = useIsFocused();
+  const [height, setHeight] = useState(0);
+  const { plants, setPlants, changePlants } = useCompareSet();
   const shown = useMemo(() => locate(dataset, plants).rows.map(dataset.plantAt), [dataset, plants]);
+  useToastBottomInset(isFocused && shown.length > 0 ? height : 0);
   if (shown.length === 0) return null;
 
-  function clear(): void {
+  function clearPlants(): void {
     setPlants([]);
-    toast('Compare was cleared', { label: 'Undo', onPress: () => setPlants(plants) });
+    offerUndo({
+      groupKey: `clear ${plants.map(({ id }) => id).join()}`,
+      formatText: () => 'Compare was cleared',
+      undo: () => changePlants((added) => checkCompareLimit(withPlants(dataset, plants, added))),
+    });
   }
 
   return (
-    <View style={styles.tray}>
+    <View style={styles.tray} onLayout={({ nativeEvent }) => setHeight(nativeEvent.layout.height)}>
       <View style={styles.bar}>
         <Tappable testID="compare-tray" style={styles.open} onPress={() => goTo.screen('Compare')}>
           <View style={styles.fuels}>
@@ -54,7 +63,7 @@ export function CompareTray(): ReactElement | null {
           icon="close"
           label="Clear Compare"
           iconColor={colors.onPrimaryContainer}
-          onPress={clear}
+          onPress={clearPlants}
         />
       </View>
     </View>

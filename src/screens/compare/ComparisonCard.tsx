@@ -1,8 +1,9 @@
 import type { ReactElement } from 'react';
 import { View } from 'react-native';
-import { Text } from 'react-native-paper';
 import type { Plant } from '../../../domain/model/plant';
 import { comparePlants } from '../../../domain/saved/compare';
+import type { PlantRef } from '../../../domain/saved/items';
+import { PLANT_GONE } from '../../../domain/saved/plantRefs';
 import { useCurrentYear } from '../../services/clock';
 import { useDataset } from '../../services/dataset/useDataset';
 import { hairline, makeStyles, space, useAppTheme } from '../../theme';
@@ -11,17 +12,19 @@ import { formatCaption } from '../shared/plant/PlantCard';
 import { SummaryCard } from '../shared/share/SummaryCard';
 import { ProportionBar } from '../shared/ui/Bars';
 import { Muted } from '../shared/ui/Muted';
+import { Text } from '../shared/ui/Text';
 
 interface ComparisonCardProps {
   title?: string;
   plants: Plant[];
+  missing: readonly PlantRef[];
 }
 
 /**
  * Plants are rows here, since a picture must give each name in full. The figures ignore the
  * device's text size: a picture cannot scroll.
  */
-export function ComparisonCard({ title, plants }: ComparisonCardProps): ReactElement {
+export function ComparisonCard({ title, plants, missing }: ComparisonCardProps): ReactElement {
   const styles = useStyles();
   const { colors } = useAppTheme();
   const dataset = useDataset();
@@ -35,14 +38,19 @@ export function ComparisonCard({ title, plants }: ComparisonCardProps): ReactEle
     >
       <View style={styles.table}>
         <View style={styles.line}>
-          {measures.map(({ label, sharedUnit, isEstimate }) => (
-            <Text key={label} variant="labelSmall" allowFontScaling={false} style={styles.head}>
+          {measures.map(({ label, sharedUnit }) => (
+            <Text
+              key={label}
+              variant="labelSmall"
+              allowFontScaling={false}
+              style={[styles.head, !sharedUnit && styles.wide]}
+            >
               {label}
-              <Muted style={styles.small}>{`\n${isEstimate ? 'estimated' : sharedUnit}`}</Muted>
+              {sharedUnit && <Muted style={styles.small}>{`\n${sharedUnit}`}</Muted>}
             </Text>
           ))}
         </View>
-        {plants.map((plant, at) => (
+        {plants.map((plant, index) => (
           <View key={plant.id} style={styles.plant}>
             <View style={[styles.line, styles.centred]}>
               <FuelIcon fuel={plant.fuel} size={28} />
@@ -53,20 +61,34 @@ export function ComparisonCard({ title, plants }: ComparisonCardProps): ReactEle
             </View>
             <View style={styles.line}>
               {measures.map(({ label, sharedUnit, cells }) => {
-                const { quantity, fraction } = cells[at];
+                const { quantity, text, fraction, basisLabel, caption } = cells[index];
+                const footnote = basisLabel ?? caption;
                 return (
-                  <View key={label} style={styles.cell}>
+                  <View key={label} style={[styles.cell, !sharedUnit && styles.wide]}>
                     <Text variant="labelLarge" allowFontScaling={false}>
-                      {quantity?.value ?? '–'}
+                      {quantity?.value ?? <Muted style={styles.small}>{text}</Muted>}
                       {quantity && !sharedUnit && (
                         <Muted style={styles.small}> {quantity.unit}</Muted>
                       )}
                     </Text>
                     <ProportionBar fraction={fraction} color={colors.fuel[plant.fuel]} />
+                    {footnote !== null && (
+                      <Muted allowFontScaling={false} style={styles.footnote}>
+                        {footnote}
+                      </Muted>
+                    )}
                   </View>
                 );
               })}
             </View>
+          </View>
+        ))}
+        {missing.map(({ id, name }) => (
+          <View key={id} style={styles.plant}>
+            <Text variant="labelLarge">
+              {name}
+              <Muted style={styles.small}>{`\n${PLANT_GONE}`}</Muted>
+            </Text>
           </View>
         ))}
       </View>
@@ -79,13 +101,15 @@ const useStyles = makeStyles(({ colors }) => ({
   line: { flexDirection: 'row', gap: space.sm },
   centred: { alignItems: 'center' },
   fill: { flex: 1 },
-  head: { flex: 1, alignSelf: 'flex-end', lineHeight: 14 },
+  head: { flex: 1, lineHeight: 14 },
   plant: {
     gap: space.sm,
     paddingTop: space.sm,
     borderTopColor: colors.outlineVariant,
     borderTopWidth: hairline,
   },
-  cell: { flex: 1, justifyContent: 'flex-end', gap: space.xs },
+  cell: { flex: 1, gap: space.xs },
+  wide: { flex: 1.3 },
+  footnote: { fontSize: 10, lineHeight: 12 },
   small: { fontSize: 11, lineHeight: 14 },
 }));

@@ -1,112 +1,91 @@
-import { useMemo, useState, type ReactElement, type ReactNode } from 'react';
+import { useMemo, useState, type ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { lifetimeCo2T, yearsInService } from '../../../domain/emissions/emissions';
-import { plantTable } from '../../../domain/export/plantTable';
-import { rounded, type ExportColumns } from '../../../domain/export/table';
-import type { Plant } from '../../../domain/model/plant';
-import { compareSetProblem, titleOf } from '../../../domain/saved/compare';
-import { MAX_COMPARED, MIN_COMPARED, type PlantRef } from '../../../domain/saved/items';
-import { locate, withoutPlant, withPlants } from '../../../domain/saved/plantRefs';
-import { useCurrentYear } from '../../services/clock';
-import type { CompareSet } from '../../services/compareSet';
+import { compareSetProblem } from '../../../domain/saved/compare';
+import {
+  MAX_COMPARED,
+  MIN_COMPARED,
+  type Comparison,
+  type PlantRef,
+} from '../../../domain/saved/items';
+import { locate, withoutPlant } from '../../../domain/saved/plantRefs';
 import { useDataset } from '../../services/dataset/useDataset';
 import { space } from '../../theme';
 import { useToast } from '../shared/navigation/Toast';
 import { AddPlantsSheet } from '../shared/saved/AddPlantsSheet';
-import { MissingPlantRow, RemovablePlantRow } from '../shared/saved/RemovableRows';
-import { SaveSheet } from '../shared/saved/SaveSheet';
-import { ShareSheet } from '../shared/share/ShareSheet';
-import { useCsvExport } from '../shared/share/useCsvExport';
-import { ActionTile, ActionTiles } from '../shared/ui/ActionTiles';
+import { ItemHeading } from '../shared/saved/ItemPage';
+import { MissingPlantRow, RemovablePlantRow, RemoveButton } from '../shared/saved/RemovableRows';
+import { usePlantRemoval, type EditablePlants } from '../shared/saved/usePlantRemoval';
 import { RowsCard } from '../shared/ui/Card';
 import { EmptyState } from '../shared/ui/EmptyState';
-import { Muted } from '../shared/ui/Muted';
+import { Screen } from '../shared/ui/Screen';
+import { CompareActions } from './CompareActions';
 import { CompareTable } from './CompareTable';
-import { ComparisonCard } from './ComparisonCard';
+import { ReplacePlantSheet } from './ReplacePlantSheet';
 
-interface SideBySideProps extends CompareSet {
-  /** The name under which exactly these plants are saved, if they are. */
-  name?: string;
-  /** Goes above the table. */
-  children?: ReactNode;
+interface SideBySideProps extends EditablePlants {
+  /** The saved item that holds `plants`, if any. */
+  saved?: Comparison;
 }
 
-export function SideBySide({ plants, setPlants, name, children }: SideBySideProps): ReactElement {
+export function SideBySide({ saved, ...editable }: SideBySideProps): ReactElement {
+  const { plants } = editable;
   const dataset = useDataset();
-  const year = useCurrentYear();
   const toast = useToast();
-  const { exportCsv } = useCsvExport();
-  const [sheet, setSheet] = useState<'add' | 'save' | 'share' | null>(null);
-  const { rows, missing } = useMemo(() => locate(dataset, plants), [dataset, plants]);
-  const shown = rows.map(dataset.plantAt);
-  const title = name ?? titleOf(shown);
-  const isEnough = shown.length >= MIN_COMPARED;
-  const problem = compareSetProblem(plants);
+  const removePlant = usePlantRemoval(editable);
+  const [isAdding, setIsAdding] = useState(false);
+  const [replacedPlant, setReplacedPlant] = useState<PlantRef | null>(null);
+  const located = useMemo(() => locate(dataset, plants), [dataset, plants]);
+  const shown = located.rows.map(dataset.plantAt);
+  const hasTable = shown.length >= MIN_COMPARED;
 
-  const close = (): void => setSheet(null);
-  const startAdding = (): void => (problem === null ? setSheet('add') : toast(problem));
-  const remove = (plant: PlantRef): void => setPlants(withoutPlant(dataset, plants, plant));
-
-  function add(plant: PlantRef): void {
-    if (problem !== null) throw new Error(problem);
-    setPlants(withPlants(dataset, plants, [plant]));
+  function startAdding(): void {
+    const problem = compareSetProblem(plants);
+    if (problem === null) setIsAdding(true);
+    else toast(problem);
   }
 
-  function exportTable(): void {
-    const after: ExportColumns<Plant> = {
-      ageYears: (plant) => yearsInService(plant, year),
-      lifetimeCo2T: (plant) => rounded(lifetimeCo2T(plant, year)),
-    };
-    void exportCsv(title, plantTable(dataset, rows, { after }));
+  /** A saved comparison keeps at least `MIN_COMPARED` plants, so its last ones are replaced. */
+  function removeOrReplacePlant(plant: PlantRef): void {
+    const remainingCount = withoutPlant(dataset, plants, plant).length;
+    if (saved && remainingCount < MIN_COMPARED) setReplacedPlant(plant);
+    else void removePlant(plant);
   }
 
-  return (
-    <View style={styles.page}>
-      {isEnough && (
-        <ActionTiles>
-          <ActionTile icon="plus" label="Add" spokenLabel="Add plants" onPress={startAdding} />
-          {name === undefined && (
-            <ActionTile
-              icon="bookmark-plus-outline"
-              label="Save"
-              onPress={() => setSheet('save')}
-            />
-          )}
-          <ActionTile
-            icon="share-variant-outline"
-            label="Share"
-            onPress={() => setSheet('share')}
-          />
-          <ActionTile
-            icon="tray-arrow-down"
-            label="CSV"
-            spokenLabel="Export CSV"
-            onPress={exportTable}
-          />
-        </ActionTiles>
+  const header = (saved || hasTable || located.missing.length > 0) && (
+    <View style={styles.header}>
+      {saved && <ItemHeading item={saved} />}
+      {hasTable && (
+        <CompareActions
+          plants={plants}
+          located={located}
+          savedName={saved?.name}
+          onAdd={startAdding}
+        />
       )}
-      {children}
-      {missing.length > 0 && (
+      {located.missing.length > 0 && (
         <RowsCard>
-          {missing.map((plant) => (
-            <MissingPlantRow key={plant.id} plant={plant} onRemove={remove} />
+          {located.missing.map((plant) => (
+            <MissingPlantRow
+              key={plant.id}
+              plant={plant}
+              trailing={<RemoveButton plant={plant} onRemove={removeOrReplacePlant} />}
+            />
           ))}
         </RowsCard>
       )}
-      {isEnough ? (
-        <>
-          <CompareTable plants={shown} onRemove={remove} />
-          <Muted>
-            Likely ranges come from errors measured on US plants. Lifetime CO₂ is to date, at
-            today’s size, while “by unit” counts each unit’s own years. Age and lifetime stop when a
-            plant retires.
-          </Muted>
-        </>
+    </View>
+  );
+
+  return (
+    <>
+      {hasTable ? (
+        <CompareTable header={header} plants={shown} onRemove={removeOrReplacePlant} />
       ) : (
-        <>
+        <Screen>
+          {header}
           {shown.map((plant) => (
             <RowsCard key={plant.id}>
-              <RemovablePlantRow plant={plant} onRemove={remove} />
+              <RemovablePlantRow plant={plant} onRemove={removeOrReplacePlant} />
             </RowsCard>
           ))}
           <EmptyState
@@ -115,28 +94,24 @@ export function SideBySide({ plants, setPlants, name, children }: SideBySideProp
             text={`See up to ${MAX_COMPARED} plants side by side: capacity, age and CO₂.`}
             action={{ label: 'Add plants', onPress: startAdding }}
           />
-        </>
+        </Screen>
       )}
-
-      {sheet === 'add' && (
+      {isAdding && (
         <AddPlantsSheet
-          chosen={plants}
+          {...editable}
           tally={`${plants.length} of ${MAX_COMPARED} plants`}
-          onAdd={add}
-          onRemove={remove}
-          onClose={close}
+          onClose={() => setIsAdding(false)}
         />
       )}
-      {sheet === 'save' && (
-        <SaveSheet content={{ kind: 'comparison', plants }} suggestedName={title} onClose={close} />
+      {replacedPlant && (
+        <ReplacePlantSheet
+          {...editable}
+          replaced={replacedPlant}
+          onClose={() => setReplacedPlant(null)}
+        />
       )}
-      {sheet === 'share' && (
-        <ShareSheet subject={title} onClose={close}>
-          <ComparisonCard title={name} plants={shown} />
-        </ShareSheet>
-      )}
-    </View>
+    </>
   );
 }
 
-const styles = StyleSheet.create({ page: { flexGrow: 1, gap: space.md } });
+const styles = StyleSheet.create({ header: { gap: space.md } });

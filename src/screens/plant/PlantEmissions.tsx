@@ -2,7 +2,6 @@ import type { ReactElement } from 'react';
 import { findCountry, type Dataset } from '../../../domain/dataset/dataset';
 import {
   currentAnnualCo2T,
-  lifetimeCo2ByUnitT,
   lifetimeCo2T,
   likelyAnnualCo2T,
 } from '../../../domain/emissions/emissions';
@@ -32,7 +31,6 @@ export function PlantEmissions({ plant }: { plant: Plant }): ReactElement {
   const annualT = currentAnnualCo2T(plant);
   const likelyT = likelyAnnualCo2T(plant);
   const lifetimeT = lifetimeCo2T(plant, currentYear);
-  const byUnitT = lifetimeCo2ByUnitT(plant, currentYear);
   const emits = factors.emissionFactor > 0;
 
   return (
@@ -73,13 +71,6 @@ export function PlantEmissions({ plant }: { plant: Plant }): ReactElement {
                 ? 'To its closure, at its full size'
                 : 'To date, at today’s size'
             }
-          />
-        )}
-        {emits && byUnitT !== null && (
-          <Fact
-            label="Lifetime, unit by unit"
-            value={formatCo2(byUnitT)}
-            basis="Each unit over its own years"
           />
         )}
         <Fact

@@ -1,9 +1,9 @@
 import type { ReactElement } from 'react';
+import { PLANT_GONE } from '../../../domain/saved/plantRefs';
 import { usePlant } from '../../services/dataset/useDataset';
 import type { ScreenProps } from '../shared/navigation/routes';
 import { useGoTo } from '../shared/navigation/useGoTo';
 import { MiniMap } from '../shared/plant/MiniMap';
-import { PLANT_GONE } from '../shared/saved/RemovableRows';
 import { BelowFold } from '../shared/ui/BelowFold';
 import { EmptyState } from '../shared/ui/EmptyState';
 import { Screen } from '../shared/ui/Screen';

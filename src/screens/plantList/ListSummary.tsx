@@ -1,11 +1,11 @@
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { Text } from 'react-native-paper';
-import { plantTable } from '../../../domain/export/plantTable';
+import { describeTotalCapacity } from '../../../domain/citation/totalBasis';
 import { co2, formatCount, formatNumber, formatPct, power } from '../../../domain/format/format';
 import { FUEL_PROFILES, FUELS } from '../../../domain/model/fuels';
-import type { Totals } from '../../../domain/query/totals';
+import { createListTable } from '../../../domain/saved/exportTables';
 import type { PlantList } from '../../../domain/saved/items';
+import { describeListCo2 } from '../../../domain/saved/listBasis';
 import { totalsOfLocated, type Located } from '../../../domain/saved/plantRefs';
 import { useDataset } from '../../services/dataset/useDataset';
 import { space } from '../../theme';
@@ -13,11 +13,12 @@ import { useGoTo } from '../shared/navigation/useGoTo';
 import { FuelIcon } from '../shared/plant/FuelIcon';
 import { FuelMixBar } from '../shared/plant/FuelMixBar';
 import { ItemHeading } from '../shared/saved/ItemPage';
+import { CitedFigures } from '../shared/share/CitedFigures';
 import { useCsvExport } from '../shared/share/useCsvExport';
 import { ActionTile, ActionTiles } from '../shared/ui/ActionTiles';
 import { Card } from '../shared/ui/Card';
-import { Figures } from '../shared/ui/Figures';
 import { Muted } from '../shared/ui/Muted';
+import { Text } from '../shared/ui/Text';
 
 interface ListSummaryProps {
   list: PlantList;
@@ -39,14 +40,14 @@ export function ListSummary({ list, located, onAdd }: ListSummaryProps): ReactEl
   return (
     <View style={styles.summary}>
       <ItemHeading item={list} />
-      <TotalsCard totals={totalsOfLocated(dataset, located)} count={count} />
+      <TotalsCard name={list.name} located={located} count={count} />
       <ActionTiles>
         <ActionTile icon="plus" label="Add plants" onPress={onAdd} />
         <ActionTile icon="map-outline" label="Show on map" onPress={showOnMap} />
         <ActionTile
           icon="tray-arrow-down"
           label="Export CSV"
-          onPress={() => exportCsv(list.name, plantTable(dataset, located.rows))}
+          onPress={() => exportCsv(list.name, createListTable(dataset, located))}
         />
       </ActionTiles>
       <Text variant="titleLarge" role="heading" aria-level={2} style={styles.count}>
@@ -56,14 +57,30 @@ export function ListSummary({ list, located, onAdd }: ListSummaryProps): ReactEl
   );
 }
 
-function TotalsCard({ totals, count }: { totals: Totals; count: number }): ReactElement {
-  const { capacityMw, annualCo2T, mwByFuel, operatingCount } = totals;
+interface TotalsCardProps {
+  name: string;
+  located: Located;
+  count: number;
+}
+
+function TotalsCard({ name, located, count }: TotalsCardProps): ReactElement {
+  const dataset = useDataset();
+  const { capacityMw, annualCo2T, mwByFuel, operatingCount } = totalsOfLocated(dataset, located);
   return (
     <Card>
-      <Figures
+      <CitedFigures
+        subject={name}
         figures={[
-          { label: 'Total capacity', ...power(capacityMw) },
-          { label: 'CO₂ a year, estimated', ...co2(annualCo2T) },
+          {
+            label: 'Total capacity',
+            ...power(capacityMw),
+            basis: describeTotalCapacity(dataset, located.rows),
+          },
+          {
+            label: 'CO₂ a year',
+            ...co2(annualCo2T),
+            basis: describeListCo2(dataset, located.rows),
+          },
         ]}
       />
       {capacityMw > 0 && (

@@ -1,15 +1,15 @@
 import { useMemo, useState, type ReactElement } from 'react';
 import { formatCount } from '../../../domain/format/format';
 import { sortRows } from '../../../domain/query/sort';
-import type { PlantList, PlantRef } from '../../../domain/saved/items';
-import { locate, withoutPlant, withPlants } from '../../../domain/saved/plantRefs';
+import type { PlantList } from '../../../domain/saved/items';
+import { locate } from '../../../domain/saved/plantRefs';
 import { useDataset } from '../../services/dataset/useDataset';
 import { useSavedActions, useSavedItem } from '../../services/saved/useSaved';
 import type { ScreenProps } from '../shared/navigation/routes';
 import { AddPlantsSheet } from '../shared/saved/AddPlantsSheet';
 import { ItemGone, ItemHeading } from '../shared/saved/ItemPage';
-import { MissingPlantRow, RemovablePlantRow } from '../shared/saved/RemovableRows';
-import { useUndoable } from '../shared/saved/useUndoable';
+import { MissingPlantRow, RemovablePlantRow, RemoveButton } from '../shared/saved/RemovableRows';
+import { usePlantRemoval, type EditablePlants } from '../shared/saved/usePlantRemoval';
 import { EmptyState } from '../shared/ui/EmptyState';
 import { ListScreen, Screen } from '../shared/ui/Screen';
 import { ListSummary } from './ListSummary';
@@ -22,7 +22,6 @@ export function PlantListScreen({ route }: ScreenProps<'PlantList'>): ReactEleme
 function ListPage({ list }: { list: PlantList }): ReactElement {
   const dataset = useDataset();
   const { changePlants } = useSavedActions();
-  const undoable = useUndoable();
   const [isAdding, setIsAdding] = useState(false);
   const located = useMemo(() => {
     const { rows, missing } = locate(dataset, list.plants);
@@ -30,12 +29,11 @@ function ListPage({ list }: { list: PlantList }): ReactElement {
   }, [dataset, list.plants]);
   const entries = useMemo(() => [...located.missing, ...located.rows], [located]);
 
-  const add = (plant: PlantRef): Promise<unknown> =>
-    changePlants(list.id, (plants) => withPlants(dataset, plants, [plant]));
-  const remove = (plant: PlantRef): Promise<unknown> =>
-    changePlants(list.id, (plants) => withoutPlant(dataset, plants, plant));
-  const removeWithUndo = (plant: PlantRef): void =>
-    undoable(remove(plant), `Removed ${plant.name}`, () => add(plant));
+  const editable: EditablePlants = {
+    plants: list.plants,
+    changePlants: (change) => changePlants(list.id, change),
+  };
+  const removePlant = usePlantRemoval(editable);
   const startAdding = (): void => setIsAdding(true);
 
   return (
@@ -58,19 +56,20 @@ function ListPage({ list }: { list: PlantList }): ReactElement {
           ListHeaderComponent={<ListSummary list={list} located={located} onAdd={startAdding} />}
           renderItem={({ item }) =>
             typeof item === 'number' ? (
-              <RemovablePlantRow plant={dataset.plantAt(item)} onRemove={removeWithUndo} />
+              <RemovablePlantRow plant={dataset.plantAt(item)} onRemove={removePlant} />
             ) : (
-              <MissingPlantRow plant={item} onRemove={removeWithUndo} />
+              <MissingPlantRow
+                plant={item}
+                trailing={<RemoveButton plant={item} onRemove={removePlant} />}
+              />
             )
           }
         />
       )}
       {isAdding && (
         <AddPlantsSheet
-          chosen={list.plants}
+          {...editable}
           tally={`${formatCount(entries.length, 'plant')} in the list`}
-          onAdd={add}
-          onRemove={remove}
           onClose={() => setIsAdding(false)}
         />
       )}

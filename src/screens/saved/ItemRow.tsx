@@ -2,17 +2,17 @@ import type { ReactElement } from 'react';
 import type { Dataset } from '../../../domain/dataset/dataset';
 import { formatCo2, formatCount, formatDate, formatPower } from '../../../domain/format/format';
 import { getShortName } from '../../../domain/format/shortName';
-import { STATUS_PROFILES } from '../../../domain/model/status';
-import type { SavedItem } from '../../../domain/saved/items';
-import { totalsOfLocated, type Located } from '../../../domain/saved/plantRefs';
+import { formatFactors } from '../../../domain/saved/calculator';
+import { getUpdatedAt, type SavedItem } from '../../../domain/saved/items';
+import { PLANT_GONE, totalsOfLocated, type Located } from '../../../domain/saved/plantRefs';
+import { STATUS_WORDING } from '../../../domain/saved/statusWording';
 import { useDataset } from '../../services/dataset/useDataset';
 import { useGoTo, type GoTo } from '../shared/navigation/useGoTo';
 import { FuelMixBar } from '../shared/plant/FuelMixBar';
 import { ItemButton } from '../shared/saved/ItemSheet';
-import { PLANT_GONE } from '../shared/saved/RemovableRows';
+import { ItemSummaryRow } from '../shared/saved/ItemSummaryRow';
 import { Badge } from '../shared/ui/Badge';
-import { IconTile } from '../shared/ui/IconTile';
-import { ListRow, type ListRowProps } from '../shared/ui/ListRow';
+import type { ListRowProps } from '../shared/ui/ListRow';
 
 interface ItemRowProps {
   item: SavedItem;
@@ -21,12 +21,12 @@ interface ItemRowProps {
 }
 
 export function ItemRow({ item, located, onMore }: ItemRowProps): ReactElement {
-  const { children, ...row } = summaryOf(item, located, useDataset(), useGoTo());
+  const { children, ...row } = getRowProps(item, located, useDataset(), useGoTo());
   const goneCount = located.missing.length;
   return (
-    <ListRow
+    <ItemSummaryRow
       testID={`saved-${item.kind}`}
-      title={item.name}
+      item={item}
       trailing={<ItemButton item={item} onPress={onMore} />}
       {...row}
     >
@@ -39,11 +39,11 @@ export function ItemRow({ item, located, onMore }: ItemRowProps): ReactElement {
           }
         />
       )}
-    </ListRow>
+    </ItemSummaryRow>
   );
 }
 
-function summaryOf(
+function getRowProps(
   item: SavedItem,
   located: Located,
   dataset: Dataset,
@@ -55,7 +55,6 @@ function summaryOf(
       const { capacityMw, mwByFuel } = totalsOfLocated(dataset, located);
       const size = formatCount(rows.length + missing.length, 'plant');
       return {
-        leading: <IconTile icon="format-list-bulleted" tone="accent" />,
         subtitle: capacityMw > 0 ? `${size} · ${formatPower(capacityMw)} operating` : size,
         children: capacityMw > 0 && <FuelMixBar mwByFuel={mwByFuel} height={4} />,
         onPress: () => goTo.screen('PlantList', { listId: item.id }),
@@ -63,15 +62,14 @@ function summaryOf(
     }
     case 'comparison':
       return {
-        leading: <IconTile icon="scale-balance" tone="accent" />,
         subtitle: [...rows.map(dataset.plantAt), ...missing].map(getShortName).join(' · '),
         onPress: () => goTo.screen('Compare', { comparisonId: item.id }),
       };
     case 'calculation': {
-      const period = STATUS_PROFILES[item.status].isOperating ? 'a year' : 'a year when it ran';
+      const annual = `${formatCo2(item.annualT)} CO₂ a year${STATUS_WORDING[item.status].annualSuffix}`;
       return {
-        leading: <IconTile icon="calculator-variant-outline" tone="accent" />,
-        subtitle: `Estimated ${formatCo2(item.annualT)} CO₂ ${period} · ${formatDate(item.createdAt)}`,
+        subtitle: `${annual} · ${formatDate(getUpdatedAt(item))}`,
+        children: <Badge label={formatFactors(item)} />,
         onPress: () => goTo.screen('Calculator', { calculationId: item.id }),
       };
     }

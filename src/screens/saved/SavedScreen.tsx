@@ -1,6 +1,5 @@
 import { useMemo, useState, type ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { ActivityIndicator, Text } from 'react-native-paper';
 import type { SavedItem } from '../../../domain/saved/items';
 import { useDataset } from '../../services/dataset/useDataset';
 import { useSaved, useSavedActions } from '../../services/saved/useSaved';
@@ -9,30 +8,21 @@ import { Sheet } from '../shared/navigation/Sheet';
 import { useGoTo } from '../shared/navigation/useGoTo';
 import { ItemSheet } from '../shared/saved/ItemSheet';
 import { NameForm } from '../shared/saved/NameForm';
+import { SavedGate } from '../shared/saved/SavedGate';
+import { UnreadableNotes } from '../shared/saved/UnreadableNotes';
 import { ActionTile, ActionTiles } from '../shared/ui/ActionTiles';
 import { EmptyState } from '../shared/ui/EmptyState';
 import { ListScreen, Screen } from '../shared/ui/Screen';
+import { Text } from '../shared/ui/Text';
 import { ItemRow } from './ItemRow';
 import { savedRows } from './savedRows';
-import { UnreadableNotes } from './UnreadableNotes';
+import { SavedTools } from './SavedTools';
 
 export function SavedScreen(): ReactElement {
-  const status = useSaved((state) => state.status);
-  const { open } = useSavedActions();
-
-  if (status === 'open') return <SavedItems />;
-  if (status === 'opening') {
-    return <ActivityIndicator aria-label="Opening saved items" style={styles.fill} />;
-  }
   return (
-    <Screen>
-      <EmptyState
-        icon="alert-circle-outline"
-        title="Saved items could not be read"
-        text="Nothing has been changed or deleted."
-        action={{ label: 'Try again', onPress: open }}
-      />
-    </Screen>
+    <SavedGate>
+      <SavedItems />
+    </SavedGate>
   );
 }
 
@@ -77,6 +67,7 @@ function SavedItems(): ReactElement {
             text="Lists, comparisons and calculations that you save appear here, and stay on this device."
             action={{ label: 'Explore the map', onPress: () => goTo.tab('Map') }}
           />
+          <SavedTools />
         </Screen>
       ) : (
         <ListScreen
@@ -84,6 +75,11 @@ function SavedItems(): ReactElement {
           keyExtractor={({ key }) => key}
           getItemType={({ type }) => type}
           ListHeaderComponent={<View style={styles.inset}>{head}</View>}
+          ListFooterComponent={
+            <View style={styles.footer}>
+              <SavedTools />
+            </View>
+          }
           renderItem={({ item: row }) =>
             row.type === 'heading' ? (
               <Text variant="titleLarge" role="heading" aria-level={2} style={styles.heading}>
@@ -106,8 +102,8 @@ function SavedItems(): ReactElement {
 }
 
 const styles = StyleSheet.create({
-  fill: { flex: 1 },
   head: { gap: space.md },
   inset: { paddingHorizontal: space.lg, paddingVertical: space.sm },
+  footer: { paddingHorizontal: space.lg, paddingTop: space.xl },
   heading: { paddingHorizontal: space.lg, paddingTop: space.lg },
 });

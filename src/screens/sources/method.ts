@@ -12,7 +12,7 @@ export const METHOD: { title: string; text: string }[] = [
   },
   {
     title: 'Lifetime CO₂',
-    text: 'Annual CO₂ × years since commissioning, as if the plant had always had today’s size. It stops at retirement.',
+    text: 'Annual CO₂ × years since commissioning, as if the plant had always had today’s size. It stops at retirement. The Calculator also adds up each unit over its own years, retired units included.',
   },
   {
     title: 'Cars, homes and trees',

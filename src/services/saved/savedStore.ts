@@ -1,18 +1,27 @@
 import { randomUUID } from 'expo-crypto';
 import { createStore, type StoreApi } from 'zustand';
-import type { Content, PlantRef, SavedItem } from '../../../domain/saved/items';
-import { listSizeProblem, roomProblem } from '../../../domain/saved/limits';
-import { nameProblem } from '../../../domain/saved/name';
 import {
-  decodeRecord,
-  encodeRecord,
-  isSavedKey,
-  keyOf,
-  type Unreadable,
+  stampEdit,
+  type Calculation,
+  type Content,
+  type PlantRef,
+  type SavedItem,
+} from '../../../domain/saved/items';
+import { validateStorageQuota } from '../../../domain/saved/limits';
+import { validateName } from '../../../domain/saved/name';
+import {
+  countDaysLeft,
+  getRecordKey,
+  type SavedRecord,
+  type StoredRecord,
 } from '../../../domain/saved/record';
+import { groupRecords, type RecordGroups } from '../../../domain/saved/recordGroups';
+import { isWriteStep, planRestore } from '../../../domain/saved/restore';
+import { setCalculationContent, setComparedPlants } from '../../../domain/saved/suggestedName';
 import type { Services } from '../Services';
+import { createSavedRecords, prepareRecord, type PreparedRecord } from './savedRecords';
 
-/** An edit resolves once it is stored. Otherwise it changes nothing and rejects with words for the user. */
+/** An edit resolves once it is stored. Otherwise it rejects with a message for the user. */
 export interface SavedActions {
   /** Reads the stored items, unless that has been done. Never rejects: `status` tells how it went. */
   open(): Promise<void>;
@@ -20,151 +29,155 @@ export interface SavedActions {
   rename(id: string, name: string): Promise<SavedItem>;
   /** `change` is given the plants as they are after every earlier edit. */
   changePlants(id: string, change: (plants: PlantRef[]) => PlantRef[]): Promise<SavedItem>;
-  /** Resolves with the item as it was, which `restore` takes. */
-  remove(id: string): Promise<SavedItem>;
-  restore(item: SavedItem): Promise<SavedItem>;
+  updateCalculation(id: string, content: Content<Calculation>): Promise<SavedItem>;
+  /** Moves the item to `deleted`. This and the next two are idempotent. */
+  deleteItem(id: string): Promise<void>;
+  recoverItem(id: string): Promise<void>;
+  /** Removes a deleted item from storage. */
+  purgeItem(id: string): Promise<void>;
+  /** Applies `planRestore`. After a failed write the earlier ones stay, and a repeat completes it. */
+  restoreItems(backupItems: readonly SavedItem[]): Promise<void>;
 }
 
-export interface SavedState {
+export interface SavedState extends RecordGroups {
   status: 'opening' | 'open' | 'failed';
-  /** Only what is stored, newest first. */
-  items: SavedItem[];
-  /** One entry for each record that was left alone. */
-  unreadable: Unreadable[];
+  /** Mirrors storage: it changes only after a write has succeeded. */
+  stored: StoredRecord[];
   actions: SavedActions;
 }
 
-const GONE = 'This item has been deleted.';
-
-const bytesOf = (text: string): number => new TextEncoder().encode(text).length;
-
-const newestFirst = (a: SavedItem, b: SavedItem): number =>
-  Date.parse(b.createdAt) - Date.parse(a.createdAt) || (a.id < b.id ? -1 : 1);
-
-function refuse(problem: string | null): void {
-  if (problem !== null) throw new Error(problem);
+function assertValid(errorMessage: string | null): void {
+  if (errorMessage !== null) throw new Error(errorMessage);
 }
 
-export function createSavedStore({
-  records,
-  logger,
-  now,
-}: Pick<Services, 'records' | 'logger' | 'now'>): StoreApi<SavedState> {
-  const failWith = (operation: string, userMessage: string) => (cause: unknown) => {
-    logger.logError(operation, cause);
-    throw new Error(userMessage, { cause });
-  };
+function parseName(text: string): string {
+  assertValid(validateName(text));
+  return text.trim();
+}
+
+export function createSavedStore(
+  services: Pick<Services, 'records' | 'logger' | 'now'>,
+): StoreApi<SavedState> {
+  const { now } = services;
+  const records = createSavedRecords(services);
 
   return createStore<SavedState>((set, get) => {
-    const bytesByKey = new Map<string, number>();
     let queue: Promise<unknown> = Promise.resolve();
 
-    /** Edits take turns, so that each builds on the one before. */
-    function inTurn<Result>(edit: () => Promise<Result>): Promise<Result> {
-      const result = queue.then(load).then(edit);
-      queue = result.catch(() => {});
+    /** Runs edits one at a time, so that each builds on the one before. */
+    function enqueueEdit<Result>(edit: () => Promise<Result>): Promise<Result> {
+      const result = queue.then(loadRecords).then(edit);
+      queue = Promise.allSettled([result]);
       return result;
     }
 
-    async function load(): Promise<void> {
+    const setStored = (stored: StoredRecord[]): void =>
+      set({ status: 'open', stored, ...groupRecords(stored) });
+    const omitKey = (key: string): StoredRecord[] =>
+      get().stored.filter((record) => record.key !== key);
+    const findItem = (id: string): SavedItem | undefined =>
+      get().items.find((item) => item.id === id);
+    const findDeletedItem = (id: string): SavedItem | undefined =>
+      get().deleted.find(({ item }) => item.id === id)?.item;
+
+    async function loadRecords(): Promise<void> {
       if (get().status === 'open') return;
-      const keys = await records.getAllKeys().catch((cause: unknown) => {
-        logger.logError('Listing saved records', cause);
+      try {
+        setStored(await records.readAll());
+      } catch (error) {
         set({ status: 'failed' });
-        throw new Error('Your saved items could not be read. Try again.', { cause });
-      });
-      const read = await Promise.all(keys.filter(isSavedKey).map(readRecord));
-      set({
-        status: 'open',
-        items: read.filter((entry) => typeof entry !== 'string').sort(newestFirst),
-        unreadable: read.filter((entry) => typeof entry === 'string'),
-      });
+        throw error;
+      }
+      const expired = get().deleted.filter((record) => countDaysLeft(record, now().getTime()) <= 0);
+      // A failed removal is logged, and tried again at the next launch.
+      await Promise.allSettled(expired.map(({ item }) => removeRecord(item.id)));
     }
 
-    async function readRecord(key: string): Promise<SavedItem | Unreadable> {
-      const text = await records.getItem(key).catch((error: unknown) => {
-        logger.logError(`Reading ${key}`, error);
-        return null;
-      });
-      bytesByKey.set(key, bytesOf(text ?? ''));
-      return decodeRecord(key, text);
+    async function removeRecord(id: string): Promise<void> {
+      await records.remove(getRecordKey(id));
+      setStored(omitKey(getRecordKey(id)));
     }
 
-    function find(id: string): SavedItem {
-      const item = get().items.find((other) => other.id === id);
-      if (!item) throw new Error(GONE);
-      return item;
+    /** Writes in order, and updates the state once with the writes that succeeded. */
+    async function writeRecords(writes: readonly PreparedRecord[]): Promise<void> {
+      const recordByKey = new Map(get().stored.map((record) => [record.key, record]));
+      try {
+        for (const { text, ...record } of writes) {
+          await records.write(record.key, text);
+          recordByKey.set(record.key, record);
+        }
+      } finally {
+        setStored([...recordByKey.values()]);
+      }
     }
 
-    const allBut = (id: string): SavedItem[] => get().items.filter((item) => item.id !== id);
-
-    async function write(item: SavedItem): Promise<SavedItem> {
-      if (item.kind === 'list') refuse(listSizeProblem(item.plants.length));
-      const key = keyOf(item.id);
-      const text = encodeRecord(item);
-      const sizeBytes = bytesOf(text);
-      const othersBytes = [...bytesByKey].flatMap(([other, bytes]) => (other === key ? [] : bytes));
-      // An edit that frees space is welcome however full the store is.
-      if (sizeBytes > (bytesByKey.get(key) ?? 0)) refuse(roomProblem(sizeBytes, othersBytes));
-
-      // What the next launch could not open must not count as saved.
-      const stored = decodeRecord(key, text);
-      if (typeof stored === 'string') throw new Error(`Not saved: this ${item.kind} is not valid.`);
-
-      await records
-        .setItem(key, text)
-        .catch(
-          failWith(
-            `Writing ${key}`,
-            'Not saved. Check that this device has free space, then try again.',
-          ),
-        );
-      bytesByKey.set(key, sizeBytes);
-      set({ items: [...allBut(item.id), stored].sort(newestFirst) });
-      return stored;
+    async function writeWithinQuota(savedRecords: readonly SavedRecord[]): Promise<void> {
+      const writes = savedRecords.map(prepareRecord);
+      assertValid(validateStorageQuota(get().stored, writes));
+      await writeRecords(writes);
     }
 
-    function named(name: string): { name: string } {
-      refuse(nameProblem(name));
-      return { name: name.trim() };
-    }
-
-    function update(id: string, change: (item: SavedItem) => SavedItem): Promise<SavedItem> {
-      return inTurn(() => {
-        const item = change(find(id));
-        return write(item.kind === 'list' ? { ...item, updatedAt: now().toISOString() } : item);
+    function updateItem(id: string, change: (item: SavedItem) => SavedItem): Promise<SavedItem> {
+      return enqueueEdit(async () => {
+        const previous = findItem(id);
+        if (!previous) throw new Error('This item has been deleted.');
+        const item = stampEdit(change(previous), now());
+        await writeWithinQuota([{ item }]);
+        return item;
       });
     }
 
     const actions: SavedActions = {
-      open: () => inTurn(async () => {}).catch(() => {}),
+      async open() {
+        await Promise.allSettled([enqueueEdit(async () => {})]);
+      },
       create: (name, content) =>
-        inTurn(() => {
-          const head = { id: randomUUID(), ...named(name), createdAt: now().toISOString() };
-          return write(
-            content.kind === 'list'
-              ? { ...content, ...head, updatedAt: head.createdAt }
-              : { ...content, ...head },
-          );
-        }),
-      rename: (id, name) => update(id, (item) => ({ ...item, ...named(name) })),
-      changePlants: (id, change) =>
-        update(id, (item) => ('plants' in item ? { ...item, plants: change(item.plants) } : item)),
-      remove: (id) =>
-        inTurn(async () => {
-          const item = find(id);
-          await records
-            .removeItem(keyOf(id))
-            .catch(failWith(`Deleting ${keyOf(id)}`, 'Not deleted. Try again.'));
-          bytesByKey.delete(keyOf(id));
-          set({ items: allBut(id) });
+        enqueueEdit(async () => {
+          const head = { id: randomUUID(), name: parseName(name), createdAt: now().toISOString() };
+          const item = { ...content, ...head, updatedAt: head.createdAt };
+          await writeWithinQuota([{ item }]);
           return item;
         }),
-      // Restoring twice must not undo the edits made in between.
-      restore: (item) =>
-        inTurn(async () => (bytesByKey.has(keyOf(item.id)) ? find(item.id) : write(item))),
+      rename: (id, name) => updateItem(id, (item) => ({ ...item, name: parseName(name) })),
+      changePlants: (id, change) =>
+        updateItem(id, (item) => {
+          if (item.kind === 'comparison') return setComparedPlants(item, change(item.plants));
+          return item.kind === 'list' ? { ...item, plants: change(item.plants) } : item;
+        }),
+      updateCalculation: (id, content) =>
+        updateItem(id, (item) =>
+          item.kind === 'calculation' ? setCalculationContent(item, content) : item,
+        ),
+      deleteItem: (id) =>
+        enqueueEdit(async () => {
+          const item = findItem(id);
+          // Exempt from the quota, since deleting is the first step to freeing space.
+          if (item) await writeRecords([prepareRecord({ item, deletedAt: now().toISOString() })]);
+        }),
+      recoverItem: (id) =>
+        enqueueEdit(async () => {
+          const item = findDeletedItem(id);
+          if (item) await writeWithinQuota([{ item }]);
+        }),
+      purgeItem: (id) =>
+        enqueueEdit(async () => {
+          if (findDeletedItem(id)) await removeRecord(id);
+        }),
+      restoreItems: (backupItems) =>
+        enqueueEdit(() => {
+          const deletedAt = now().toISOString();
+          const steps = planRestore(get().stored, backupItems).filter(isWriteStep);
+          // The copy of a replaced version is written first, so that no failure can lose it.
+          return writeWithinQuota(
+            steps.flatMap(({ item, replacedItem }) =>
+              replacedItem
+                ? [{ item: { ...replacedItem, id: randomUUID() }, deletedAt }, { item }]
+                : [{ item }],
+            ),
+          );
+        }),
     };
 
-    return { status: 'opening', items: [], unreadable: [], actions };
+    return { status: 'opening', stored: [], ...groupRecords([]), actions };
   });
 }

@@ -3,7 +3,7 @@ import { AccessibilityInfo, Platform, StyleSheet, View } from 'react-native';
 import { Snackbar } from 'react-native-paper';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { useStore } from 'zustand';
-import { radius, space, TAB_BAR_HEIGHT } from '../../../theme';
+import { radius, space, TAB_BAR_HEIGHT, TOUCH_TARGET } from '../../../theme';
 import { useToastStore, type Toast, type ToastState } from './toastStore';
 
 const MESSAGE_DURATION_MS = 4000;
@@ -53,7 +53,7 @@ export function ToastHost(): ReactElement | null {
   // Undo is nearest the edge in both placements, so that a new message does not move it.
   const placement =
     openSheetCount > 0
-      ? [styles.reversed, { top: insets.top }]
+      ? [styles.aboveSheet, { top: insets.top }]
       : { bottom: insets.bottom + TAB_BAR_HEIGHT + bottomInset };
   return (
     <View testID="toasts" style={[styles.host, placement]}>
@@ -97,7 +97,8 @@ const styles = StyleSheet.create({
     paddingVertical: space.xs,
     pointerEvents: 'box-none',
   },
-  reversed: { flexDirection: 'column-reverse' },
+  // The padding keeps Undo off the Close button of a full-height sheet.
+  aboveSheet: { flexDirection: 'column-reverse', paddingRight: TOUCH_TARGET },
   wrapper: { position: 'relative', paddingBottom: 0 },
   toast: { marginVertical: space.xs, borderRadius: radius.md },
 });

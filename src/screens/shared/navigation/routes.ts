@@ -20,6 +20,9 @@ export type Routes = {
   Calculator: { plantId?: string; calculationId?: string } | undefined;
   Compare: { comparisonId?: string } | undefined;
   PlantList: { listId: string };
+  ImportList: undefined;
+  Backup: undefined;
+  RecentlyDeleted: undefined;
   Sources: undefined;
 };
 

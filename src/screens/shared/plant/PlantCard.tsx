@@ -1,6 +1,5 @@
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { Text } from 'react-native-paper';
 import type { Dataset } from '../../../../domain/dataset/dataset';
 import { fuelAndPlaceOf } from '../../../../domain/format/plantWords';
 import { type Plant } from '../../../../domain/model/plant';
@@ -11,6 +10,7 @@ import { useDataset } from '../../../services/dataset/useDataset';
 import { fuelIcons, space, useAppTheme } from '../../../theme';
 import { SummaryCard } from '../share/SummaryCard';
 import { Muted } from '../ui/Muted';
+import { Text } from '../ui/Text';
 
 /** Such as "Coal · Poland", with the status of a plant that is not operating. */
 export function formatCaption(dataset: Dataset, plant: Plant): string {
@@ -33,15 +33,15 @@ export function PlantCard({ plant }: { plant: Plant }): ReactElement {
       plants={[plant]}
     >
       <View style={styles.figures}>
-        {rows.map(({ label, isEstimate, absent, cells: [{ quantity, aside }] }) => (
+        {rows.map(({ label, cells: [{ quantity, text, basisLabel, caption }] }) => (
           <View key={label} style={styles.figure}>
             <Muted variant="labelMedium">{label}</Muted>
             <Text variant="headlineMedium">
               {quantity?.value}
-              <Muted variant="labelLarge">{quantity ? ` ${quantity.unit}` : absent}</Muted>
+              <Muted variant="labelLarge">{quantity ? ` ${quantity.unit}` : text}</Muted>
             </Text>
-            {quantity && isEstimate && <Muted>estimated</Muted>}
-            {aside !== null && <Muted>{aside}</Muted>}
+            {basisLabel !== null && <Muted>{basisLabel}</Muted>}
+            {caption !== null && <Muted>{caption}</Muted>}
           </View>
         ))}
       </View>

@@ -1,40 +1,44 @@
 import { useState, type ReactElement } from 'react';
 import { View } from 'react-native';
 import type { PlantRef } from '../../../../domain/saved/items';
-import { isAmong } from '../../../../domain/saved/plantRefs';
+import { isAmong, withoutPlant, withPlants } from '../../../../domain/saved/plantRefs';
 import { messageOf } from '../../../../domain/util/errors';
 import { useDataset } from '../../../services/dataset/useDataset';
 import { hairline, makeStyles, space } from '../../../theme';
+import { useMarkTransition } from '../navigation/DoubleTapGuard';
 import { PlantPicker } from '../plant/PlantPicker';
 import { Button } from '../ui/Button';
 import { IconTile } from '../ui/IconTile';
 import { Muted } from '../ui/Muted';
 import { Note } from '../ui/Note';
 import { RemoveButton } from './RemovableRows';
+import type { EditablePlants } from './usePlantRemoval';
 
-/** If it throws, the reason is shown in the sheet. */
-type Change = (plant: PlantRef) => unknown;
-
-interface AddPlantsSheetProps {
-  chosen: readonly PlantRef[];
+interface AddPlantsSheetProps extends EditablePlants {
   /** How many are chosen, in words. */
   tally: string;
-  onAdd: Change;
-  onRemove: Change;
   onClose(): void;
 }
 
 /** Stays open, so that several plants can be added in a row. */
 export function AddPlantsSheet(props: AddPlantsSheetProps): ReactElement {
-  const { chosen, tally, onAdd, onRemove, onClose } = props;
+  const { plants, changePlants, tally, onClose } = props;
   const styles = useStyles();
-  const isChosen = isAmong(useDataset(), chosen);
+  const dataset = useDataset();
+  const markTransition = useMarkTransition();
+  const isChosen = isAmong(dataset, plants);
   const [failure, setFailure] = useState<string | null>(null);
 
-  async function apply(change: Change, plant: PlantRef): Promise<void> {
+  async function togglePlant(plant: PlantRef): Promise<void> {
+    // Adding puts a remove button in the row, which a double tap would press.
+    markTransition();
     setFailure(null);
     try {
-      await change(plant);
+      await changePlants((current) =>
+        isChosen(plant)
+          ? withoutPlant(dataset, current, plant)
+          : withPlants(dataset, current, [plant]),
+      );
     } catch (error) {
       setFailure(messageOf(error));
     }
@@ -45,11 +49,11 @@ export function AddPlantsSheet(props: AddPlantsSheetProps): ReactElement {
       title="Add plants"
       onClose={onClose}
       rowFor={(plant) => ({
-        onPress: () => (isChosen(plant) ? undefined : apply(onAdd, plant)),
+        onPress: () => (isChosen(plant) ? undefined : togglePlant(plant)),
         ...(isChosen(plant) && {
           leading: <IconTile icon="check" tone="accent" />,
           valueCaption: 'Added',
-          trailing: <RemoveButton plant={plant} onRemove={() => apply(onRemove, plant)} />,
+          trailing: <RemoveButton plant={plant} onRemove={togglePlant} />,
         }),
       })}
       footer={

@@ -1,14 +1,16 @@
 import { useNavigation } from '@react-navigation/native';
 import { useState, type ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { Text } from 'react-native-paper';
 import { formatDate } from '../../../../domain/format/format';
-import type { Kind, SavedItem } from '../../../../domain/saved/items';
+import { getUpdatedAt, type Kind, type SavedItem } from '../../../../domain/saved/items';
+import { RETENTION_DAYS } from '../../../../domain/saved/record';
 import { space } from '../../../theme';
 import { useGoTo } from '../navigation/useGoTo';
 import { EmptyState } from '../ui/EmptyState';
 import { Muted } from '../ui/Muted';
+import { Text } from '../ui/Text';
 import { ItemButton, ItemSheet } from './ItemSheet';
+import { SavedGate } from './SavedGate';
 
 /** Heads the page of a saved item. Deleting the item closes the page. */
 export function ItemHeading({ item }: { item: SavedItem }): ReactElement {
@@ -20,11 +22,7 @@ export function ItemHeading({ item }: { item: SavedItem }): ReactElement {
         <Text variant="headlineSmall" role="heading" aria-level={2}>
           {item.name}
         </Text>
-        <Muted>
-          {item.kind === 'list'
-            ? `Updated ${formatDate(item.updatedAt)}`
-            : `Saved ${formatDate(item.createdAt)}`}
-        </Muted>
+        <Muted>Saved {formatDate(getUpdatedAt(item))}</Muted>
       </View>
       <ItemButton item={item} onPress={() => setIsOpen(true)} />
       {isOpen && (
@@ -34,16 +32,18 @@ export function ItemHeading({ item }: { item: SavedItem }): ReactElement {
   );
 }
 
-/** The page of an item that was deleted while the page lay under others. */
+/** The page of an item that is not among the saved items, or is not loaded yet. */
 export function ItemGone({ kind }: { kind: Kind }): ReactElement {
   const goTo = useGoTo();
   return (
-    <EmptyState
-      icon="trash-can-outline"
-      title={`This ${kind} was deleted`}
-      text="Your other saved items are in Saved."
-      action={{ label: 'Go to Saved', onPress: () => goTo.tab('Saved') }}
-    />
+    <SavedGate>
+      <EmptyState
+        icon="trash-can-outline"
+        title={`This ${kind} is not in Saved`}
+        text={`Deleted items stay in Recently deleted for ${RETENTION_DAYS} days.`}
+        action={{ label: 'Go to Saved', onPress: () => goTo.tab('Saved') }}
+      />
+    </SavedGate>
   );
 }
 

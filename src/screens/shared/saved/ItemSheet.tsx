@@ -8,7 +8,7 @@ import { IconButton } from '../ui/Button';
 import { IconTile } from '../ui/IconTile';
 import { ListRow } from '../ui/ListRow';
 import { NameForm } from './NameForm';
-import { useDeleteItem } from './useUndoable';
+import { useDeleteItem } from './useDeleteItem';
 
 /** Opens an `ItemSheet`. */
 export function ItemButton({ item, onPress }: { item: SavedItem; onPress(): void }): ReactElement {
@@ -54,7 +54,7 @@ export function ItemSheet({ item, onDeleted, onClose }: ItemSheetProps): ReactEl
             leading={<IconTile icon="trash-can-outline" tone="error" />}
             onPress={() => {
               onClose();
-              deleteItem(item, onDeleted);
+              void deleteItem(item, onDeleted);
             }}
           />
         </View>

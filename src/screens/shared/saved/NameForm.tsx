@@ -1,6 +1,6 @@
 import { useRef, useState, type ReactElement } from 'react';
 import { ScrollView, StyleSheet } from 'react-native';
-import { fitName, nameProblem } from '../../../../domain/saved/name';
+import { fitName, validateName } from '../../../../domain/saved/name';
 import { messageOf } from '../../../../domain/util/errors';
 import { space } from '../../../theme';
 import { Button } from '../ui/Button';
@@ -36,7 +36,7 @@ export function NameForm({ suggestion = '', submitLabel, onSubmit }: NameFormPro
       <TextField
         label="Name"
         value={name}
-        error={failure ?? (name.trim() === '' ? null : nameProblem(name))}
+        error={failure ?? (name.trim() === '' ? null : validateName(name))}
         autoFocus
         selectTextOnFocus={suggestion !== ''}
         enterKeyHint="done"

@@ -1,10 +1,12 @@
-import type { ReactElement } from 'react';
+import type { ReactElement, ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
 import { formatMw } from '../../../../domain/format/format';
 import { fuelAndPlaceOf } from '../../../../domain/format/plantWords';
 import type { Plant } from '../../../../domain/model/plant';
 import type { PlantRef } from '../../../../domain/saved/items';
+import { PLANT_GONE } from '../../../../domain/saved/plantRefs';
 import { useDataset } from '../../../services/dataset/useDataset';
+import { useMarkTransition } from '../navigation/DoubleTapGuard';
 import { PlantRow } from '../plant/PlantRow';
 import { IconButton } from '../ui/Button';
 import { IconTile } from '../ui/IconTile';
@@ -15,16 +17,22 @@ interface RemovableProps<Shown> {
   onRemove(plant: PlantRef): void;
 }
 
-export const PLANT_GONE = 'Plant no longer in dataset';
-
 export function RemoveButton({ plant, onRemove }: RemovableProps<PlantRef>): ReactElement {
+  const markTransition = useMarkTransition();
+
+  function handlePress(): void {
+    // The next plant's button moves here, and a double tap must not press it.
+    markTransition();
+    onRemove(plant);
+  }
+
   return (
     <IconButton
       icon="close"
       label={`Remove ${plant.name}`}
       size={20}
       style={styles.remove}
-      onPress={() => onRemove(plant)}
+      onPress={handlePress}
     />
   );
 }
@@ -44,14 +52,14 @@ export function RemovablePlantRow(props: RemovableProps<Plant>): ReactElement {
 }
 
 /** A saved plant that the open dataset lacks, under the name that it had. */
-export function MissingPlantRow(props: RemovableProps<PlantRef>): ReactElement {
+export function MissingPlantRow(props: { plant: PlantRef; trailing: ReactNode }): ReactElement {
   return (
     <ListRow
       testID="missing-plant"
       leading={<IconTile icon="database-off-outline" tone="caution" />}
       title={props.plant.name}
       subtitle={PLANT_GONE}
-      trailing={<RemoveButton {...props} />}
+      trailing={props.trailing}
     />
   );
 }

@@ -2,7 +2,7 @@ import { useMemo, useState, type ReactElement } from 'react';
 import { ScrollView, StyleSheet, View } from 'react-native';
 import { formatCount } from '../../../../domain/format/format';
 import type { SavedItem } from '../../../../domain/saved/items';
-import { listSizeProblem } from '../../../../domain/saved/limits';
+import { validateListSize } from '../../../../domain/saved/limits';
 import { isAmong, refsAt, withPlants } from '../../../../domain/saved/plantRefs';
 import { messageOf } from '../../../../domain/util/errors';
 import { useDataset } from '../../../services/dataset/useDataset';
@@ -25,7 +25,7 @@ interface SaveToListSheetProps {
 
 /** Adds plants to one of the user's lists, or to a new one. Render it to open it. */
 export function SaveToListSheet(props: SaveToListSheetProps): ReactElement {
-  const problem = listSizeProblem(props.rows.length);
+  const problem = validateListSize(props.rows.length);
   if (problem === null) return <ListChoice {...props} />;
   return (
     <Sheet title="Too many plants for a list" onClose={props.onClose}>

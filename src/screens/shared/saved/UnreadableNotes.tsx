@@ -1,12 +1,13 @@
 import type { ReactElement } from 'react';
-import { formatCount } from '../../../domain/format/format';
-import type { Unreadable } from '../../../domain/saved/record';
-import { useSaved } from '../../services/saved/useSaved';
-import { Note } from '../shared/ui/Note';
+import { formatCount } from '../../../../domain/format/format';
+import type { Unreadable } from '../../../../domain/saved/record';
+import { useSaved } from '../../../services/saved/useSaved';
+import { Note } from '../ui/Note';
 
 const REASONS: Record<Unreadable, string> = {
   newer: 'can only be opened by a newer version of Wattglobe. Update the app.',
-  damaged: 'could not be read.',
+  damaged: 'could not be read. Restore a backup if you have one.',
+  inaccessible: 'could not be read. Restart the app to try again.',
 };
 
 export function UnreadableNotes(): ReactElement[] {
