@@ -51,7 +51,7 @@ describe('a CSV file', () => {
     );
   });
 
-  test.each([0, 249, 250, 501])('has one header and each of %i rows once', (rowCount) => {
+  test.each([0, 99, 100, 201])('has one header and each of %i rows once', (rowCount) => {
     const numbers = Array.from({ length: rowCount }, (_, index) => index + 1);
     const lines = ['rank,cell', ...numbers.map((number) => `${number},${number}`), ''];
     expect(serializeRanking(numbers)).toBe(lines.join('\r\n'));

@@ -6,8 +6,8 @@ import type { Cell, Table } from './table';
 /** Excel reads a file as UTF-8 only if it starts with this. Other readers take it for part of the header. */
 export const BYTE_ORDER_MARK = '\uFEFF';
 
-/** Few enough that a phone can write them between two taps. */
-export const ROWS_PER_CHUNK = 250;
+/** Keeps a chunk under 65,536 characters. Hermes stores a longer string outside its young heap. */
+export const ROWS_PER_CHUNK = 100;
 
 const NEWLINE = '\r\n';
 

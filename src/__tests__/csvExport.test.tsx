@@ -19,7 +19,7 @@ test('a large export shows its progress until the file is shared', async () => {
   const { shareCsv } = await openTable();
 
   startExport();
-  expect(screen.getByText('250 of 3,000 rows')).toBeOnTheScreen();
+  expect(screen.getByText('300 of 3,000 rows')).toBeOnTheScreen();
 
   await waitFor(() => expect(shareCsv).toHaveBeenCalled());
   expect(screen.queryByText('Exporting CSV')).toBeNull();

@@ -5,6 +5,9 @@ import type { Table } from '../../../domain/export/table';
 import { perApp } from '../Services';
 import type { CsvFile } from './Sharing';
 
+/** Few enough that a phone can write them between two taps. */
+const ROWS_PER_TASK = 3 * ROWS_PER_CHUNK;
+
 export interface ExportState {
   /** True from the start of an export until its share sheet has closed. */
   isExporting: boolean;
@@ -17,7 +20,7 @@ export interface ExportState {
 
 const useExportStore = perApp(({ sharing }) =>
   createStore<ExportState>((set, get) => {
-    /** Yields to the event loop between chunks. Returns false if the export was cancelled. */
+    /** Yields to the event loop between tasks. Returns false if the export was cancelled. */
     async function writeTable(file: CsvFile, table: Table): Promise<boolean> {
       const { rowCount } = table;
       let writtenRowCount = 0;
@@ -25,7 +28,7 @@ const useExportStore = perApp(({ sharing }) =>
       for (const chunk of csvChunks(table)) {
         file.append(chunk);
         writtenRowCount += ROWS_PER_CHUNK;
-        if (writtenRowCount >= rowCount) continue;
+        if (writtenRowCount % ROWS_PER_TASK !== 0 || writtenRowCount >= rowCount) continue;
         set({ progress: { writtenRowCount, rowCount } });
         await new Promise((resolve) => setTimeout(resolve));
         if (get().progress === null) return false;
