@@ -66,11 +66,10 @@ export function createValidationContext(
   dataset: Dataset | null,
 ): ValidationContext {
   const id = getFeedGridId(feed);
-  const profile = computeGridProfile(dataset, id);
   return {
-    ...profile,
-    // A region need not have the fuels of its country.
-    meanMw: feed.region ? null : profile.meanMw,
+    ...computeGridProfile(dataset, id),
+    coversCountry: !feed.zone && !feed.region,
+    canOmitFossil: feed.canOmitFossil,
     fuels: getFuels(source, feed),
     location: getGridLocation(id),
     hasSpotReadings: source.hasSpotReadings ?? false,

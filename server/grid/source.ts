@@ -18,6 +18,8 @@ export interface Feed {
   key?: string;
   /** Overrides entries of the source's `fuels`. */
   fuels?: SeriesFuels;
+  /** For a zone whose few fossil plants are often idle, and are then left out of the response. */
+  canOmitFossil?: boolean;
   /** A known weakness, as a sentence for users. */
   caveat?: string;
 }

@@ -2,7 +2,7 @@ import * as fc from 'fast-check';
 import { createSnapshot } from '../../../test/fixtures/grid';
 import { GRID_COUNTRY_CODES } from '../../grid/coverage';
 import { dayOf } from '../../grid/day';
-import { formatAge, sharesOf } from '../../grid/headline';
+import { describeArea, formatAge, sharesOf } from '../../grid/headline';
 import { HOUR_MS, toInstant } from '../../grid/time';
 import { wallClockOf } from '../../grid/wallClock';
 import type { GridSnapshot } from '../../grid/wire';
@@ -70,6 +70,14 @@ describe('the wall clock', () => {
       }),
     );
   });
+});
+
+test.each([
+  ['CAN', 'Ontario', 'Québec only. Without Ontario (no recent data)'],
+  ['AUS', 'Western Australia', 'National Electricity Market only. Without Western Australia (no recent data)'],
+] as const)('the area of %s does not name %s while it is left out', (id, region, expected) => {
+  const snapshot = createSnapshot(id);
+  expect(describeArea(snapshot.area, { ...snapshot, regionsLeftOut: [region] })).toBe(expected);
 });
 
 test.each([

@@ -26,6 +26,31 @@ it('moves the EIA’s stamps from the hour’s end to its start', async () => {
   );
 });
 
+it('takes a zero for gas in an EIA region as a gap, and one for coal as an idle fleet', async () => {
+  const data = ['NG', 'COL', 'WND'].map((FUEL_TYPE_ID) => ({
+    RESPONDENT_ID: 'CAL',
+    FUEL_TYPE_ID,
+    VALUES: { DATES: ['05/31/2025 01:00:00'], DATA: [FUEL_TYPE_ID === 'WND' ? 5 : 0] },
+  }));
+  const california = { ...eia, feeds: eia.feeds.filter(({ zone }) => zone === 'CAL') };
+  const { mixes } = await readReplies(california, NOW, [{ data }]);
+  expect(mixes).toEqual({ '2025-05-31T00': { coal: 0, wind: 5 } });
+});
+
+it.each([
+  ['are right', [0, 800], [50, 60]],
+  ['are swapped', [50, 60], [0, 800]],
+  ['are swapped and both zero at night', [0, 60], [0, 800]],
+])('finds Peru’s solar when the names %s', async (_, SOLAR, BAGAZO) => {
+  const Series = Object.entries({ SOLAR, BAGAZO, GAS: [3000, 3000] }).map(([Name, values]) => ({
+    Name,
+    Data: values.map((Valor, index) => ({ Nombre: `2025/06/01 ${index ? 12 : '02'}:00:00`, Valor })),
+  }));
+  const day = { GraficoTipoCombustible: { Series } };
+  const { mixes } = await readReplies(coes, NOW, day, day);
+  expect(mixes['2025-06-01T16']).toEqual({ solar: 800, biomass: 60, gas: 3000 });
+});
+
 it('adds up Ontario’s units in standard time, even in summer', async () => {
   const unit = (fuel: string, energy: string) =>
     `<Generator><FuelType>${fuel}</FuelType><Outputs><Output><Hour>13</Hour>${energy}</Output></Outputs>

@@ -19,7 +19,7 @@ export interface SeriesMean {
 
 /** An hour with the detail that validation needs. */
 export interface FeedHour extends GridHour {
-  means: SeriesMean[];
+  means: (SeriesMean & { sampleCount: number })[];
   readingCount: number;
 }
 
@@ -31,7 +31,7 @@ export function toMix(parts: readonly { fuel: GridFuel; mw: number }[]): GridMix
 }
 
 /** Each series is averaged over its own samples, since steps and gaps differ between series. */
-function computeMeans(readings: readonly Reading[], fuels: SeriesFuels): SeriesMean[] {
+function computeMeans(readings: readonly Reading[], fuels: SeriesFuels): FeedHour['means'] {
   const sums = new Map<string, { mw: number; count: number }>();
   for (const { mwBySeries } of readings) {
     for (const series in mwBySeries) {
@@ -41,7 +41,7 @@ function computeMeans(readings: readonly Reading[], fuels: SeriesFuels): SeriesM
   }
   return [...sums].flatMap(([series, { mw, count }]) => {
     const fuel = fuels[series];
-    return fuel ? { series, fuel, mw: mw / count } : [];
+    return fuel ? { series, fuel, mw: mw / count, sampleCount: count } : [];
   });
 }
 

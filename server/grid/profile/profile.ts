@@ -18,7 +18,7 @@ export interface GridProfile {
   factors: EmissionFactors;
   /** An upper bound. Null without national statistics, since the plant list alone is incomplete. */
   capacityMw: MwByGroup | null;
-  /** Mean output in the latest year. Null for a zone, and without national statistics. */
+  /** The whole country's mean output in its latest year. Null without national statistics. */
   meanMw: MwByGroup | null;
 }
 
@@ -67,6 +67,6 @@ export function computeGridProfile(dataset: Dataset | null, id: GridId): GridPro
   return {
     factors: computeEmissionFactors((fuel) => getTPerMwh(countryCode, [fuel]), meanMw),
     capacityMw: hasCapacity ? computeCapacityMw(dataset, id, national.capacityMw) : null,
-    meanMw: id === countryCode ? (meanMw ?? null) : null,
+    meanMw: meanMw ?? null,
   };
 }

@@ -14,7 +14,7 @@ export const hydroQuebec: GridSource = {
   name: 'Hydro-Québec',
   credit: 'Hydro-Québec open data',
   ...GENTLE_PACE,
-  feeds: [{ countryCode: 'CAN', zone: 'QC', region: 'Québec' }],
+  feeds: [{ countryCode: 'CAN', zone: 'QC', region: 'Québec', canOmitFossil: true }],
   fuels: {
     thermique: 'thermal',
     hydraulique: 'hydro',

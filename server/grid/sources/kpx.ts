@@ -6,7 +6,7 @@ import { SNAPSHOT_PACE, type GridSource } from '../source';
 const FUTURE_SLOT = '0';
 
 /** Fields that number the slot and measure nothing. */
-const COUNTERS = { once: null, seq: null };
+const COUNTERS = ['once', 'seq'];
 
 export const kpx: GridSource = {
   id: 'kpx',
@@ -35,7 +35,6 @@ export const kpx: GridSource = {
     newRenewable: 'other_renewable',
     newRenewablePlusWindPower: null,
     raisingWater: null,
-    ...COUNTERS,
   },
   async read({ request, timeZone }) {
     const page = textOf(
@@ -46,6 +45,6 @@ export const kpx: GridSource = {
       z.array(z.looseObject({ regDate: z.string() })),
     );
     const measured = slots.filter(({ regDate }) => regDate !== FUTURE_SLOT);
-    return checked(measured, z.array(wideRow('regDate', timeZone, 'yyyy-MM-dd HH:mm'))).flat();
+    return checked(measured, z.array(wideRow('regDate', timeZone, 'yyyy-MM-dd HH:mm'))).flat().filter(({ series }) => !COUNTERS.includes(series));
   },
 };

@@ -12,6 +12,11 @@ const MAX_MISSING_GENERATION_FRACTION = 0.05;
 const MAX_MISSING_CO2_FRACTION = 0.15;
 const NEGLIGIBLE_G_PER_KWH = 1;
 
+function computeUsualSampleCount(hours: readonly FeedHour[], series: string): number {
+  const means = hours.flatMap((hour) => hour.means.filter((mean) => mean.series === series));
+  return computeUpperMedian(means.map(({ sampleCount }) => sampleCount));
+}
+
 /** An hour needs half of its usual readings, and all its periods while it is still being published. */
 export function checkReadingCount(
   hours: readonly FeedHour[],
@@ -25,9 +30,18 @@ export function checkReadingCount(
   const usualCount = computeUpperMedian(neighbours.map(({ readingCount }) => readingCount));
   const needsAllReadings = !hasSpotReadings && index === hours.length - 1;
   const requiredCount = needsAllReadings ? usualCount : usualCount / 2;
-  return hours[index].readingCount < requiredCount
-    ? { reason: 'partial_hour', series: null }
-    : null;
+  if (hours[index].readingCount < requiredCount) return { reason: 'partial_hour', series: null };
+
+  // Series are published with different delays, so a major one can be partial on its own.
+  const { means } = hours[index];
+  const majorMw = MAX_MISSING_GENERATION_FRACTION * sumOf(means, ({ mw }) => mw);
+  const partial = means.find(
+    ({ series, mw, sampleCount }) =>
+      mw > majorMw &&
+      sampleCount < usualCount / 2 &&
+      sampleCount < computeUsualSampleCount(neighbours, series) / 2,
+  );
+  return partial ? { reason: 'partial_hour', series: partial.series } : null;
 }
 
 /** The series that the hour lacks, each at the level that the surrounding day suggests. */

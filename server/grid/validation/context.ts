@@ -10,6 +10,9 @@ export interface ValidationContext extends GridProfile {
   fuels: SeriesFuels;
   location: Coordinates;
   hasSpotReadings: boolean;
+  /** False for a zone or region, which need not have the mix or the size of its country. */
+  coversCountry: boolean;
+  canOmitFossil?: boolean;
 }
 
 /** About 3°. With the sun lower than this, solar output is negligible. */

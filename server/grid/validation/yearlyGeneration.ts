@@ -39,18 +39,21 @@ const sumFossilMw = ({ mix }: GridHour): number => sumOf(FOSSIL_FUELS, (fuel) =>
 /** The fuels that matter in the country's year must have a value. Zero is a value: an idle fleet. */
 export function checkRequiredFuels(
   hour: GridHour,
-  { meanMw, location }: ValidationContext,
+  { meanMw, location, coversCountry, canOmitFossil }: ValidationContext,
 ): Violation | null {
   if (!meanMw) return null;
   const totalMw = sumGroups(meanMw);
   const lacksAll = (fuels: GridFuel[]): boolean => fuels.every((fuel) => !(fuel in hour.mix));
 
+  const fossilMw = sumGroups(meanMw, FOSSIL_GROUPS);
+  const needsFossil = !canOmitFossil && fossilMw >= MIN_REQUIRED_FOSSIL_FRACTION * totalMw;
   // Switzerland's feed has no fossil series, and reports that output as unknown fuel.
-  const unexplainedFossilMw = sumGroups(meanMw, FOSSIL_GROUPS) - (hour.mix.other ?? 0);
-  const hasFossilFleet = sumGroups(meanMw, FOSSIL_GROUPS) >= MIN_REQUIRED_FOSSIL_FRACTION * totalMw;
-  if (hasFossilFleet && unexplainedFossilMw > 0 && lacksAll(FOSSIL_FUELS)) {
+  const isFiledAsUnknown = fossilMw < LARGE_FLEET_MW && (hour.mix.other ?? 0) >= fossilMw;
+  if (needsFossil && !isFiledAsUnknown && lacksAll(FOSSIL_FUELS)) {
     return { reason: 'missing_fuel', series: 'fossil' };
   }
+
+  if (!coversCountry) return null;
 
   const isRequired = (group: GenerationFuel): boolean => {
     if (group === 'solar' && isDark(hour, location)) return false;
@@ -65,9 +68,9 @@ export function checkRequiredFuels(
 export function checkMinimumOutput(
   hour: GridHour,
   lastAccepted: GridHour | undefined,
-  { meanMw }: ValidationContext,
+  { meanMw, coversCountry }: ValidationContext,
 ): Violation | null {
-  if (!meanMw) return null;
+  if (!meanMw || !coversCountry) return null;
   const totalMw = sumGroups(meanMw);
   if (totalMwOf(hour.mix) < MIN_OUTPUT_FRACTION * totalMw) {
     return { reason: 'below_minimum', series: null };

@@ -1,4 +1,5 @@
-import { gridSnapshotSchema } from '../../../domain/grid/wire';
+import { readSnapshot } from '../../../server/__tests__/grid/testGrid';
+import { openRealDataset } from '../realDataset';
 import { openRecordedGrid, type RecordedDay } from './recordedGrid';
 
 type Megawatts = Record<string, number>;
@@ -9,13 +10,23 @@ const about = (values: Megawatts) =>
     Object.entries(values).map(([name, mw]) => [name, expect.closeTo(mw, -Math.log10(0.02))]),
   );
 
-/** Polls a recorded day, which must hold no unknown series, and gives what to assert on. */
+const realDataset = openRealDataset();
+
+/** Polls a day against the real dataset. */
+export async function pollWithRealDataset(day: RecordedDay) {
+  const { grid, readings } = await openRecordedGrid(day, await realDataset);
+  const health = grid.health();
+  const drops = health.feeds.flatMap(({ dropped }) => dropped);
+  return { snapshot: readSnapshot(grid, day.gridId), readings, drops, ...health };
+}
+
+/** Polls a recorded day, which must have no unknown series and must pass validation. */
 export async function pollRecorded(day: RecordedDay) {
-  const { grid, readings } = await openRecordedGrid(day);
-  const { feeds } = grid.health();
+  const { snapshot, readings, drops, feeds, alarms } = await pollWithRealDataset(day);
   expect(feeds.flatMap(({ unknownSeries }) => unknownSeries)).toEqual([]);
-  const body = grid.getSnapshotBody(day.gridId);
-  const snapshot = (body && gridSnapshotSchema.parse(JSON.parse(String(body))))!;
+  expect(alarms).toEqual([]);
+  // A recording can start and end within an hour.
+  expect(drops.filter(({ reason, count }) => reason !== 'partial_hour' || count > 2)).toEqual([]);
 
   return {
     snapshot,
@@ -24,6 +35,11 @@ export async function pollRecorded(day: RecordedDay) {
     expectReading(time: string, mwBySeries: Megawatts) {
       const found = readings.filter(({ timeMs }) => timeMs === Date.parse(time));
       expect(found.map((reading) => reading.mwBySeries)).toEqual([about(mwBySeries)]);
+    },
+    /** Some of the stored series of one period. */
+    expectSeries(time: string, mwBySeries: Megawatts) {
+      const reading = readings.find(({ timeMs }) => timeMs === Date.parse(time));
+      expect(reading?.mwBySeries).toMatchObject(about(mwBySeries));
     },
     /** The served points of one hour. */
     expectHour(time: string, mwByFuel: Megawatts) {
