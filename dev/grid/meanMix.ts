@@ -2,7 +2,7 @@ import { GENERATION_FUELS, type GenerationFuel } from '../../domain/dataset/cont
 import type { Dataset } from '../../domain/dataset/dataset';
 import type { GridFuel, GridMix } from '../../domain/grid/fuels';
 import { getCountryCode, type GridId } from '../../domain/grid/grids';
-import { findZone, includesRegion, listZones, type GridZone } from '../../domain/grid/zones';
+import { findZone, findZoneByRegion, listZones, type GridZone } from '../../domain/grid/zones';
 import { FUEL_PROFILES, type Fuel } from '../../domain/model/fuels';
 import { toMix } from '../../server/grid/ingest/hours';
 import { mapGroups, sumGroups, type MwByGroup } from '../../server/grid/profile/fuelGroups';
@@ -27,9 +27,9 @@ const FALLBACK_MIX: GridMix = { coal: 400, gas: 350, hydro: 300, wind: 150, sola
 
 /** Splits by listed capacity, or equally if the dataset has no plant in the zone. */
 function computeZoneMw(dataset: Dataset, zone: GridZone, countryMw: MwByGroup): MwByGroup {
-  const { countryCode, regions } = zone;
+  const { countryCode } = zone;
   const listedMw = sumListedCapacity(dataset, countryCode);
-  const zoneMw = sumListedCapacity(dataset, countryCode, (name) => includesRegion(regions, name));
+  const zoneMw = sumListedCapacity(dataset, countryCode, (name) => findZoneByRegion(countryCode, name) === zone);
   const getFraction = (group: GenerationFuel): number =>
     sumGroups(zoneMw) > 0
       ? (zoneMw[group] ?? 0) / (listedMw[group] || 1)

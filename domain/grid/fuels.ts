@@ -59,10 +59,12 @@ export const GRID_FUEL_PROFILES: Record<GridFuel, GridFuelProfile> = {
 
 /** The reported fuels of a mix, in legend order. */
 export function fuelsOf(mix: GridMix): { fuel: GridFuel; mw: number }[] {
-  return GRID_FUELS.flatMap((fuel) => {
+  const parts: { fuel: GridFuel; mw: number }[] = [];
+  for (const fuel of GRID_FUELS) {
     const mw = mix[fuel];
-    return mw === undefined ? [] : [{ fuel, mw }];
-  });
+    if (mw !== undefined) parts.push({ fuel, mw });
+  }
+  return parts;
 }
 
 export function totalMwOf(mix: GridMix): number {

@@ -2,7 +2,7 @@ import { matchCountries } from '../search/countries';
 import { getGridId } from './grids';
 import { staleReasonOnDevice } from './headline';
 import type { GridHeadline, GridList, GridListEntry } from './wire';
-import { findZone } from './zones';
+import { findZone, listZones } from './zones';
 
 export type GridOrder = 'name' | 'cleanest' | 'dirtiest' | 'renewable';
 
@@ -41,15 +41,23 @@ export function sortGrids(
   return keyedEntries.sort((a, b) => a.tier - b.tier || a.key - b.key).map(({ entry }) => entry);
 }
 
+function listSearchTerms(entry: GridListEntry): (string | null)[] {
+  if (entry.zone) {
+    const zone = findZone(getGridId(entry));
+    return [entry.zoneName, ...(zone?.aliases ?? []), ...(zone?.regions ?? [])];
+  }
+  // The area of a country with zones repeats their names, which must find the zones themselves.
+  const hasZones = listZones(entry.countryCode).length > 0;
+  return hasZones ? [entry.countryName] : [entry.countryName, entry.area];
+}
+
 /** The best match first. */
 function searchGrids(entries: readonly GridListEntry[], query: string): GridListEntry[] {
-  const candidates = entries.map((entry) => {
-    const zone = findZone(getGridId(entry));
-    const terms = entry.zone
-      ? [entry.zoneName, ...(zone?.aliases ?? []), ...(zone?.regions ?? [])]
-      : [entry.countryName, entry.area];
-    return { entry, code: entry.zone ?? entry.countryCode, name: terms.join(' ') };
-  });
+  const candidates = entries.map((entry) => ({
+    entry,
+    code: entry.zone ?? entry.countryCode,
+    name: listSearchTerms(entry).join(' '),
+  }));
   return matchCountries(candidates, query).map(({ entry }) => entry);
 }
 

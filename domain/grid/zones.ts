@@ -113,12 +113,22 @@ export function listZones(countryCode: string): GridZone[] {
 }
 
 /** Ignores case, accents and the suffix "Prefecture". */
-export function includesRegion(regionNames: readonly string[], regionName: string): boolean {
-  const foldedName = fold(regionName).replace(/ prefecture$/, '');
-  return regionNames.some((name) => fold(name) === foldedName);
+function createRegionKey(countryCode: string, regionName: string): string {
+  return `${countryCode} ${fold(regionName).replace(/ prefecture$/, '')}`;
 }
+
+const ZONES_BY_REGION_KEY = new Map(
+  GRID_ZONES.flatMap((zone) =>
+    zone.regions.map((name) => [createRegionKey(zone.countryCode, name), zone] as const),
+  ),
+);
 
 /** The zone in which most of a state, province or prefecture lies. */
 export function findZoneByRegion(countryCode: string, regionName: string): GridZone | undefined {
-  return listZones(countryCode).find(({ regions }) => includesRegion(regions, regionName));
+  return ZONES_BY_REGION_KEY.get(createRegionKey(countryCode, regionName));
+}
+
+export function coversPartOfRegion({ countryCode, partialRegions }: GridZone, regionName: string): boolean {
+  const key = createRegionKey(countryCode, regionName);
+  return partialRegions.some((name) => createRegionKey(countryCode, name) === key);
 }

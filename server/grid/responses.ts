@@ -33,13 +33,13 @@ interface Validity {
 
 interface CachedGrid extends Validity {
   entry: GridListEntry;
-  body: Buffer | null;
+  snapshot: GridSnapshot | null;
 }
 
 const isValid = ({ fromMs, untilMs }: Validity, nowMs: number): boolean =>
   fromMs <= nowMs && nowMs <= untilMs;
 
-const toBody = (response: GridSnapshot | GridList): Buffer => Buffer.from(JSON.stringify(response));
+const getBody = oncePer((response: GridSnapshot | GridList): Buffer => Buffer.from(JSON.stringify(response)));
 
 /** Caches each body until its feeds change, the hour ends or its figures go stale. */
 export function createResponseCache(
@@ -63,7 +63,7 @@ export function createResponseCache(
     const freshUntilMs = snapshot && !snapshot.stale ? getFreshUntilMs(snapshot) : Infinity;
     return {
       entry: toListEntry(id, snapshot),
-      body: snapshot && toBody({ ...snapshot, forecast }),
+      snapshot: snapshot && { ...snapshot, forecast },
       fromMs: nowMs,
       untilMs: Math.min(hourOf(nowMs) + HOUR_MS - 1, freshUntilMs),
     };
@@ -80,7 +80,7 @@ export function createResponseCache(
   function buildList(nowMs: number): Validity & { body: Buffer } {
     const allGrids = GRID_IDS.map((id) => getGrid(id, nowMs));
     const entries = allGrids.map(({ entry }) => entry);
-    const body = toBody({
+    const body = getBody({
       countries: entries.filter(({ zone }) => zone === null),
       zones: entries.filter(({ zone }) => zone !== null),
       notice: feeds.find(({ source }) => source.notice)?.source.notice ?? null,
@@ -96,7 +96,10 @@ export function createResponseCache(
       if (!list || !isValid(list, nowMs)) list = buildList(nowMs);
       return list.body;
     },
-    getSnapshotBody: (id) => getGrid(id, now()).body,
+    getSnapshotBody(id) {
+      const { snapshot } = getGrid(id, now());
+      return snapshot && getBody(snapshot);
+    },
     invalidate(feed) {
       for (const id of grids.keys()) if (servesGrid(feed, id)) grids.delete(id);
       list = undefined;

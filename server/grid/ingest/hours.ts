@@ -65,5 +65,5 @@ export function averageHours(
 
 /** The hourly means of `series`, from those of `hours` that have it. */
 export function listSeriesMw(hours: readonly FeedHour[], series: string): number[] {
-  return hours.flatMap(({ means }) => means.find((mean) => mean.series === series)?.mw ?? []);
+  return hours.map(({ means }) => means.find((mean) => mean.series === series)?.mw).filter((mw) => mw !== undefined);
 }

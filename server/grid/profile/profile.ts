@@ -3,13 +3,13 @@ import { findCountry, type Dataset } from '../../../domain/dataset/dataset';
 import { getEmissionFactorLookup } from '../../../domain/emissions/rates';
 import { getCountryCode, type GridId } from '../../../domain/grid/grids';
 import {
+  coversPartOfRegion,
   findZone,
   findZoneByRegion,
-  includesRegion,
   type GridZone,
 } from '../../../domain/grid/zones';
 import { computeEmissionFactors, type EmissionFactors } from './emissionFactors';
-import { mapGroups, sumGroups, type MwByGroup } from './fuelGroups';
+import { FOSSIL_GROUPS, mapGroups, sumGroups, type MwByGroup } from './fuelGroups';
 import { sumListedCapacity } from './listedCapacity';
 
 /** What the dataset says about a grid. */
@@ -30,18 +30,21 @@ export const DEFAULT_PROFILE: GridProfile = {
 
 const MEAN_MW_PER_ANNUAL_TWH = 1e6 / 8760;
 
+/** Skips a latest year whose fossil figures are not published yet. */
 function findLatestMeanMw({ years, generationTwh }: NationalStatistics): MwByGroup | undefined {
-  return years
-    .map((_, index) =>
-      mapGroups((group) => (generationTwh[group]?.[index] ?? 0) * MEAN_MW_PER_ANNUAL_TWH),
-    )
-    .findLast((meanMw) => sumGroups(meanMw) > 0);
+  const candidates = years
+    .map((_, index) => ({
+      meanMw: mapGroups((group) => (generationTwh[group]?.[index] ?? 0) * MEAN_MW_PER_ANNUAL_TWH),
+      hasFossilFigure: FOSSIL_GROUPS.some((group) => typeof generationTwh[group]?.[index] === 'number'),
+    }))
+    .filter(({ meanMw }) => sumGroups(meanMw) > 0);
+  return (candidates.findLast((year) => year.hasFossilFigure) ?? candidates.at(-1))?.meanMw;
 }
 
 /** False for an unrecognised `regionName`, so that a new spelling can only raise a zone's bound. */
 function isInOtherZone(zone: GridZone, regionName: string): boolean {
   const mainZone = findZoneByRegion(zone.countryCode, regionName) ?? zone;
-  return mainZone !== zone && !includesRegion(zone.partialRegions, regionName);
+  return mainZone !== zone && !coversPartOfRegion(zone, regionName);
 }
 
 function computeCapacityMw(dataset: Dataset, id: GridId, nationalMw: MwByGroup): MwByGroup {

@@ -6,7 +6,6 @@ import {
 } from '../../../domain/grid/fuels';
 import { FUEL_PROFILES } from '../../../domain/model/fuels';
 import { sumOf } from '../../../domain/util/sum';
-import { roundTo } from '../../dataset/util/collections';
 import type { GridHour } from '../ingest/hours';
 import type { EmissionFactors } from '../profile/emissionFactors';
 
@@ -18,7 +17,7 @@ interface Figures {
 
 export type HourWithFigures = GridHour & Figures;
 
-export const roundFigure = (value: number): number => roundTo(value, 2);
+export const roundFigure = (value: number): number => Math.round(value * 100) / 100;
 
 const isRenewable = (fuel: GridFuel): boolean =>
   FUEL_PROFILES[GRID_FUEL_PROFILES[fuel].plantFuel].isRenewable;

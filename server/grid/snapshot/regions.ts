@@ -1,5 +1,6 @@
 import { fuelsOf } from '../../../domain/grid/fuels';
 import { HOUR_MS } from '../../../domain/grid/time';
+import { groupBy } from '../../dataset/util/collections';
 import { toMix, type GridHour } from '../ingest/hours';
 
 const MAX_LAG_MS = 6 * HOUR_MS;
@@ -15,10 +16,9 @@ export function selectTimelyRegions<Region extends { hours: GridHour[] }>(
 
 /** Adds regions up, for the hours that all of them report. */
 export function addRegions(regions: readonly { hours: GridHour[] }[]): GridHour[] {
-  return (regions[0]?.hours ?? []).flatMap(({ startMs }) => {
-    const parts = regions.flatMap(
-      ({ hours }) => hours.find((hour) => hour.startMs === startMs) ?? [],
-    );
+  if (regions.length < 2) return regions[0]?.hours ?? [];
+  const allHours = regions.flatMap(({ hours }) => hours);
+  return [...groupBy(allHours, ({ startMs }) => startMs)].flatMap(([startMs, parts]) => {
     if (parts.length < regions.length) return [];
     return {
       startMs,

@@ -60,9 +60,10 @@ export function buildSnapshot(
   const day = takeLastHours(week, HOURS_PER_DAY);
   const { startMs, measuredUntilMs, mix, ...figures } = day[day.length - 1];
   const times = { headlineHour: toInstant(startMs), measuredUntil: toInstant(measuredUntilMs) };
-  const points = day.flatMap((hour) =>
-    listRoundedFuels(hour.mix).map((point) => ({ period: toInstant(hour.startMs), ...point })),
-  );
+  const points = day.flatMap((hour) => {
+    const period = toInstant(hour.startMs);
+    return listRoundedFuels(hour.mix).map(({ fuel, mw }) => ({ period, fuel, mw }));
+  });
 
   return {
     ...grid,

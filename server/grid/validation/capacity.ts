@@ -1,5 +1,5 @@
 import { GENERATION_FUELS, type GenerationFuel } from '../../../domain/dataset/content';
-import type { GridFuel } from '../../../domain/grid/fuels';
+import { GRID_FUELS, type GridFuel, type GridMix } from '../../../domain/grid/fuels';
 import type { Drop } from '../ingest/drops';
 import type { Reading } from '../ingest/readings';
 import { sunHeight } from '../ingest/sun';
@@ -38,10 +38,14 @@ const MIN_ALLOWANCE_MW = 200;
 /** About 12° below the horizon, at which even the far side of a wide grid is dark. */
 const NIGHT_SUN_HEIGHT = -0.2;
 
-function computeLimitMw(fuel: GridFuel, capacityMw: MwByGroup, isAvailable: boolean): number {
-  const fleetMw = isAvailable ? sumGroups(capacityMw, CAPACITY_GROUPS[fuel]) : 0;
-  const allowanceMw = ALLOWANCE_FRACTION_OF_TOTAL * sumGroups(capacityMw);
-  return fleetMw * (HEADROOM[fuel] ?? DEFAULT_HEADROOM) + Math.max(MIN_ALLOWANCE_MW, allowanceMw);
+function computeLimitsMw(capacityMw: MwByGroup): Record<'day' | 'night', GridMix> {
+  const allowanceMw = Math.max(MIN_ALLOWANCE_MW, ALLOWANCE_FRACTION_OF_TOTAL * sumGroups(capacityMw));
+  const day: GridMix = {};
+  for (const fuel of GRID_FUELS) {
+    const fleetMw = sumGroups(capacityMw, CAPACITY_GROUPS[fuel]);
+    day[fuel] = fleetMw * (HEADROOM[fuel] ?? DEFAULT_HEADROOM) + allowanceMw;
+  }
+  return { day, night: { ...day, solar: allowanceMw } };
 }
 
 /** Removes each sample that the grid's plants of that fuel cannot produce. */
@@ -52,13 +56,13 @@ export function dropOverCapacity(
   const drops: Drop[] = [];
   if (!capacityMw) return { readings: allReadings, drops };
 
+  const { day, night } = computeLimitsMw(capacityMw);
   const readings = allReadings.map(({ timeMs, mwBySeries }) => {
-    const isNight = sunHeight(location, timeMs) < NIGHT_SUN_HEIGHT;
+    const limitsMw = sunHeight(location, timeMs) < NIGHT_SUN_HEIGHT ? night : day;
     const reading: Reading = { timeMs, mwBySeries: {} };
     for (const [series, mw] of Object.entries(mwBySeries)) {
       const fuel = fuels[series];
-      const isAvailable = !(isNight && fuel === 'solar');
-      if (fuel && mw > computeLimitMw(fuel, capacityMw, isAvailable)) {
+      if (fuel && mw > (limitsMw[fuel] ?? Infinity)) {
         drops.push({ reason: 'over_capacity', series, timeMs });
       } else {
         reading.mwBySeries[series] = mw;
