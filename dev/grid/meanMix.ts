@@ -29,7 +29,11 @@ const FALLBACK_MIX: GridMix = { coal: 400, gas: 350, hydro: 300, wind: 150, sola
 function computeZoneMw(dataset: Dataset, zone: GridZone, countryMw: MwByGroup): MwByGroup {
   const { countryCode } = zone;
   const listedMw = sumListedCapacity(dataset, countryCode);
-  const zoneMw = sumListedCapacity(dataset, countryCode, (name) => findZoneByRegion(countryCode, name) === zone);
+  const zoneMw = sumListedCapacity(
+    dataset,
+    countryCode,
+    (name) => findZoneByRegion(countryCode, name) === zone,
+  );
   const getFraction = (group: GenerationFuel): number =>
     sumGroups(zoneMw) > 0
       ? (zoneMw[group] ?? 0) / (listedMw[group] || 1)

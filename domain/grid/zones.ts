@@ -128,7 +128,10 @@ export function findZoneByRegion(countryCode: string, regionName: string): GridZ
   return ZONES_BY_REGION_KEY.get(createRegionKey(countryCode, regionName));
 }
 
-export function coversPartOfRegion({ countryCode, partialRegions }: GridZone, regionName: string): boolean {
+export function coversPartOfRegion(
+  { countryCode, partialRegions }: GridZone,
+  regionName: string,
+): boolean {
   const key = createRegionKey(countryCode, regionName);
   return partialRegions.some((name) => createRegionKey(countryCode, name) === key);
 }

@@ -39,7 +39,9 @@ interface CachedGrid extends Validity {
 const isValid = ({ fromMs, untilMs }: Validity, nowMs: number): boolean =>
   fromMs <= nowMs && nowMs <= untilMs;
 
-const getBody = oncePer((response: GridSnapshot | GridList): Buffer => Buffer.from(JSON.stringify(response)));
+const getBody = oncePer((response: GridSnapshot | GridList): Buffer =>
+  Buffer.from(JSON.stringify(response)),
+);
 
 /** Caches each body until its feeds change, the hour ends or its figures go stale. */
 export function createResponseCache(

@@ -74,7 +74,11 @@ describe('the wall clock', () => {
 
 test.each([
   ['CAN', 'Ontario', 'Québec only. Without Ontario (no recent data)'],
-  ['AUS', 'Western Australia', 'National Electricity Market only. Without Western Australia (no recent data)'],
+  [
+    'AUS',
+    'Western Australia',
+    'National Electricity Market only. Without Western Australia (no recent data)',
+  ],
 ] as const)('the area of %s does not name %s while it is left out', (id, region, expected) => {
   const snapshot = createSnapshot(id);
   expect(describeArea(snapshot.area, { ...snapshot, regionsLeftOut: [region] })).toBe(expected);

@@ -23,7 +23,10 @@ describe('a ranking', () => {
 
 describe('the list', () => {
   const entries = GRID_IDS.map((id) => toListEntry(id, null));
-  const list = { countries: entries.filter(({ zone }) => !zone), zones: entries.filter(({ zone }) => zone) };
+  const list = {
+    countries: entries.filter(({ zone }) => !zone),
+    zones: entries.filter(({ zone }) => zone),
+  };
   const listIds = (query: string, pinnedIds: string[] = []) =>
     listGrids(list, { query, order: 'name', nowMs: NOW_MS, pinnedIds }).map(getGridId);
 

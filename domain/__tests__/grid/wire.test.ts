@@ -5,8 +5,22 @@ const snapshot = createSnapshot('DEU');
 const entry = { ...snapshot, headline: snapshot };
 
 describe('a response of version 1.0.0', () => {
-  const country = { countryCode: 'DEU', countryName: 'Germany', timeZone: 'Europe/Berlin', area: null };
-  const headline = { fetchedAt: '2025-05-01T10:05:00Z', headlineHour: '2025-05-01T09:00:00Z', carbonIntensityGPerKwh: 0, renewablePct: 100, unknownPct: 0, mwByFuel: { wind: 5 }, regionsLeftOut: [], stale: false };
+  const country = {
+    countryCode: 'DEU',
+    countryName: 'Germany',
+    timeZone: 'Europe/Berlin',
+    area: null,
+  };
+  const headline = {
+    fetchedAt: '2025-05-01T10:05:00Z',
+    headlineHour: '2025-05-01T09:00:00Z',
+    carbonIntensityGPerKwh: 0,
+    renewablePct: 100,
+    unknownPct: 0,
+    mwByFuel: { wind: 5 },
+    regionsLeftOut: [],
+    stale: false,
+  };
 
   test('parses as a list', () => {
     const list = { countries: [{ ...country, headline }], notice: null };
@@ -15,8 +29,20 @@ describe('a response of version 1.0.0', () => {
 
   test('parses as a snapshot', () => {
     const texts = { source: 'A', credit: 'B', caveat: null, notice: null };
-    const released = { ...country, ...headline, ...texts, points: [], hours: [], thermalGPerKwh: null };
-    expect(gridSnapshotSchema.parse(released)).toMatchObject({ ...released, zone: null, week: null, forecast: null });
+    const released = {
+      ...country,
+      ...headline,
+      ...texts,
+      points: [],
+      hours: [],
+      thermalGPerKwh: null,
+    };
+    expect(gridSnapshotSchema.parse(released)).toMatchObject({
+      ...released,
+      zone: null,
+      week: null,
+      forecast: null,
+    });
   });
 });
 

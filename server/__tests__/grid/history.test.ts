@@ -29,12 +29,21 @@ describe('a revision of a valid hour', () => {
 describe('the usually cleanest hours', () => {
   /** Whole UTC days that are cleaner from 21:00 to midnight UTC. */
   const findUsualHours = (id, dayCount: number, until = '2027-06-15T00:00:00Z') => {
-    const mixes = Array.from({ length: 24 * dayCount }, (_, hour) => ({ coal: 1, wind: hour % 24 >= 21 ? 4 : 0 }));
+    const mixes = Array.from({ length: 24 * dayCount }, (_, hour) => ({
+      coal: 1,
+      wind: hour % 24 >= 21 ? 4 : 0,
+    }));
     return createSnapshot(id, mixes, { until }).usualCleanestHours;
   };
 
   it('are in local time, and can span midnight', () => {
-    expect(findUsualHours('DEU', 3)).toEqual({ startTime: '23:00', endTime: '02:00', carbonIntensityGPerKwh: 200, dayMeanGPerKwh: 900, dayCount: 3 });
+    expect(findUsualHours('DEU', 3)).toEqual({
+      startTime: '23:00',
+      endTime: '02:00',
+      carbonIntensityGPerKwh: 200,
+      dayMeanGPerKwh: 900,
+      dayCount: 3,
+    });
   });
 
   it('start at half past in India', () => {
@@ -52,10 +61,21 @@ describe('the usually cleanest hours', () => {
 
 describe('a forecast', () => {
   async function serveForecast(share: unknown[], nowHour: number, substitute = false) {
-    const response = { unix_seconds: share.map((_, index) => 3600 * (index + 1)), share, substitute };
+    const response = {
+      unix_seconds: share.map((_, index) => 3600 * (index + 1)),
+      share,
+      substitute,
+    };
     const request = createHttpRequester(async () => Response.json(response));
-    const stored = await readForecast(energyChartsForecast, { countryCode: 'DEU' }, request, () => HOUR_MS);
-    return buildForecast(energyChartsForecast, stored, nowHour * HOUR_MS)?.points.map(({ value }) => value);
+    const stored = await readForecast(
+      energyChartsForecast,
+      { countryCode: 'DEU' },
+      request,
+      () => HOUR_MS,
+    );
+    return buildForecast(energyChartsForecast, stored, nowHour * HOUR_MS)?.points.map(
+      ({ value }) => value,
+    );
   }
 
   it('loses only its bad values', async () => {

@@ -44,7 +44,10 @@ it.each([
 ])('finds Peru’s solar when the names %s', async (_, SOLAR, BAGAZO) => {
   const Series = Object.entries({ SOLAR, BAGAZO, GAS: [3000, 3000] }).map(([Name, values]) => ({
     Name,
-    Data: values.map((Valor, index) => ({ Nombre: `2025/06/01 ${index ? 12 : '02'}:00:00`, Valor })),
+    Data: values.map((Valor, index) => ({
+      Nombre: `2025/06/01 ${index ? 12 : '02'}:00:00`,
+      Valor,
+    })),
   }));
   const day = { GraficoTipoCombustible: { Series } };
   const { mixes } = await readReplies(coes, NOW, day, day);

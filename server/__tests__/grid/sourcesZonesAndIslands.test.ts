@@ -21,7 +21,9 @@ describe('CAISO', () => {
 
   it('does not take blank future rows for yesterday’s', async () => {
     const file = 'Time,NATURAL GAS\n00:00,1\n23:55,\n';
-    expect((await readReplies(caiso, '2025-06-02T00:08:00-07:00', file)).mixes).toEqual({ '2025-06-02T07': { gas: 1 } });
+    expect((await readReplies(caiso, '2025-06-02T00:08:00-07:00', file)).mixes).toEqual({
+      '2025-06-02T07': { gas: 1 },
+    });
   });
 });
 
@@ -30,24 +32,38 @@ it('joins an ERCOT reading that is split over two stamps, without storage', asyn
     '2025-06-01 12:00:00-0500': { Wind: { gen: 5 }, 'Power Storage Discharging': { gen: 9 } },
     '2025-06-01 11:59:56-0500': { 'Natural Gas': { gen: 7 } },
   };
-  expect((await readReplies(ercot, NOW, { data: { day } })).mixes).toEqual({ '2025-06-01T17': { wind: 5, gas: 7 } });
+  expect((await readReplies(ercot, NOW, { data: { day } })).mixes).toEqual({
+    '2025-06-01T17': { wind: 5, gas: 7 },
+  });
 });
 
 describe('NYISO', () => {
-  const FILE = 'Gen MW,Fuel Category,Time Zone,Time Stamp\n1,Dual Fuel,EDT,11/02/2025 01:05:00\n2,Dual Fuel,EST,11/02/2025 01:05:00';
+  const FILE =
+    'Gen MW,Fuel Category,Time Zone,Time Stamp\n1,Dual Fuel,EDT,11/02/2025 01:05:00\n2,Dual Fuel,EST,11/02/2025 01:05:00';
 
   it('tells apart the hour that autumn repeats', async () => {
-    expect((await readReplies(nyiso, NOW, FILE, FILE)).mixes).toEqual({ '2025-11-02T05': { gas: 1 }, '2025-11-02T06': { gas: 2 } });
+    expect((await readReplies(nyiso, NOW, FILE, FILE)).mixes).toEqual({
+      '2025-11-02T05': { gas: 1 },
+      '2025-11-02T06': { gas: 2 },
+    });
   });
 
   it('uses the announced address once the current one has neither day', async () => {
-    const { requests } = await readReplies(nyiso, NOW, createNotFound(), createNotFound(), FILE, FILE);
+    const { requests } = await readReplies(
+      nyiso,
+      NOW,
+      createNotFound(),
+      createNotFound(),
+      FILE,
+      FILE,
+    );
     expect(requests[3].url).toMatch(/\/CSV\/2025\/11\/02\/rtfuelmix-20251102\.csv$/);
   });
 });
 
 it('adds SPP’s market and self-scheduled columns', async () => {
-  const file = 'GMT MKT Interval,Coal Market,Coal Self,Energy Storage Self,Load\n2025-06-01T10:00:00Z,6,2,9,99';
+  const file =
+    'GMT MKT Interval,Coal Market,Coal Self,Energy Storage Self,Load\n2025-06-01T10:00:00Z,6,2,9,99';
   expect((await readReplies(spp, NOW, file)).mixes).toEqual({ '2025-06-01T10': { coal: 8 } });
 });
 
@@ -58,16 +74,26 @@ describe('Puerto Rico', () => {
     const dataLoadPerSite = [{Type: 'Renovable', Desc: 'Solar', SiteTotal: 18}];`;
 
   it('turns percentages into MW', async () => {
-    expect((await readReplies(prepa, NOW, createScript('2000'))).mixes).toEqual({ '2025-06-01T17': { gas: 1980, solar: 18 } });
+    expect((await readReplies(prepa, NOW, createScript('2000'))).mixes).toEqual({
+      '2025-06-01T17': { gas: 1980, solar: 18 },
+    });
   });
 
   it('evaluates no expression', () =>
-    expect(readReplies(prepa, NOW, createScript('2 * 1000'))).rejects.toThrow('not a JavaScript literal'));
+    expect(readReplies(prepa, NOW, createScript('2 * 1000'))).rejects.toThrow(
+      'not a JavaScript literal',
+    ));
 });
 
 describe('EDF', () => {
   const rows = [
-    { date: '2025-06-01T06:00:00-04:00', diesel: 70, total: 99, part_thermique: 70, statut: 'Estimé' },
+    {
+      date: '2025-06-01T06:00:00-04:00',
+      diesel: 70,
+      total: 99,
+      part_thermique: 70,
+      statut: 'Estimé',
+    },
     { date: '2024-01-01T06:00:00-04:00', diesel: 50 },
   ];
 

@@ -65,5 +65,7 @@ export function averageHours(
 
 /** The hourly means of `series`, from those of `hours` that have it. */
 export function listSeriesMw(hours: readonly FeedHour[], series: string): number[] {
-  return hours.map(({ means }) => means.find((mean) => mean.series === series)?.mw).filter((mw) => mw !== undefined);
+  return hours
+    .map(({ means }) => means.find((mean) => mean.series === series)?.mw)
+    .filter((mw) => mw !== undefined);
 }

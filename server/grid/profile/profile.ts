@@ -35,7 +35,9 @@ function findLatestMeanMw({ years, generationTwh }: NationalStatistics): MwByGro
   const candidates = years
     .map((_, index) => ({
       meanMw: mapGroups((group) => (generationTwh[group]?.[index] ?? 0) * MEAN_MW_PER_ANNUAL_TWH),
-      hasFossilFigure: FOSSIL_GROUPS.some((group) => typeof generationTwh[group]?.[index] === 'number'),
+      hasFossilFigure: FOSSIL_GROUPS.some(
+        (group) => typeof generationTwh[group]?.[index] === 'number',
+      ),
     }))
     .filter(({ meanMw }) => sumGroups(meanMw) > 0);
   return (candidates.findLast((year) => year.hasFossilFigure) ?? candidates.at(-1))?.meanMw;

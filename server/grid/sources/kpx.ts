@@ -45,6 +45,8 @@ export const kpx: GridSource = {
       z.array(z.looseObject({ regDate: z.string() })),
     );
     const measured = slots.filter(({ regDate }) => regDate !== FUTURE_SLOT);
-    return checked(measured, z.array(wideRow('regDate', timeZone, 'yyyy-MM-dd HH:mm'))).flat().filter(({ series }) => !COUNTERS.includes(series));
+    return checked(measured, z.array(wideRow('regDate', timeZone, 'yyyy-MM-dd HH:mm')))
+      .flat()
+      .filter(({ series }) => !COUNTERS.includes(series));
   },
 };

@@ -43,7 +43,12 @@ export const openElectricity: GridSource = {
   feeds: [
     { countryCode: 'AUS', key: 'NEM', region: 'National Electricity Market' },
     { countryCode: 'AUS', key: 'WEM', zone: 'WA', region: 'Western Australia' },
-    ...NEM_ZONES.map((zone): Feed => ({ countryCode: 'AUS', key: `${zone}1`, zone, canOmitFossil: zone === 'TAS' })),
+    ...NEM_ZONES.map((zone): Feed => ({
+      countryCode: 'AUS',
+      key: `${zone}1`,
+      zone,
+      canOmitFossil: zone === 'TAS',
+    })),
   ],
   fuels: {
     coal_black: 'coal',

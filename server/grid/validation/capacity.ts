@@ -39,7 +39,10 @@ const MIN_ALLOWANCE_MW = 200;
 const NIGHT_SUN_HEIGHT = -0.2;
 
 function computeLimitsMw(capacityMw: MwByGroup): Record<'day' | 'night', GridMix> {
-  const allowanceMw = Math.max(MIN_ALLOWANCE_MW, ALLOWANCE_FRACTION_OF_TOTAL * sumGroups(capacityMw));
+  const allowanceMw = Math.max(
+    MIN_ALLOWANCE_MW,
+    ALLOWANCE_FRACTION_OF_TOTAL * sumGroups(capacityMw),
+  );
   const day: GridMix = {};
   for (const fuel of GRID_FUELS) {
     const fleetMw = sumGroups(capacityMw, CAPACITY_GROUPS[fuel]);

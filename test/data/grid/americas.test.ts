@@ -108,7 +108,11 @@ it('swaps Peru’s solar and bagasse back', async () => {
     now: '2025-09-10T00:20-05:00',
     replies: { 'fechaInicial=09/09/2025': recording('coes/2025-09-09_swapped.json') },
   });
-  day.expectSeries('2025-09-09T11:30-05:00', { SOLAR: 880.5, BAGAZO: 57.1, 'NAFTA & GAS REFINERA': 58.4 });
+  day.expectSeries('2025-09-09T11:30-05:00', {
+    SOLAR: 880.5,
+    BAGAZO: 57.1,
+    'NAFTA & GAS REFINERA': 58.4,
+  });
   day.expectDay('2025-09-09T23:00-05:00', 24);
 });
 
@@ -118,7 +122,13 @@ it('reads Bolivia', async () => {
     now: '2026-12-16T00:20-04:00',
     replies: { 'fecha=2026-12-15': recording('cndc-bolivia/2026-12-15.json') },
   });
-  day.expectReading('2026-12-15T00:00-04:00', {"TERMO": 1031.37, "HIDRO": 431.5, "SOLAR": 0, "EOL": 21.87, "BAGAZO": 3.35});
+  day.expectReading('2026-12-15T00:00-04:00', {
+    TERMO: 1031.37,
+    HIDRO: 431.5,
+    SOLAR: 0,
+    EOL: 21.87,
+    BAGAZO: 3.35,
+  });
 });
 
 it('reads Uruguay’s spreadsheet', async () => {
@@ -130,7 +140,16 @@ it('reads Uruguay’s spreadsheet', async () => {
       '/cache/gpf_6579792_6579859_diezminutal.ods': recording('adme/gpf_2025-02-05.ods'),
     },
   });
-  day.expectReading('2025-02-05T10:00-03:00', { 'Salto Grande': 66.798, Bonete: 136.228, Baygorria: 63.55, Palmar: 61.76, Eólica: 528.267, Solar: 117.244, Térmica: 63.038, Biomasa: 179.054 });
+  day.expectReading('2025-02-05T10:00-03:00', {
+    'Salto Grande': 66.798,
+    Bonete: 136.228,
+    Baygorria: 63.55,
+    Palmar: 61.76,
+    Eólica: 528.267,
+    Solar: 117.244,
+    Térmica: 63.038,
+    Biomasa: 179.054,
+  });
   day.expectDay('2025-02-05T10:00-03:00', 11);
 });
 
@@ -140,7 +159,11 @@ it('reads Ecuador’s chart of today', async () => {
     now: '2026-09-21T13:05-05:00',
     replies: { InformacionOperativa: recording('cenace-ecuador/2026-09-21.html') },
   });
-  day.expectReading('2026-09-21T12:00-05:00', { Hidráulica: 3876.204, Térmica: 1023.045, Renovable: 72.566 });
+  day.expectReading('2026-09-21T12:00-05:00', {
+    Hidráulica: 3876.204,
+    Térmica: 1023.045,
+    Renovable: 72.566,
+  });
   day.expectDay('2026-09-21T12:00-05:00', 13);
 });
 
@@ -150,7 +173,14 @@ it('reads Puerto Rico’s percentages and renewable sites', async () => {
     now: '2026-09-20T08:01-04:00',
     replies: { 'dataSource.js': recording('prepa/2026-09-20.txt') },
   });
-  day.expectHour('2026-09-20T07:00-04:00', { gas: 918, coal: 428.4, oil: 673.2, solar: 19.78, wind: 1.5, biomass: 1.78 });
+  day.expectHour('2026-09-20T07:00-04:00', {
+    gas: 918,
+    coal: 428.4,
+    oil: 673.2,
+    solar: 19.78,
+    wind: 1.5,
+    biomass: 1.78,
+  });
 });
 
 it('reads Guatemala’s two days, up to the unfinished hour', async () => {
@@ -202,7 +232,14 @@ describe('El Salvador', () => {
 
   it('reads a day', async () => {
     const day = await poll('2025-01-02T00:20-06:00', 'ut/callback_2025-01-01.txt');
-    day.expectHour('2025-01-01T12:00-06:00', { biomass: 75.59, wind: 22.4, geothermal: 166.46, hydro: 0.64, solar: 145.27, thermal: 56.75 });
+    day.expectHour('2025-01-01T12:00-06:00', {
+      biomass: 75.59,
+      wind: 22.4,
+      geothermal: 166.46,
+      hydro: 0.64,
+      solar: 145.27,
+      thermal: 56.75,
+    });
     day.expectDay('2025-01-01T23:00-06:00', 24);
   });
 

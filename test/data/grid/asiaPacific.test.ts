@@ -186,7 +186,15 @@ it('reads Bangladesh’s table of late 2026 from its new host', async () => {
     now: '2026-12-02T21:05+06:00',
     replies: { 'erp.powergrid.gov.bd/w/': recording('pgcb/latest_2026-12.html') },
   });
-  day.expectHour('2026-12-02T12:00+06:00', { gas: 4626, oil: 142, coal: 4019, hydro: 46, solar: 699, wind: 35, nuclear: 0 });
+  day.expectHour('2026-12-02T12:00+06:00', {
+    gas: 4626,
+    oil: 142,
+    coal: 4019,
+    hydro: 46,
+    solar: 699,
+    wind: 35,
+    nuclear: 0,
+  });
   day.expectDay('2026-12-02T20:00+06:00', 24);
 });
 
@@ -196,7 +204,10 @@ it('reads India', async () => {
     now: '2026-11-09T19:01Z',
     replies: { 'date=2026-11-10': recording('npp/excerpt.json') },
   });
-  day.expectSeries('2026-11-09T18:31:33Z', { 'THERMAL GENERATION': 127297, 'HYDRO GENERATION': 9461 });
+  day.expectSeries('2026-11-09T18:31:33Z', {
+    'THERMAL GENERATION': 127297,
+    'HYDRO GENERATION': 9461,
+  });
   day.expectDay('2026-11-09T18:00Z', 1);
 });
 
@@ -206,5 +217,5 @@ it('reads Taiwan’s open data', async () => {
     now: '2026-12-15T19:01+08:00',
     replies: { d006001: recording('taipower/open_data_2026-12-15.json') },
   });
-  expect(snapshot.mwByFuel).toMatchObject({"coal": 6796.0, "gas": 16506.6, "wind": 4626.1});
+  expect(snapshot.mwByFuel).toMatchObject({ coal: 6796.0, gas: 16506.6, wind: 4626.1 });
 });

@@ -7,7 +7,8 @@ describe.each(EDITABLE_DAYS)('$gridId', ({ gridId, url, lastHour, edit, ...patte
   const lastHourMs = Date.parse(lastHour);
   const [headlineHour, previousHour] = [lastHourMs, lastHourMs - HOUR_MS].map(toInstant);
   const now = toInstant(lastHourMs + 65 * 60_000);
-  const poll = (change: Edit) => pollWithRealDataset({ gridId, now, replies: { [url]: edit(change) } });
+  const poll = (change: Edit) =>
+    pollWithRealDataset({ gridId, now, replies: { [url]: edit(change) } });
 
   it('serves the hour before when a clean series is 100 times too high in the last hour', async () => {
     const { snapshot } = await poll(({ series, timeMs, mw }) =>
@@ -31,7 +32,9 @@ describe.each(EDITABLE_DAYS)('$gridId', ({ gridId, url, lastHour, edit, ...patte
   });
 
   it('has no headline, and an alarm, when every fossil series is null all day', async () => {
-    const { snapshot, alarms } = await poll(({ series, mw }) => (patterns.fossil.test(series) ? null : mw));
+    const { snapshot, alarms } = await poll(({ series, mw }) =>
+      patterns.fossil.test(series) ? null : mw,
+    );
     expect(snapshot).toBeNull();
     expect(alarms).toMatchObject([{ kind: 'data_rejected', grid: gridId }]);
   });
@@ -58,7 +61,9 @@ describe.each(EDITABLE_DAYS)('$gridId', ({ gridId, url, lastHour, edit, ...patte
 
   it('serves a blackout that has lasted four hours', async () => {
     const normal = await poll(({ mw }) => mw);
-    const { snapshot } = await poll(({ timeMs, mw }) => (timeMs >= lastHourMs - 3 * HOUR_MS ? mw / 10 : mw));
+    const { snapshot } = await poll(({ timeMs, mw }) =>
+      timeMs >= lastHourMs - 3 * HOUR_MS ? mw / 10 : mw,
+    );
     expect(totalMwOf(snapshot.mwByFuel)).toBeCloseTo(totalMwOf(normal.snapshot.mwByFuel) / 10, 0);
   });
 });
@@ -66,6 +71,10 @@ describe.each(EDITABLE_DAYS)('$gridId', ({ gridId, url, lastHour, edit, ...patte
 it('serves Germany’s headline when its load has text', async () => {
   const [{ url, edit }] = EDITABLE_DAYS;
   const response = edit(({ series, mw }) => (series === 'Load' ? 'n/e' : mw));
-  const { snapshot } = await pollWithRealDataset({ gridId: 'DEU', now: '2025-03-30T12:05Z', replies: { [url]: response } });
+  const { snapshot } = await pollWithRealDataset({
+    gridId: 'DEU',
+    now: '2025-03-30T12:05Z',
+    replies: { [url]: response },
+  });
   expect(snapshot).toMatchObject({ headlineHour: '2025-03-30T11:00:00Z', renewablePct: 84.49 });
 });

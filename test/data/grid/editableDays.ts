@@ -2,7 +2,11 @@ import { HOUR_MS } from '../../../domain/grid/time';
 import { recording } from './recordedGrid';
 
 /** Returns the value to write in place of a recorded one. Each series is visited oldest first. */
-export type Edit = (sample: { series: string; timeMs: number; mw: number }) => number | string | null;
+export type Edit = (sample: {
+  series: string;
+  timeMs: number;
+  mw: number;
+}) => number | string | null;
 
 const readJson = (file: string) => JSON.parse(String(recording(file)));
 
@@ -34,7 +38,9 @@ function editEntsoe(change: Edit) {
     return timeSeries.replace(/<Period>.*?<\/Period>/gs, (period) => {
       const [startMs, endMs] = period.match(/\d{4}-[^<]+Z/g)!.map(Date.parse);
       const matches = [...period.matchAll(/<position>(\d+)<.*?<quantity>([^<]+)/gs)];
-      const mwByIndex = new Map(matches.map(([, position, mw]) => [Number(position) - 1, Number(mw)]));
+      const mwByIndex = new Map(
+        matches.map(([, position, mw]) => [Number(position) - 1, Number(mw)]),
+      );
       let mw = 0;
       const points = Array.from({ length: (endMs - startMs) / HOUR_MS }, (_, index) => {
         mw = mwByIndex.get(index) ?? mw;
@@ -62,7 +68,10 @@ function editCaiso(change: Edit) {
   const [headings, ...rows] = lines.map((line) => line.split(','));
   const editedRows = rows.map(([time, ...values]) => {
     const timeMs = Date.parse(`2026-11-13T${time}-08:00`);
-    return [time, ...values.map((mw, index) => change({ series: headings[index + 1], timeMs, mw: Number(mw) }))];
+    return [
+      time,
+      ...values.map((mw, index) => change({ series: headings[index + 1], timeMs, mw: Number(mw) })),
+    ];
   });
   return [headings, ...editedRows].join('\n');
 }

@@ -128,12 +128,19 @@ describe('ENTSO-E', () => {
 
 // The two recordings are two years apart, so Elexon's one interval is moved into NESO's range.
 const BRITISH_RESPONSES = {
-  'FUELHH/stream': String(recording('elexon/fuelinst_stream_2024-02-12.json')).replaceAll('2024-02-12T17:45', '2026-04-15T11:00'),
+  'FUELHH/stream': String(recording('elexon/fuelinst_stream_2024-02-12.json')).replaceAll(
+    '2024-02-12T17:45',
+    '2026-04-15T11:00',
+  ),
   'demanddataupdate.csv': recording('neso/demanddataupdate_2026-04.csv'),
 };
 
 it('adds NESO’s solar and small wind to Elexon’s fuels', async () => {
-  const day = await pollRecorded({ gridId: 'GBR', now: '2026-04-15T12:05Z', replies: BRITISH_RESPONSES });
+  const day = await pollRecorded({
+    gridId: 'GBR',
+    now: '2026-04-15T12:05Z',
+    replies: BRITISH_RESPONSES,
+  });
   day.expectHour('2026-04-15T11:00Z', {
     biomass: 2249,
     gas: 15842 + 2,
@@ -154,7 +161,11 @@ it('reads Denmark', async () => {
     now: '2026-12-01T00:30Z',
     replies: { GenerationProdTypeExchange: recording('energinet/generation_2026-11-30.json') },
   });
-  day.expectSeries('2026-11-30T23:00Z', {"OffshoreWindPower": 2970.271, "Biomass": 850.282, "FossilGas": 91.373});
+  day.expectSeries('2026-11-30T23:00Z', {
+    OffshoreWindPower: 2970.271,
+    Biomass: 850.282,
+    FossilGas: 91.373,
+  });
   day.expectDay('2026-11-30T23:00Z', 4);
 });
 
@@ -162,7 +173,10 @@ describe('a forecast', () => {
   const NOW = '2026-10-18T12:00Z';
 
   it('of Energy-Charts is the renewable share of load', async () => {
-    const replies = { ...GERMAN_DAY.replies, 'signal?country=de': recording('energy-charts/signal.json') };
+    const replies = {
+      ...GERMAN_DAY.replies,
+      'signal?country=de': recording('energy-charts/signal.json'),
+    };
     const forecast = (await pollRecorded({ gridId: 'DEU', now: NOW, replies })).snapshot.forecast!;
     expect(forecast).toMatchObject({ measure: 'renewable_share_of_load', stepMinutes: 15 });
     expect(forecast.points[0]).toEqual({ period: '2026-10-18T12:00:00Z', value: 74.4 });
@@ -170,7 +184,10 @@ describe('a forecast', () => {
   });
 
   it('of Great Britain is carbon intensity', async () => {
-    const replies = { ...BRITISH_RESPONSES, '2026-10-18T12:00Z/fw48h': recording('carbon-intensity/fw48h.json') };
+    const replies = {
+      ...BRITISH_RESPONSES,
+      '2026-10-18T12:00Z/fw48h': recording('carbon-intensity/fw48h.json'),
+    };
     const forecast = (await pollRecorded({ gridId: 'GBR', now: NOW, replies })).snapshot.forecast!;
     expect(forecast).toMatchObject({ measure: 'carbon_intensity', stepMinutes: 30 });
     expect(forecast.points).toHaveLength(96);

@@ -37,7 +37,13 @@ export function validateRows(rows: Row[], profile = DEFAULT_PROFILE, hasSpotRead
   const samples = rows.flatMap(([hour, row]) =>
     Object.entries(row).map(([series, mw]) => ({ series, timeMs: MIDNIGHT + hour * HOUR_MS, mw })),
   );
-  const context = { ...profile, fuels: FUELS, location: GRID_COUNTRIES.DEU, hasSpotReadings, coversCountry: true };
+  const context = {
+    ...profile,
+    fuels: FUELS,
+    location: GRID_COUNTRIES.DEU,
+    hasSpotReadings,
+    coversCountry: true,
+  };
   const { hours, drops } = validateReadings(toReadings(samples, FUELS), context);
   return {
     hours,

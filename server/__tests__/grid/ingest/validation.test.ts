@@ -33,7 +33,12 @@ it.each([
   ['a sudden zero for gas', { ...MIX, gas: 0 }, 'abrupt_change'],
   ['a collapsed total', BLACKOUT, 'abrupt_change'],
 ])('drops an hour with %s, and accepts the next', (_, mix, reason) => {
-  expect(validateAfterMorning([[6, mix], [7, MIX]])).toEqual({ acceptedHours: [7], reasons: [reason] });
+  expect(
+    validateAfterMorning([
+      [6, mix],
+      [7, MIX],
+    ]),
+  ).toEqual({ acceptedHours: [7], reasons: [reason] });
 });
 
 it.each([
@@ -42,11 +47,16 @@ it.each([
   ['an idle coal fleet', { ...MIX, coal: 0 }],
   ['a reactor that the dataset lists as under construction', { ...MIX, nuclear: 8_000 }],
 ])('accepts three hours of %s', (_, mix) => {
-  expect(validateRows(createRows(0, 23, MIX).concat(createRows(24, 26, mix)), PROFILE).reasons).toEqual([]);
+  expect(
+    validateRows(createRows(0, 23, MIX).concat(createRows(24, 26, mix)), PROFILE).reasons,
+  ).toEqual([]);
 });
 
 it('accepts a fossil fleet that ramps down to zero', () => {
-  const rows = [4_000, 400, 0].map((mw, index): Row => [6 + index, { coal: mw, gas: mw, hydro: 2_000, wind: 35_000 }]);
+  const rows = [4_000, 400, 0].map((mw, index): Row => [
+    6 + index,
+    { coal: mw, gas: mw, hydro: 2_000, wind: 35_000 },
+  ]);
   expect(validateAfterMorning([...rows, ...createRows(9, 10, rows[2][1])]).reasons).toEqual([]);
 });
 
@@ -56,20 +66,34 @@ it('never accepts a wrong unit, however long it lasts', () => {
 });
 
 it.each(['coal', 'wind'])('accepts no hour while %s, a major fuel, is null all day', (fuel) => {
-  expect(validateRows(createRows(0, 23, { ...MIX, [fuel]: null }), PROFILE)).toMatchObject({ acceptedHours: [], reasons: ['missing_fuel'] });
+  expect(validateRows(createRows(0, 23, { ...MIX, [fuel]: null }), PROFILE)).toMatchObject({
+    acceptedHours: [],
+    reasons: ['missing_fuel'],
+  });
 });
 
 it('drops solar output at midnight', () => {
-  expect(validateRows([[23.5, { ...MIX, solar: 8_000 }]], PROFILE).reasons).toEqual(['over_capacity']);
+  expect(validateRows([[23.5, { ...MIX, solar: 8_000 }]], PROFILE).reasons).toEqual([
+    'over_capacity',
+  ]);
 });
 
 it('drops one sample over capacity, and averages the rest of its hour', () => {
-  const { hours } = validateRows([[0, MIX], [0.5, { ...MIX, hydro: 200_000 }]], PROFILE);
+  const { hours } = validateRows(
+    [
+      [0, MIX],
+      [0.5, { ...MIX, hydro: 200_000 }],
+    ],
+    PROFILE,
+  );
   expect(hours).toMatchObject([{ mix: MIX }]);
 });
 
 it('requires minor fossil fuels that make most of a clean grid’s CO₂', () => {
-  const rows: Row[] = [[0, { nuclear: 45_000, gas: 450, oil: 120 }], [1, { nuclear: 45_000 }]];
+  const rows: Row[] = [
+    [0, { nuclear: 45_000, gas: 450, oil: 120 }],
+    [1, { nuclear: 45_000 }],
+  ];
   expect(validateRows(rows).acceptedHours).toEqual([0]);
 });
 
@@ -82,7 +106,10 @@ describe('constant output', () => {
   const repeatForSixHours = (mix: Row[1]) => [0, 1, 2, 3, 4, 5].map((hour): Row => [hour, mix]);
 
   it('is frozen in a grid with wind', () => {
-    expect(validateRows(repeatForSixHours(MIX))).toMatchObject({ acceptedHours: [0], reasons: ['frozen'] });
+    expect(validateRows(repeatForSixHours(MIX))).toMatchObject({
+      acceptedHours: [0],
+      reasons: ['frozen'],
+    });
   });
 
   it('is real in a grid of hydro and geothermal', () => {
@@ -103,7 +130,10 @@ describe('the newest hour of a quarter-hourly feed', () => {
   });
 
   it('is incomplete while a major series has only its first quarter', () => {
-    const rows = createQuarters(12).map(([hour, mix]): Row => [hour, hour > 2 ? { ...mix, coal: null } : mix]);
+    const rows = createQuarters(12).map(([hour, mix]): Row => [
+      hour,
+      hour > 2 ? { ...mix, coal: null } : mix,
+    ]);
     expect(validateRows(rows).acceptedHours).toEqual([0, 1]);
   });
 });
@@ -117,10 +147,14 @@ describe('with a dataset that has no national statistics, such as the sample', (
 
   it('drops a spike in any series', () => {
     fc.assert(
-      fc.property(fc.constantFrom(...Object.keys(MIX)), fc.integer({ min: 21, max: 1_000 }), (series, ratio) => {
-        const rows: Row[] = [[6, { ...MIX, [series]: MIX[series] * ratio }]];
-        expect(validateAfterMorning(rows, profile).acceptedHours).toEqual([]);
-      }),
+      fc.property(
+        fc.constantFrom(...Object.keys(MIX)),
+        fc.integer({ min: 21, max: 1_000 }),
+        (series, ratio) => {
+          const rows: Row[] = [[6, { ...MIX, [series]: MIX[series] * ratio }]];
+          expect(validateAfterMorning(rows, profile).acceptedHours).toEqual([]);
+        },
+      ),
     );
   });
 });
