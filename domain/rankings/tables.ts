@@ -1,13 +1,9 @@
 import type { Dataset } from '../dataset/dataset';
 import { createCreditColumns } from '../export/creditColumns';
 import { plantTable } from '../export/plantTable';
-import { RANK_COLUMN, rounded, tableOf, type Table } from '../export/table';
-import { allCaveatsOf } from './caveats';
+import { rounded, tableOf, type Table } from '../export/table';
 import { COAL_HORIZON_YEARS, coalPhaseOutOf } from './coal';
-import type { Country } from './countries';
-import { coverageOf } from './national';
 import { retirementsOf, type RetirementQuery } from './retiringSoon';
-import { transitionsOf } from './transition';
 
 // docs/export.md describes the columns.
 
@@ -15,35 +11,6 @@ const RETIREMENT_BASES: Record<RetirementQuery['basis'], string> = {
   estimated: 'Estimated: commission year plus the typical life of the fuel',
   announced: 'Announced, as the source lists it',
 };
-
-export function countryRankingTable(
-  dataset: Dataset,
-  currentYear: number,
-  countries: readonly Country[],
-): Table {
-  const transitions = transitionsOf(dataset, currentYear);
-  return tableOf<Country>(countries, {
-    ...RANK_COLUMN,
-    countryCode: ({ code }) => code,
-    countryName: ({ name }) => name,
-    totalMw: ({ totalMw }) => rounded(totalMw, 2),
-    coalMw: ({ coalMw }) => rounded(coalMw, 2),
-    annualCo2T: ({ annualCo2T }) => rounded(annualCo2T),
-    co2TPerMwh: ({ co2PerMwh }) => rounded(co2PerMwh, 4),
-    transitionScore: ({ index }) => rounded(transitions[index].score, 2),
-    renewableCapacityPct: ({ renewableSharePct }) => rounded(renewableSharePct, 2),
-    notCoalCapacityPct: ({ index }) => rounded(transitions[index].sharesPct.notCoal, 2),
-    newMw: ({ index }) => rounded(transitions[index].newMw, 2),
-    newRenewablePct: ({ index }) => rounded(transitions[index].sharesPct.newRenewable, 2),
-    coveragePct: (country) => rounded(coverageOf(country)?.listedPct, 1),
-    caveats: (country) =>
-      allCaveatsOf(country)
-        .map(({ text }) => text)
-        .join(' '),
-    basis: () => `Listed operating plants, scored for ${currentYear}; CO2 is estimated`,
-    ...createCreditColumns(dataset),
-  });
-}
 
 export function coalTable(dataset: Dataset, currentYear: number): Table {
   return tableOf(coalPhaseOutOf(dataset, currentYear).countries, {

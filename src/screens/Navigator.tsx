@@ -12,6 +12,7 @@ import { OwnerScreen } from './owner/OwnerScreen';
 import { PlantScreen } from './plant/PlantScreen';
 import { PlantListScreen } from './plantList/PlantListScreen';
 import { RecentlyDeletedScreen } from './recentlyDeleted/RecentlyDeletedScreen';
+import { RegionScreen } from './region/RegionScreen';
 import { RetiringSoonScreen } from './retiringSoon/RetiringSoonScreen';
 import { useMarkTransition } from './shared/navigation/DoubleTapGuard';
 import { Header } from './shared/navigation/Header';
@@ -64,6 +65,7 @@ export function Navigator(): ReactElement {
         <Stack.Screen name="Tabs" component={Tabs} options={{ headerShown: false }} />
         <Stack.Screen name="Plant" component={PlantScreen} options={{ title: 'Plant Profile' }} />
         <Stack.Screen name="Country" component={CountryScreen} />
+        <Stack.Screen name="Region" component={RegionScreen} />
         <Stack.Screen name="Owner" component={OwnerScreen} />
         <Stack.Screen
           name="CountryGrid"

@@ -7,7 +7,7 @@ import { co2CaveatsOf } from '../../../domain/rankings/caveats';
 import { formatCo2PerKwh, MIN_RANKED_MW, type Country } from '../../../domain/rankings/countries';
 import { cleanestCountries, mostPollutingCountries } from '../../../domain/rankings/leaderboards';
 import { generationSharesOf } from '../../../domain/rankings/national';
-import { countryRankingTable } from '../../../domain/rankings/tables';
+import { countryRankingTable } from '../../../domain/rankings/countryTable';
 import { useCurrentYear } from '../../services/clock';
 import { useDataset } from '../../services/dataset/useDataset';
 import { useGoTo } from '../shared/navigation/useGoTo';

@@ -3,7 +3,7 @@ import { findPlantSources } from '../../../domain/citation/totalBasis';
 import { formatPct, formatPower } from '../../../domain/format/format';
 import { scoreCaveatsOf } from '../../../domain/rankings/caveats';
 import { MIN_RANKED_MW } from '../../../domain/rankings/countries';
-import { countryRankingTable } from '../../../domain/rankings/tables';
+import { countryRankingTable } from '../../../domain/rankings/countryTable';
 import { transitionRanking, transitionsOf } from '../../../domain/rankings/transition';
 import { matchCountries } from '../../../domain/search/countries';
 import { toggled } from '../../../domain/util/toggled';

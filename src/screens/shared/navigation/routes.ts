@@ -1,10 +1,22 @@
 import type { NavigatorScreenParams } from '@react-navigation/native';
 import type { StackScreenProps } from '@react-navigation/stack';
+import type { Fuel } from '../../../../domain/model/fuels';
+import type { AreaId } from '../../../../domain/query/area';
+
+export type BoardId = 'largest' | 'oldest' | 'polluting' | 'cleanest';
+
+/** A board ignores the params that do not apply to it. */
+export interface LeaderboardParams {
+  board?: BoardId;
+  areaId?: AreaId;
+  fuel?: Fuel;
+  technology?: string;
+}
 
 export type TabRoutes = {
   Map: undefined;
   LiveGrid: undefined;
-  Leaderboards: undefined;
+  Leaderboards: LeaderboardParams | undefined;
   Stats: undefined;
   Saved: undefined;
 };
@@ -13,6 +25,7 @@ export type Routes = {
   Tabs: NavigatorScreenParams<TabRoutes>;
   Plant: { plantId: string };
   Country: { countryCode: string };
+  Region: { regionId: string };
   Owner: { name: string };
   CountryGrid: { countryCode: string };
   Transition: undefined;

@@ -14,6 +14,7 @@ export interface GoTo {
   tab(name: keyof TabRoutes): void;
   plant(plantId: string): void;
   country(countryCode: string): void;
+  region(regionId: string): void;
   owner(name: string): void;
   plantOnMap(plantId: string): void;
   /** Shows the default filter plus `filter`. Pass `{ mode: 'table' }` to open a total's rows. */
@@ -32,6 +33,7 @@ export function useGoTo(): GoTo {
       tab,
       plant: (plantId) => navigation.push('Plant', { plantId }),
       country: (countryCode) => navigation.push('Country', { countryCode }),
+      region: (regionId) => navigation.push('Region', { regionId }),
       owner: (name) => navigation.push('Owner', { name }),
       plantOnMap(plantId) {
         showPlant(plantId);
