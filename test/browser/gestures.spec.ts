@@ -7,6 +7,7 @@ test.beforeEach(async ({ page }) => {
 
 test('a drag down on its header closes a sheet', async ({ page }) => {
   await press(page, 'Share ranking');
+  await expect(page.getByRole('button', { name: 'Share image' })).toBeInViewport({ ratio: 1 });
 
   await page.getByRole('heading', { name: 'Share an image' }).hover();
   await page.mouse.down();
