@@ -42,8 +42,8 @@ describe('the world', () => {
     expect([fuelCount, continents.length]).toEqual([16, 7]);
   });
 
-  test('has about 210 GW of coal more than 5 years past typical life', () => {
-    expect(coalPhaseOutOf(dataset, YEAR).world.longPastMw / 1000).toBeCloseTo(210, 0);
+  test('has about 208 GW of coal more than 5 years past typical life', () => {
+    expect(coalPhaseOutOf(dataset, YEAR).world.longPastMw / 1000).toBeCloseTo(208, 0);
   });
 
   test('emits 13 to 16 Gt of CO₂', () => {

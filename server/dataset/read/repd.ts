@@ -4,6 +4,7 @@ import type { Status } from '../../../domain/model/status';
 import type { SourceFile } from '../table/sourceFile';
 import { assertUniqueIds, type RowOf } from '../table/table';
 import { roundTo } from '../util/collections';
+import { repairName } from './names';
 import { parseStakes } from './owners';
 import { capacityMwIn, sumCapacityByGroup, type PlantList, type RowResult } from './record';
 
@@ -66,7 +67,7 @@ function readProject(row: RowOf<typeof COLUMNS>): RowResult {
     siteId: String(row.requiredNumber('id')),
     wriIds: [],
     eiaIds: [],
-    plantName: row.requiredText('name'),
+    plantName: repairName(row.requiredText('name')),
     otherNames: [],
     url: null,
     countryCode: REPD_COUNTRY_CODE,
@@ -90,7 +91,8 @@ function readProject(row: RowOf<typeof COLUMNS>): RowResult {
 /** An applicant can be a private person, who must not be published. */
 function parseOperators(text: string | null): Stake[] {
   if (text === null || PERSONAL_TITLE.test(text)) return [];
-  return parseStakes(text.replace(/\(formerly [^)]*\)/gi, '').replace(COMPANY_SEPARATOR, ';'));
+  const names = repairName(text).replace(/\(formerly [^)]*\)/gi, '');
+  return parseStakes(names.replace(COMPANY_SEPARATOR, ';'));
 }
 
 function readStartYear(row: RowOf<typeof COLUMNS>): number | null {
