@@ -1,19 +1,45 @@
 import { pipeline } from 'node:stream/promises';
-import { openDataset } from '../../domain/dataset/dataset';
+import { parseArgs } from 'node:util';
+import { getAllRows } from '../../domain/dataset/allRows';
+import { openDataset, type Dataset } from '../../domain/dataset/dataset';
 import { csvChunks } from '../../domain/export/csv';
 import { plantTable } from '../../domain/export/plantTable';
+import type { Table } from '../../domain/export/table';
 import { sortRows } from '../../domain/query/sort';
+import { countriesOf } from '../../domain/rankings/countries';
+import { countryRankingTable } from '../../domain/rankings/countryTable';
 import { runCommand } from '../command';
 import { readSettings } from '../settings';
 import { readPublishedDataset } from './store';
 
+/** Each option selects one table. Without any, the command prints every plant. */
+const OPTIONS = {
+  countries: { type: 'boolean' },
+} as const;
+
+type Options = ReturnType<typeof parseArgs<{ options: typeof OPTIONS }>>['values'];
+
+function parseOptions(): Options {
+  const { values } = parseArgs({ options: OPTIONS });
+  const flags = Object.keys(values).map((name) => `--${name}`);
+  if (flags.length > 1) throw new Error(`Pass only one of ${flags.join(' and ')}`);
+  return values;
+}
+
+function createTable(dataset: Dataset, options: Options): Table {
+  const currentYear = new Date().getFullYear();
+  if (options.countries) return countryRankingTable(dataset, currentYear, countriesOf(dataset));
+
+  const rows = sortRows(dataset, getAllRows(dataset), { key: 'capacity', descending: true });
+  return plantTable(dataset, rows);
+}
+
 runCommand(async () => {
+  const options = parseOptions();
   const { text } = await readPublishedDataset(readSettings(process.env).dataDir);
-  const dataset = openDataset(text);
-  const everyRow = Array.from({ length: dataset.count }, (_, row) => row);
-  const rows = sortRows(dataset, everyRow, { key: 'capacity', descending: true });
+  const table = createTable(openDataset(text), options);
   try {
-    await pipeline(csvChunks(plantTable(dataset, rows)), process.stdout);
+    await pipeline(csvChunks(table), process.stdout);
   } catch (error) {
     // A reader such as `head` closes the pipe once it has what it wants.
     if ((error as NodeJS.ErrnoException).code !== 'EPIPE') throw error;
