@@ -64,10 +64,10 @@ test('undated MW are the filter’s built units that lack a start or a closing y
 });
 
 test.each([
-  [['coal'], 2010, 0, 'Year’s end'],
-  [['coal'], 2010, 500, 'Year’s end. Omits 500 MW undated'],
-  [['gas'], 2018, 0, 'Year’s end. Omits oil and gas closed before 2020'],
-  [[], 2019, 0, 'Year’s end'],
+  [['coal'], 2010, 0, 'Every listed unit is dated'],
+  [['coal'], 2010, 500, 'Omits 500 MW undated'],
+  [['gas'], 2018, 0, 'Omits oil and gas closed before 2020'],
+  [[], 2019, 0, 'Every listed unit is dated'],
 ])('fuels %j in %d with %d MW undated read "%s"', (fuels, year, undatedMw, expectedText) => {
   expect(describeHistoryGaps(fuels, year, undatedMw)).toBe(expectedText);
 });

@@ -50,5 +50,5 @@ export function describeHistoryGaps(
   if (hasOilOrGas && year + 1 < FIRST_OIL_AND_GAS_CLOSURE_YEAR) {
     gaps.push(`oil and gas closed before ${FIRST_OIL_AND_GAS_CLOSURE_YEAR}`);
   }
-  return gaps.length > 0 ? `Year’s end. Omits ${gaps.join(', and ')}` : 'Year’s end';
+  return gaps.length > 0 ? `Omits ${gaps.join(', and ')}` : 'Every listed unit is dated';
 }

@@ -3,6 +3,8 @@ import { sumOf } from '../../../domain/util/sum';
 import { readCsv } from '../../readCsv';
 import { downloadFile, expect, openApp, press, test } from '../app';
 
+const THUMB_SIZE = 20;
+
 async function openTable(page: Page, countryName: string, checkboxNames: string[]) {
   await openApp(page);
   await press(page, 'Table');
@@ -18,7 +20,7 @@ async function openTable(page: Page, countryName: string, checkboxNames: string[
 async function slideToYear(page: Page, year: number) {
   const slider = page.getByRole('slider', { name: 'Year' });
   const { width, height } = await slider.boundingBox();
-  const x = Math.max(1, (width * (year - 2000)) / 50);
+  const x = THUMB_SIZE / 2 + ((width - THUMB_SIZE) * (year - 2000)) / 50;
   await slider.click({ position: { x, y: height / 2 } });
   await expect(page.getByTestId('year-heading')).toContainText(String(year));
 }

@@ -1,8 +1,8 @@
-import { useMemo, type ReactElement } from 'react';
+import { useMemo, type ComponentProps, type ReactElement } from 'react';
 import { View } from 'react-native';
 import { useShallow } from 'zustand/react/shallow';
 import { describeHistoryGaps, computeUndatedMw } from '../../../../domain/query/undated';
-import { getPeriod } from '../../../../domain/timeline/period';
+import { getPeriod, type Period } from '../../../../domain/timeline/period';
 import { useDataset } from '../../../services/dataset/useDataset';
 import { useSession } from '../../../services/session';
 import { useResolvedFilter } from '../../../services/useResolvedFilter';
@@ -12,12 +12,18 @@ import { Button } from '../../shared/ui/Button';
 import { Muted } from '../../shared/ui/Muted';
 import { Text } from '../../shared/ui/Text';
 
+const BADGES: Record<Period, ComponentProps<typeof Badge>> = {
+  history: { label: 'Year’s end' },
+  release: { label: 'Latest data', tone: 'accent' },
+  outlook: { label: 'Outlook', tone: 'caution' },
+};
+
 /** The year on the slider, what its figures rest on, and the way back to today. */
 export function YearHeading({ year }: { year: number }): ReactElement {
   const styles = useStyles();
   const maxFontScale = useMaxFontScale();
   const changeFilter = useSession((session) => session.changeFilter);
-  const isOutlook = getPeriod(useDataset(), year) === 'outlook';
+  const badge = BADGES[getPeriod(useDataset(), year)];
   const caption = useYearCaption(year);
   return (
     <View style={styles.row}>
@@ -26,13 +32,12 @@ export function YearHeading({ year }: { year: number }): ReactElement {
           <Text variant="headlineSmall" maxFontSizeMultiplier={maxFontScale} style={tabular}>
             {year}
           </Text>
-          <View>{isOutlook && <Badge label="Outlook" tone="caution" />}</View>
+          <View><Badge {...badge} /></View>
         </View>
         <Muted maxFontSizeMultiplier={maxFontScale}>{caption}</Muted>
       </View>
       <Button
         compact
-        icon="restore"
         maxFontSizeMultiplier={maxFontScale}
         onPress={() => changeFilter({ year: null })}
       >
@@ -58,7 +63,7 @@ function useYearCaption(year: number): string {
     case 'history':
       return describeHistoryGaps(filter.fuels, year, undatedMw);
     case 'release':
-      return 'As listed in this release';
+      return 'As the sources list it';
     case 'outlook':
       return filter.statuses.includes('planned')
         ? 'Not a forecast. Includes planned plants'
