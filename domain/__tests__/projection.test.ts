@@ -40,6 +40,17 @@ test('a year’s projection is the same whichever years came before it', () => {
   );
 });
 
+test('the release year has exactly the operating MW of today', () => {
+  fc.assert(
+    fc.property(anyDatedPlants, (plants) => {
+      const dataset = datasetOf(plants);
+      const projection = projectDataset(dataset, { ...DEFAULT_FILTER, year: 2026 });
+      expect(projection.plants.capacityMw).toEqual(dataset.plants.operatingMw);
+    }),
+    { numRuns: 30 },
+  );
+});
+
 test('a plant that the outlook closes has its closing year', () => {
   const dataset = datasetOf([createPlantWithUnits([{ announcedYear: 2035 }])]);
   const projection = projectDataset(dataset, {

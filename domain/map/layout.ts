@@ -1,5 +1,5 @@
 import type { Selection } from '../query/selection';
-import { summarizeCluster } from './clusterSummary';
+import { summarizeCluster, type ClusterSummary } from './clusterSummary';
 import { createFrame, type Point } from './frame';
 import { createHeaviestPlantQueue } from './heaviestPlants';
 import { placeLabel } from './labels';
@@ -56,6 +56,7 @@ export function layOutMarkers(
   const featureBox = frame.getCellBox(frame.clusterLevel + FEATURE_DEPTH);
   const takeHeaviest = createHeaviestPlantQueue(mapIndex, cells, featureBox);
   const markers: Marker[] = [];
+  const summariesByClusterId = new Map<number, ClusterSummary>();
   const runsByClusterId = new Map<number, Run[]>();
 
   /** Returns null, and adds nothing, if the plant's position is taken. */
@@ -86,10 +87,12 @@ export function layOutMarkers(
 
   /** Reserves room for all of a large cell's plants. Its ring has fewer, so it fits there. */
   function reserveLargeRing(cell: Cell): Point | null {
-    if (cell.end - cell.start < MIN_LARGE_RING_PLANTS) return null;
-    const { weight, count, centre } = summarizeCluster(mapIndex, [cell], frame);
-    const radius = scale.getClusterRadius(weight, count);
-    return radius < MIN_LARGE_RING_RADIUS ? null : occupancy.reserveNearest(centre, radius);
+    const count = cell.end - cell.start;
+    if (count < MIN_LARGE_RING_PLANTS) return null;
+    const summary = summarizeCluster(mapIndex, [cell], frame);
+    summariesByClusterId.set(cell.start, summary);
+    const radius = scale.getClusterRadius(summary.weight, count);
+    return radius < MIN_LARGE_RING_RADIUS ? null : occupancy.reserveNearest(summary.centre, radius);
   }
 
   /** Returns the plants that still need a marker. */
@@ -107,7 +110,9 @@ export function layOutMarkers(
   }
 
   function addCluster(id: number, runs: Run[], reservedCentre: Point | null): void {
-    const { count, weight, mix, isUnbuilt, centre } = summarizeCluster(mapIndex, runs, frame);
+    const cellSummary = summariesByClusterId.get(id);
+    const { count, weight, mix, isUnbuilt, centre } =
+      cellSummary?.count === countIndexes(runs) ? cellSummary : summarizeCluster(mapIndex, runs, frame);
     const radius = scale.getClusterRadius(weight, count);
     const { lat, lon } = frame.unproject(
       reservedCentre ?? occupancy.reserveNearest(centre, radius),

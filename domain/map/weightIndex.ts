@@ -1,7 +1,7 @@
 import { FUELS } from '../model/fuels';
 import type { Run } from './runs';
 
-const BLOCK_SIZE = 32;
+const BLOCK_SIZE = 16;
 
 /** Answers questions about runs of rows from per-block results, and reads only a run's ends by row. */
 export interface WeightIndex {
@@ -21,19 +21,12 @@ export function createWeightIndex(
   const { prefixSums, heaviestByBlock } = summarizeBlocks(rows, weights, fuels);
   const sums = new Float64Array(fuelCount);
 
-  function addRows(start: number, end: number): void {
-    for (let index = start; index < end; index++) {
-      const row = rows[index];
-      sums[fuels[row]] += weights[row];
-    }
-  }
-
   function addRun({ start, end }: Run): void {
-    if (end - start < 2 * BLOCK_SIZE) return addRows(start, end);
+    if (end - start < 2 * BLOCK_SIZE) return addRows(sums, rows, weights, fuels, start, end);
     const firstBlock = Math.ceil(start / BLOCK_SIZE);
     const lastBlock = Math.floor(end / BLOCK_SIZE);
-    addRows(start, firstBlock * BLOCK_SIZE);
-    addRows(lastBlock * BLOCK_SIZE, end);
+    addRows(sums, rows, weights, fuels, start, firstBlock * BLOCK_SIZE);
+    addRows(sums, rows, weights, fuels, lastBlock * BLOCK_SIZE, end);
     const firstOffset = firstBlock * fuelCount;
     const lastOffset = lastBlock * fuelCount;
     for (let fuel = 0; fuel < fuelCount; fuel++) {
@@ -49,6 +42,21 @@ export function createWeightIndex(
     },
     findHeaviest: (run) => findHeaviest(rows, weights, heaviestByBlock, run),
   };
+}
+
+// Hermes reads a parameter faster than a variable of an outer scope, so the hot loops take theirs.
+function addRows(
+  sums: Float64Array,
+  rows: readonly number[],
+  weights: ArrayLike<number>,
+  fuels: ArrayLike<number>,
+  start: number,
+  end: number,
+): void {
+  for (let index = start; index < end; index++) {
+    const row = rows[index];
+    sums[fuels[row]] += weights[row];
+  }
 }
 
 function summarizeBlocks(

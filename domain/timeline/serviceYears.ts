@@ -50,9 +50,10 @@ const SERVICE_RULES: Record<Status, ServiceRule> = {
   // The sources do not date mothballing, so the unit counts until the release.
   mothballed: ({ startYear }, releaseYear) =>
     startYear === NO_YEAR ? NEVER_IN_SERVICE : { openYear: startYear, closeYear: releaseYear },
-  retired({ startYear, retiredYear }) {
+  retired({ startYear, retiredYear }, releaseYear) {
     if (retiredYear === NO_YEAR) return NEVER_IN_SERVICE;
-    return { openYear: startYear === NO_YEAR ? NEVER : startYear, closeYear: retiredYear };
+    const closeYear = Math.min(retiredYear, releaseYear);
+    return { openYear: startYear === NO_YEAR ? NEVER : startYear, closeYear };
   },
   other: () => NEVER_IN_SERVICE,
 };

@@ -1,4 +1,5 @@
 import type { ReactElement } from 'react';
+import { space } from '../../theme';
 import { BatteryCoverageNote } from '../shared/plant/BatteryCoverageNote';
 import { YearHeading } from './timeline/YearHeading';
 import { useMapFilter } from './useFiltered';
@@ -9,7 +10,7 @@ export function TotalsHeading(): ReactElement {
   return (
     <>
       {year !== null && <YearHeading year={year} />}
-      {fuels.includes('storage') && <BatteryCoverageNote />}
+      {fuels.includes('storage') && <BatteryCoverageNote style={{ marginBottom: space.xs }} />}
     </>
   );
 }

@@ -27,7 +27,7 @@ async function slideToYear(page: Page, year: number) {
 
 async function sumExportedMw(page: Page) {
   const rows = readCsv(String(await downloadFile(page, 'Export CSV')));
-  return Math.round(sumOf(rows, ({ capacityMw }) => Number(capacityMw)));
+  return sumOf(rows, ({ capacityMw }) => Number(capacityMw));
 }
 
 const HISTORIES = [
@@ -45,7 +45,7 @@ for (const { country, fuel, mwByYear, exitYear } of HISTORIES) {
     await openTable(page, country, [fuel]);
     for (const [year, expectedMw] of Object.entries(mwByYear)) {
       await slideToYear(page, Number(year));
-      expect(await sumExportedMw(page)).toBe(expectedMw);
+      expect(Math.round(await sumExportedMw(page))).toBe(expectedMw);
     }
     await slideToYear(page, exitYear);
     await expect(page.getByTestId('table-totals')).toHaveText(/^0Plants0 MW/);
@@ -59,6 +59,21 @@ for (const [country, expectedMw] of Object.entries({
 })) {
   test(`${country} has ${expectedMw} MW of coal under construction`, async ({ page }) => {
     await openTable(page, country, ['Under construction', 'Operating', 'Coal']);
-    expect(await sumExportedMw(page)).toBe(expectedMw);
+    expect(Math.round(await sumExportedMw(page))).toBe(expectedMw);
   });
 }
+
+test('24,797 MW of coal closed in 2025', async ({ page }) => {
+  await openApp(page);
+  await press(page, 'Add filter: Coal');
+  await press(page, 'Table');
+  await press(page, 'Filters');
+  for (const name of ['Retired', 'Operating']) await page.getByRole('checkbox', { name }).click();
+  await press(page, 'Close');
+
+  await slideToYear(page, 2024);
+  const closedBeforeMw = await sumExportedMw(page);
+  await slideToYear(page, 2025);
+
+  expect(Math.round((await sumExportedMw(page)) - closedBeforeMw)).toBe(24_797);
+});

@@ -1,11 +1,14 @@
 import { useEffect, useState, type ReactElement } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import type { Criterion } from '../../../../domain/query/criteria';
 import type { FilterSpec } from '../../../../domain/query/filter';
 import { Chip } from '../../shared/ui/Chip';
 
 /** How long a removed chip keeps its space, so that a double tap cannot hit the next one. */
 const GAP_DURATION_MS = 500;
+
+/** A long label is truncated, so that its × stays on the screen even beside the Back chip. */
+const BACK_CHIP_SPACE = 112;
 
 interface CriterionChipsProps {
   criteria: readonly Criterion[];
@@ -14,6 +17,7 @@ interface CriterionChipsProps {
 
 /** A chip for each criterion, which a tap removes. */
 export function CriterionChips({ criteria, onChange }: CriterionChipsProps): ReactElement[] {
+  const maxWidth = useWindowDimensions().width - BACK_CHIP_SPACE;
   const [gap, setGap] = useState<{ index: number; criterion: Criterion } | null>(null);
   useEffect(() => {
     if (!gap) return;
@@ -31,7 +35,7 @@ export function CriterionChips({ criteria, onChange }: CriterionChipsProps): Rea
   return slots.map((criterion) => {
     const isGap = criterion === gap?.criterion;
     return (
-      <View key={criterion.key} aria-hidden={isGap} style={[styles.slot, isGap && styles.gap]}>
+      <View key={criterion.key} aria-hidden={isGap} style={[{ maxWidth }, isGap && styles.gap]}>
         <Chip
           role="button"
           selected
@@ -46,7 +50,5 @@ export function CriterionChips({ criteria, onChange }: CriterionChipsProps): Rea
 }
 
 const styles = StyleSheet.create({
-  // A long label is truncated, so that its × stays on a 320-point screen beside the Back chip.
-  slot: { maxWidth: 208 },
   gap: { opacity: 0, pointerEvents: 'box-only' },
 });
