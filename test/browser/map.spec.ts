@@ -140,9 +140,11 @@ test('Fit keeps a plant in the south-east corner clear of the buttons', async ({
 
   await press(page, 'Fit the map to these plants');
 
-  const marker = await getMarkers(page, /^South-east/).boundingBox();
   const legendButton = await page.getByRole('button', { name: 'Legend' }).boundingBox();
-  expect(marker.y + marker.height).toBeLessThan(legendButton.y);
+  await expect(async () => {
+    const marker = await getMarkers(page, /^South-east/).boundingBox();
+    expect(marker.y + marker.height).toBeLessThan(legendButton.y);
+  }).toPass();
 });
 
 test('a reloaded map page returns to its camera and markers', async ({ page }) => {
