@@ -3,6 +3,7 @@ import type { Dataset } from '../dataset/dataset';
 import { CONTINENTS } from '../model/continents';
 import { FUELS } from '../model/fuels';
 import { projectDataset } from '../timeline/projection';
+import { createLruCache } from '../util/lruCache';
 import { oncePer } from '../util/memo';
 import type { Range } from '../util/range';
 import { applySideFractions, computeSideFractions } from './borderShares';
@@ -31,22 +32,36 @@ const getSelector = oncePer((dataset: Dataset) =>
   oncePer((filter: Filter) => computeSelection(dataset, filter)),
 );
 
-// Hermes grows a long array slowly but copies one fast, so the rows are copied and then filtered.
+/** The candidates of the latest filter with a year, which every step of the slider shares. */
+const getCandidateCache = oncePer((_: Dataset) => createLruCache<number[]>(1));
+
 function computeSelection(dataset: Dataset, filter: Filter): Selection {
   const isCountryAllowed = getAllowedCountries(dataset, filter);
-  const rows = filter.scope
-    ? findRows(dataset, filter.scope.plantIds)
-    : getAllRows(dataset).concat();
-  filterByColumn(rows, dataset.plants.kind, getAllowedKinds(dataset, filter, isCountryAllowed));
-  if (filter.regionIds.length > 0) {
-    const regionIds = dataset.regions.map(({ id }) => id);
-    filterByColumn(rows, dataset.plants.region, getAllowed(regionIds, filter.regionIds));
-  }
+  const findCandidates = (): number[] => findCandidateRows(dataset, filter, isCountryAllowed);
+  const rows =
+    filter.year === null
+      ? findCandidates()
+      : getCandidateCache(dataset)(JSON.stringify({ ...filter, year: null }), findCandidates).concat();
 
   const sideFractions = computeSideFractions(dataset, isCountryAllowed);
   const projection = applySideFractions(projectDataset(dataset, filter, rows), sideFractions);
   filterByCapacity(rows, projection.plants.capacityMw, filter.capacityMw);
   return { dataset: projection, rows, sideFractions };
+}
+
+/** The rows that pass the scope, the areas and the fuels, whatever their units. */
+function findCandidateRows(dataset: Dataset, filter: Filter, isCountryAllowed: boolean[]): number[] {
+  // Hermes grows a long array slowly but copies one fast, so the rows are copied and then filtered.
+  const rows = filter.scope
+    ? findRows(dataset, filter.scope.plantIds)
+    : getAllRows(dataset).concat();
+  const isKindAllowed = getAllowedKinds(dataset, filter, isCountryAllowed);
+  if (isKindAllowed.includes(false)) filterByColumn(rows, dataset.plants.kind, isKindAllowed);
+  if (filter.regionIds.length > 0) {
+    const regionIds = dataset.regions.map(({ id }) => id);
+    filterByColumn(rows, dataset.plants.region, getAllowed(regionIds, filter.regionIds));
+  }
+  return rows;
 }
 
 function findRows(dataset: Dataset, ids: readonly string[]): number[] {
@@ -90,7 +105,6 @@ function getAllowed<Value>(values: readonly Value[], chosen: readonly Value[]): 
 }
 
 function filterByColumn(rows: number[], column: ArrayLike<number>, isAllowed: boolean[]): void {
-  if (!isAllowed.includes(false)) return;
   let keptCount = 0;
   for (let index = 0, count = rows.length; index < count; index++) {
     const row = rows[index];
