@@ -112,7 +112,9 @@ export function layOutMarkers(
   function addCluster(id: number, runs: Run[], reservedCentre: Point | null): void {
     const cellSummary = summariesByClusterId.get(id);
     const { count, weight, mix, isUnbuilt, centre } =
-      cellSummary?.count === countIndexes(runs) ? cellSummary : summarizeCluster(mapIndex, runs, frame);
+      cellSummary?.count === countIndexes(runs)
+        ? cellSummary
+        : summarizeCluster(mapIndex, runs, frame);
     const radius = scale.getClusterRadius(weight, count);
     const { lat, lon } = frame.unproject(
       reservedCentre ?? occupancy.reserveNearest(centre, radius),

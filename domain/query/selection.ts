@@ -41,7 +41,10 @@ function computeSelection(dataset: Dataset, filter: Filter): Selection {
   const rows =
     filter.year === null
       ? findCandidates()
-      : getCandidateCache(dataset)(JSON.stringify({ ...filter, year: null }), findCandidates).concat();
+      : getCandidateCache(dataset)(
+          JSON.stringify({ ...filter, year: null }),
+          findCandidates,
+        ).concat();
 
   const sideFractions = computeSideFractions(dataset, isCountryAllowed);
   const projection = applySideFractions(projectDataset(dataset, filter, rows), sideFractions);
@@ -50,7 +53,11 @@ function computeSelection(dataset: Dataset, filter: Filter): Selection {
 }
 
 /** The rows that pass the scope, the areas and the fuels, whatever their units. */
-function findCandidateRows(dataset: Dataset, filter: Filter, isCountryAllowed: boolean[]): number[] {
+function findCandidateRows(
+  dataset: Dataset,
+  filter: Filter,
+  isCountryAllowed: boolean[],
+): number[] {
   // Hermes grows a long array slowly but copies one fast, so the rows are copied and then filtered.
   const rows = filter.scope
     ? findRows(dataset, filter.scope.plantIds)

@@ -14,8 +14,6 @@ export interface Sort {
   descending: boolean;
 }
 
-const IS_COMMISSIONED = STATUSES.map((status) => STATUS_PROFILES[status].isCommissioned);
-
 /**
  * The rows in order. Plants with no age, or no current CO₂, come last in either direction, and of
  * plants with the same age or CO₂ the largest comes first. Ages are those in `year`, or at closure.
@@ -41,7 +39,8 @@ export function sortRows(
     }
     case 'age': {
       const getAgeKey = (row: number): number => {
-        if (commissionYear[row] === NO_YEAR || !IS_COMMISSIONED[status[row]]) return Infinity;
+        const { isCommissioned } = STATUS_PROFILES[STATUSES[status[row]]];
+        if (!isCommissioned || commissionYear[row] === NO_YEAR) return Infinity;
         if (status[row] === OPERATING) return sign * (year - commissionYear[row]);
         // Closing years are in no plant column, and few plants have one.
         const ageYears = yearsInService(dataset.plantAt(row), year);

@@ -36,9 +36,7 @@ test('a past year shows and totals the units that ran then', async () => {
 
 test('a past year says how much is undated', async () => {
   await slideToYear(2022);
-  expect(screen.getByTestId('year-heading')).toHaveTextContent(
-    '2022Year’s endOmits 70 MW undated',
-  );
+  expect(screen.getByTestId('year-heading')).toHaveTextContent('2022Year’s endOmits 70 MW undated');
 });
 
 test('a future year is marked as an outlook, and has the plants that open by then', async () => {

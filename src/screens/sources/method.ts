@@ -23,6 +23,10 @@ export const METHOD: { title: string; text: string }[] = [
     text: 'The estimate is the commission year plus the fuel’s typical life. Many plants run longer. Announced dates are shown apart.',
   },
   {
+    title: 'The year slider',
+    text: 'A year shows the units in service at its end. Past years omit undated units. In the outlook, a unit closes as announced or at its typical life, and one already past that runs five more years. An undated unit under construction opens in three years.',
+  },
+  {
     title: 'Transition score',
     text: '0.5 × renewable share + 0.3 × (100 − coal share) + 0.2 × the renewable share of what was commissioned in the last ten years. All are shares of operating capacity, not of generation.',
   },

@@ -32,7 +32,9 @@ export function YearHeading({ year }: { year: number }): ReactElement {
           <Text variant="headlineSmall" maxFontSizeMultiplier={maxFontScale} style={tabular}>
             {year}
           </Text>
-          <View><Badge {...badge} /></View>
+          <View>
+            <Badge {...badge} />
+          </View>
         </View>
         <Muted maxFontSizeMultiplier={maxFontScale}>{caption}</Muted>
       </View>
