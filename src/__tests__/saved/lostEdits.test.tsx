@@ -21,6 +21,13 @@ const OTHER_LIST = createListItem({
   name: 'Other',
   plants: [],
 });
+const COMPARISON = {
+  kind: 'comparison' as const,
+  id: 'c47a1d93-08be-42e5-b7f4-13e6a2908c03',
+  name: 'Belchatow vs Neurath',
+  createdAt: LIST.createdAt,
+  plants: LIST.plants.slice(0, 2),
+};
 
 let services: ReturnType<typeof standInServices>;
 
@@ -41,7 +48,7 @@ async function doubleTapFirstRemoveButton() {
 }
 
 beforeEach(async () => {
-  services = { ...standInServices(PLANTS), records: createRecords([LIST, OTHER_LIST]) };
+  services = { ...standInServices(PLANTS), records: createRecords([LIST, OTHER_LIST, COMPARISON]) };
   await launchApp(services);
   await press('Saved');
 });
@@ -152,14 +159,6 @@ describe('in Compare', () => {
 });
 
 describe('a saved comparison', () => {
-  beforeEach(async () => {
-    await press('Compare');
-    await addPlants('Belchatow', 'Neurath');
-    await press('Save');
-    await press('Save comparison');
-    await press('View');
-  });
-
   test('keeps an added plant after Back', async () => {
     await press('Belchatow vs Neurath');
     await addPlants('Boxberg');
