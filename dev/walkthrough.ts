@@ -77,11 +77,6 @@ export function createWalkthrough(page: Page): WalkthroughStep[] {
     back,
     createStep('backup', findButton('Back up and restore'), findButton('Choose a backup')),
     back,
-    { target: findButton('Rename or delete Coal EU') },
-    { target: findButton('Delete') },
-    createStep('recently-deleted', findButton(/^Recently deleted/), findRow('deleted-item')),
-    { target: findButton('Undo') },
-    back,
     createStep('live-grid', find('tab', 'Live Grid'), findRow('grid-row')),
     { target: searchField, text: 'germany' },
     createStep('country-grid', findButton(/Germany/), find('heading', '24-hour mix')),
@@ -99,6 +94,12 @@ export function createWalkthrough(page: Page): WalkthroughStep[] {
     createStep('announced-closures', find('radio', 'Announced')),
     back,
     createStep('sources', findButton(/^Sources and method/), find('heading', 'Method')),
+    back,
+    // Last, so that the Undo toast appears in no other step.
+    { target: find('tab', 'Saved') },
+    { target: findButton('Rename or delete Coal EU') },
+    { target: findButton('Delete') },
+    createStep('recently-deleted', findButton(/^Recently deleted/), findRow('deleted-item')),
   ];
 }
 
