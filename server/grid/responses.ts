@@ -1,7 +1,7 @@
 import type { Dataset } from '../../domain/dataset/dataset';
-import { GRID_IDS, type GridId } from '../../domain/grid/grids';
+import { getCountryCode, GRID_IDS, type GridId } from '../../domain/grid/grids';
 import { getFreshUntilMs } from '../../domain/grid/staleness';
-import { HOUR_MS, hourOf } from '../../domain/grid/time';
+import { HOUR_MS, hourOf, HOURS_PER_DAY } from '../../domain/grid/time';
 import type { GridList, GridListEntry, GridSnapshot } from '../../domain/grid/wire';
 import { oncePer } from '../../domain/util/memo';
 import { createReport, type History, type ValidatedReport } from './feed';
@@ -33,15 +33,14 @@ interface Validity {
 
 interface CachedGrid extends Validity {
   entry: GridListEntry;
-  snapshot: GridSnapshot | null;
+  /** Builds the body on first use, since the list needs only a day of each grid's week. */
+  getBody(): Buffer | null;
 }
 
 const isValid = ({ fromMs, untilMs }: Validity, nowMs: number): boolean =>
   fromMs <= nowMs && nowMs <= untilMs;
 
-const getBody = oncePer((response: GridSnapshot | GridList): Buffer =>
-  Buffer.from(JSON.stringify(response)),
-);
+const toBody = (response: GridSnapshot | GridList): Buffer => Buffer.from(JSON.stringify(response));
 
 /** Caches each body until its feeds change, the hour ends or its figures go stale. */
 export function createResponseCache(
@@ -59,13 +58,21 @@ export function createResponseCache(
 
   function buildGrid(id: GridId, nowMs: number): CachedGrid {
     const reports = feeds.filter(({ feed }) => servesGrid(feed, id)).map(getReport);
-    const snapshot = buildSnapshot(id, reports, computeGridProfile(dataset, id).factors, nowMs);
-    const state = forecasts.find(({ feed }) => servesGrid(feed, id));
-    const forecast = state ? buildForecast(state.forecastSource, state.forecast, nowMs) : null;
-    const freshUntilMs = snapshot && !snapshot.stale ? getFreshUntilMs(snapshot) : Infinity;
+    const { factors } = computeGridProfile(dataset, getCountryCode(id));
+
+    function buildBody(): Buffer | null {
+      const snapshot = buildSnapshot(id, reports, factors, nowMs);
+      const state = forecasts.find(({ feed }) => servesGrid(feed, id));
+      const forecast = state ? buildForecast(state.forecastSource, state.forecast, nowMs) : null;
+      return snapshot && toBody({ ...snapshot, forecast });
+    }
+
+    const lastDay = buildSnapshot(id, reports, factors, nowMs, HOURS_PER_DAY);
+    const freshUntilMs = lastDay && !lastDay.stale ? getFreshUntilMs(lastDay) : Infinity;
+    let body: Buffer | null = null;
     return {
-      entry: toListEntry(id, snapshot),
-      snapshot: snapshot && { ...snapshot, forecast },
+      entry: toListEntry(id, lastDay),
+      getBody: () => lastDay && (body ??= buildBody()),
       fromMs: nowMs,
       untilMs: Math.min(hourOf(nowMs) + HOUR_MS - 1, freshUntilMs),
     };
@@ -82,7 +89,7 @@ export function createResponseCache(
   function buildList(nowMs: number): Validity & { body: Buffer } {
     const allGrids = GRID_IDS.map((id) => getGrid(id, nowMs));
     const entries = allGrids.map(({ entry }) => entry);
-    const body = getBody({
+    const body = toBody({
       countries: entries.filter(({ zone }) => zone === null),
       zones: entries.filter(({ zone }) => zone !== null),
       notice: feeds.find(({ source }) => source.notice)?.source.notice ?? null,
@@ -98,10 +105,7 @@ export function createResponseCache(
       if (!list || !isValid(list, nowMs)) list = buildList(nowMs);
       return list.body;
     },
-    getSnapshotBody(id) {
-      const { snapshot } = getGrid(id, now());
-      return snapshot && getBody(snapshot);
-    },
+    getSnapshotBody: (id) => getGrid(id, now()).getBody(),
     invalidate(feed) {
       for (const id of grids.keys()) if (servesGrid(feed, id)) grids.delete(id);
       list = undefined;

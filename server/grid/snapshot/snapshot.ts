@@ -38,12 +38,13 @@ function describeSources(
   };
 }
 
-/** A grid's history as of `nowMs`, without a forecast. Null while no valid hour has ended. */
+/** A grid's last `hourCount` hours, without a forecast. Null while no valid hour has ended. */
 export function buildSnapshot(
   id: GridId,
   reports: readonly FeedReport[],
   factors: EmissionFactors,
   nowMs: number,
+  hourCount = HOURS_PER_WEEK,
 ): GridSnapshot | null {
   const hasEnded = ({ startMs }: GridHour): boolean => startMs + HOUR_MS <= nowMs;
   const selection = selectFreshest(
@@ -53,7 +54,7 @@ export function buildSnapshot(
 
   const { used, regionsLeftOut } = selection;
   const grid = describeGrid(id);
-  const week = takeLastHours(selection.hours, HOURS_PER_WEEK).map((hour) => ({
+  const week = takeLastHours(selection.hours, hourCount).map((hour) => ({
     ...hour,
     ...computeFigures(hour.mix, factors),
   }));

@@ -7,11 +7,13 @@ import type { HourWithFigures } from './figures';
 export function encodeWeek(hours: readonly HourWithFigures[]): GridWeek {
   const firstMs = hours[hours.length - 1].startMs - (HOURS_PER_WEEK - 1) * HOUR_MS;
   const hoursByStart = new Map(hours.map((hour) => [hour.startMs, hour]));
+  const slots = Array.from({ length: HOURS_PER_WEEK }, (_, index) =>
+    hoursByStart.get(firstMs + index * HOUR_MS),
+  );
   const createColumn = (
     getValue: (hour: HourWithFigures) => number | undefined,
   ): (number | null)[] =>
-    Array.from({ length: HOURS_PER_WEEK }, (_, index) => {
-      const hour = hoursByStart.get(firstMs + index * HOUR_MS);
+    slots.map((hour) => {
       const value = hour && getValue(hour);
       return value === undefined ? null : Math.round(value);
     });

@@ -1,7 +1,13 @@
+import { readFileSync } from 'node:fs';
+import path from 'node:path';
+import { gunzipSync } from 'node:zlib';
+import { openDataset } from '../../../domain/dataset/dataset';
 import { totalMwOf } from '../../../domain/grid/fuels';
 import { HOUR_MS, toInstant } from '../../../domain/grid/time';
+import { RELEASED_DATASET_DIR } from '../realDataset';
 import { EDITABLE_DAYS, type Edit } from './editableDays';
 import { pollWithRealDataset } from './pollRecorded';
+import { openRecordedGrid } from './recordedGrid';
 
 describe.each(EDITABLE_DAYS)('$gridId', ({ gridId, url, lastHour, edit, ...patterns }) => {
   const lastHourMs = Date.parse(lastHour);
@@ -66,6 +72,17 @@ describe.each(EDITABLE_DAYS)('$gridId', ({ gridId, url, lastHour, edit, ...patte
     );
     expect(totalMwOf(snapshot.mwByFuel)).toBeCloseTo(totalMwOf(normal.snapshot.mwByFuel) / 10, 0);
   });
+});
+
+it('checks capacity with the dataset of version 1.0.0', async () => {
+  const file = readFileSync(path.join(RELEASED_DATASET_DIR, 'plants-10dea685a26c.json.gz'));
+  const [{ url, edit, clean }] = EDITABLE_DAYS;
+  const response = edit(({ series, mw }) => (clean.test(series) ? mw * 100 : mw));
+  const { grid } = await openRecordedGrid(
+    { gridId: 'DEU', now: '2025-03-30T12:05Z', replies: { [url]: response } },
+    openDataset(String(gunzipSync(file))),
+  );
+  expect(grid.health().feeds[0].dropped).toMatchObject([{ reason: 'over_capacity' }]);
 });
 
 it('serves Germany’s headline when its load has text', async () => {
