@@ -13,6 +13,27 @@ export interface LeaderboardParams {
   technology?: string;
 }
 
+/** Without `areaId`, `companyId`, `listId` or `source`, the outlook covers the world. */
+export interface OutlookParams {
+  areaId?: AreaId;
+  companyId?: string;
+  listId?: string;
+  /** Covers the plants of the Map tab's current filter. */
+  source?: 'map';
+  fuel?: Fuel;
+  view?: 'capacity' | 'changes' | 'co2';
+  /** Added to the typical life of every fuel. */
+  lifeChangeYears?: number;
+  includesPlanned?: boolean;
+}
+
+export interface BeingBuiltParams {
+  areaId?: AreaId;
+  fuel?: Fuel;
+  status?: 'construction' | 'planned';
+  groupBy?: 'fuel' | 'country' | 'company';
+}
+
 export type TabRoutes = {
   Map: undefined;
   LiveGrid: undefined;
@@ -30,6 +51,8 @@ export type Routes = {
   CountryGrid: { countryCode: string };
   Transition: undefined;
   RetiringSoon: { countryCode?: string } | undefined;
+  Outlook: OutlookParams | undefined;
+  BeingBuilt: BeingBuiltParams | undefined;
   Calculator: { plantId?: string; calculationId?: string } | undefined;
   Compare: { comparisonId?: string } | undefined;
   PlantList: { listId: string };
