@@ -1,3 +1,4 @@
+import type { Company } from '../model/company';
 import type { Continent } from '../model/continents';
 import type { Plant } from '../model/plant';
 
@@ -82,4 +83,6 @@ export interface DatasetHeader {
 /** A dataset as plain objects: what the build produces and `encodeDataset` packs. */
 export interface DatasetContent extends DatasetHeader {
   plants: Plant[];
+  /** Absent where owners are not resolved, so that each plant's `parents` stand in for groups. */
+  companies?: Company[];
 }

@@ -1,3 +1,4 @@
+import type { Company } from '../model/company';
 import { CONTINENTS } from '../model/continents';
 import type { Provenance } from '../model/factors';
 import { FUELS } from '../model/fuels';
@@ -5,6 +6,7 @@ import type { Plant, Region, Stake, Unit } from '../model/plant';
 import { STATUSES } from '../model/status';
 import { encodeCo2History } from './co2History';
 import { toColumns, toDifferences } from './columns';
+import { encodeCompanyLinks } from './companyLinks';
 import type { DatasetContent } from './content';
 import { Dictionary } from './Dictionary';
 import {
@@ -25,7 +27,7 @@ type Ownership = [owners: Stake[], parents: Stake[]];
 
 /** Packs plants into the file's columns. The order of `content.plants` makes no difference. */
 export function encodeDataset(content: DatasetContent): Omit<DatasetFile, 'version'> {
-  const { plants: unordered, ...header } = content;
+  const { plants: unordered, companies, ...header } = content;
   const plants = inMapOrder(unordered);
   const countryOf = positionIn(header.countries.map(({ code }) => code));
   const sourceOf = positionIn(header.sources.map(({ id }) => id));
@@ -93,7 +95,8 @@ export function encodeDataset(content: DatasetContent): Omit<DatasetFile, 'versi
     regions: regions.values,
     ...encodeUnits(plants, technologySets),
     technologySets: technologySets.values,
-    ...encodeStakes(ownerships.values),
+    unitOwnerships: encodeUnitOwnerships(plants, ownerships),
+    ...encodeStakes(ownerships.values, companies),
   };
 }
 
@@ -137,8 +140,25 @@ function hasOnlyImpliedUnit(plant: Plant): boolean {
   return plant.units.length === 1 && fields.every(isImplied);
 }
 
-function encodeStakes(ownerships: Ownership[]): Pick<DatasetFile, 'stakes' | 'companies'> {
-  const companies = new Dictionary<string>();
+function encodeUnitOwnerships(
+  plants: readonly Plant[],
+  ownerships: Dictionary<Ownership>,
+): DatasetFile['unitOwnerships'] {
+  const units = plants.flatMap((plant, row) =>
+    plant.units.flatMap(({ owners }, unitOffset) => (owners ? { row, unitOffset, owners } : [])),
+  );
+  return toColumns(units, {
+    row: (unit) => unit.row,
+    unitOffset: (unit) => unit.unitOffset,
+    ownership: (unit) => ownerships.add([unit.owners, []]),
+  });
+}
+
+function encodeStakes(
+  ownerships: Ownership[],
+  companies: readonly Company[] | undefined,
+): Pick<DatasetFile, 'stakes' | 'companies' | 'companyLinks' | 'companyAliases'> {
+  const names = new Dictionary<string>();
   const stakes = ownerships.flatMap(([owners, parents], ownership) => [
     ...owners.map((stake) => ({ ...stake, ownership, isParent: 0 as const })),
     ...parents.map((stake) => ({ ...stake, ownership, isParent: 1 as const })),
@@ -146,11 +166,12 @@ function encodeStakes(ownerships: Ownership[]): Pick<DatasetFile, 'stakes' | 'co
   return {
     stakes: toColumns(stakes, {
       ownership: (stake) => stake.ownership,
-      company: (stake) => companies.add(stake.name),
+      company: (stake) => names.add(stake.name),
       isParent: (stake) => stake.isParent,
       sharePct: (stake) => stake.sharePct,
     }),
-    companies: packText(companies.values),
+    ...(companies && encodeCompanyLinks(companies, names)),
+    companies: packText(names.values),
   };
 }
 

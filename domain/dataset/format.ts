@@ -87,6 +87,22 @@ export interface StakeRow {
   sharePct: number | null;
 }
 
+/** A unit whose owners differ from its plant's. */
+export interface UnitOwnershipRow {
+  row: number;
+  /** The unit's index among the units of its plant. */
+  unitOffset: number;
+  ownership: number;
+}
+
+/** The part of `company`'s plants that counts for `holder`. Both index `companies`. */
+export interface CompanyLinkRow {
+  company: number;
+  holder: number;
+  sharePct: number;
+  isAssumed: 0 | 1;
+}
+
 /** The part of a binational plant that belongs to its second country. */
 export interface BorderShare {
   row: number;
@@ -139,4 +155,9 @@ export interface DatasetFile extends DatasetHeader {
   /** Ordered by `ownership`. */
   stakes: Columns<StakeRow>;
   companies: TextColumn;
+  /** Tab-separated, a line for each of `companies`. Present together with `companyLinks`. */
+  companyAliases?: TextColumn;
+  /** Every link to a holder comes before that holder's own links, so there is no cycle. */
+  companyLinks?: Columns<CompanyLinkRow>;
+  unitOwnerships?: Columns<UnitOwnershipRow>;
 }

@@ -2,8 +2,9 @@ import { CONTINENTS } from '../model/continents';
 import { FUELS } from '../model/fuels';
 import { STATUSES } from '../model/status';
 import { messageOf } from '../util/errors';
+import { removeFloatNoise } from '../util/sum';
 import type { Dataset } from './dataset';
-import { NO_REGION, NO_YEAR, STEPS_PER_DEGREE } from './format';
+import { NO_REGION, NO_YEAR, STEPS_PER_DEGREE, type Columns, type CompanyLinkRow } from './format';
 import { headerSchema } from './headerSchema';
 import { unpackText, type TextColumn } from './textColumn';
 
@@ -13,6 +14,7 @@ type Limits = readonly [min: number, max: number];
 const YEAR: Limits = [NO_YEAR, 9999];
 const NON_NEGATIVE: Limits = [0, Number.MAX_VALUE];
 const FLAG: Limits = [0, 1];
+const PERCENT: Limits = [0, 100];
 
 const getIndexLimits = ({ length }: ArrayLike<unknown>): Limits => [0, length - 1];
 
@@ -31,11 +33,12 @@ export function validateDataset(dataset: Dataset): void {
   const issue = headerSchema.safeParse(dataset).error?.issues[0];
   if (issue) throw new InvalidDatasetError(`${issue.path.join('.')}: ${issue.message}`);
   validateTables(dataset);
+  validateCompanies(dataset);
   validateTexts(dataset);
 }
 
 function validateTables(dataset: Dataset): void {
-  const { plants, kinds, factors, units, stakes, borderShares } = dataset;
+  const { plants, kinds, factors, units, borderShares } = dataset;
   const row = getIndexLimits(plants.kind);
   const country = getIndexLimits(dataset.countries);
   const status = getIndexLimits(STATUSES);
@@ -75,12 +78,6 @@ function validateTables(dataset: Dataset): void {
     retiredYear: YEAR,
     announcedYear: YEAR,
   });
-  validateTable('stakes', stakes, {
-    ownership: NON_NEGATIVE,
-    company: getIndexLimits(readLines('companies', dataset.companies)),
-    isParent: FLAG,
-    sharePct: [0, 100],
-  });
   validateTable(
     'borderShares',
     {
@@ -89,6 +86,46 @@ function validateTables(dataset: Dataset): void {
     },
     { row, country },
   );
+}
+
+function validateCompanies(dataset: Dataset): void {
+  const { stakes, unitOwnerships, companyLinks, companyAliases } = dataset;
+  const names = readLines('companies', dataset.companies);
+  const company = getIndexLimits(names);
+  const ownership = NON_NEGATIVE;
+  validateTable('stakes', stakes, { ownership, company, isParent: FLAG, sharePct: PERCENT });
+  if (unitOwnerships) {
+    const row = getIndexLimits(dataset.plants.kind);
+    validateTable('unitOwnerships', unitOwnerships, { row, unitOffset: NON_NEGATIVE, ownership });
+  }
+  if (!companyLinks) return;
+  validateLength(
+    'companyAliases',
+    readLines('companyAliases', companyAliases).length,
+    names.length,
+  );
+  validateTable('companyLinks', companyLinks, {
+    company,
+    holder: company,
+    sharePct: PERCENT,
+    isAssumed: FLAG,
+  });
+  validateLinkGraph(companyLinks, names);
+}
+
+/** A cycle, or holders with over 100% of a company, would count its MW twice. */
+function validateLinkGraph(links: Columns<CompanyLinkRow>, names: readonly string[]): void {
+  const heldPctByCompany = new Map<number, number>();
+  links.company.forEach((company, index) => {
+    const heldPct = (heldPctByCompany.get(company) ?? 0) + links.sharePct[index];
+    heldPctByCompany.set(company, heldPct);
+    if (heldPctByCompany.has(links.holder[index])) {
+      throw new InvalidDatasetError(`companyLinks[${index}] is out of order or closes a cycle`);
+    }
+    if (removeFloatNoise(heldPct) > 100) {
+      throw new InvalidDatasetError(`companyLinks hold ${heldPct}% of "${names[company]}"`);
+    }
+  });
 }
 
 /** Checks that each column in `limitsByColumn` exists, is as long as the first and is in range. */

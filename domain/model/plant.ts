@@ -15,6 +15,8 @@ export interface Unit {
   retiredYear: number | null;
   /** The year in which the unit is announced to close. */
   announcedYear: number | null;
+  /** Set only where they differ from the plant's. */
+  owners?: Stake[];
 }
 
 /** A company's part in a plant. */
@@ -62,6 +64,7 @@ export interface Plant {
   retiredYear: number | null;
   /** Largest share first. */
   owners: Stake[];
+  /** The groups that hold the owners, each with its share of the plant. */
   parents: Stake[];
   /** Never empty. */
   units: Unit[];

@@ -1,0 +1,78 @@
+import { holds } from '../dataset/columns';
+import type { Dataset } from '../dataset/dataset';
+import { getUnitTable } from '../dataset/unitTable';
+import { getCo2TPerMw } from '../emissions/rates';
+import { OPERATING } from '../model/status';
+import type { Filter } from '../query/filter';
+import { selectPlants } from '../query/selection';
+import { createUnitSelector, EXCLUDED } from '../timeline/unitSelection';
+import { getCompanyTable } from './companyTable';
+import { getStakeTable, getUnitOwnerships } from './stakeTable';
+
+export interface TotalColumns {
+  capacityMw: Float64Array;
+  annualCo2T: Float64Array;
+}
+
+/**
+ * Every company's equity share of what `filter` selects, by company index. A subsidiary's MW are in
+ * its own total and in its holders'. With `skipsCoveredStakes`, the totals of the companies that
+ * have no holder count each MW at most once.
+ */
+export function computeEquityTotals(
+  dataset: Dataset,
+  filter: Filter,
+  { skipsCoveredStakes }: { skipsCoveredStakes: boolean },
+): TotalColumns {
+  const { count: companyCount, links } = getCompanyTable(dataset);
+  const { count, company, ownership, fraction, isCoveredByParent } = getStakeTable(dataset);
+  const { capacityMw: ownedMw, annualCo2T: ownedCo2T } = sumByOwnership(dataset, filter);
+  const { capacityMw, annualCo2T } = createColumns(companyCount);
+
+  for (let index = 0; index < count; index++) {
+    if (skipsCoveredStakes && isCoveredByParent[index]) continue;
+    capacityMw[company[index]] += ownedMw[ownership[index]] * fraction[index];
+    annualCo2T[company[index]] += ownedCo2T[ownership[index]] * fraction[index];
+  }
+  links.company.forEach((subsidiary, index) => {
+    const linkFraction = links.sharePct[index] / 100;
+    capacityMw[links.holder[index]] += capacityMw[subsidiary] * linkFraction;
+    annualCo2T[links.holder[index]] += annualCo2T[subsidiary] * linkFraction;
+  });
+  return { capacityMw, annualCo2T };
+}
+
+function sumByOwnership(dataset: Dataset, filter: Filter): TotalColumns {
+  const { dataset: projection, rows, sideFractions } = selectPlants(dataset, filter);
+  const { ownership, factors, capacityMw: plantMw, operatingMw } = projection.plants;
+  const co2TPerMw = getCo2TPerMw(dataset);
+  const unitOwnerships = getUnitOwnerships(dataset);
+  const maxOwnershipCount = dataset.count + (dataset.unitOwnerships?.row.length ?? 0);
+  const { capacityMw, annualCo2T } = createColumns(maxOwnershipCount);
+
+  for (let index = 0, count = rows.length; index < count; index++) {
+    const row = rows[index];
+    if (unitOwnerships.has(row)) continue;
+    capacityMw[ownership[row]] += plantMw[row];
+    annualCo2T[ownership[row]] += operatingMw[row] * co2TPerMw[factors[row]];
+  }
+
+  const { offsets, capacityMw: unitMw } = getUnitTable(dataset);
+  const selectUnit = createUnitSelector(dataset, filter);
+  unitOwnerships.forEach((overrides, row) => {
+    if (!holds(rows, row)) return;
+    for (let unitIndex = offsets[row]; unitIndex < offsets[row + 1]; unitIndex++) {
+      const status = selectUnit(unitIndex);
+      if (status === EXCLUDED) continue;
+      const unitOwnership = overrides[unitIndex - offsets[row]] ?? ownership[row];
+      const mw = unitMw[unitIndex] * (sideFractions.get(row) ?? 1);
+      capacityMw[unitOwnership] += mw;
+      if (status === OPERATING) annualCo2T[unitOwnership] += mw * co2TPerMw[factors[row]];
+    }
+  });
+  return { capacityMw, annualCo2T };
+}
+
+function createColumns(length: number): TotalColumns {
+  return { capacityMw: new Float64Array(length), annualCo2T: new Float64Array(length) };
+}
