@@ -34,6 +34,7 @@ const LAYERS = {
     'saved',
     'grid',
     'rankings',
+    'area',
   ],
 };
 

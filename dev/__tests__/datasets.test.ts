@@ -1,7 +1,7 @@
 import { readdirSync } from 'node:fs';
 import { pino } from 'pino';
 import { openDataset } from '../../domain/dataset/dataset';
-import { worldOf } from '../../domain/rankings/world';
+import { getWorldTotals } from '../../domain/rankings/world';
 import { packDataset } from '../../server/dataset/pack';
 import { readSettings } from '../../server/settings';
 import FORMAT_1_FILE from '../../test/fixtures/plantFileFormat1.json';
@@ -38,7 +38,7 @@ test('a format 1 dataset starts a build, and is used if the sources are unavaila
 });
 
 test('the sample has 16 fuels, 7 continents and over 50 countries', () => {
-  const world = worldOf(openDataset(packDataset(sampleContent()).text));
+  const world = getWorldTotals(openDataset(packDataset(sampleContent()).text));
 
   expect([world.fuelCount, world.continents.length]).toEqual([16, 7]);
   expect(world.countryCount).toBeGreaterThan(50);

@@ -45,11 +45,13 @@ function createNamedArea(
   return { id, name, caption, area: { ...WORLD_AREA, ...area } };
 }
 
+export const WORLD = createNamedArea('world', 'World', 'All countries', {});
+
 /** The world, then every continent, group of countries, country and region. */
 export const listAreas = oncePer((dataset: Dataset): NamedArea[] => {
   const countryNames = new Map(dataset.countries.map(({ code, name }) => [code, name]));
   return [
-    createNamedArea('world', 'World', 'All countries', {}),
+    WORLD,
     ...CONTINENTS.map((name) =>
       createNamedArea(`continent:${name}`, name, 'Continent', { continents: [name] }),
     ),

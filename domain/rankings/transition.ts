@@ -1,8 +1,9 @@
 import { oncePerDataset } from '../dataset/once';
-import { FUEL_PROFILES } from '../model/fuels';
+import { FUELS, type Fuel } from '../model/fuels';
 import { sharePct, sumOf } from '../util/sum';
-import { countriesOf, rankCountries, type Country } from './countries';
-import { vintagesOf, type Vintage } from './vintages';
+import { RENEWABLE_FUELS } from './areaFigures';
+import { getCountries, type Country } from './countries';
+import { getVintagesByCountry, type Vintage } from './vintages';
 
 export const SCORE_PARTS = ['renewable', 'notCoal', 'newRenewable'] as const;
 
@@ -27,36 +28,51 @@ export interface Transition {
   newMw: number;
 }
 
-export function pointsOf({ sharesPct }: Pick<Transition, 'sharesPct'>, part: ScorePart): number {
+export const formatScore = (points: number): string => points.toFixed(1);
+
+export function computePoints(sharesPct: Transition['sharesPct'], part: ScorePart): number {
   return SCORE_WEIGHTS[part] * sharesPct[part];
 }
 
-function transitionOf(country: Country, vintages: Vintage[], currentYear: number): Transition {
+/** The growth of the country's capacity since the end of `baseYear`, or 0 without both figures. */
+function computeNationalGrowthMw(
+  { national, capacityYear }: Country,
+  fuel: 'solar' | 'wind',
+  baseYear: number,
+): number {
+  const series = national?.capacityMwByYear[fuel];
+  if (!series || capacityYear === null || !national.years.includes(baseYear)) return 0;
+  return (national.capacityMw[fuel] ?? 0) - (series[national.years.indexOf(baseYear)] ?? 0);
+}
+
+function computeTransition(country: Country, vintages: Vintage[], currentYear: number): Transition {
   const newSinceYear = currentYear - NEW_YEARS + 1;
-  const added = vintages.filter(
+  const newVintages = vintages.filter(
     ({ startYear }) => startYear >= newSinceYear && startYear <= currentYear,
   );
-  const newMw = sumOf(added, ({ capacityMw }) => capacityMw);
-  const newRenewableMw = sumOf(added, ({ fuel, capacityMw }) =>
-    FUEL_PROFILES[fuel].isRenewable ? capacityMw : 0,
-  );
+
+  function computeNewMw(fuel: Fuel): number {
+    const datedMw = sumOf(newVintages, (vintage) =>
+      vintage.fuel === fuel ? vintage.capacityMw : 0,
+    );
+    // Much solar and wind is undated, or on rooftops and in no list.
+    if (fuel !== 'solar' && fuel !== 'wind') return datedMw;
+    return Math.max(datedMw, computeNationalGrowthMw(country, fuel, newSinceYear - 1));
+  }
+
+  const newMw = sumOf(FUELS, computeNewMw);
   const sharesPct = {
     renewable: country.renewableSharePct,
     notCoal: 100 - sharePct(country.coalMw, country.totalMw),
-    newRenewable: sharePct(newRenewableMw, newMw),
+    newRenewable: sharePct(sumOf(RENEWABLE_FUELS, computeNewMw), newMw),
   };
-  const points = sumOf(SCORE_PARTS, (part) => pointsOf({ sharesPct }, part));
+  const points = sumOf(SCORE_PARTS, (part) => computePoints(sharesPct, part));
   return { score: Math.max(0, Math.min(100, points)), sharesPct, newSinceYear, newMw };
 }
 
 /** In the order of the dataset's countries. */
-export const transitionsOf = oncePerDataset((dataset, currentYear: number): Transition[] =>
-  countriesOf(dataset).map((country) =>
-    transitionOf(country, vintagesOf(dataset)[country.index], currentYear),
+export const getTransitions = oncePerDataset((dataset, currentYear: number): Transition[] =>
+  getCountries(dataset).map((country) =>
+    computeTransition(country, getVintagesByCountry(dataset)[country.index], currentYear),
   ),
 );
-
-export const transitionRanking = oncePerDataset((dataset, currentYear: number): Country[] => {
-  const transitions = transitionsOf(dataset, currentYear);
-  return rankCountries(dataset, ({ index }) => transitions[index].score);
-});

@@ -1,10 +1,11 @@
 import type { Dataset } from '../dataset/dataset';
 import { NO_YEAR } from '../dataset/format';
-import { oncePerDataset } from '../dataset/once';
 import { FUEL_PROFILES, type Fuel } from '../model/fuels';
+import type { NamedArea } from '../query/area';
+import { getReleaseYear } from '../timeline/serviceYears';
 import { sumOf } from '../util/sum';
-import { RENEWABLE_FUELS } from './countries';
-import { vintagesOf, type Vintage } from './vintages';
+import { RENEWABLE_FUELS } from './areaFigures';
+import { getAreaVintages, type Vintage } from './vintages';
 
 /** Where the yearly charts begin. */
 export const FIRST_CHART_YEAR = 2000;
@@ -23,12 +24,10 @@ export function yearsBetween(first: number, last: number, step = 1): number[] {
   return Array.from({ length }, (_, at) => first + at * step);
 }
 
-const publishedYearOf = (dataset: Dataset): number => parseInt(dataset.publishedDate, 10);
+const getRenewableVintages = (dataset: Dataset, area: NamedArea): Vintage[] =>
+  getAreaVintages(dataset, area).filter(({ fuel }) => FUEL_PROFILES[fuel].isRenewable);
 
-const renewablesAmong = (vintages: readonly Vintage[]): Vintage[] =>
-  vintages.filter(({ fuel }) => FUEL_PROFILES[fuel].isRenewable);
-
-function trendOf(
+function computeTrend(
   dataset: Dataset,
   renewables: readonly Vintage[],
   [firstYear, lastYear]: [number, number],
@@ -36,7 +35,7 @@ function trendOf(
 ): RenewableTrend {
   const periods = yearsBetween(firstYear, lastYear, periodYears).map((year) => ({
     firstYear: year,
-    isPartial: year + periodYears > publishedYearOf(dataset),
+    isPartial: year + periodYears > getReleaseYear(dataset),
   }));
   const fuels = RENEWABLE_FUELS.map((fuel) => ({ fuel, capacityMw: periods.map(() => 0) }));
   for (const { fuel, startYear, capacityMw } of renewables) {
@@ -50,30 +49,26 @@ function trendOf(
   };
 }
 
-function byDecade(dataset: Dataset, vintages: Vintage[], currentYear: number): RenewableTrend {
-  const renewables = renewablesAmong(vintages);
+export function computeTrendByDecade(
+  dataset: Dataset,
+  area: NamedArea,
+  currentYear: number,
+): RenewableTrend {
+  const renewables = getRenewableVintages(dataset, area);
   const years = new Set(renewables.map(({ startYear }) => startYear));
   years.delete(NO_YEAR);
-  const first = Math.min(FIRST_CHART_YEAR, ...years);
-  return trendOf(dataset, renewables, [first - (first % 10), Math.max(currentYear, ...years)], 10);
+  const firstYear = Math.min(FIRST_CHART_YEAR, ...years);
+  const lastYear = Math.max(currentYear, ...years);
+  return computeTrend(dataset, renewables, [firstYear - (firstYear % 10), lastYear], 10);
 }
 
-export const countryTrendByDecade = oncePerDataset(
-  (dataset, countryIndex: number, currentYear: number) =>
-    byDecade(dataset, vintagesOf(dataset)[countryIndex], currentYear),
-);
-
-export const worldTrendByDecade = oncePerDataset((dataset, currentYear: number) =>
-  byDecade(dataset, vintagesOf(dataset).flat(), currentYear),
-);
-
 /** Each fuel ends with the last year that its source dates: a zero after it would be a guess. */
-export const worldTrendByYear = oncePerDataset((dataset): RenewableTrend => {
-  const renewables = renewablesAmong(vintagesOf(dataset).flat());
-  const trend = trendOf(dataset, renewables, [FIRST_CHART_YEAR, publishedYearOf(dataset)], 1);
+export function computeTrendByYear(dataset: Dataset, area: NamedArea): RenewableTrend {
+  const renewables = getRenewableVintages(dataset, area);
+  const trend = computeTrend(dataset, renewables, [FIRST_CHART_YEAR, getReleaseYear(dataset)], 1);
   const fuels = trend.fuels.map(({ fuel, capacityMw }) => ({
     fuel,
-    capacityMw: capacityMw.map((mw, at) => (capacityMw.slice(at).some(Boolean) ? mw : null)),
+    capacityMw: capacityMw.map((mw, index) => (capacityMw.slice(index).some(Boolean) ? mw : null)),
   }));
   return { ...trend, fuels };
-});
+}

@@ -3,6 +3,7 @@ import { FUELS, type Fuel } from '../model/fuels';
 import { OPERATING } from '../model/status';
 import { forEachUnit, operatingRows } from '../query/walk';
 import { oncePer } from '../util/memo';
+import { isWholeCountries, listAreaCountries, memoizeByArea, selectArea } from './areas';
 
 /** The operating capacity of one fuel that started in one year, or in `NO_YEAR`. */
 export interface Vintage {
@@ -11,14 +12,11 @@ export interface Vintage {
   capacityMw: number;
 }
 
-/**
- * Each country's vintages, in the order of the dataset's countries. A unit counts in its own year,
- * since a new unit at an old plant is new capacity.
- */
-export const vintagesOf = oncePer((dataset: Dataset): Vintage[][] => {
+/** A unit counts in its own year, since a new unit at an old plant is new capacity. */
+function computeVintagesByCountry(dataset: Dataset, rows: readonly number[]): Vintage[][] {
   const { fuel } = dataset.plants;
   const countries = dataset.countries.map(() => new Map<number, Vintage>());
-  forEachUnit(dataset, operatingRows(dataset), (unit) => {
+  forEachUnit(dataset, rows, (unit) => {
     if (unit.status !== OPERATING) return;
     const { row, country, startYear, capacityMw } = unit;
     const key = startYear * FUELS.length + fuel[row];
@@ -27,4 +25,16 @@ export const vintagesOf = oncePer((dataset: Dataset): Vintage[][] => {
     else countries[country].set(key, { fuel: FUELS[fuel[row]], startYear, capacityMw });
   });
   return countries.map((vintages) => [...vintages.values()]);
+}
+
+/** In the order of the dataset's countries. */
+export const getVintagesByCountry = oncePer((dataset: Dataset) =>
+  computeVintagesByCountry(dataset, operatingRows(dataset)),
+);
+
+export const getAreaVintages = memoizeByArea((dataset, area): Vintage[] => {
+  const vintages = isWholeCountries(area)
+    ? getVintagesByCountry(dataset)
+    : computeVintagesByCountry(dataset, selectArea(dataset, area).rows);
+  return listAreaCountries(dataset, area).flatMap(({ index }) => vintages[index]);
 });

@@ -5,13 +5,13 @@ import { computeTotals, type Totals } from '../query/totals';
 import { operatingRows } from '../query/walk';
 import { oncePer } from '../util/memo';
 import { sumOf } from '../util/sum';
-import { countriesOf } from './countries';
+import { getCountries } from './countries';
 
 export interface ContinentTotals extends Totals {
   continent: Continent;
 }
 
-/** Every count is of what has operating capacity. */
+/** The world's listed plants. Every count is of what has operating capacity. */
 export interface World extends Totals {
   countryCount: number;
   fuelCount: number;
@@ -19,14 +19,16 @@ export interface World extends Totals {
   continents: ContinentTotals[];
 }
 
-export const worldOf = oncePer((dataset: Dataset): World => {
+export const getWorldTotals = oncePer((dataset: Dataset): World => {
   const { continent } = dataset.plants;
   const rows = operatingRows(dataset);
   const rowsByContinent = CONTINENTS.map((): number[] => []);
-  for (let at = 0; at < rows.length; at++) rowsByContinent[continent[rows[at]]].push(rows[at]);
+  for (let index = 0; index < rows.length; index++) {
+    rowsByContinent[continent[rows[index]]].push(rows[index]);
+  }
 
   const continents = rowsByContinent
-    .map((own, at) => ({ continent: CONTINENTS[at], ...computeTotals(dataset, own) }))
+    .map((own, index) => ({ continent: CONTINENTS[index], ...computeTotals(dataset, own) }))
     .filter(({ operatingCount }) => operatingCount > 0)
     .sort((a, b) => b.capacityMw - a.capacityMw);
   const mwByFuel = toMwByFuel(FUELS.map((fuel) => sumOf(continents, (own) => own.mwByFuel[fuel])));
@@ -37,7 +39,7 @@ export const worldOf = oncePer((dataset: Dataset): World => {
     capacityMw: sumOf(continents, ({ capacityMw }) => capacityMw),
     annualCo2T: sumOf(continents, ({ annualCo2T }) => annualCo2T),
     mwByFuel,
-    countryCount: countriesOf(dataset).filter(({ operatingCount }) => operatingCount > 0).length,
+    countryCount: getCountries(dataset).filter(({ listed }) => listed.plantCount > 0).length,
     fuelCount: rankFuels(mwByFuel).length,
     continents,
   };

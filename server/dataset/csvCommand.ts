@@ -6,8 +6,7 @@ import { csvChunks } from '../../domain/export/csv';
 import { plantTable } from '../../domain/export/plantTable';
 import type { Table } from '../../domain/export/table';
 import { sortRows } from '../../domain/query/sort';
-import { countriesOf } from '../../domain/rankings/countries';
-import { countryRankingTable } from '../../domain/rankings/countryTable';
+import { createAllCountriesTable } from '../../domain/rankings/countryTable';
 import { runCommand } from '../command';
 import { readSettings } from '../settings';
 import { readPublishedDataset } from './store';
@@ -28,7 +27,7 @@ function parseOptions(): Options {
 
 function createTable(dataset: Dataset, options: Options): Table {
   const currentYear = new Date().getFullYear();
-  if (options.countries) return countryRankingTable(dataset, currentYear, countriesOf(dataset));
+  if (options.countries) return createAllCountriesTable(dataset, currentYear);
 
   const rows = sortRows(dataset, getAllRows(dataset), { key: 'capacity', descending: true });
   return plantTable(dataset, rows);

@@ -2,9 +2,11 @@ import { NavigationContainer, useNavigationContainerRef } from '@react-navigatio
 import { createStackNavigator, type StackNavigationOptions } from '@react-navigation/stack';
 import { useRef, type ReactElement } from 'react';
 import { navigationThemeOf, useAppTheme } from '../theme';
+import { AreaScreen } from './area/AreaScreen';
 import { BackupScreen } from './backup/BackupScreen';
 import { CalculatorScreen } from './calculator/CalculatorScreen';
 import { CompareScreen } from './compare/CompareScreen';
+import { CompareAreasScreen } from './compareAreas/CompareAreasScreen';
 import { CountryScreen } from './country/CountryScreen';
 import { CountryGridScreen } from './countryGrid/CountryGridScreen';
 import { ImportListScreen } from './importList/ImportListScreen';
@@ -66,6 +68,12 @@ export function Navigator(): ReactElement {
         <Stack.Screen name="Plant" component={PlantScreen} options={{ title: 'Plant Profile' }} />
         <Stack.Screen name="Country" component={CountryScreen} />
         <Stack.Screen name="Region" component={RegionScreen} />
+        <Stack.Screen name="Area" component={AreaScreen} />
+        <Stack.Screen
+          name="CompareAreas"
+          component={CompareAreasScreen}
+          options={{ title: 'Compare countries' }}
+        />
         <Stack.Screen name="Owner" component={OwnerScreen} />
         <Stack.Screen
           name="CountryGrid"

@@ -1,14 +1,13 @@
 import { sampleContent } from '../../dev/sample/sampleContent';
 import { findPlant } from '../../domain/dataset/dataset';
 import type { Plant } from '../../domain/model/plant';
+import { findArea, WORLD } from '../../domain/query/area';
+import { selectArea } from '../../domain/rankings/areas';
 import { coalPhaseOutOf } from '../../domain/rankings/coal';
-import { countriesOf, countryOf } from '../../domain/rankings/countries';
-import {
-  largestPlantsIn,
-  largestRows,
-  mostPollutingCountries,
-} from '../../domain/rankings/leaderboards';
-import { worldOf } from '../../domain/rankings/world';
+import { findCountryFigures, getCountries } from '../../domain/rankings/countries';
+import { getCountryRanking } from '../../domain/rankings/countryRankings';
+import { rankPlants } from '../../domain/rankings/leaderboards';
+import { getWorldTotals } from '../../domain/rankings/world';
 import { searchPlants } from '../../domain/search/search';
 import { announcedClosuresOf } from '../../domain/timeline/retirement';
 import { sumOf } from '../../domain/util/sum';
@@ -27,16 +26,16 @@ beforeAll(async () => {
 
 describe('the world', () => {
   test('has over 110,000 operating plants', () => {
-    expect(worldOf(dataset).operatingCount).toBeGreaterThan(110_000);
+    expect(getWorldTotals(dataset).operatingCount).toBeGreaterThan(110_000);
   });
 
   test('has 8,750 to 8,900 GW', () => {
-    expect(worldOf(dataset).capacityMw).toBeGreaterThan(8_750_000);
-    expect(worldOf(dataset).capacityMw).toBeLessThan(8_900_000);
+    expect(getWorldTotals(dataset).capacityMw).toBeGreaterThan(8_750_000);
+    expect(getWorldTotals(dataset).capacityMw).toBeLessThan(8_900_000);
   });
 
   test('has over 200 countries, 16 fuels and 7 continents', () => {
-    const { countryCount, fuelCount, continents } = worldOf(dataset);
+    const { countryCount, fuelCount, continents } = getWorldTotals(dataset);
 
     expect(countryCount).toBeGreaterThan(200);
     expect([fuelCount, continents.length]).toEqual([16, 7]);
@@ -47,22 +46,22 @@ describe('the world', () => {
   });
 
   test('emits 13 to 16 Gt of CO₂', () => {
-    expect(worldOf(dataset).annualCo2T).toBeGreaterThan(13e9);
-    expect(worldOf(dataset).annualCo2T).toBeLessThan(16e9);
+    expect(getWorldTotals(dataset).annualCo2T).toBeGreaterThan(13e9);
+    expect(getWorldTotals(dataset).annualCo2T).toBeLessThan(16e9);
   });
 
   test('equals the sum of its countries', () => {
-    const world = worldOf(dataset);
-    const countries = countriesOf(dataset);
+    const world = getWorldTotals(dataset);
+    const countries = getCountries(dataset);
 
-    expect(sumOf(countries, ({ totalMw }) => totalMw)).toBeCloseTo(world.capacityMw);
-    expect(sumOf(countries, ({ annualCo2T }) => annualCo2T)).toBeCloseTo(world.annualCo2T, 0);
+    expect(sumOf(countries, ({ listed }) => listed.capacityMw)).toBeCloseTo(world.capacityMw);
+    expect(sumOf(countries, ({ listed }) => listed.annualCo2T)).toBeCloseTo(world.annualCo2T, 0);
   });
 });
 
 describe('countries', () => {
   test('China, India and the USA emit the most', () => {
-    const codes = mostPollutingCountries(dataset).map(({ code }) => code);
+    const codes = getCountryRanking(dataset, 'polluting', YEAR).map(({ code }) => code);
 
     expect(codes.slice(0, 3)).toEqual(['CHN', 'IND', 'USA']);
   });
@@ -71,7 +70,7 @@ describe('countries', () => {
     ['DEU', 'nuclear'],
     ['GBR', 'coal'],
   ])('%s has no operating %s', (countryCode, fuel) => {
-    expect(countryOf(dataset, countryCode)!.mwByFuel[fuel]).toBe(0);
+    expect(findCountryFigures(dataset, countryCode)!.listed.mwByFuel[fuel]).toBe(0);
   });
 
   test('the UK closed its last coal plant in 2024', () => {
@@ -81,9 +80,11 @@ describe('countries', () => {
   });
 
   test('Paraguay has half of Itaipu and of Yacyretá', () => {
-    expect(largestPlantsIn(dataset, 'PRY').slice(0, 2)).toMatchObject([
-      { plant: { name: 'Itaipu hydroelectric plant' }, ownMw: 7000 },
-      { plant: { name: 'Yacyretá hydroelectric plant' }, ownMw: 1550 },
+    const selection = selectArea(dataset, findArea(dataset, 'country:PRY')!);
+
+    expect(rankPlants(selection, 'largest', 2).map(selection.dataset.plantAt)).toMatchObject([
+      { name: 'Itaipu hydroelectric plant', capacityMw: 7000 },
+      { name: 'Yacyretá hydroelectric plant', capacityMw: 1550 },
     ]);
   });
 });
@@ -114,7 +115,9 @@ describe('plants', () => {
   });
 
   test('Three Gorges is the largest', () => {
-    expect(dataset.plantAt(largestRows(dataset)[0]).name).toMatch(/^Three Gorges/);
+    expect(dataset.plantAt(rankPlants(selectArea(dataset, WORLD), 'largest')[0]).name).toMatch(
+      /^Three Gorges/,
+    );
   });
 
   test('Eraring is announced to close in 2029', () => {

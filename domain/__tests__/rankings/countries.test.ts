@@ -1,134 +1,131 @@
-import * as fc from 'fast-check';
-import { anyPlants } from '../../../test/fixtures/anyPlants';
-import { createFleet } from '../../../test/fixtures/fleets';
-import { aPlant, datasetOf, IN } from '../../../test/fixtures/plants';
-import { currentAnnualCo2T } from '../../emissions/emissions';
-import { countriesOf, countryOf, formatCo2PerKwh, type Country } from '../../rankings/countries';
 import {
-  cleanestCountries,
-  largestPlantsIn,
-  largestRows,
-  mostPollutingCountries,
-  oldestRows,
-} from '../../rankings/leaderboards';
-import { worldOf } from '../../rankings/world';
-import { sumOf } from '../../util/sum';
+  createFleet,
+  createStatistics,
+  createYearlyStatistics,
+} from '../../../test/fixtures/fleets';
+import { aCountry, aPlant, datasetOf, IN } from '../../../test/fixtures/plants';
+import type { NationalStatistics } from '../../dataset/content';
+import { computeIntensityGPerKwh } from '../../emissions/generation';
+import { formatIntensity } from '../../format/energy';
+import { defaultFactors } from '../../model/factors';
+import type { Plant } from '../../model/plant';
+import { WORLD } from '../../query/area';
+import { getAreaFigures } from '../../rankings/areas';
+import { getCountries } from '../../rankings/countries';
+import { getGenerationHistory } from '../../rankings/history';
 
-const getCodes = (countries: Country[]) => countries.map(({ code }) => code);
+/** The dataset is of 2026. */
+function createCountry(plants: Partial<Plant>[], national: NationalStatistics | null = null) {
+  const countries = [aCountry({ code: 'AAA', national })];
+  return getCountries(datasetOf(createFleet('AAA', plants), { countries }))[0];
+}
 
-test('a country counts only operating plants, and storage is neither renewable nor generation', () => {
-  const dataset = datasetOf(
-    createFleet('AAA', [
-      { fuel: 'coal', capacityMw: 1000 },
-      { fuel: 'wind', capacityMw: 2000 },
-      { fuel: 'pumped_storage', capacityMw: 1000 },
-      { fuel: 'coal', status: 'retired' },
-      { fuel: 'nuclear', status: 'mothballed' },
-    ]),
-  );
-  expect(countryOf(dataset, 'AAA')).toMatchObject({
-    operatingCount: 3,
-    totalMw: 4000,
-    coalMw: 1000,
-    renewableSharePct: 50,
-    annualCo2T: 4_380_000,
-    co2PerMwh: 0.5,
+describe('a country’s CO₂', () => {
+  const lignite = { factors: { ...defaultFactors('coal'), emissionFactor: 1.2 } };
+
+  test('is its generation times the emission factor of its own fleet', () => {
+    const { generation } = createCountry([lignite], createStatistics({}, { coal: 10 }));
+    expect(generation.co2T).toBeCloseTo(12_000_000);
+  });
+
+  test('takes the default factor for a fuel without a listed plant', () => {
+    const { generation } = createCountry([lignite], createStatistics({}, { other_fossil: 10 }));
+    expect(generation.co2T).toBeCloseTo(7_300_000);
+  });
+
+  test('gives the intensity over all of its generation', () => {
+    const { generation } = createCountry([lignite], createStatistics({}, { coal: 10, solar: 30 }));
+    expect(computeIntensityGPerKwh(generation)).toBeCloseTo(300);
+  });
+
+  test('skips a latest year that has no fossil figures yet', () => {
+    const national = createYearlyStatistics({
+      2024: { twh: { coal: 10, wind: 1 } },
+      2025: { twh: { wind: 2 } },
+    });
+    expect(createCountry([{}], national).generationYear).toBe(2024);
+  });
+
+  test.each([
+    [2021, 10_000_000],
+    [2020, 4_380_000],
+  ])('with statistics that end in %i is %i t', (year, expectedCo2T) => {
+    const national = createYearlyStatistics({ [year]: { twh: { coal: 10 } } });
+    expect(createCountry([{}], national).generation.co2T).toBe(expectedCo2T);
   });
 });
 
-test('each country has its own side of a binational dam, and the world has the dam once', () => {
-  const dataset = datasetOf([
-    aPlant({
-      name: 'Dam',
-      ...IN.brazil,
-      fuel: 'hydro',
-      sharedWith: { countryCode: 'PRY', capacityMw: 250 },
-    }),
-    aPlant({ name: 'Own', ...IN.paraguay, fuel: 'hydro', capacityMw: 300 }),
-  ]);
-  expect(countriesOf(dataset).map(({ totalMw }) => totalMw)).toEqual([750, 550]);
-  expect(worldOf(dataset)).toMatchObject({ operatingCount: 2, capacityMw: 1300 });
-  expect(largestPlantsIn(dataset, 'PRY')).toMatchObject([
-    { plant: { name: 'Own' }, ownMw: 300 },
-    { plant: { name: 'Dam' }, ownMw: 250 },
-  ]);
-});
-
-test('countries and continents both add up to the operating plants of the world', () => {
-  fc.assert(
-    fc.property(anyPlants, (plants) => {
-      const dataset = datasetOf(plants);
-      const [world, countries] = [worldOf(dataset), countriesOf(dataset)];
-      const operating = plants.filter(({ status }) => status === 'operating');
-      const mw = sumOf(operating, (plant) => plant.capacityMw);
-      const co2T = sumOf(operating, (plant) => currentAnnualCo2T(plant)!);
-
-      expect(world.capacityMw).toBeCloseTo(mw);
-      expect(sumOf(countries, (country) => country.totalMw)).toBeCloseTo(mw);
-      expect(world.annualCo2T).toBeCloseTo(co2T);
-      expect(sumOf(countries, (country) => country.annualCo2T)).toBeCloseTo(co2T);
-      expect(world.fuelCount).toBe(new Set(operating.map(({ fuel }) => fuel)).size);
-      expect(world.continents).toHaveLength(
-        new Set(operating.map(({ continent }) => continent)).size,
-      );
-    }),
-    { numRuns: 30 },
+describe('a country’s capacity', () => {
+  test.each([
+    ['solar', 3000, 3000],
+    ['solar', 400, 1000],
+    ['coal', 3000, 1000],
+    ['nuclear', 3000, 1000],
+  ] as const)(
+    'with 1,000 MW of listed %s and %i MW in statistics is %i MW',
+    (fuel, mw, expectedMw) => {
+      const national = createStatistics({ [fuel]: mw }, { [fuel]: 1 });
+      expect(createCountry([{ fuel }], national).totalMw).toBe(expectedMw);
+    },
   );
+
+  test('counts once a plant that is listed as gas and that the statistics count as oil', () => {
+    const national = createStatistics({ gas: 300, other_fossil: 900 }, { gas: 1 });
+    expect(createCountry([{ fuel: 'gas' }], national).totalMw).toBe(1200);
+  });
+
+  test('includes unlisted solar in the renewable share', () => {
+    const national = createStatistics({ solar: 3000 }, { coal: 1 });
+    expect(createCountry([{ fuel: 'coal' }], national).renewableSharePct).toBe(75);
+  });
+
+  test('has its own side of a binational dam, which the world has once', () => {
+    const dataset = datasetOf([
+      aPlant({ ...IN.brazil, fuel: 'hydro', sharedWith: { countryCode: 'PRY', capacityMw: 250 } }),
+    ]);
+    expect(getCountries(dataset).map(({ totalMw }) => totalMw)).toEqual([750, 250]);
+    expect(getAreaFigures(dataset, WORLD).listed).toMatchObject({
+      plantCount: 1,
+      capacityMw: 1000,
+    });
+  });
 });
 
-test('the plant boards are the first 50 of a full sort', () => {
-  fc.assert(
-    fc.property(anyPlants, (plants) => {
-      const dataset = datasetOf(plants);
-      const operating = plants.filter(({ status }) => status === 'operating');
-      const sizes = operating.map((plant) => plant.capacityMw).sort((a, b) => b - a);
-      const years = operating.flatMap((plant) => plant.commissionYear ?? []).sort();
-
-      expect(largestRows(dataset).map((row) => dataset.plantAt(row).capacityMw)).toEqual(
-        sizes.slice(0, 50),
-      );
-      expect(oldestRows(dataset).map((row) => dataset.plantAt(row).commissionYear)).toEqual(
-        years.slice(0, 50),
-      );
-    }),
-    { numRuns: 30 },
-  );
-});
-
-test('a country of 99.9 MW is not ranked and one of 100 MW is, however its decimals add up', () => {
-  const dataset = datasetOf([
-    ...createFleet('LOW', [{ capacityMw: 99.9 }, { status: 'retired' }]),
-    ...createFleet('ONE', [{ capacityMw: 100 }]),
-    ...createFleet('SUM', Array(1000).fill({ capacityMw: 0.1 })),
+describe('a country without statistics', () => {
+  const country = createCountry([
+    { fuel: 'coal', capacityMw: 1000 },
+    { fuel: 'wind', capacityMw: 2000 },
+    { fuel: 'pumped_storage', capacityMw: 1000 },
+    { fuel: 'coal', status: 'retired' },
+    { fuel: 'nuclear', status: 'mothballed' },
   ]);
-  expect(getCodes(mostPollutingCountries(dataset))).toEqual(['ONE', 'SUM']);
-  expect(getCodes(cleanestCountries(dataset))).toEqual(['ONE', 'SUM']);
+
+  test('has the capacity of its operating plants', () => {
+    expect(country).toMatchObject({ totalMw: 4000, coalMw: 1000, renewableSharePct: 50 });
+  });
+
+  test('does not count the output of storage as generation', () => {
+    expect(computeIntensityGPerKwh(country.generation)).toBeCloseTo(500);
+  });
 });
 
-test('polluting goes by tonnes and cleanest by intensity, with ties by capacity, then code', () => {
-  const dataset = datasetOf([
-    ...createFleet('COA', [{ fuel: 'coal', capacityMw: 200 }]),
-    ...createFleet('GAS', [{ fuel: 'gas', capacityMw: 5000 }]),
-    ...createFleet('SUN', [{ fuel: 'solar', capacityMw: 500 }]),
-    ...createFleet('AIR', [{ fuel: 'wind', capacityMw: 500 }]),
-    ...createFleet('WET', [{ fuel: 'hydro', capacityMw: 900 }]),
-    ...createFleet('BAT', [{ fuel: 'storage', capacityMw: 100 }]),
+test('in the world’s history, a country keeps its latest figures after its statistics end', () => {
+  const coalYear = { twh: { coal: 1 } };
+  const dataset = datasetOf([...createFleet('AAA', [{}]), ...createFleet('BBB', [{}])], {
+    countries: [
+      aCountry({
+        code: 'AAA',
+        national: createYearlyStatistics({ 2024: coalYear, 2025: { twh: { coal: 3 } } }),
+      }),
+      aCountry({ code: 'BBB', national: createYearlyStatistics({ 2024: coalYear }) }),
+    ],
+  });
+  expect([...getGenerationHistory(dataset, WORLD)]).toMatchObject([
+    [2024, { co2T: 2_000_000 }],
+    [2025, { co2T: 4_000_000 }],
   ]);
-  expect(getCodes(mostPollutingCountries(dataset)).slice(0, 3)).toEqual(['GAS', 'COA', 'WET']);
-  expect(getCodes(cleanestCountries(dataset))).toEqual(['WET', 'AIR', 'SUN', 'GAS', 'COA']);
-});
-
-test('a country board stops at 50 rows', () => {
-  const dataset = datasetOf(
-    Array.from({ length: 51 }, (_, index) => createFleet(`C${index + 10}`, [{}])).flat(),
-  );
-  expect(mostPollutingCountries(dataset)).toHaveLength(50);
-  expect(cleanestCountries(dataset)).toHaveLength(50);
 });
 
 test('a trace of CO₂ does not read as none', () => {
-  const dataset = datasetOf(
-    createFleet('AAA', [{ fuel: 'hydro', capacityMw: 9000 }, { capacityMw: 1 }]),
-  );
-  expect(formatCo2PerKwh(countryOf(dataset, 'AAA')!)).toBe('<1 g/kWh');
+  expect(formatIntensity(0.2)).toBe('<1 g/kWh');
 });

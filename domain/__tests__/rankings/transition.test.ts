@@ -1,11 +1,21 @@
-import { createPlantFromUnits, createFleet } from '../../../test/fixtures/fleets';
-import { datasetOf } from '../../../test/fixtures/plants';
+import {
+  createFleet,
+  createPlantFromUnits,
+  createStatistics,
+  createYearlyStatistics,
+} from '../../../test/fixtures/fleets';
+import { aCountry, datasetOf } from '../../../test/fixtures/plants';
+import type { NationalStatistics } from '../../dataset/content';
 import type { Plant } from '../../model/plant';
-import { transitionRanking, transitionsOf } from '../../rankings/transition';
-import { countryTrendByDecade, worldTrendByDecade, worldTrendByYear } from '../../rankings/trend';
+import { findArea, WORLD } from '../../query/area';
+import { getCountryRanking } from '../../rankings/countryRankings';
+import { getTransitions } from '../../rankings/transition';
+import { computeTrendByDecade, computeTrendByYear } from '../../rankings/trend';
 
-const computeTransition = (plants: Partial<Plant>[], year = 2027) =>
-  transitionsOf(datasetOf(createFleet('AAA', plants)), year)[0];
+function computeTransition(plants: Partial<Plant>[], national: NationalStatistics | null = null) {
+  const countries = [aCountry({ code: 'AAA', national })];
+  return getTransitions(datasetOf(createFleet('AAA', plants), { countries }), 2027)[0];
+}
 
 test('the score weighs renewables 0.5, the absence of coal 0.3 and renewable new build 0.2', () => {
   expect(
@@ -53,20 +63,44 @@ test('a new unit at an old plant is new capacity, unless it has closed', () => {
   expect(sharesPct.newRenewable).toBe(10);
 });
 
-describe('the ranking', () => {
-  const dataset = datasetOf([
-    ...createFleet('TNY', [{ fuel: 'solar', capacityMw: 99, commissionYear: 2025 }]),
-    ...createFleet('OLD', [{ fuel: 'hydro', capacityMw: 900, commissionYear: 1950 }]),
-    ...createFleet('NEW', [{ fuel: 'wind', capacityMw: 100, commissionYear: 2018 }]),
-  ]);
-
-  test('orders the countries of 100 MW and more by their score in the given year', () => {
-    expect(transitionRanking(dataset, 2027).map(({ code }) => code)).toEqual(['NEW', 'OLD']);
-    expect(transitionRanking(dataset, 2028).map(({ code }) => code)).toEqual(['OLD', 'NEW']);
+describe('new solar', () => {
+  const national = createYearlyStatistics({
+    2017: { twh: { solar: 1 }, mw: { solar: 100 } },
+    2025: { twh: { solar: 4 }, mw: { solar: 400 } },
   });
 
-  test('is cached for each dataset and year', () => {
-    expect(transitionRanking(dataset, 2027)).toBe(transitionRanking(dataset, 2027));
+  test('is the national growth where the listed units are undated', () => {
+    const plants = [{ fuel: 'solar' as const, capacityMw: 200, commissionYear: null }];
+    expect(computeTransition(plants, national).newMw).toBe(300);
+  });
+
+  test('is the dated units where they exceed the national growth', () => {
+    const plants = [{ fuel: 'solar' as const, capacityMw: 350, commissionYear: 2026 }];
+    expect(computeTransition(plants, national).newMw).toBe(350);
+  });
+});
+
+describe('the ranking', () => {
+  const national = createStatistics({}, { hydro: 1 });
+  const countries = ['TNY', 'OLD', 'NEW'].map((code) => aCountry({ code, national }));
+  const dataset = datasetOf(
+    [
+      ...createFleet('TNY', [{ fuel: 'solar', capacityMw: 99, commissionYear: 2025 }]),
+      ...createFleet('OLD', [{ fuel: 'hydro', capacityMw: 900, commissionYear: 1950 }]),
+      ...createFleet('NEW', [{ fuel: 'wind', capacityMw: 100, commissionYear: 2018 }]),
+    ],
+    { countries },
+  );
+
+  test('orders the countries of 100 MW and more by their score in the given year', () => {
+    expect(getCountryRanking(dataset, 'transition', 2027).map(({ code }) => code)).toEqual([
+      'NEW',
+      'OLD',
+    ]);
+    expect(getCountryRanking(dataset, 'transition', 2028).map(({ code }) => code)).toEqual([
+      'OLD',
+      'NEW',
+    ]);
   });
 });
 
@@ -85,7 +119,7 @@ describe('the renewable trend', () => {
   ]);
 
   test('has every decade up to this one, which is partial, and states the undated MW', () => {
-    const trend = countryTrendByDecade(dataset, 0, 2027);
+    const trend = computeTrendByDecade(dataset, findArea(dataset, 'country:AAA')!, 2027);
     expect(trend.periods.map(({ firstYear }) => firstYear)).toEqual([1980, 1990, 2000, 2010, 2020]);
     expect(trend.periods.filter(({ isPartial }) => isPartial)).toMatchObject([{ firstYear: 2020 }]);
     expect(trend.fuels).toEqual([
@@ -96,12 +130,14 @@ describe('the renewable trend', () => {
   });
 
   test('keeps a decade partial that ended after the dataset was published', () => {
-    const partial = worldTrendByDecade(dataset, 2030).periods.filter(({ isPartial }) => isPartial);
+    const partial = computeTrendByDecade(dataset, WORLD, 2030).periods.filter(
+      ({ isPartial }) => isPartial,
+    );
     expect(partial).toMatchObject([{ firstYear: 2020 }, { firstYear: 2030 }]);
   });
 
   test('is unknown, not zero, after the last year that a fuel is dated to', () => {
-    const [wind] = worldTrendByYear(dataset).fuels;
+    const [wind] = computeTrendByYear(dataset, WORLD).fuels;
     expect(wind.capacityMw.slice(19)).toEqual([100, 30, 0, 0, 0, 5, null, null]);
   });
 });

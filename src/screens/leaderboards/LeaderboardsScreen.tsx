@@ -1,18 +1,36 @@
 import type { BottomTabScreenProps } from '@react-navigation/bottom-tabs';
 import { Fragment, type ReactElement } from 'react';
+import { BOARD_SIZE } from '../../../domain/rankings/leaderboards';
 import type { BoardId, TabRoutes } from '../shared/navigation/routes';
+import { CountryRanking } from '../shared/rankings/CountryRanking';
 import { ListIntro } from '../shared/rankings/ListIntro';
 import { Segments } from '../shared/ui/Segments';
 import type { BoardProps } from './BoardProps';
-import { CountryBoard } from './CountryBoard';
 import { PlantBoard } from './PlantBoard';
 
 /** In display order. */
 const BOARDS: Record<BoardId, { label: string; render(props: BoardProps): ReactElement }> = {
-  largest: { label: 'Largest', render: () => <PlantBoard board="largest" /> },
-  oldest: { label: 'Oldest', render: () => <PlantBoard board="oldest" /> },
-  polluting: { label: 'Most polluting', render: () => <CountryBoard board="polluting" /> },
-  cleanest: { label: 'Cleanest', render: () => <CountryBoard board="cleanest" /> },
+  largest: { label: 'Largest', render: (props) => <PlantBoard boardId="largest" {...props} /> },
+  oldest: { label: 'Oldest', render: (props) => <PlantBoard boardId="oldest" {...props} /> },
+  emitters: {
+    label: 'Polluting plants',
+    render: (props) => <PlantBoard boardId="emitters" {...props} />,
+  },
+  polluting: {
+    label: 'Most polluting',
+    render: () => <CountryRanking rankingId="polluting" limit={BOARD_SIZE} />,
+  },
+  cleanest: {
+    label: 'Cleanest',
+    render: ({ params, setParams }) => (
+      <CountryRanking
+        rankingId="cleanest"
+        limit={BOARD_SIZE}
+        mode={params.mode}
+        onModeChange={(mode) => setParams({ mode })}
+      />
+    ),
+  },
 };
 
 const OPTIONS = (Object.keys(BOARDS) as BoardId[]).map((value) => ({

@@ -1,102 +1,117 @@
 import { useMemo, type ReactElement } from 'react';
-import { describeTotalCapacity } from '../../../domain/citation/totalBasis';
-import { yearsInService } from '../../../domain/emissions/emissions';
+import type { Dataset } from '../../../domain/dataset/dataset';
 import { plantTable } from '../../../domain/export/plantTable';
 import { RANK_COLUMN } from '../../../domain/export/table';
-import { formatCount, formatMw } from '../../../domain/format/format';
+import { describeBatteryCoverage } from '../../../domain/format/batteryCoverage';
 import { fuelAndPlaceOf } from '../../../domain/format/plantWords';
 import { getShortName } from '../../../domain/format/shortName';
-import type { Plant } from '../../../domain/model/plant';
-import { largestRows, oldestRows } from '../../../domain/rankings/leaderboards';
+import { findArea, WORLD, type NamedArea } from '../../../domain/query/area';
+import { DEFAULT_FILTER } from '../../../domain/query/filter';
+import { selectPlants, type Selection } from '../../../domain/query/selection';
+import { selectArea } from '../../../domain/rankings/areas';
+import { rankPlants, type PlantBoardId } from '../../../domain/rankings/leaderboards';
 import { useCurrentYear } from '../../services/clock';
 import { useDataset } from '../../services/dataset/useDataset';
 import { useAppTheme } from '../../theme';
+import { AreaPicker } from '../shared/plant/AreaPicker';
+import { formatFuelChoice, FuelPicker, type FuelChoice } from '../shared/plant/FuelPicker';
 import { PlantRow } from '../shared/plant/PlantRow';
 import { ListHeading } from '../shared/rankings/ListIntro';
 import { HeaderExport } from '../shared/share/HeaderExport';
 import type { Ranking } from '../shared/share/ShareRankingButton';
 import { ProportionBar } from '../shared/ui/Bars';
+import { Chips } from '../shared/ui/Chip';
 import { EmptyState } from '../shared/ui/EmptyState';
+import { Muted } from '../shared/ui/Muted';
 import { ListScreen } from '../shared/ui/Screen';
+import type { BoardProps } from './BoardProps';
+import { PLANT_BOARD_VIEWS } from './plantBoardViews';
 
-const BOARDS = {
-  largest: {
-    title: 'Largest plants',
-    caption: 'Operating capacity of one fuel on one site',
-    rowsOf: largestRows,
-    measure: (plant: Plant) => plant.capacityMw,
-    describe: (plant: Plant) => ({ value: formatMw(plant.capacityMw) }),
-  },
-  oldest: {
-    title: 'Oldest operating',
-    caption: 'By commission year, where it is known. Many have been rebuilt since.',
-    rowsOf: oldestRows,
-    measure: (plant: Plant, currentYear: number) => yearsInService(plant, currentYear) ?? 0,
-    describe: (plant: Plant, ageYears: number) => ({
-      value: String(plant.commissionYear),
-      valueCaption: formatCount(ageYears, 'year'),
-    }),
-  },
-};
+function selectCandidates(dataset: Dataset, area: NamedArea, choice: FuelChoice): Selection {
+  const { fuel, technology } = choice;
+  if (!fuel && !technology) return selectArea(dataset, area);
+  return selectPlants(dataset, {
+    ...DEFAULT_FILTER,
+    ...area.area,
+    fuels: fuel ? [fuel] : [],
+    technologies: technology ? [technology] : [],
+  });
+}
 
-export function PlantBoard({ board }: { board: keyof typeof BOARDS }): ReactElement {
+export function PlantBoard(props: BoardProps & { boardId: PlantBoardId }): ReactElement {
+  const { boardId, params, setParams } = props;
+  const { areaId = 'world', fuel, technology } = params;
+  const { title, caption, measurePlant, describeTotal } = PLANT_BOARD_VIEWS[boardId];
   const { colors } = useAppTheme();
   const dataset = useDataset();
   const currentYear = useCurrentYear();
-  const { title, caption, rowsOf, measure, describe } = BOARDS[board];
-  const rows = rowsOf(dataset);
-  const plants = useMemo(() => rows.map((row) => dataset.plantAt(row)), [dataset, rows]);
+  const area = findArea(dataset, areaId) ?? WORLD;
+
+  const { projection, rows, entries } = useMemo(() => {
+    const selection = selectCandidates(dataset, area, { fuel, technology });
+    const rankedRows = rankPlants(selection, boardId);
+    const plants = rankedRows.map((row) => selection.dataset.plantAt(row));
+    return {
+      projection: selection.dataset,
+      rows: rankedRows,
+      entries: plants.map((plant) => ({ plant, ...measurePlant(plant, currentYear) })),
+    };
+  }, [dataset, area, fuel, technology, boardId, measurePlant, currentYear]);
+
+  const coverage = fuel === 'storage' ? describeBatteryCoverage(dataset) : null;
+  const exportTitle = [title, fuel && formatFuelChoice(params), area !== WORLD && area.name]
+    .filter(Boolean)
+    .join(' · ');
 
   const getRanking = (): Ranking => ({
-    caption,
-    sources: describeTotalCapacity(dataset, rows).sources,
-    rows: plants.map((plant) => {
-      const amount = measure(plant, currentYear);
-      return {
-        title: getShortName(plant),
-        subtitle: fuelAndPlaceOf(dataset, plant),
-        value: describe(plant, amount).value,
-        amount,
-        color: colors.fuel[plant.fuel],
-      };
-    }),
+    caption: coverage ? `${caption}. ${coverage}` : caption,
+    sources: describeTotal(projection, rows).sources,
+    rows: entries.map(({ plant, amount, value, valueCaption }) => ({
+      title: getShortName(plant),
+      subtitle: [fuelAndPlaceOf(dataset, plant), valueCaption].filter(Boolean).join(' · '),
+      value,
+      amount,
+      color: colors.fuel[plant.fuel],
+    })),
   });
 
   return (
     <>
       <HeaderExport
-        title={title}
-        table={() => plantTable(dataset, rows, { before: RANK_COLUMN })}
+        title={exportTitle}
+        table={() => plantTable(projection, rows, { before: RANK_COLUMN })}
         getRanking={getRanking}
         disabled={rows.length === 0}
       />
       <ListScreen
-        data={plants}
-        keyExtractor={({ id }) => id}
-        ListHeaderComponent={<ListHeading title={title} caption={caption} />}
+        data={entries}
+        keyExtractor={({ plant }) => plant.id}
+        ListHeaderComponent={
+          <ListHeading title={title} caption={caption}>
+            <Chips>
+              <AreaPicker areaId={area.id} onChange={(id) => setParams({ areaId: id })} />
+              <FuelPicker
+                fuel={fuel}
+                technology={technology}
+                offersTechnologies
+                onChange={setParams}
+              />
+            </Chips>
+            {coverage && <Muted>{coverage}</Muted>}
+          </ListHeading>
+        }
         ListEmptyComponent={
           <EmptyState
             icon="trophy-outline"
             title="No plant to rank"
-            text="None in this dataset qualifies. Try another leaderboard."
+            text="Try another fuel or a wider area."
           />
         }
-        renderItem={({ item: plant, index }) => {
-          const size = measure(plant, currentYear);
-          return (
-            <PlantRow
-              plant={plant}
-              title={getShortName(plant)}
-              rank={index + 1}
-              {...describe(plant, size)}
-            >
-              <ProportionBar
-                fraction={size / measure(plants[0], currentYear)}
-                color={colors.fuel[plant.fuel]}
-              />
-            </PlantRow>
-          );
-        }}
+        renderItem={({ item: { plant, amount, ...figure }, index }) => (
+          <PlantRow plant={plant} title={getShortName(plant)} rank={index + 1} {...figure}>
+            <ProportionBar fraction={amount / entries[0].amount} color={colors.fuel[plant.fuel]} />
+          </PlantRow>
+        )}
       />
     </>
   );

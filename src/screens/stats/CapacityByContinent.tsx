@@ -22,7 +22,7 @@ export function CapacityByContinent({ world }: { world: World }): ReactElement {
           subtitle={formatCount(operatingCount, 'plant')}
           value={format(capacityMw)}
           valueCaption={formatPct(sharePct(capacityMw, world.capacityMw))}
-          onPress={() => goTo.filterOnMap({ continents: [continent] })}
+          onPress={() => goTo.filterOnMap({ continents: [continent] }, { mode: 'table' })}
         >
           <View style={{ width: `${sharePct(capacityMw, largest.capacityMw)}%`, minWidth: 2 }}>
             <FuelMixBar mwByFuel={mwByFuel} />

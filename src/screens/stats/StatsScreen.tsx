@@ -1,86 +1,93 @@
 import type { ReactElement } from 'react';
-import {
-  describeTotalCapacity,
-  describeTotalCo2,
-  findPlantSources,
-} from '../../../domain/citation/totalBasis';
-import { co2, formatNumber, power } from '../../../domain/format/format';
-import { DEFAULT_FILTER } from '../../../domain/query/filter';
-import { selectRows } from '../../../domain/query/selection';
-import { worldOf } from '../../../domain/rankings/world';
+import { formatNumber } from '../../../domain/format/format';
+import { WORLD } from '../../../domain/query/area';
+import { describeListedCapacity } from '../../../domain/rankings/areaBasis';
+import { createCapacityTable, createSubareaTable } from '../../../domain/rankings/areaTables';
+import { getWorldTotals } from '../../../domain/rankings/world';
 import { useDataset } from '../../services/dataset/useDataset';
+import { GenerationChart } from '../shared/area/GenerationChart';
 import { useGoTo } from '../shared/navigation/useGoTo';
 import { CapacityByFuel } from '../shared/rankings/CapacityByFuel';
 import { ChartSection } from '../shared/share/ChartSection';
-import { CitedFigures } from '../shared/share/CitedFigures';
 import { BelowFold } from '../shared/ui/BelowFold';
-import { Card, RowsCard } from '../shared/ui/Card';
+import { Button } from '../shared/ui/Button';
+import { RowsCard } from '../shared/ui/Card';
 import { Fact } from '../shared/ui/Fact';
-import { Muted } from '../shared/ui/Muted';
 import { Screen } from '../shared/ui/Screen';
 import { Section } from '../shared/ui/Section';
 import { CapacityByContinent } from './CapacityByContinent';
 import { DatasetCard } from './DatasetCard';
 import { ToolTiles } from './ToolTiles';
+import { WorldHeadline } from './WorldHeadline';
 
 export function StatsScreen(): ReactElement {
   const goTo = useGoTo();
-  const dataset = useDataset();
-  const world = worldOf(dataset);
-  const rows = selectRows(dataset, DEFAULT_FILTER);
-
+  const detailsButton = (
+    <Button compact onPress={() => goTo.area(WORLD.id)}>
+      In detail
+    </Button>
+  );
   return (
     <Screen>
-      <ToolTiles />
-      <Section title="The world" caption="Operating plants. Rooftop solar is not included.">
-        <Card>
-          <CitedFigures
-            subject="World"
-            figures={[
-              {
-                label: 'Capacity',
-                ...power(world.capacityMw),
-                basis: describeTotalCapacity(dataset, rows),
-              },
-              {
-                label: 'CO₂ a year',
-                ...co2(world.annualCo2T),
-                basis: describeTotalCo2(dataset, rows),
-              },
-            ]}
-          />
-        </Card>
+      <Section title="The world" action={detailsButton}>
+        <WorldHeadline />
+      </Section>
+      <BelowFold>
+        <GenerationChart area={WORLD} />
+        <Section title="Tools">
+          <ToolTiles />
+        </Section>
+        <ListedPlants />
+        <DatasetCard />
+      </BelowFold>
+    </Screen>
+  );
+}
+
+function ListedPlants(): ReactElement {
+  const goTo = useGoTo();
+  const dataset = useDataset();
+  const world = getWorldTotals(dataset);
+  const { sources } = describeListedCapacity(dataset, WORLD);
+  const continents = world.continents.map((totals) => ({ ...totals, name: totals.continent }));
+
+  return (
+    <BelowFold>
+      <Section title="Listed plants" caption="Rooftop solar and most small plants are in no list">
         <RowsCard>
           <Fact
             label="Operating plants"
             value={`${formatNumber(world.operatingCount)} of ${formatNumber(dataset.count)}`}
+            onPress={() => goTo.filterOnMap({}, { mode: 'table' })}
           />
           <Fact label="Countries and areas" value={formatNumber(world.countryCount)} />
           <Fact label="Fuel types" value={formatNumber(world.fuelCount)} />
           <Fact label="Continents" value={formatNumber(world.continents.length)} />
         </RowsCard>
       </Section>
-      <BelowFold>
-        <ChartSection
-          title="Capacity by fuel"
-          caption="Listed plants in operation"
-          subject="World"
-          getSources={() => findPlantSources(dataset)}
-          hasOwnCard
-        >
-          <CapacityByFuel
-            mwByFuel={world.mwByFuel}
-            onPressFuel={(fuel) => goTo.filterOnMap({ fuels: [fuel] })}
-          />
-          <Muted>
-            Batteries and the smallest plants come from an older list, so many are missing.
-          </Muted>
-        </ChartSection>
-        <Section title="Capacity by continent" caption="Split by fuel, in the colours above">
-          <CapacityByContinent world={world} />
-        </Section>
-        <DatasetCard />
-      </BelowFold>
-    </Screen>
+      <ChartSection
+        title="Capacity by fuel"
+        caption="Listed plants in operation"
+        subject={WORLD.name}
+        getSources={() => sources}
+        getTable={() => createCapacityTable(dataset, WORLD)}
+        hasOwnCard
+      >
+        <CapacityByFuel
+          mwByFuel={world.mwByFuel}
+          onPressFuel={(fuel) => goTo.filterOnMap({ fuels: [fuel] }, { mode: 'table' })}
+        />
+      </ChartSection>
+      <ChartSection
+        title="Capacity by continent"
+        caption="Listed plants in operation, split by fuel"
+        subject={WORLD.name}
+        getSources={() => sources}
+        getTable={() => createSubareaTable(dataset, WORLD, continents)}
+        hasOwnCard
+      >
+        <CapacityByContinent world={world} />
+      </ChartSection>
+    </BelowFold>
   );
 }

@@ -8,7 +8,15 @@ import { Tappable } from '../shared/ui/Tappable';
 import { Text } from '../shared/ui/Text';
 
 const TOOLS = [
-  { route: 'Transition', title: 'Transition', text: 'Scores and coal', icon: 'sprout-outline' },
+  {
+    route: 'Transition',
+    title: 'Transition',
+    text: 'Score, pace and coal',
+    icon: 'sprout-outline',
+  },
+  { route: 'CompareAreas', title: 'Countries', text: 'Compare up to four', icon: 'chart-multiple' },
+  { route: 'Outlook', title: 'Outlook', text: 'The fleet to 2050', icon: 'chart-timeline-variant' },
+  { route: 'BeingBuilt', title: 'Being built', text: 'What opens next', icon: 'crane' },
   { route: 'RetiringSoon', title: 'Retiring Soon', text: 'What closes next', icon: 'timer-sand' },
   {
     route: 'Calculator',

@@ -1,7 +1,7 @@
-import { useState, type ReactElement } from 'react';
-import { worldTrendByDecade, worldTrendByYear } from '../../../domain/rankings/trend';
-import { useCurrentYear } from '../../services/clock';
-import { useDataset } from '../../services/dataset/useDataset';
+import type { ReactElement } from 'react';
+import { WORLD } from '../../../domain/query/area';
+import type { ScreenProps, TransitionView } from '../shared/navigation/routes';
+import { CountryRanking } from '../shared/rankings/CountryRanking';
 import { ListIntro } from '../shared/rankings/ListIntro';
 import { TrendChart } from '../shared/rankings/TrendChart';
 import { Note } from '../shared/ui/Note';
@@ -10,20 +10,32 @@ import { Segments } from '../shared/ui/Segments';
 import { CoalPhaseOut } from './CoalPhaseOut';
 import { ScoreRanking } from './ScoreRanking';
 
-const VIEWS = [
-  { value: 'ranking', label: 'Ranking' },
+const VIEWS: { value: TransitionView; label: string }[] = [
+  { value: 'ranking', label: 'Score' },
+  { value: 'pace', label: 'Pace' },
   { value: 'coal', label: 'Coal phase-out' },
   { value: 'renewables', label: 'Renewables' },
-] as const;
+];
 
-export function TransitionScreen(): ReactElement {
-  const [view, setView] = useState<(typeof VIEWS)[number]['value']>('ranking');
+export function TransitionScreen({
+  navigation,
+  route: { params = {} },
+}: ScreenProps<'Transition'>): ReactElement {
+  const { view = 'ranking' } = params;
   return (
     <>
       <ListIntro>
-        <Segments label="View" options={VIEWS} value={view} onChange={setView} />
+        <Segments
+          label="View"
+          options={VIEWS}
+          value={view}
+          onChange={(value) => navigation.setParams({ view: value })}
+        />
       </ListIntro>
-      {view === 'ranking' && <ScoreRanking />}
+      {view === 'ranking' && (
+        <ScoreRanking mode={params.mode} onModeChange={(mode) => navigation.setParams({ mode })} />
+      )}
+      {view === 'pace' && <CountryRanking rankingId="pace" />}
       {view === 'coal' && <CoalPhaseOut />}
       {view === 'renewables' && <WorldRenewables />}
     </>
@@ -31,12 +43,10 @@ export function TransitionScreen(): ReactElement {
 }
 
 function WorldRenewables(): ReactElement {
-  const dataset = useDataset();
-  const currentYear = useCurrentYear();
   return (
     <Screen>
-      <TrendChart period="decade" trend={worldTrendByDecade(dataset, currentYear)} />
-      <TrendChart period="year" trend={worldTrendByYear(dataset)} />
+      <TrendChart area={WORLD} period="decade" />
+      <TrendChart area={WORLD} period="year" />
       <Note>
         Rooftop solar is not included, and new plants take time to be listed, so the latest years
         understate what the world built.

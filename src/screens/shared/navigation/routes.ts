@@ -2,8 +2,11 @@ import type { NavigatorScreenParams } from '@react-navigation/native';
 import type { StackScreenProps } from '@react-navigation/stack';
 import type { Fuel } from '../../../../domain/model/fuels';
 import type { AreaId } from '../../../../domain/query/area';
+import type { MeasureId } from '../../../../domain/rankings/measures';
 
-export type BoardId = 'largest' | 'oldest' | 'polluting' | 'cleanest';
+export type RankingMode = 'list' | 'map';
+
+export type BoardId = 'largest' | 'oldest' | 'emitters' | 'polluting' | 'cleanest';
 
 /** A board ignores the params that do not apply to it. */
 export interface LeaderboardParams {
@@ -11,7 +14,10 @@ export interface LeaderboardParams {
   areaId?: AreaId;
   fuel?: Fuel;
   technology?: string;
+  mode?: RankingMode;
 }
+
+export type TransitionView = 'ranking' | 'pace' | 'coal' | 'renewables';
 
 /** Without `areaId`, `companyId`, `listId` or `source`, the outlook covers the world. */
 export interface OutlookParams {
@@ -47,9 +53,13 @@ export type Routes = {
   Plant: { plantId: string };
   Country: { countryCode: string };
   Region: { regionId: string };
+  /** A group of countries, a continent or the world. */
+  Area: { areaId: AreaId };
+  /** `areaIds` are separated by commas. */
+  CompareAreas: { areaIds?: string; measure?: MeasureId } | undefined;
   Owner: { name: string };
-  CountryGrid: { countryCode: string };
-  Transition: undefined;
+  CountryGrid: { countryCode: string; zoneId?: string };
+  Transition: { view?: TransitionView; mode?: RankingMode } | undefined;
   RetiringSoon: { countryCode?: string } | undefined;
   Outlook: OutlookParams | undefined;
   BeingBuilt: BeingBuiltParams | undefined;

@@ -1,6 +1,7 @@
 import { useNavigation } from '@react-navigation/native';
 import type { StackNavigationProp } from '@react-navigation/stack';
 import { useMemo } from 'react';
+import type { AreaId } from '../../../../domain/query/area';
 import type { FilterSpec } from '../../../../domain/query/filter';
 import { DEFAULT_MAP_STATE, useSession, type MapState } from '../../../services/session';
 import { getMapOrigin } from './mapOrigin';
@@ -15,6 +16,8 @@ export interface GoTo {
   plant(plantId: string): void;
   country(countryCode: string): void;
   region(regionId: string): void;
+  /** Opens the page of any kind of area. */
+  area(areaId: AreaId): void;
   owner(name: string): void;
   plantOnMap(plantId: string): void;
   /** Shows the default filter plus `filter`. Pass `{ mode: 'table' }` to open a total's rows. */
@@ -34,6 +37,12 @@ export function useGoTo(): GoTo {
       plant: (plantId) => navigation.push('Plant', { plantId }),
       country: (countryCode) => navigation.push('Country', { countryCode }),
       region: (regionId) => navigation.push('Region', { regionId }),
+      area(areaId) {
+        const [kind, key] = areaId.split(':');
+        if (kind === 'country') navigation.push('Country', { countryCode: key });
+        else if (kind === 'region') navigation.push('Region', { regionId: key });
+        else navigation.push('Area', { areaId });
+      },
       owner: (name) => navigation.push('Owner', { name }),
       plantOnMap(plantId) {
         showPlant(plantId);

@@ -1,12 +1,12 @@
 import { useState, type ReactElement } from 'react';
 import type { Dataset } from '../../../../domain/dataset/dataset';
-import { findArea, listAreas, type AreaId } from '../../../../domain/query/area';
+import { findArea, listAreas, type AreaId, type NamedArea } from '../../../../domain/query/area';
 import { oncePer } from '../../../../domain/util/memo';
 import { useDataset } from '../../../services/dataset/useDataset';
 import { Sheet } from '../navigation/Sheet';
 import { Chip } from '../ui/Chip';
 import { Icon } from '../ui/Icon';
-import { OptionList } from './OptionList';
+import { OptionList, type PickerOption } from './OptionList';
 
 interface AreaPickerProps {
   areaId: AreaId;
@@ -14,12 +14,16 @@ interface AreaPickerProps {
 }
 
 /** The search also matches `code`, such as "GBR" or "eu". */
-const listOptions = oncePer((dataset: Dataset) =>
-  listAreas(dataset).map(({ id, name, caption, area }) => {
-    const code = area.countryCodes[0] ?? area.countryGroupIds[0] ?? '';
-    return { id, name, caption, code };
-  }),
-);
+export function createAreaOption({
+  id,
+  name,
+  caption,
+  area,
+}: NamedArea): PickerOption & { id: AreaId } {
+  return { id, name, caption, code: area.countryCodes[0] ?? area.countryGroupIds[0] ?? '' };
+}
+
+const listOptions = oncePer((dataset: Dataset) => listAreas(dataset).map(createAreaOption));
 
 /** A chip that names one area, and opens a choice of the world, a continent, group, country or region. */
 export function AreaPicker({ areaId, onChange }: AreaPickerProps): ReactElement {

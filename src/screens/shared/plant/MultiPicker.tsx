@@ -1,10 +1,11 @@
-import { useMemo, useState, type ReactElement } from 'react';
+import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { toggled } from '../../../../domain/util/toggled';
 import { listRow } from '../../../theme';
 import { Sheet } from '../navigation/Sheet';
 import { Button } from '../ui/Button';
 import { OptionList, type PickerOption } from './OptionList';
+import { usePinnedOptions } from './usePinnedOptions';
 
 export interface MultiPickerProps {
   /** A plural noun, such as "Countries". */
@@ -18,15 +19,7 @@ export interface MultiPickerProps {
 /** A sheet for choosing any number of options. */
 export function MultiPicker(props: MultiPickerProps): ReactElement {
   const { title, options, chosen, onChange, onClose } = props;
-  // Only the options chosen before opening come first, so that a row never moves on a tap.
-  const [pinnedCodes] = useState(chosen);
-  const orderedOptions = useMemo(
-    () => [
-      ...options.filter(({ code }) => pinnedCodes.includes(code)),
-      ...options.filter(({ code }) => !pinnedCodes.includes(code)),
-    ],
-    [options, pinnedCodes],
-  );
+  const orderedOptions = usePinnedOptions(options, ({ code }) => chosen.includes(code));
 
   return (
     <Sheet title={title} tall onClose={onClose}>

@@ -1,8 +1,9 @@
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { Text } from 'react-native-paper';
+import { GROUP_PROFILES, type AmountByGroup } from '../../../../domain/dataset/fuelGroups';
 import { formatPct } from '../../../../domain/format/format';
-import { FUEL_PROFILES, rankFuels, type Fuel, type MwByFuel } from '../../../../domain/model/fuels';
+import type { Fuel, MwByFuel } from '../../../../domain/model/fuels';
+import { listCapacityParts } from '../../../../domain/rankings/unlistedCapacity';
 import { sharePct, sumOf } from '../../../../domain/util/sum';
 import { listRow, space, tabular, useAppTheme } from '../../../theme';
 import { RingChart } from '../charts/RingChart';
@@ -12,48 +13,56 @@ import { FuelIcon } from '../plant/FuelIcon';
 import { RowsCard } from '../ui/Card';
 import { Muted } from '../ui/Muted';
 import { Tappable } from '../ui/Tappable';
+import { Text } from '../ui/Text';
 
 interface CapacityByFuelProps {
+  /** Of listed plants. */
   mwByFuel: MwByFuel;
+  unlistedMwByGroup?: AmountByGroup;
+  /** Called for a fuel that has listed plants. */
   onPressFuel?(fuel: Fuel): void;
 }
 
+const OTHER_RENEWABLES_FUEL = GROUP_PROFILES.other_renewables.mainFuel;
+
 /** A card with a fleet's fuel mix as a ring, and a row for each fuel. Nothing for an empty fleet. */
-export function CapacityByFuel({
-  mwByFuel,
-  onPressFuel,
-}: CapacityByFuelProps): ReactElement | null {
+export function CapacityByFuel(props: CapacityByFuelProps): ReactElement | null {
+  const { mwByFuel, unlistedMwByGroup = {}, onPressFuel } = props;
   const { colors } = useAppTheme();
-  const slices = rankFuels(mwByFuel).map(({ fuel, mw }) => ({
-    key: fuel,
-    label: FUEL_PROFILES[fuel].label,
-    color: colors.fuel[fuel],
-    value: mw,
+  const parts = listCapacityParts(mwByFuel, unlistedMwByGroup);
+  if (parts.length === 0) return null;
+  const fleetMw = sumOf(parts, ({ totalMw }) => totalMw);
+  const format = powerFormatFor(fleetMw);
+  const slices = parts.map(({ fuel, label, totalMw }) => ({
+    key: label,
+    label,
+    color: colors.fuel[fuel ?? OTHER_RENEWABLES_FUEL],
+    value: totalMw,
   }));
-  if (slices.length === 0) return null;
-  const totalMw = sumOf(slices, ({ value }) => value);
-  const format = powerFormatFor(totalMw);
 
   return (
     <RowsCard>
       <View style={styles.ring}>
         <RingChart label="Capacity by fuel" slices={slices} format={format} />
       </View>
-      {slices.map(({ key: fuel, label, value: mw }) => (
+      {parts.map(({ fuel, label, listedMw, totalMw }) => (
         <Tappable
-          key={fuel}
-          testID={`fuel:${fuel}`}
+          key={label}
+          testID={`fuel:${fuel ?? 'other_renewables'}`}
           style={styles.row}
-          onPress={onPressFuel && (() => onPressFuel(fuel))}
+          onPress={onPressFuel && fuel && listedMw > 0 ? () => onPressFuel(fuel) : undefined}
         >
-          <FuelIcon fuel={fuel} size={24} />
-          <Text variant="bodyMedium" style={styles.label}>
-            {label}
-          </Text>
+          <FuelIcon fuel={fuel ?? OTHER_RENEWABLES_FUEL} size={24} />
+          <View style={styles.label}>
+            <Text variant="bodyMedium">{label}</Text>
+            {listedMw < totalMw && (
+              <Muted>{listedMw > 0 ? `${format(listedMw)} listed` : 'None listed'}</Muted>
+            )}
+          </View>
           <Text variant="labelLarge" style={tabular}>
-            {format(mw)}
+            {format(totalMw)}
           </Text>
-          <Muted style={styles.share}>{formatPct(sharePct(mw, totalMw))}</Muted>
+          <Muted style={styles.share}>{formatPct(sharePct(totalMw, fleetMw))}</Muted>
         </Tappable>
       ))}
       {mwByFuel.storage > 0 && <BatteryCoverageNote style={styles.note} />}

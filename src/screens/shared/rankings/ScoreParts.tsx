@@ -1,7 +1,8 @@
-import type { ReactElement } from 'react';
+import type { ReactElement, ReactNode } from 'react';
 import { formatPct, formatPower } from '../../../../domain/format/format';
 import {
-  pointsOf,
+  computePoints,
+  formatScore,
   SCORE_PARTS,
   SCORE_WEIGHTS,
   type ScorePart,
@@ -21,8 +22,6 @@ const TITLES: Record<ScorePart, string> = {
 /** Shades of the accent, so that no part is taken for a fuel. */
 const OPACITIES: Record<ScorePart, string> = { renewable: 'FF', notCoal: 'A6', newRenewable: '59' };
 
-export const formatScore = (points: number): string => points.toFixed(1);
-
 function explain({ sharesPct, newMw, newSinceYear }: Transition, part: ScorePart): string {
   const share = formatPct(sharesPct[part], 1);
   if (part === 'renewable') return `${share} of capacity is renewable`;
@@ -36,24 +35,31 @@ export function ScoreBar({ transition }: { transition: Transition }): ReactEleme
   const { colors } = useAppTheme();
   const parts = SCORE_PARTS.map((part) => ({
     key: part,
-    value: pointsOf(transition, part),
+    value: computePoints(transition.sharesPct, part),
     color: colors.primary + OPACITIES[part],
   }));
   const rest = { key: 'rest', value: 100 - transition.score, color: 'transparent' };
   return <MixBar parts={[...parts, rest]} height={6} />;
 }
 
-export function ScoreParts({ transition }: { transition: Transition }): ReactElement {
+interface ScorePartsProps {
+  transition: Transition;
+  /** A row above the parts. */
+  children?: ReactNode;
+}
+
+export function ScoreParts({ transition, children }: ScorePartsProps): ReactElement {
   const { colors } = useAppTheme();
   return (
     <RowsCard>
+      {children}
       {SCORE_PARTS.map((part) => (
         <ListRow
           key={part}
           testID={`score:${part}`}
           title={TITLES[part]}
           subtitle={explain(transition, part)}
-          value={formatScore(pointsOf(transition, part))}
+          value={formatScore(computePoints(transition.sharesPct, part))}
           valueCaption={`of ${100 * SCORE_WEIGHTS[part]}`}
         >
           <ProportionBar

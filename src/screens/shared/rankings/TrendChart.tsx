@@ -2,7 +2,10 @@ import type { ReactElement } from 'react';
 import { findPlantSources } from '../../../../domain/citation/totalBasis';
 import { formatPower } from '../../../../domain/format/format';
 import { FUEL_PROFILES } from '../../../../domain/model/fuels';
-import type { RenewableTrend } from '../../../../domain/rankings/trend';
+import type { NamedArea } from '../../../../domain/query/area';
+import { createTrendTable } from '../../../../domain/rankings/areaTables';
+import { computeTrendByDecade, computeTrendByYear } from '../../../../domain/rankings/trend';
+import { useCurrentYear } from '../../../services/clock';
 import { useDataset } from '../../../services/dataset/useDataset';
 import { useAppTheme } from '../../../theme';
 import { BarChart } from '../charts/BarChart';
@@ -12,16 +15,19 @@ import { ChartSection } from '../share/ChartSection';
 import { Muted } from '../ui/Muted';
 
 interface TrendChartProps {
-  trend: RenewableTrend;
+  area: NamedArea;
   period: 'decade' | 'year';
-  /** Absent for the world. */
-  country?: { code: string; name: string };
 }
 
 /** A section with renewable capacity by when it was commissioned. */
-export function TrendChart({ trend, period, country }: TrendChartProps): ReactElement {
+export function TrendChart({ area, period }: TrendChartProps): ReactElement {
   const { colors } = useAppTheme();
   const dataset = useDataset();
+  const currentYear = useCurrentYear();
+  const trend =
+    period === 'decade'
+      ? computeTrendByDecade(dataset, area, currentYear)
+      : computeTrendByYear(dataset, area);
   const { periods, fuels, undatedMw } = trend;
   const steps = periods.map(({ firstYear, isPartial }): Step => {
     const name = period === 'decade' ? `${firstYear}s` : String(firstYear);
@@ -49,13 +55,11 @@ export function TrendChart({ trend, period, country }: TrendChartProps): ReactEl
     <ChartSection
       title={`Renewables by ${period}`}
       caption={`Listed capacity that still operates, by commission ${period}`}
-      subject={country?.name ?? 'World'}
+      subject={area.name}
       getSources={() =>
-        findPlantSources(dataset, {
-          fuels: fuels.map(({ fuel }) => fuel),
-          countryCodes: country ? [country.code] : [],
-        })
+        findPlantSources(dataset, { ...area.area, fuels: fuels.map(({ fuel }) => fuel) })
       }
+      getTable={() => createTrendTable(dataset, area, trend)}
     >
       {series.length > 0 && (
         <BarChart

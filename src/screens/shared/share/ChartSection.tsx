@@ -1,6 +1,7 @@
 import { useState, type ReactElement, type ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
 import type { CitedSource } from '../../../../domain/citation/basis';
+import type { Table } from '../../../../domain/export/table';
 import { space } from '../../../theme';
 import { IconButton } from '../ui/Button';
 import { Card } from '../ui/Card';
@@ -18,6 +19,8 @@ interface ChartSectionProps {
   footnote?: string;
   /** Called only when the user shares the chart. */
   getSources(): readonly CitedSource[];
+  /** Offers the chart's figures as a CSV file too. Called only on an export. */
+  getTable?(): Table;
   /** Set it if `children` draw a card of their own. */
   hasOwnCard?: boolean;
   children: ReactNode;
@@ -40,7 +43,11 @@ export function ChartSection(props: ChartSectionProps): ReactElement {
     <Section title={title} caption={caption} action={shareButton}>
       {hasOwnCard ? children : <Card>{children}</Card>}
       {isSharing && (
-        <ShareSheet subject={`${subject} ${title}`} onClose={() => setIsSharing(false)}>
+        <ShareSheet
+          subject={`${subject} ${title}`}
+          getTable={props.getTable}
+          onClose={() => setIsSharing(false)}
+        >
           <ImageCard title={title} subtitle={subject} footnote={footnote} sources={getSources()}>
             {caption ? <Muted>{caption}</Muted> : null}
             {children}

@@ -1,22 +1,28 @@
 import { useRef, useState, type ReactElement, type ReactNode } from 'react';
 import { ScrollView, View } from 'react-native';
 import { fileNameFor } from '../../../../domain/export/fileName';
+import type { Table } from '../../../../domain/export/table';
 import { useServices } from '../../../services/Services';
 import { hairline, makeStyles, radius, space } from '../../../theme';
 import { Sheet } from '../navigation/Sheet';
 import { Button } from '../ui/Button';
 import { Note } from '../ui/Note';
+import { useCsvExport } from './useCsvExport';
 
 interface ShareSheetProps {
   /** What the picture shows. It names the file. */
   subject: string;
+  /** Adds a button that exports the picture's figures. */
+  getTable?(): Table;
   onClose(): void;
   /** The card. */
   children: ReactNode;
 }
 
 /** Shows a card before it is shared, which also means that it is laid out when it is captured. */
-export function ShareSheet({ subject, onClose, children }: ShareSheetProps): ReactElement {
+export function ShareSheet(props: ShareSheetProps): ReactElement {
+  const { subject, getTable, onClose, children } = props;
+  const { isExporting, exportCsv } = useCsvExport();
   const styles = useStyles();
   const { sharing, logger } = useServices();
   const card = useRef<View>(null);
@@ -53,6 +59,16 @@ export function ShareSheet({ subject, onClose, children }: ShareSheetProps): Rea
         >
           Share image
         </Button>
+        {getTable && (
+          <Button
+            mode="outlined"
+            icon="tray-arrow-down"
+            disabled={isExporting}
+            onPress={() => exportCsv(subject, getTable()).then(onClose)}
+          >
+            Export CSV
+          </Button>
+        )}
       </View>
     </Sheet>
   );
