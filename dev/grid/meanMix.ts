@@ -1,11 +1,11 @@
 import { GENERATION_FUELS, type GenerationFuel } from '../../domain/dataset/content';
 import type { Dataset } from '../../domain/dataset/dataset';
+import { mapGroups, sumGroups, type AmountByGroup } from '../../domain/dataset/fuelGroups';
 import type { GridFuel, GridMix } from '../../domain/grid/fuels';
 import { getCountryCode, type GridId } from '../../domain/grid/grids';
 import { findZone, findZoneByRegion, listZones, type GridZone } from '../../domain/grid/zones';
 import { FUEL_PROFILES, type Fuel } from '../../domain/model/fuels';
 import { toMix } from '../../server/grid/ingest/hours';
-import { mapGroups, sumGroups, type MwByGroup } from '../../server/grid/profile/fuelGroups';
 import { sumListedCapacity } from '../../server/grid/profile/listedCapacity';
 import { computeGridProfile } from '../../server/grid/profile/profile';
 import { FLEXIBLE_FUELS } from './simulateMix';
@@ -26,7 +26,7 @@ const FUEL_BY_GROUP: Record<GenerationFuel, GridFuel & Fuel> = {
 const FALLBACK_MIX: GridMix = { coal: 400, gas: 350, hydro: 300, wind: 150, solar: 80 };
 
 /** Splits by listed capacity, or equally if the dataset has no plant in the zone. */
-function computeZoneMw(dataset: Dataset, zone: GridZone, countryMw: MwByGroup): MwByGroup {
+function computeZoneMw(dataset: Dataset, zone: GridZone, countryMw: AmountByGroup): AmountByGroup {
   const { countryCode } = zone;
   const listedMw = sumListedCapacity(dataset, countryCode);
   const zoneMw = sumListedCapacity(

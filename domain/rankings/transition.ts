@@ -3,6 +3,7 @@ import { FUELS, type Fuel } from '../model/fuels';
 import { sharePct, sumOf } from '../util/sum';
 import { RENEWABLE_FUELS } from './areaFigures';
 import { getCountries, type Country } from './countries';
+import { getLatestCapacityMw } from './unlistedCapacity';
 import { getVintagesByCountry, type Vintage } from './vintages';
 
 export const SCORE_PARTS = ['renewable', 'notCoal', 'newRenewable'] as const;
@@ -42,7 +43,8 @@ function computeNationalGrowthMw(
 ): number {
   const series = national?.capacityMwByYear[fuel];
   if (!series || capacityYear === null || !national.years.includes(baseYear)) return 0;
-  return (national.capacityMw[fuel] ?? 0) - (series[national.years.indexOf(baseYear)] ?? 0);
+  const baseMw = series[national.years.indexOf(baseYear)] ?? 0;
+  return (getLatestCapacityMw(national)[fuel] ?? 0) - baseMw;
 }
 
 function computeTransition(country: Country, vintages: Vintage[], currentYear: number): Transition {

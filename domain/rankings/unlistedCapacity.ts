@@ -1,4 +1,4 @@
-import type { GenerationFuel } from '../dataset/content';
+import type { GenerationFuel, NationalStatistics } from '../dataset/content';
 import {
   GROUP_BY_PLANT_FUEL,
   GROUP_PROFILES,
@@ -16,6 +16,13 @@ const OVERLAPPING_GROUPS: Partial<Record<GenerationFuel, GenerationFuel>> = {
   gas: 'other_fossil',
   other_fossil: 'gas',
 };
+
+/** The MW of `capacityYear`, or of a later year for the fuels whose figure is already published. */
+export function getLatestCapacityMw(statistics: NationalStatistics): AmountByGroup {
+  const { years, capacityYear, capacityMw, capacityMwByYear } = statistics;
+  if (years.every((year) => year <= (capacityYear ?? 0))) return capacityMw;
+  return mapGroups((group) => capacityMwByYear[group]?.at(-1) || (capacityMw[group] ?? 0));
+}
 
 /** For each fuel group, the MW by which `nationalMw` exceeds the listed plants. */
 export function computeUnlistedMw(listedMw: MwByFuel, nationalMw: AmountByGroup): AmountByGroup {

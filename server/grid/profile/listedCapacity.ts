@@ -1,10 +1,14 @@
 import type { Dataset } from '../../../domain/dataset/dataset';
+import {
+  GROUP_BY_PLANT_FUEL,
+  mapGroups,
+  type AmountByGroup,
+} from '../../../domain/dataset/fuelGroups';
 import { FUELS } from '../../../domain/model/fuels';
 import { DEFAULT_FILTER, type Filter } from '../../../domain/query/filter';
 import { selectPlants } from '../../../domain/query/selection';
 import { oncePer } from '../../../domain/util/memo';
 import { sumOf } from '../../../domain/util/sum';
-import { GROUP_BY_PLANT_FUEL, mapGroups, type MwByGroup } from './fuelGroups';
 
 /** A unit that the dataset lists as unfinished or mothballed may have started since its release. */
 const UNITS_THAT_MAY_RUN: Filter = {
@@ -13,10 +17,10 @@ const UNITS_THAT_MAY_RUN: Filter = {
 };
 
 /** For each of the dataset's countries, MW by region name. Plants without a region are under "". */
-const getCapacityByRegion = oncePer((dataset: Dataset): Map<string, MwByGroup>[] => {
+const getCapacityByRegion = oncePer((dataset: Dataset): Map<string, AmountByGroup>[] => {
   const selection = selectPlants(dataset, UNITS_THAT_MAY_RUN);
   const { country, region, fuel, capacityMw } = selection.dataset.plants;
-  const countries = dataset.countries.map(() => new Map<string, MwByGroup>());
+  const countries = dataset.countries.map(() => new Map<string, AmountByGroup>());
   for (const row of selection.rows) {
     const group = GROUP_BY_PLANT_FUEL[FUELS[fuel[row]]];
     if (!group) continue;
@@ -33,7 +37,7 @@ export function sumListedCapacity(
   dataset: Dataset,
   countryCode: string,
   isIncluded: (regionName: string) => boolean = () => true,
-): MwByGroup {
+): AmountByGroup {
   const countryIndex = dataset.countries.findIndex(({ code }) => code === countryCode);
   const regions = [...(getCapacityByRegion(dataset)[countryIndex] ?? [])];
   const included = regions.filter(([regionName]) => isIncluded(regionName));

@@ -1,5 +1,12 @@
 import type { NationalStatistics } from '../../../domain/dataset/content';
 import { findCountry, type Dataset } from '../../../domain/dataset/dataset';
+import {
+  FOSSIL_GROUPS,
+  mapGroups,
+  sumGroups,
+  type AmountByGroup,
+} from '../../../domain/dataset/fuelGroups';
+import { findLatestYearIndex, getTwhByGroup } from '../../../domain/emissions/generation';
 import { getEmissionFactorLookup } from '../../../domain/emissions/rates';
 import { getCountryCode, type GridId } from '../../../domain/grid/grids';
 import {
@@ -9,7 +16,6 @@ import {
   type GridZone,
 } from '../../../domain/grid/zones';
 import { computeEmissionFactors, type EmissionFactors } from './emissionFactors';
-import { FOSSIL_GROUPS, mapGroups, sumGroups, type MwByGroup } from './fuelGroups';
 import { sumListedCapacity } from './listedCapacity';
 
 /** What the dataset says about a grid. */
@@ -17,9 +23,9 @@ export interface GridProfile {
   /** A zone has the factors of its country. */
   factors: EmissionFactors;
   /** An upper bound. Null without national statistics, since the plant list alone is incomplete. */
-  capacityMw: MwByGroup | null;
+  capacityMw: AmountByGroup | null;
   /** The whole country's mean output in its latest year. Null without national statistics. */
-  meanMw: MwByGroup | null;
+  meanMw: AmountByGroup | null;
 }
 
 export const DEFAULT_PROFILE: GridProfile = {
@@ -30,17 +36,11 @@ export const DEFAULT_PROFILE: GridProfile = {
 
 const MEAN_MW_PER_ANNUAL_TWH = 1e6 / 8760;
 
-/** Skips a latest year whose fossil figures are not published yet. */
-function findLatestMeanMw({ years, generationTwh }: NationalStatistics): MwByGroup | undefined {
-  const candidates = years
-    .map((_, index) => ({
-      meanMw: mapGroups((group) => (generationTwh[group]?.[index] ?? 0) * MEAN_MW_PER_ANNUAL_TWH),
-      hasFossilFigure: FOSSIL_GROUPS.some(
-        (group) => typeof generationTwh[group]?.[index] === 'number',
-      ),
-    }))
-    .filter(({ meanMw }) => sumGroups(meanMw) > 0);
-  return (candidates.findLast((year) => year.hasFossilFigure) ?? candidates.at(-1))?.meanMw;
+function findLatestMeanMw(statistics: NationalStatistics): AmountByGroup | undefined {
+  const yearIndex = findLatestYearIndex(statistics);
+  if (yearIndex < 0) return undefined;
+  const twhByGroup = getTwhByGroup(statistics, yearIndex);
+  return mapGroups((group) => (twhByGroup[group] ?? 0) * MEAN_MW_PER_ANNUAL_TWH);
 }
 
 /** False for an unrecognised `regionName`, so that a new spelling can only raise a zone's bound. */
@@ -49,7 +49,7 @@ function isInOtherZone(zone: GridZone, regionName: string): boolean {
   return mainZone !== zone && !coversPartOfRegion(zone, regionName);
 }
 
-function computeCapacityMw(dataset: Dataset, id: GridId, nationalMw: MwByGroup): MwByGroup {
+function computeCapacityMw(dataset: Dataset, id: GridId, nationalMw: AmountByGroup): AmountByGroup {
   const zone = findZone(id);
   const listedMw = sumListedCapacity(dataset, getCountryCode(id));
   const elsewhereMw = zone

@@ -1,9 +1,9 @@
 import { GENERATION_FUELS, type GenerationFuel } from '../../../domain/dataset/content';
+import { FOSSIL_GROUPS, sumGroups, type AmountByGroup } from '../../../domain/dataset/fuelGroups';
 import { GRID_FUELS, type GridFuel, type GridMix } from '../../../domain/grid/fuels';
 import type { Drop } from '../ingest/drops';
 import type { Reading } from '../ingest/readings';
 import { sunHeight } from '../ingest/sun';
-import { FOSSIL_GROUPS, sumGroups, type MwByGroup } from '../profile/fuelGroups';
 import type { ValidationContext } from './context';
 
 /** The groups in which national statistics may count the plants behind each fuel of a feed. */
@@ -38,7 +38,7 @@ const MIN_ALLOWANCE_MW = 200;
 /** About 12° below the horizon, at which even the far side of a wide grid is dark. */
 const NIGHT_SUN_HEIGHT = -0.2;
 
-function computeLimitsMw(capacityMw: MwByGroup): Record<'day' | 'night', GridMix> {
+function computeLimitsMw(capacityMw: AmountByGroup): Record<'day' | 'night', GridMix> {
   const allowanceMw = Math.max(
     MIN_ALLOWANCE_MW,
     ALLOWANCE_FRACTION_OF_TOTAL * sumGroups(capacityMw),

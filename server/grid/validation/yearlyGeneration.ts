@@ -1,9 +1,9 @@
 import type { GenerationFuel } from '../../../domain/dataset/content';
+import { FOSSIL_GROUPS, sumGroups } from '../../../domain/dataset/fuelGroups';
 import { totalMwOf, type GridFuel } from '../../../domain/grid/fuels';
 import { sumOf } from '../../../domain/util/sum';
 import type { Violation } from '../ingest/drops';
 import type { GridHour } from '../ingest/hours';
-import { FOSSIL_GROUPS, sumGroups } from '../profile/fuelGroups';
 import { isDark, type ValidationContext } from './context';
 
 const FOSSIL_FUELS: GridFuel[] = ['coal', 'peat', 'oil_shale', 'oil', 'thermal', 'gas'];

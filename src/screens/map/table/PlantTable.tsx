@@ -7,7 +7,6 @@ import { EmptyState } from '../../shared/ui/EmptyState';
 import { ListScreen } from '../../shared/ui/Screen';
 import { useScrollReset } from '../../shared/ui/useScrollReset';
 import { useSelection } from '../useFiltered';
-import { ConflictNote } from './ConflictNote';
 import { TableFooter } from './TableFooter';
 import { TableHead } from './TableHead';
 import { TableRow } from './TableRow';
@@ -45,7 +44,6 @@ export function PlantTable(): ReactElement {
         renderItem={({ item }) => <TableRow plant={dataset.plantAt(item)} year={year} />}
         onEndReachedThreshold={8}
         onEndReached={() => rowCount < rows.length && setLoaded({ rows, rowCount: 2 * rowCount })}
-        ListHeaderComponent={ConflictNote}
         ListEmptyComponent={
           <EmptyState
             icon="filter-off-outline"
