@@ -41,12 +41,11 @@ export function sampleContent(): DatasetContent {
   });
   const bySource = [...groupBy(data, (row) => row.source)];
   const rows = new Map(bySource.map(([source, own]) => [source, own.map(createRecord)]));
-  const content = composeContent(
+  const { content } = composeContent(
     {
       coalPhaseOutYears: new Map(),
       statistics: new Map(),
-      reports: new Map(),
-      wriPlants: [],
+      registries: [],
       countryGroups: [],
       batteryCountryCodes: ['USA', 'GBR'],
       findRegion: ({ countryCode, regionName }) =>

@@ -19,15 +19,18 @@ const HEAT_RATE_SOURCE_ID = 'gem-coal';
 /** The source of each kind of factor, other than the plant's own and its `co2SourceId`. */
 const CAPACITY_FACTOR_SOURCE_IDS: Record<CapacityFactorBasis, string | null> = {
   reported: null,
+  derived: null,
   technology: NATIONAL_STATISTICS_SOURCE_ID,
   national: NATIONAL_STATISTICS_SOURCE_ID,
   national_fossil: NATIONAL_STATISTICS_SOURCE_ID,
+  standby: null,
   default: null,
   other: null,
 };
 
 const EMISSION_FACTOR_SOURCE_IDS: Record<EmissionFactorBasis, string | null> = {
   reported: null,
+  raised: null,
   units: HEAT_RATE_SOURCE_ID,
   technology: null,
   default: null,
@@ -46,7 +49,10 @@ const CO2_METHODS: Record<Co2Basis, (factors: Factors) => string> = {
 };
 
 /** The plant did not report its share of a site's figure, so that share counts as our estimate. */
-export function getStatedCo2Basis({ co2Basis, isCo2Split }: Provenance): Co2Basis {
+export function getStatedCo2Basis({
+  co2Basis,
+  isCo2Split,
+}: Pick<Provenance, 'co2Basis' | 'isCo2Split'>): Co2Basis {
   return isCo2Split && co2Basis === 'reported' ? 'estimated' : co2Basis;
 }
 
@@ -54,7 +60,12 @@ export function getStatedCo2Basis({ co2Basis, isCo2Split }: Provenance): Co2Basi
 export function formatCo2Basis(factors: Provenance): string {
   const { co2Basis, co2Year, isCo2Scaled } = factors;
   const name = getStatedCo2Basis(factors) === co2Basis ? CO2_BASES[co2Basis] : 'Site share';
-  return `${name}${co2Year === null ? '' : ` ${co2Year}`}${isCo2Scaled ? ', scaled' : ''}`;
+  const year = co2Year === null ? '' : ` ${formatCo2Year(co2Year, factors)}`;
+  return `${name}${year}${isCo2Scaled ? ', scaled' : ''}`;
+}
+
+function formatCo2Year(year: number, { isCo2YearFiscal }: Provenance): string {
+  return isCo2YearFiscal ? `${year - 1}–${String(year).slice(2)}` : String(year);
 }
 
 /** The ids of the sources of a plant's factors and annual CO₂, the main one first. */
@@ -75,13 +86,17 @@ export function describePlantCo2(dataset: Dataset, plant: Plant): Basis {
   }
 
   const sentences = [CO2_METHODS[factors.co2Basis](factors)];
+  const co2Scope = dataset.sources.find(({ id }) => id === factors.co2SourceId)?.co2Scope;
+  if (co2Scope) sentences.push(`The source counts ${co2Scope}.`);
   if (factors.isCo2Split) {
     sentences.push(
       'That figure covers several plants. We split it in proportion to our estimates.',
     );
   }
   if (factors.isCo2Scaled) {
-    sentences.push('We scaled it for the units that have opened or closed since.');
+    sentences.push(
+      'It covers a different capacity, so we scaled it to the units that operate now.',
+    );
   }
   return {
     label,

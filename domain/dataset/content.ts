@@ -14,6 +14,8 @@ export interface Source {
   url: string;
   /** What we take from it, and any further credit or restriction. */
   note: string;
+  /** What its emission figures measure, where that is not CO₂ for power in a calendar year. */
+  co2Scope?: string;
 }
 
 /** Ember's fuel groups. */

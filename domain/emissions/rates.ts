@@ -24,13 +24,15 @@ export type EmissionFactorLookup = (countryCode: string, fuels: readonly Fuel[])
  */
 export const getEmissionFactorLookup = oncePer((dataset: Dataset): EmissionFactorLookup => {
   const { operatingMw, country, fuel, factors } = dataset.plants;
-  const { capacityFactor, emissionFactor } = dataset.factors;
+  const { capacityFactor, emissionFactor, provenance } = dataset.factors;
+  // A raised factor includes CO₂ for heat, so it does not describe a MWh of power.
+  const isRaised = dataset.provenances.map((entry) => entry.emissionFactorBasis === 'raised');
   const fuelCount = FUELS.length;
   const outputMw = new Float64Array(dataset.countries.length * fuelCount);
   const co2TPerHour = new Float64Array(outputMw.length);
   for (let row = 0, count = dataset.count; row < count; row++) {
     const factorsIndex = factors[row];
-    if (emissionFactor[factorsIndex] === 0) continue;
+    if (emissionFactor[factorsIndex] === 0 || isRaised[provenance[factorsIndex]]) continue;
     const index = country[row] * fuelCount + fuel[row];
     const plantOutputMw = operatingMw[row] * capacityFactor[factorsIndex];
     outputMw[index] += plantOutputMw;

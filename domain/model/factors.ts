@@ -2,17 +2,20 @@ import { FUEL_PROFILES, type Fuel } from './fuels';
 
 /** What a capacity factor rests on, best first, in the words that the screens use. */
 export const CAPACITY_FACTOR_BASES = {
-  reported: 'Reported for this plant (eGRID)',
-  technology: 'National average, adjusted for technology and age (Ember)',
+  reported: 'From the generation that this plant reported',
+  derived: 'Derived from its reported or modelled CO₂',
+  technology: 'National average, adjusted for technology (Ember)',
   national: 'National average for this fuel (Ember)',
   national_fossil: 'National average for all fossil fuels (Ember)',
+  standby: 'Assumed for standby turbines beside a larger plant',
   default: 'World default for this fuel',
   other: 'From a method that is newer than this app',
 } as const;
 
 /** What an emission factor rests on, best first. */
 export const EMISSION_FACTOR_BASES = {
-  reported: 'Reported for this plant (eGRID)',
+  reported: 'From the CO₂ and generation that this plant reported',
+  raised: 'Raised to match its CO₂, which exceeds its power output at full load',
   units: 'Heat rate and coal type of its units (GEM)',
   technology: 'Typical of its technology',
   default: 'World default for this fuel',
@@ -47,9 +50,11 @@ export interface Provenance {
   /** The year and source of the figure that the factors were derived from, if any. */
   co2Year: number | null;
   co2SourceId: string | null;
+  /** `co2Year` is the year in which a July-to-June period ends. */
+  isCo2YearFiscal?: boolean;
   /** The source's figure covers several plants, and this is our share of it. */
   isCo2Split: boolean;
-  /** The source's figure is scaled for units that have opened or closed since `co2Year`. */
+  /** The source's figure covers a different capacity, and is scaled to today's units. */
   isCo2Scaled: boolean;
   /** The likely range of annual CO₂, as multiples of the figure. Null where none was measured. */
   likelyRange: [low: number, high: number] | null;

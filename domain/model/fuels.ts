@@ -80,3 +80,8 @@ export function rankFuels(mwByFuel: MwByFuel): { fuel: Fuel; mw: number }[] {
     .filter(({ mw }) => mw > 0)
     .sort((a, b) => b.mw - a.mw);
 }
+
+/** Whether plants of `fuel` are combustion plants. Biomass is one, although its CO₂ counts as zero. */
+export function burnsFuel(fuel: Fuel): boolean {
+  return fuel === 'biomass' || FUEL_PROFILES[fuel].emissionFactorTPerMwh > 0;
+}

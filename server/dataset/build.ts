@@ -8,6 +8,7 @@ import { messageOf } from '../../domain/util/errors';
 import { PROJECT_DIR, type Settings } from '../settings';
 import { compareWithServed } from './checks/servedChanges';
 import { compareSourceTotals } from './checks/sourceTotals';
+import { formatLinkReport } from './co2/linkReport';
 import { composeContent } from './compose';
 import { downloadMissing, type Log } from './download';
 import { runWithBuildLock } from './lock';
@@ -90,8 +91,9 @@ async function buildContent(
 ): Promise<{ content: DatasetContent; changes: string[] }> {
   const data = await loadSources(directories, log, manifest);
   const selection = selectRows(data.rows);
-  const content = composeContent(data, selection);
-  formatReport(content, selection).forEach((line) => log(line));
+  const { content, co2Links } = composeContent(data, selection);
+  const linkSections = formatLinkReport(content, data.registries, co2Links);
+  formatReport(content, selection, linkSections).forEach((line) => log(line));
   const changes = Object.entries(manifest.sources).flatMap(([id, { expectedTotals }]) => {
     const totals = data.totals.get(id);
     return totals ? compareSourceTotals(id, totals, expectedTotals) : [];

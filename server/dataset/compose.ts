@@ -1,27 +1,26 @@
 import { DateTime } from 'luxon';
 import type { CountryFacts, DatasetContent, Source } from '../../domain/dataset/content';
 import type { Plant } from '../../domain/model/plant';
-import { assignFactors, totalCo2T } from './co2/estimate';
-import { conflictingCo2T } from './co2/national';
-import { linkReports } from './co2/reportedSites';
+import { assignCo2 } from './co2/assign';
+import type { Link } from './co2/links';
 import { continentOf, countryNameOf } from './geo/countries';
 import { assemblePlants } from './plants/assemble';
 import { collectFormerIds } from './plants/renamedIds';
 import type { Selection } from './plants/select';
 import type { SourceData } from './read/sourceData';
-import { compareNames, groupBy } from './util/collections';
+import { compareNames } from './util/collections';
 
 export function composeContent(
   data: Omit<SourceData, 'rows' | 'totals'>,
   selection: Pick<Selection, 'rows'>,
-): DatasetContent {
+): { content: DatasetContent; co2Links: Link[] } {
   const drafts = assemblePlants(selection.rows, data.findRegion);
-  assignFactors(drafts, data.statistics, linkReports(drafts, data));
+  const { links } = assignCo2(drafts, data);
   const plants = drafts.map(({ plant }) => plant);
   const countries = countriesOf(plants, data);
   const listedCodes = new Set(countries.map(({ code }) => code));
   const filterListed = (codes: string[]): string[] => codes.filter((code) => listedCodes.has(code));
-  return {
+  const content: DatasetContent = {
     publishedDate: data.credits.map(releaseDateOf).sort().reverse()[0],
     notice: null,
     sources: data.credits,
@@ -34,6 +33,7 @@ export function composeContent(
     renamedIds: collectFormerIds(drafts),
     plants,
   };
+  return { content, co2Links: links };
 }
 
 /** The first day of the month, or failing that the year, in which a release's name ends. */
@@ -53,9 +53,8 @@ function countriesOf(
   plants: readonly Plant[],
   { statistics, coalPhaseOutYears }: Pick<SourceData, 'statistics' | 'coalPhaseOutYears'>,
 ): CountryFacts[] {
-  const fleets = groupBy(plants, (plant) => plant.countryCode);
   const partners = plants.flatMap((plant) => plant.sharedWith?.countryCode ?? []);
-  return [...new Set([...fleets.keys(), ...partners])]
+  return [...new Set([...plants.map((plant) => plant.countryCode), ...partners])]
     .map((code) => {
       const national = statistics.get(code) ?? null;
       return {
@@ -64,7 +63,7 @@ function countriesOf(
         continent: continentOf(code),
         coalPhaseOutYear: coalPhaseOutYears.get(code) ?? null,
         national,
-        conflictingCo2T: national && conflictingCo2T(national, totalCo2T(fleets.get(code) ?? [])),
+        conflictingCo2T: null,
       };
     })
     .sort((a, b) => compareNames(a.name, b.name));

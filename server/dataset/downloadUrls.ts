@@ -12,6 +12,14 @@ function getGitHubUrl(repoAndCommit: string, filePath: string): string {
   return `https://raw.githubusercontent.com/${repoAndCommit}/${encodeURI(filePath)}`;
 }
 
+function createTraceDownload(name: string, sha256: string): Record<string, Download> {
+  const url = getGitHubUrl(
+    'skywitness/map/7cae331d5dd6656dc33f313444f100c5832ce79a',
+    `public/data/topics/climate/trace-${name}.json`,
+  );
+  return { [`climate-trace-${name}.json`]: { url, sha256 } };
+}
+
 const FOSSIL_COPIES =
   'jl-resendiz/transition-credibility-networks/215ce7a646aab8d0d38974117f2eb8de6075489d';
 
@@ -73,6 +81,50 @@ export const DOWNLOADS: Partial<Record<string, Download>> = {
       'internal/states/ne_10m_admin_1_states_provinces.geojson.gz',
     ),
     sha256: '7549c975a3db831fd0b10ad95f6194e44fe92be2a0cb82d2877a403da26642e5',
+  },
+  ...createTraceDownload(
+    'sources',
+    '44d0a6b8bb8ac677f64065df54af4d192852c99c06aa79b32cf29745908c6838',
+  ),
+  ...createTraceDownload(
+    'sources-text',
+    '5af101810b803c7d15ff7d31fda789751ba82c35fe3ccd9a55e88ce13e959479',
+  ),
+  ...createTraceDownload(
+    'sources-more',
+    '180a377b56986656d4f8479f8609e2757033b4bfb8a32717ddbb0cd265e8f9b6',
+  ),
+  ...createTraceDownload(
+    'sources-more-text',
+    'a9b81c03574ff93e7532799ffc6575cc59c2c2eba17c8256db6b65776346bf02',
+  ),
+  'ets-emissions.json': {
+    url: getGitHubUrl(
+      'Daniyal-arch/Energy_Grid/51de54f3d854707138f174fcc1e14d0be4fbcd04',
+      'frontend/public/data/eu/ets.json',
+    ),
+    sha256: 'bb21efb29927560a323429078b90d881792454e0aa850cb25bb3f6b8c5060fa6',
+  },
+  'ets-coordinates.csv': {
+    url: getGitHubUrl(
+      'jabrell/euetsinfo/018efbf97101fd3b0eef793ef63c76c43aee2f19',
+      'manual_data/coordinates_geoapify.csv',
+    ),
+    sha256: '78ca17afa706c69e8c327b43504921e829772d89b0d537ae6f665d3fa1ee0e68',
+  },
+  'ets-nace.csv': {
+    url: getGitHubUrl(
+      'jabrell/eutl_scraper/20e4905cb95c3b98f1ed50661e6c4a8193f458ce',
+      'data/additional/nace_leakage.csv',
+    ),
+    sha256: '5f0e528458575e3ee3a890c984d23847ae06ce09b2ef44376ff7e3a3da03b153',
+  },
+  'nger-2024-25.csv': {
+    url: getGitHubUrl(
+      'electricitymaps/electricitymaps-contrib/197027c8bfe97d1cb3473a3dd53b9470c6c38d71',
+      'notebooks/au_emission_factors/nger_2024_25.csv',
+    ),
+    sha256: 'cf29fbdbc46a802fe1c925b31aa0c4ad5b747af429c54f259f96745b9a73a648',
   },
   'egrid-2023.csv': {
     url: getGitHubUrl(

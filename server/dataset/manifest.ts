@@ -23,6 +23,10 @@ export type SourceId = keyof typeof SOURCES;
 const CC_BY = { licence: 'CC BY 4.0', licenceUrl: 'https://creativecommons.org/licenses/by/4.0/' };
 const PUBLIC_DOMAIN = { licence: 'Public domain', licenceUrl: null };
 
+const CLIMATE_TRACE_FILES = ['sources', 'sources-text', 'sources-more', 'sources-more-text'].map(
+  (name) => ({ file: `climate-trace-${name}.json` }),
+);
+
 function describeGemTracker(title: string): Omit<Source, 'id' | 'release' | 'note'> {
   const url = `https://globalenergymonitor.org/projects/${title.toLowerCase().replace(/ (and )?/g, '-')}/`;
   return { publisher: 'Global Energy Monitor', title, url, ...CC_BY };
@@ -131,8 +135,70 @@ const SOURCES = {
     url: 'https://www.epa.gov/egrid',
     note: 'Generation and CO₂ that US plants reported for 2023.',
     ...PUBLIC_DOMAIN,
-    ifMissing: 'US plants are estimated like all others',
-    expectedTotals: { MWh: 4_190_970_937, 't CO₂': 1_458_459_385 },
+    ifMissing: 'US plants have no reported figures',
+    expectedTotals: { entries: 12_239, 't CO₂ over all years': 1_458_459_394 },
+  },
+  ets: {
+    files: [
+      { file: 'ets-emissions.json' },
+      { file: 'ets-coordinates.csv' },
+      { file: 'ets-nace.csv' },
+    ],
+    release: 'October 2026',
+    publisher: 'EU and UK emissions trading registries',
+    title: 'Verified emissions',
+    url: 'https://union-registry-data.ec.europa.eu/',
+    note:
+      'From the Union Registry and the UK Emissions Trading Registry, with positions from the ' +
+      'European Environment Agency, euets.info and Geoapify. Contains public sector information ' +
+      'licensed under the Open Government Licence v3.0. We changed the data: installations are ' +
+      'linked to plants, and summed or split.',
+    ...CC_BY,
+    licence: 'CC BY 4.0, UK data Open Government Licence 3.0',
+    co2Scope: 'CO₂ for power and heat',
+    ifMissing: 'European plants have no reported figures',
+    expectedTotals: { entries: 3967, 't CO₂ over all years': 3_464_810_176 },
+  },
+  nger: {
+    files: [{ file: 'nger-2024-25.csv', encoding: 'windows-1252' }],
+    release: 'financial year end, June 2025',
+    publisher: 'Australia’s Clean Energy Regulator',
+    title: 'Electricity sector emissions and generation data',
+    url: 'https://cer.gov.au/markets/reports-and-data/nger-reporting-data-and-registers',
+    note:
+      'Generation and direct emissions that Australian plants reported for 2024–25. ' +
+      'We changed the data: facilities are linked to plants, and summed or split.',
+    ...CC_BY,
+    co2Scope: 'CO₂-equivalent, from July to June',
+    ifMissing: 'Australian plants have no reported figures',
+    expectedTotals: { entries: 281, 't CO₂ over all years': 134_887_963 },
+  },
+  taiwan: {
+    files: CLIMATE_TRACE_FILES,
+    release: '2024',
+    publisher: 'Taiwan’s Ministry of Environment',
+    title: 'Mandatory greenhouse gas reports',
+    url: 'https://ghgregistry.moenv.gov.tw/',
+    note: 'Emissions that Taiwanese plants reported. We changed the data: some are split between fuels.',
+    licence: 'Open Government Data License',
+    licenceUrl: 'https://data.gov.tw/license',
+    co2Scope: 'CO₂-equivalent',
+    ifMissing: 'Taiwanese plants have no reported figures',
+    expectedTotals: { entries: 21, 't CO₂ over all years': 110_955_100 },
+  },
+  'climate-trace': {
+    files: CLIMATE_TRACE_FILES,
+    release: 'version 5.12, 2026',
+    publisher: 'Climate TRACE',
+    title: 'Electricity generation emissions',
+    url: 'https://climatetrace.org/data',
+    note:
+      'Modelled emissions of combustion plants, 2021 to 2025. ' +
+      'We changed the data: sites are linked to plants, and summed, split or scaled.',
+    ...CC_BY,
+    co2Scope: 'CO₂-equivalent',
+    ifMissing: 'most plants have only our estimate of their CO₂',
+    expectedTotals: { entries: 8263, 't CO₂ over all years': 65_911_717_500 },
   },
   regions: {
     files: [{ file: 'natural-earth-admin1.geojson.gz' }],

@@ -11,28 +11,25 @@ import { unitsIn, type RowResult, type UnitRecord } from './read/record';
 import { groupBy } from './util/collections';
 
 /** What the build did, and what an operator should look over before serving it. */
-export function formatReport(content: DatasetContent, selection: Selection): string[] {
+export function formatReport(
+  content: DatasetContent,
+  selection: Selection,
+  linkSections: Record<string, string[]>,
+): string[] {
   const operating = content.plants.filter(({ status }) => STATUS_PROFILES[status].isOperating);
   const byFuel = groupBy(operating, (plant) => plant.fuel);
-  const byCountry = groupBy(operating, (plant) => plant.countryCode);
   const unitsByStatus = groupBy(
     content.plants.flatMap(({ units }) => units),
     (unit) => unit.status,
   );
   const unused = CORRECTIONS.filter((correction) => !selection.corrections.has(correction));
-  const conflicts = content.countries.flatMap(({ code, name, conflictingCo2T }) =>
-    conflictingCo2T === null
-      ? []
-      : `${name}: ${megatonnes(totalCo2T(byCountry.get(code) ?? []))} against ${megatonnes(conflictingCo2T)}`,
-  );
 
   const sections: Record<string, string[]> = {
     'WRI plants over 300 MW with no match in GEM, left out': largestFirst(selection.unmatched),
     'Far outside their country, left out': largestFirst(selection.misplaced),
     Corrections: [...selection.corrections].map(correctionLine),
     'Corrections that match no row': unused.map(correctionLine),
-    "Countries whose CO₂ is over 2× from what Ember's generation implies, marked in the app":
-      conflicts,
+    ...linkSections,
     Rows: [...selection.rows].map(([source, results]) => rowsLine(source, results)),
     'Units by status': STATUSES.flatMap((status) => {
       const units = unitsByStatus.get(status);

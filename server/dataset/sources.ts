@@ -1,9 +1,9 @@
 import { existsSync } from 'node:fs';
 import path from 'node:path';
 import type { Source } from '../../domain/dataset/content';
+import { sumOf } from '../../domain/util/sum';
 import { createRegionFinder } from './geo/regions';
 import type { Manifest, SourceId } from './manifest';
-import { readEgrid } from './read/egrid';
 import { EIA_COUNTRY_CODES, readEiaBatteries } from './read/eia';
 import { readEmber } from './read/ember';
 import { readGem } from './read/gem';
@@ -13,6 +13,8 @@ import { unitsIn, type SourceTotals } from './read/record';
 import { readRepdBatteries, REPD_COUNTRY_CODE } from './read/repd';
 import type { SourceData } from './read/sourceData';
 import { readWri } from './read/wri';
+import { listRegistries } from './registries';
+import type { Registry, RegistryData } from './registries/registry';
 import { openSourceFile, type SourceFile } from './table/sourceFile';
 
 /** Takes the files of a manifest entry, in order. */
@@ -41,7 +43,11 @@ export async function readSources(manifest: Manifest, directory: string): Promis
   const repd = await readOptional('repd', readRepdBatteries);
   const wri = await readRequired('wri', readWri);
   const ember = await readRequired('ember', readEmber);
-  const egrid = await readOptional('egrid', readEgrid);
+  const registries: RegistryData[] = [];
+  for (const registry of listRegistries(unitsIn(wri.results))) {
+    const data = await readOptional(registry.id, createRegistryReader(registry));
+    if (data) registries.push(data);
+  }
   const regions = await readOptional('regions', readRegionAreas);
 
   const ids = Object.keys(manifest.sources) as SourceId[];
@@ -52,13 +58,12 @@ export async function readSources(manifest: Manifest, directory: string): Promis
       repd: repd?.results ?? [],
       wri: wri.results,
     },
-    wriPlants: unitsIn(wri.results),
     coalPhaseOutYears: coal.phaseOutYears,
     countryGroups: gem.countryGroups,
     batteryCountryCodes: [...(eia ? EIA_COUNTRY_CODES : []), ...(repd ? [REPD_COUNTRY_CODE] : [])],
     findRegion: createRegionFinder(regions?.areas ?? []),
     statistics: ember.statistics,
-    reports: egrid?.reports ?? new Map(),
+    registries,
     credits: ids.filter((id) => totals.has(id)).map((id) => getCredit(manifest, id)),
     missingSources: ids
       .filter((id) => !totals.has(id))
@@ -70,7 +75,17 @@ export async function readSources(manifest: Manifest, directory: string): Promis
   };
 }
 
+function createRegistryReader(registry: Registry): Reader<RegistryData> {
+  return async (...files) => {
+    const facilities = await registry.readFacilities(...files);
+    const co2T = sumOf(facilities, ({ figures }) => sumOf(figures, (figure) => figure.co2T));
+    const totals = { entries: facilities.length, 't CO₂ over all years': co2T };
+    return { registry, facilities, totals };
+  };
+}
+
 export function getCredit(manifest: Manifest, id: SourceId): Source {
-  const { publisher, title, release, licence, licenceUrl, url, note } = manifest.sources[id];
-  return { id, publisher, title, release, licence, licenceUrl, url, note };
+  const { publisher, title, release, licence, licenceUrl, url, note, co2Scope } =
+    manifest.sources[id];
+  return { id, publisher, title, release, licence, licenceUrl, url, note, co2Scope };
 }

@@ -122,7 +122,7 @@ test('names a missing optional source in the dataset, with what is lost', async 
   const { dataset } = await sources.build();
 
   expect(dataset.missingSources).toMatchObject([
-    { title: 'eGRID2023', note: 'Without it, US plants are estimated like all others.' },
+    { title: 'eGRID2023', note: 'Without it, US plants have no reported figures.' },
   ]);
   expect(dataset.sources.map(({ id }) => id)).not.toContain('egrid');
 });

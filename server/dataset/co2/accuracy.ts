@@ -1,104 +1,64 @@
-import { defaultFactors } from '../../../domain/model/factors';
+import { createHash } from 'node:crypto';
+import { annualCo2T } from '../../../domain/emissions/emissions';
+import type { Co2Basis } from '../../../domain/model/factors';
+import type { Plant } from '../../../domain/model/plant';
 import { sumOf } from '../../../domain/util/sum';
-import { assemblePlants, capacityMwOf, type Draft } from '../plants/assemble';
-import { selectRows } from '../plants/select';
-import type { SourceData } from '../read/sourceData';
-import { estimateFactors, totalCo2T, type Statistics } from './estimate';
-import { MODEL } from './model';
-import { FOSSIL_FUELS, nationalCapacityFactor } from './national';
-import { linkReports, type ReportedSite } from './reportedSites';
+import type { RegistryId } from '../registries/registry';
+import type { Allocation } from './allocate';
+import { hasCo2Figure, isScaled, selectCurrentFigure } from './derive';
+import { computeFullLoadT } from './serviceCapacity';
 
-const MIN_SITE_MW = 100;
-
-/** The US fleet, and the sites in it whose CO₂ is known, split by the parity of their EIA id. */
-export interface Trial {
-  fleet: Draft[];
-  statistics: Statistics;
-  fitting: ReportedSite[];
-  heldOut: ReportedSite[];
+/** A modelled or estimated figure beside what the plant reported. */
+export interface Sample {
+  plant: Plant;
+  registryId: RegistryId;
+  basis: Exclude<Co2Basis, 'reported'>;
+  predictedT: number;
+  reportedT: number;
+  fullLoadT: number;
+  /** Half of the plants are not used to set the likely ranges. */
+  isHeldOut: boolean;
 }
 
 export interface Score {
-  siteCount: number;
-  /** Σ|estimate − reported| ÷ Σ reported. */
+  /** Σ|predicted − reported| ÷ Σ reported. */
   error: number;
-  /** Pearson's, between estimated and reported tonnes. */
-  correlation: number;
-  /** Σ estimate ÷ Σ reported. */
+  /** Σ predicted ÷ Σ reported. */
   totalRatio: number;
 }
 
-export function trialOf(data: SourceData): Trial {
-  const drafts = assemblePlants(selectRows(data.rows).rows, data.findRegion);
-  const sites = linkReports(drafts, data).filter(({ co2T }) => co2T > 0);
-  return {
-    fleet: drafts.filter(
-      ({ plant }) => plant.countryCode === 'USA' && plant.factors.emissionFactor > 0,
-    ),
-    statistics: data.statistics,
-    fitting: sites.filter(({ eiaId }) => eiaId % 2 === 0),
-    heldOut: sites.filter(({ eiaId }) => eiaId % 2 === 1),
-  };
-}
-
-/** Each sets the factors of the trial's fleet, with no reported figure among them. */
-export const METHODS: Record<string, (trial: Pick<Trial, 'fleet' | 'statistics'>) => void> = {
-  'One factor per fuel': ({ fleet }) => {
-    for (const { plant } of fleet) plant.factors = defaultFactors(plant.fuel);
-  },
-  'National factors': ({ fleet, statistics }) => {
-    estimateFactors(fleet, new Map(), MODEL);
-    for (const { plant } of fleet) {
-      plant.factors = {
-        ...(plant.fuel === 'coal' ? plant.factors : defaultFactors(plant.fuel)),
-        ...nationalCapacityFactor(statistics.get(plant.countryCode), plant.fuel),
-      };
-    }
-  },
-  'Unit model': ({ fleet, statistics }) => estimateFactors(fleet, statistics, MODEL),
-};
-
-/** The site's CO₂ by the factors that its plants have now. */
-export function estimatedT({ operating }: ReportedSite): number {
-  return totalCo2T(operating.map(({ plant }) => plant));
-}
-
-export function isLargeFossil({ operating }: ReportedSite): boolean {
-  const plants = operating.map(({ plant }) => plant);
-  return (
-    plants.every(({ fuel }) => FOSSIL_FUELS.includes(fuel)) && capacityMwOf(plants) >= MIN_SITE_MW
+/**
+ * Compares one plant's latest report, if it is neither split nor scaled, with the estimate in
+ * `plant.factors` and with the modelled figure of the same year.
+ */
+export function listSamples(allocations: readonly Allocation[]): Sample[] {
+  const report = selectCurrentFigure(
+    allocations.filter(({ registry }) => registry.basis === 'reported'),
   );
-}
+  if (!report || report.isSplit || isScaled(report)) return [];
 
-/** Whether the report can be set beside one emitting plant's estimate, whatever its size. */
-export function isOnePlant({ operating, isUnchanged }: ReportedSite): boolean {
-  return isUnchanged && operating.length === 1 && operating[0].plant.factors.emissionFactor > 0;
-}
-
-export function scoreOf(sites: readonly ReportedSite[]): Score {
-  const pairs = sites.map((site) => ({ ours: estimatedT(site), theirs: site.co2T }));
-  const oursT = sumOf(pairs, ({ ours }) => ours);
-  const theirsT = sumOf(pairs, ({ theirs }) => theirs);
-  const centred = pairs.map(({ ours, theirs }) => [
-    ours - oursT / pairs.length,
-    theirs - theirsT / pairs.length,
-  ]);
-  const product = (a: number, b: number): number => sumOf(centred, (pair) => pair[a] * pair[b]);
-  return {
-    siteCount: sites.length,
-    error: sumOf(pairs, ({ ours, theirs }) => Math.abs(ours - theirs)) / theirsT,
-    correlation: product(0, 1) / Math.sqrt(product(0, 0) * product(1, 1)),
-    totalRatio: oursT / theirsT,
+  const { plant } = report;
+  const estimated: Sample = {
+    plant,
+    registryId: report.registry.id,
+    basis: 'estimated',
+    predictedT: annualCo2T(plant.operatingMw, plant.factors),
+    reportedT: report.co2T,
+    fullLoadT: computeFullLoadT(plant.operatingMw, plant.factors),
+    isHeldOut: createHash('sha256').update(plant.id).digest()[0] % 2 === 1,
   };
+  const modelled = allocations
+    .filter(hasCo2Figure)
+    .find(({ registry, year }) => registry.basis === 'modelled' && year === report.year);
+  if (!modelled) return [estimated];
+  const predictedT = (modelled.co2T * plant.operatingMw) / modelled.coveredMw;
+  return [estimated, { ...estimated, basis: 'modelled', predictedT }];
 }
 
-/** The share of one-plant sites whose reported CO₂ lies in the plant's likely range. */
-export function rangeCoverageOf(sites: readonly ReportedSite[]): number {
-  const candidates = sites.filter(isOnePlant);
-  const covered = candidates.filter((site) => {
-    const [low, high] = site.operating[0].plant.factors.likelyRange ?? [1, 1];
-    const ratio = site.co2T / estimatedT(site);
-    return ratio >= low && ratio <= high;
-  });
-  return covered.length / candidates.length;
+export function computeScore(samples: readonly Sample[]): Score {
+  const reportedT = sumOf(samples, (sample) => sample.reportedT);
+  return {
+    error: sumOf(samples, (sample) => Math.abs(sample.predictedT - sample.reportedT)) / reportedT,
+    totalRatio: sumOf(samples, (sample) => sample.predictedT) / reportedT,
+  };
 }

@@ -6,128 +6,103 @@ import { STATUS_PROFILES } from '../../../domain/model/status';
 import { sumOf } from '../../../domain/util/sum';
 import { capacityMwOf, type Draft } from '../plants/assemble';
 import type { UnitRecord } from '../read/record';
-import { groupBy, maxBy, roundTo } from '../util/collections';
-import { MODEL, cycleOf, emissionFactorOf, meritOf, type Model, type RangeGroup } from './model';
-import { FOSSIL_FUELS, MAX_CAPACITY_FACTOR, nationalCapacityFactor } from './national';
-import { emitsCo2, getReportedFactors, type ReportedSite } from './reportedSites';
+import { groupBy, roundTo } from '../util/collections';
+import { FOSSIL_FUELS, nationalCapacityFactor } from './national';
+import { getUnitEmissionFactor, isPeaker, isQuickStart } from './technology';
 
 export type Statistics = ReadonlyMap<string, NationalStatistics>;
 
-type UnitFactor = (unit: UnitRecord) => number;
+/** A peaker's capacity factor, as a fraction of that of its country's other units of the fuel. */
+const PEAKER_RATIO = 0.25;
+/** Where the other units would run more than this, the peakers supply the rest. */
+const MAX_BASELOAD_FACTOR = 0.7;
 
-/** Gives each plant the best factors there are: its reported ones, or else an estimate. */
-export function assignFactors(
-  drafts: readonly Draft[],
-  statistics: Statistics,
-  sites: readonly ReportedSite[],
-): void {
-  estimateFactors(drafts, statistics, MODEL);
-  for (const site of sites) {
-    const { plant } = site.operating[0];
-    plant.factors = getReportedFactors(site) ?? plant.factors;
-  }
+/** Oil turbines beside a much larger plant are kept for black starts and emergencies. */
+const STANDBY = { capacityFactor: 0.02, maxHostFraction: 0.4 };
+
+interface FleetFactors {
+  baseload: number;
+  peaker: number;
+  basis: Factors['capacityFactorBasis'];
 }
 
-/** Sets each plant's factors without the help of any report. */
-export function estimateFactors(
-  drafts: readonly Draft[],
-  statistics: Statistics,
-  model: Model,
-): void {
-  const fleets = groupBy(
-    drafts,
-    ({ plant }) => `${plant.countryCode} ${plant.fuel} ${plant.status}`,
-  );
+/** Sets each plant's factors from national statistics and its units, without any registry. */
+export function estimateFactors(drafts: readonly Draft[], statistics: Statistics): void {
+  const fleets = groupBy(drafts, ({ plant }) => `${plant.countryCode} ${plant.fuel}`);
   for (const fleet of fleets.values()) {
-    estimateFleet(fleet, statistics.get(fleet[0].plant.countryCode), model);
+    const { fuel, countryCode } = fleet[0].plant;
+    const worldFactors = createUniformFactors(defaultFactors(fuel));
+    const national = nationalCapacityFactor(statistics.get(countryCode), fuel);
+    const nationalFactors = national ? splitByTechnology(national, fleet) : worldFactors;
+    for (const draft of fleet) {
+      const { isCommissioned, isOperating } = STATUS_PROFILES[draft.plant.status];
+      // Today's national factor does not describe the years in which a stopped plant ran.
+      const hasStopped = isCommissioned && !isOperating;
+      draft.plant.factors = computeFactors(draft, hasStopped ? worldFactors : nationalFactors);
+    }
+  }
+  for (const { plant } of listStandbyPlants(drafts)) {
+    plant.factors.capacityFactor = STANDBY.capacityFactor;
+    plant.factors.capacityFactorBasis = 'standby';
   }
 }
 
-/** A fleet is a country's plants of one fuel and status. */
-function estimateFleet(
-  fleet: Draft[],
-  national: NationalStatistics | undefined,
-  model: Model,
-): void {
-  const { fuel, status } = fleet[0].plant;
-  const shared = { ...defaultFactors(fuel), ...nationalCapacityFactor(national, fuel) };
-  const year = shared.capacityFactorBasis === 'default' ? null : national?.capacityYear;
-
-  let capacityFactorOf: UnitFactor = () => shared.capacityFactor;
-  if (year && usesUnitModel(fleet[0].plant) && fleet.length > 1) {
-    const units = fleet.flatMap(({ counted }) => counted);
-    capacityFactorOf = shareOut(shared.capacityFactor, units, (unit) => meritOf(unit, year, model));
-    shared.capacityFactorBasis = 'technology';
-  }
-
-  for (const draft of fleet) {
-    const factors = plantFactors(draft.counted, shared, capacityFactorOf, model);
-    draft.plant.factors = factors;
-    if (!STATUS_PROFILES[status].isOperating || !emitsCo2(fuel)) continue;
-    const [low, high] = model.likelyRanges[getRangeGroup(draft)];
-    const atFullOutput = roundTo(1 / factors.capacityFactor, 2);
-    factors.likelyRange = [low, Math.min(high, atFullOutput)];
-  }
+function listStandbyPlants(drafts: readonly Draft[]): Draft[] {
+  const colocated = drafts.filter(({ plant }) => plant.siblingIds.length > 0);
+  const operatingMwById = new Map(
+    colocated
+      .filter(({ plant }) => FOSSIL_FUELS.includes(plant.fuel))
+      .map(({ plant }) => [plant.id, plant.operatingMw]),
+  );
+  return colocated.filter(({ plant, counted }) => {
+    const hostMw = sumOf(plant.siblingIds, (id) => operatingMwById.get(id) ?? 0);
+    const isSmall = plant.capacityMw <= STANDBY.maxHostFraction * hostMw;
+    return plant.fuel === 'oil' && isSmall && counted.every(isQuickStart);
+  });
 }
 
-/**
- * The age and closure weights raised the error on held-out US coal sites, so coal plants in other
- * countries keep their national capacity factor.
- */
-function usesUnitModel({ fuel, status, countryCode }: Plant): boolean {
-  if (!STATUS_PROFILES[status].isOperating) return false;
-  return fuel === 'coal' ? countryCode === 'USA' : FOSSIL_FUELS.includes(fuel);
+type CapacityFactor = Pick<Factors, 'capacityFactor' | 'capacityFactorBasis'>;
+
+function createUniformFactors(factor: CapacityFactor): FleetFactors {
+  const { capacityFactor, capacityFactorBasis } = factor;
+  return { baseload: capacityFactor, peaker: capacityFactor, basis: capacityFactorBasis };
 }
 
-/**
- * Shares a fleet's output among its units by merit. Capacity factors follow an S-curve, which is
- * slid along until the fleet generates just what it would at the national factor.
- */
-function shareOut(fleetFactor: number, units: UnitRecord[], meritOfUnit: UnitFactor): UnitFactor {
-  const onCurve = (logOdds: number): number => MAX_CAPACITY_FACTOR / (1 + Math.exp(-logOdds));
-  const ranked = units.map((unit) => ({ mw: unit.capacityMw, merit: meritOfUnit(unit) }));
-  const targetMw = fleetFactor * capacityMwOf(units);
-  let shift = 0;
-  for (let step = 16; step > 1e-6; step /= 2) {
-    const outputMw = sumOf(ranked, ({ mw, merit }) => mw * onCurve(merit + shift));
-    shift += outputMw < targetMw ? step : -step;
-  }
-  return (unit) => onCurve(meritOfUnit(unit) + shift);
+/** Keeps the output of the operating fleet equal to that at the national factor. */
+function splitByTechnology(national: CapacityFactor, fleet: readonly Draft[]): FleetFactors {
+  const units = fleet
+    .flatMap(({ counted }) => counted)
+    .filter(({ status }) => STATUS_PROFILES[status].isOperating);
+  const peakerMw = capacityMwOf(units.filter(isPeaker));
+  const baseloadMw = capacityMwOf(units.filter((unit) => !isPeaker(unit)));
+  if (peakerMw === 0 || baseloadMw === 0) return createUniformFactors(national);
+
+  const outputMw = national.capacityFactor * (baseloadMw + peakerMw);
+  const baseload = Math.min(
+    outputMw / (baseloadMw + PEAKER_RATIO * peakerMw),
+    Math.max(MAX_BASELOAD_FACTOR, national.capacityFactor),
+  );
+  return { baseload, peaker: (outputMw - baseload * baseloadMw) / peakerMw, basis: 'technology' };
 }
 
-function plantFactors(
-  units: UnitRecord[],
-  shared: Factors,
-  capacityFactorOf: UnitFactor,
-  model: Model,
-): Factors {
-  const outputMwOf: UnitFactor = (unit) => unit.capacityMw * capacityFactorOf(unit);
-  const outputMw = sumOf(units, outputMwOf);
-  const capacityFactor = Math.max(roundTo(outputMw / capacityMwOf(units), 3), 0.001);
-  if (!units.some((unit) => emissionFactorOf(unit, model))) return { ...shared, capacityFactor };
+function computeFactors({ plant, counted }: Draft, fleetFactors: FleetFactors): Factors {
+  const getOutputMw = (unit: UnitRecord): number =>
+    unit.capacityMw * (isPeaker(unit) ? fleetFactors.peaker : fleetFactors.baseload);
+  const outputMw = sumOf(counted, getOutputMw);
+  const factors = defaultFactors(plant.fuel);
+  factors.capacityFactor = roundTo(outputMw / capacityMwOf(counted), 3);
+  factors.capacityFactorBasis = fleetFactors.basis;
+  if (!counted.some(getUnitEmissionFactor)) return factors;
 
   const co2TPerHour = sumOf(
-    units,
-    (unit) => outputMwOf(unit) * (emissionFactorOf(unit, model) ?? shared.emissionFactor),
+    counted,
+    (unit) => getOutputMw(unit) * (getUnitEmissionFactor(unit) ?? factors.emissionFactor),
   );
-  return {
-    ...shared,
-    capacityFactor,
-    emissionFactor: roundTo(co2TPerHour / outputMw, 3),
-    emissionFactorBasis: units[0].fuel === 'coal' ? 'units' : 'technology',
-  };
+  factors.emissionFactor = roundTo(co2TPerHour / outputMw, 3);
+  factors.emissionFactorBasis = plant.fuel === 'coal' ? 'units' : 'technology';
+  return factors;
 }
 
 export function totalCo2T(plants: readonly Plant[]): number {
   return sumOf(plants, (plant) => currentAnnualCo2T(plant) ?? 0);
-}
-
-export function getRangeGroup({ plant, counted }: Draft): RangeGroup {
-  if (plant.factors.capacityFactorBasis === 'default') return 'rough';
-  if (plant.fuel === 'coal') {
-    return plant.factors.capacityFactorBasis === 'technology' ? 'coal' : 'nationalCoal';
-  }
-  const [cycle] = maxBy([...groupBy(counted, cycleOf)], ([, units]) => capacityMwOf(units));
-  if (!cycle) return 'rough';
-  return cycle === 'combinedCycle' ? cycle : 'singleCycle';
 }

@@ -1,7 +1,7 @@
 import type { GenerationFuel, NationalStatistics } from '../../../domain/dataset/content';
 import { HOURS_PER_YEAR } from '../../../domain/emissions/emissions';
 import type { Factors } from '../../../domain/model/factors';
-import { FUEL_PROFILES, type Fuel } from '../../../domain/model/fuels';
+import type { Fuel } from '../../../domain/model/fuels';
 import { sumOf } from '../../../domain/util/sum';
 
 /** Ember's group for each fuel that makes up most of one. */
@@ -22,10 +22,7 @@ export const FOSSIL_FUELS: Fuel[] = ['coal', 'gas', 'oil'];
 // Ember gives capacity in steps of 10 MW and writes 0 for a missing figure.
 const MIN_FLEET_MW = 50;
 const MIN_CAPACITY_FACTOR = 0.01;
-export const MAX_CAPACITY_FACTOR = 0.95;
-
-/** Our CO₂ for a country is marked when it is this many times above or below Ember's. */
-const CONFLICT_RATIO = 2;
+const MAX_CAPACITY_FACTOR = 0.95;
 
 function fleetMw(national: NationalStatistics, fuel: Fuel): number {
   const group = GROUPS[fuel];
@@ -57,15 +54,4 @@ export function nationalCapacityFactor(
   if (own) return { capacityFactor: own, capacityFactorBasis: 'national' };
   const fossil = FOSSIL_FUELS.includes(fuel) && fleetFactor(national, FOSSIL_FUELS);
   return fossil ? { capacityFactor: fossil, capacityFactorBasis: 'national_fossil' } : undefined;
-}
-
-/** The CO₂ that a country's fossil generation implies, if our estimate is far from it. */
-export function conflictingCo2T(national: NationalStatistics, estimateT: number): number | null {
-  if (!national.years.some((year) => year === national.capacityYear)) return null;
-  const impliedT = sumOf(
-    FOSSIL_FUELS,
-    (fuel) => generationMwh(national, fuel) * FUEL_PROFILES[fuel].emissionFactorTPerMwh,
-  );
-  const isFar = Math.max(impliedT, estimateT) > CONFLICT_RATIO * Math.min(impliedT, estimateT);
-  return isFar ? Math.round(impliedT) : null;
 }

@@ -28,11 +28,13 @@ export function createNearbyFinder<Item extends Point>(
     const latRadius = withinKm / KM_PER_DEGREE;
     const polewardLat = Math.min(Math.abs(point.lat) + latRadius, 89);
     const lonRadius = withinKm / kmPerDegreeLon(polewardLat);
+    const isWithinRange = (item: Item): boolean =>
+      Math.abs(item.lat - point.lat) <= latRadius && distanceKm(item, point) <= withinKm;
     const nearbyItems: Item[] = [];
     for (let lat = Math.floor(point.lat - latRadius); lat <= point.lat + latRadius; lat++) {
       for (let lon = Math.floor(point.lon - lonRadius); lon <= point.lon + lonRadius; lon++) {
         const cell = cells.get(getCellKey(lat, lon)) ?? [];
-        nearbyItems.push(...cell.filter((item) => distanceKm(item, point) <= withinKm));
+        nearbyItems.push(...cell.filter(isWithinRange));
       }
     }
     return nearbyItems;

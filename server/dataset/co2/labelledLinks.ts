@@ -1,0 +1,70 @@
+import type { RegistryId } from '../registries/registry';
+
+/** With no `plantIds`, the facilities are linked to nothing. */
+type LabelledLink = [facilityIds: string[], plantIds: string[], reason: string];
+
+/** Model-labelled links for large plants that the evidence rules miss or get wrong. */
+// prettier-ignore
+export const LABELLED_LINKS: Record<RegistryId, LabelledLink[]> = {
+  ets: [
+    [['BG_152'], ['coal-100148'], 'AES Maritza East 1 is Maritsa Iztok-1.'],
+    [['BG_50'], ['coal-100143'], 'Maritsa East 2 is Maritsa Iztok-2.'],
+    [['BG_9'], ['coal-100144'], 'ContourGlobal Maritsa East 3 is Maritsa Iztok-3.'],
+    [['BG_82'], ['oilgas-400048'], 'Sofia Iztok, whose name is garbled in the registry.'],
+    [['CZ_124'], ['coal-101804'], 'Počerady’s lignite units report apart from its gas unit.'],
+    [['CZ_201279'], ['oilgas-101804'], 'Počerady 2 is the combined cycle, which ČEZ owns.'],
+    [['CZ_127'], ['coal-101805'], 'Prunéřov 2 is the lignite plant. Gas there has its own entry.'],
+    [['CZ_45', 'CZ_122'], ['coal-101800'], 'Mělník 1 and 2. The second is geocoded 41 km away.'],
+    [['DE_1228'], ['oilgas-408819'], 'Bremen’s Block 4 is the blast furnace gas unit at Mittelsbüren.'],
+    [['DE_1312'], ['coal-101942'], 'Herne’s coal unit reports apart from its gas unit.'],
+    [['DE_215100'], ['oilgas-101942'], 'GuD Herne is the combined cycle.'],
+    [['DE_1386'], ['oilgas-408780'], 'VEO runs the power plant of the Eisenhüttenstadt steelworks.'],
+    [['DE_1411', 'DE_1415', 'DE_1850'], [], 'Three entries at one steelworks address, which cannot be divided between Hamborn and Hermann Wenzel.'],
+    [['DE_1855'], ['oilgas-400209'], 'A 800 is BASF’s central combined cycle in Ludwigshafen.'],
+    [['DE_1888', 'DE_202777'], ['oilgas-400196'], 'Knapsack I and II are listed as one plant.'],
+    [['DE_950'], [], 'Only one of several entries for Duisburg’s gas units.'],
+    [['ES_431'], ['oilgas-400657'], 'Endesa’s entry at Besós, other than unit 5, is unit 3.'],
+    [['ES_432'], ['oilgas-400658'], 'Naturgy names its entries “CCC”, and owns Besós 4.'],
+    [['ES_231560', 'ES_1251', 'ES_90049'], ['oilgas-103503'], 'Soto de Ribera’s two gas entries became one in 2025.'],
+    [['FR_1133'], ['coal-400098'], 'Émile Huchet’s coal unit reports apart from its gas units.'],
+    [['FR_214181'], ['oilgas-400098'], 'TotalEnergies runs the gas units of Émile Huchet, in Saint-Avold.'],
+    [['GB_1000111'], ['oilgas-400786'], 'EP SHB is EP’s company for South Humber Bank.'],
+    [['GB_1000407'], ['oilgas-400799'], 'VPI Immingham owns the plant. The refineries report apart.'],
+    [['GR_18'], ['oilgas-101998-gas'], 'Megalopoli unit V, in Greek, is the combined cycle.'],
+    [['GR_184'], [], 'Protergia’s entry covers only one of the three blocks at Agios Nikolaos.'],
+    [['GR_222270'], ['coal-102007'], 'Ptolemaida V, in Greek.'],
+    [['IT_511'], ['oilgas-408762'], 'ADI Energia, formerly Taranto Energia, runs the steelworks’ power plants.'],
+    [['IT_649'], ['coal-102856'], 'Fiume Santo, written as one word.'],
+    [['IT_752'], ['oilgas-400428'], 'Rosen is short for Rosignano Energia.'],
+    [['IT_1165'], ['oilgas-400435'], 'The only plant in San Severo, geocoded 8 km away.'],
+    [['IT_1166'], ['oilgas-407559'], 'Turano Lodigiano, which the plant list spells Lodigliano.'],
+    [['NL_189'], ['oilgas-406400'], 'Rijnmond 1 is Rijnmond. Rijnmond 2, next to it, is Maasstroom.'],
+    [['PL_16'], ['coal-103278'], 'Dolna Odra’s coal units report apart from its gas units.'],
+    [['PL_224129'], ['oilgas-103278'], 'PGE Gryfino runs the gas units at Dolna Odra.'],
+    [['PL_21', 'PL_931'], ['coal-103220'], 'Pątnów I and II. The plant list has the site 110 km from the registry’s position.'],
+    [['PL_209964'], [], 'The entry of the Płock gas unit ends in 2021, although the unit still runs.'],
+    [['RO_26'], [], 'The whole Petrobrazi refinery, although its sector code is power.'],
+    [['RO_104'], ['oilgas-400612'], 'București Vest, which is geocoded at Bucharest-Sud.'],
+    [['RO_107'], ['oilgas-400606'], 'București Sud, which is geocoded elsewhere in the city.'],
+    [['SK_208904'], ['coal-103412'], 'FE is Ferroenergy, the power plant of the Košice steelworks.'],
+    [['XI_219000'], ['oilgas-103768'], 'EP NI Energy runs the gas turbines at Kilroot, 1 km from its address.'],
+  ],
+  nger: [
+    [['Loy Yang Power Station and Mine'], ['coal-100035'], 'AGL’s name for Loy Yang A.'],
+    [['Mt Piper Power Station'], ['coal-100007'], 'Mount Piper.'],
+    [['Tarong Power Stations'], ['coal-100024', 'coal-100023'], 'Includes Tarong North.'],
+    [['Kwinana Gas Fired Power Station'], ['oilgas-405117'], 'NewGen’s plant, one of four at Kwinana.'],
+  ],
+  taiwan: [
+    [['Hsinta power station (gas, other_fossil, coal) at 22.853, 120.199'], [], 'Includes coal units that have been mothballed since, at an unknown date.'],
+  ],
+  egrid: [],
+  'climate-trace': [
+    [['Afşin-Elbistan A power station (coal, oil) at 38.347, 37.026', 'Afşin-Elbistan B power station (coal) at 38.353, 36.981'], ['coal-103674'], 'A and B, 4 km apart, are listed as one plant.'],
+    [['İÇDAŞ Biga power station (coal) at 40.444, 27.131'], ['coal-103640', 'coal-103641'], 'Its 1,605 MW are Biga and Bekirli, 8 km apart.'],
+    [['Rabigh-2 power plant (oil, gas, other_fossil) at 22.669, 39.036'], ['oilgas-408239-gas', 'oilgas-408239-oil', 'oilgas-409073'], 'Its 7,400 MW include Rabigh 1, 2 km away.'],
+    [['Belews Creek (gas) at 36.282, -80.059'], ['coal-104072'], 'Burns both gas and coal.'],
+    [['Brunner Island (gas, oil) at 40.096, -76.696'], ['coal-104133'], 'Burns both gas and coal.'],
+    [['Intermountain Power Project (gas, coal) at 39.510, -112.580'], [], 'Mostly coal units that have been mothballed since, at an unknown date.'],
+  ],
+};
