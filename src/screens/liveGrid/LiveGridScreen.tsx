@@ -6,7 +6,8 @@ import { listGrids, type GridOrder } from '../../../domain/grid/list';
 import { useNowMs } from '../../services/clock';
 import { useGridList } from '../../services/grid/useGrid';
 import { space } from '../../theme';
-import { IntensityScale } from '../shared/grid/Intensity';
+import { INTENSITY_BANDS } from '../../theme/gridColors';
+import { BandLegend } from '../shared/grid/BandLegend';
 import { LiveNotes, NoLiveData } from '../shared/grid/LiveStatus';
 import { useLiveControls } from '../shared/grid/useLiveControls';
 import { EmptyState } from '../shared/ui/EmptyState';
@@ -58,7 +59,7 @@ export function LiveGridScreen(): ReactElement {
           <LiveNotes live={live} />
           <SearchField placeholder="Search countries" value={query} onChangeText={setQuery} />
           <Segments label="Sort by" options={ORDERS} value={order} onChange={setOrder} />
-          <IntensityScale />
+          <BandLegend bands={INTENSITY_BANDS} unit="g/kWh" />
         </View>
       }
       ListEmptyComponent={
