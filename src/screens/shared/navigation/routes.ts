@@ -1,5 +1,6 @@
 import type { NavigatorScreenParams } from '@react-navigation/native';
 import type { StackScreenProps } from '@react-navigation/stack';
+import type { GridOrder } from '../../../../domain/grid/list';
 import type { Fuel } from '../../../../domain/model/fuels';
 import type { AreaId } from '../../../../domain/query/area';
 import type { MeasureId } from '../../../../domain/rankings/measures';
@@ -40,9 +41,24 @@ export interface BeingBuiltParams {
   groupBy?: 'fuel' | 'country' | 'company';
 }
 
+export interface LiveGridParams {
+  mode?: RankingMode;
+  order?: GridOrder;
+  /** What the map is shaded by. */
+  measure?: 'intensity' | 'renewable';
+}
+
+export interface CountryGridParams {
+  countryCode: string;
+  /** Such as "USA/CAL". The screen then shows that zone. */
+  zoneId?: string;
+  range?: 'day' | 'week';
+  chart?: 'mix' | 'intensity';
+}
+
 export type TabRoutes = {
   Map: undefined;
-  LiveGrid: undefined;
+  LiveGrid: LiveGridParams | undefined;
   Leaderboards: LeaderboardParams | undefined;
   Stats: undefined;
   Saved: undefined;
@@ -58,7 +74,7 @@ export type Routes = {
   /** `areaIds` are separated by commas. */
   CompareAreas: { areaIds?: string; measure?: MeasureId } | undefined;
   Owner: { name: string };
-  CountryGrid: { countryCode: string; zoneId?: string };
+  CountryGrid: CountryGridParams;
   Transition: { view?: TransitionView; mode?: RankingMode } | undefined;
   RetiringSoon: { countryCode?: string } | undefined;
   Outlook: OutlookParams | undefined;

@@ -22,7 +22,7 @@ type Bands = readonly { from: number; color: string }[];
 const SCALES = {
   cleanest: {
     unit: 'g/kWh',
-    bands: INTENSITY_BANDS.map(({ fromGPerKwh, color }) => ({ from: fromGPerKwh, color })),
+    bands: INTENSITY_BANDS,
   },
   transition: { unit: 'Score', bands: SCORE_BANDS },
 } satisfies Partial<Record<RankingId, { unit: string; bands: Bands }>>;
