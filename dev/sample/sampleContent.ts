@@ -1,6 +1,3 @@
-import { readFileSync } from 'node:fs';
-import path from 'node:path';
-import Papa from 'papaparse';
 import type { DatasetContent } from '../../domain/dataset/content';
 import { impliedUrl } from '../../domain/dataset/implied';
 import { composeContent } from '../../server/dataset/compose';
@@ -11,6 +8,8 @@ import type { UnitRecord } from '../../server/dataset/read/record';
 import type { PlantSourceId } from '../../server/dataset/read/sourceData';
 import { getCredit } from '../../server/dataset/sources';
 import { groupBy } from '../../server/dataset/util/collections';
+import { readSampleTable } from './readSampleTable';
+import { addSampleStatistics } from './sampleStatistics';
 
 type UnitFacts = 'fuel' | 'status' | 'capacityMw' | 'startYear' | 'retiredYear' | 'announcedYear';
 
@@ -33,12 +32,7 @@ interface SampleRow extends Pick<
 
 /** A few hundred real plants, with the ids that they have in the full dataset and default factors. */
 export function sampleContent(): DatasetContent {
-  const { data } = Papa.parse<SampleRow>(readFileSync(path.join(__dirname, 'plants.csv'), 'utf8'), {
-    header: true,
-    comments: '#',
-    dynamicTyping: true,
-    skipEmptyLines: true,
-  });
+  const data = readSampleTable<SampleRow>('plants.csv');
   const bySource = [...groupBy(data, (row) => row.source)];
   const rows = new Map(bySource.map(([source, own]) => [source, own.map(createRecord)]));
   const { content } = composeContent(
@@ -55,7 +49,10 @@ export function sampleContent(): DatasetContent {
     },
     { rows },
   );
-  return { ...content, notice: `Sample data: ${data.length} of the world's plants` };
+  return {
+    ...addSampleStatistics(content),
+    notice: `Sample data: ${data.length} of the world's plants`,
+  };
 }
 
 function createRecord(row: SampleRow): UnitRecord {

@@ -20,9 +20,9 @@ beforeAll(() => {
   return publishDataset(dataDir, packDataset(contentOf(plants)));
 });
 
-function spawnCsvCommand(DATA_DIR: string) {
+function spawnCsvCommand(DATA_DIR: string, ...flags: string[]) {
   const env = { ...process.env, DATA_DIR };
-  const child = spawn('npm', ['run', '-s', 'data:csv'], { cwd: PROJECT_DIR, env });
+  const child = spawn('npm', ['run', '-s', 'data:csv', '--', ...flags], { cwd: PROJECT_DIR, env });
   const completion = Promise.all([once(child, 'close'), text(child.stderr)]);
   return {
     stdout: child.stdout,
@@ -36,6 +36,13 @@ test('prints every plant, the largest first, with nothing before the first headi
   expect(output).toMatch(/^id,name,.*\r\n[^,]+,Łódź 5000,/);
   expect(readCsv(output)).toHaveLength(PLANT_COUNT);
   expect(await exitResult).toEqual({ code: 0, errors: '' });
+});
+
+test('prints every country with --countries', async () => {
+  const { stdout } = spawnCsvCommand(dataDir, '--countries');
+  expect(readCsv(await text(stdout))).toMatchObject([
+    { rank: '1', countryCode: 'DEU', totalMw: '12502500', listedPlantCount: '5000' },
+  ]);
 });
 
 test('exits with 0 when its reader closes the pipe', async () => {

@@ -1,4 +1,5 @@
 import type { Scheme } from './colors';
+import type { ColorBands } from './gridColors';
 import { palette } from './palette';
 
 /** For the lines of up to four areas. They differ in lightness as well as in hue. */
@@ -8,11 +9,11 @@ export const LINE_COLORS: Record<Scheme, readonly string[]> = {
 };
 
 /** Bands of the transition score, which darken as it rises. */
-export const SCORE_BANDS = [
+export const SCORE_BANDS: ColorBands = [
   { from: 0, color: '#F3E6C4' },
   { from: 40, color: '#CBE3BE' },
   { from: 50, color: '#8FCDB4' },
   { from: 60, color: '#4FAFA5' },
   { from: 70, color: '#22878A' },
   { from: 80, color: '#135E6B' },
-] as const;
+];

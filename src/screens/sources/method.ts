@@ -27,8 +27,20 @@ export const METHOD: { title: string; text: string }[] = [
     text: 'A year shows the units in service at its end. Past years omit undated units. In the outlook, a unit closes as announced or at its typical life, and one already past that runs five more years. An undated unit under construction opens in three years.',
   },
   {
+    title: 'A country’s CO₂',
+    text: 'Ember’s generation for the whole country, times the emission factor of its own plants for each fuel. Intensity is that CO₂ over all generation. Earlier years use today’s factors. A group adds up its members’ latest years. A region has only its listed plants.',
+  },
+  {
+    title: 'A country’s capacity',
+    text: 'For each fuel, the larger of our list and Ember’s latest figure. The difference is “Not listed one by one”. Coal and nuclear come from our list, and a plant that burns both gas and oil counts once.',
+  },
+  {
     title: 'Transition score',
-    text: '0.5 × renewable share + 0.3 × (100 − coal share) + 0.2 × the renewable share of what was commissioned in the last ten years. All are shares of operating capacity, not of generation.',
+    text: '0.5 × renewable share + 0.3 × (100 − coal share) + 0.2 × the renewable share of what was added in the last ten years. All are shares of the whole country’s capacity, not of generation.',
+  },
+  {
+    title: 'Rankings',
+    text: 'A ranked country has at least 100 MW. Cleanest, Transition and Pace also need national statistics from the last five years. Pace is the fall in intensity over the ten years up to a country’s latest figures.',
   },
   {
     title: 'Live grids',

@@ -1,5 +1,5 @@
 import { useMemo, useState, type ReactElement } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import { findCountryFigures } from '../../../../domain/rankings/countries';
 import {
   findExclusionReason,
@@ -8,33 +8,24 @@ import {
 } from '../../../../domain/rankings/countryRankings';
 import { useDataset } from '../../../services/dataset/useDataset';
 import { column, space } from '../../../theme';
-import { INTENSITY_BANDS } from '../../../theme/gridColors';
+import { getBandColor, INTENSITY_BANDS, type ColorBands } from '../../../theme/gridColors';
 import { SCORE_BANDS } from '../../../theme/rankingColors';
+import { BandLegend } from '../grid/BandLegend';
 import { useGoTo } from '../navigation/useGoTo';
 import { AreaMap } from '../plant/AreaMap';
 import { ListRow } from '../ui/ListRow';
-import { Muted } from '../ui/Muted';
 import { CountryRow } from './CountryRow';
 import { RANKING_VIEWS } from './rankingViews';
 
-type Bands = readonly { from: number; color: string }[];
-
 const SCALES = {
-  cleanest: {
-    unit: 'g/kWh',
-    bands: INTENSITY_BANDS,
-  },
+  cleanest: { unit: 'g/kWh', bands: INTENSITY_BANDS },
   transition: { unit: 'Score', bands: SCORE_BANDS },
-} satisfies Partial<Record<RankingId, { unit: string; bands: Bands }>>;
+} satisfies Partial<Record<RankingId, { unit: string; bands: ColorBands }>>;
 
 type MappedRankingId = keyof typeof SCALES;
 
 export function hasRankingMap(rankingId: RankingId): rankingId is MappedRankingId {
   return rankingId in SCALES;
-}
-
-function getBandColor(bands: Bands, value: number): string {
-  return bands.reduce((band, nextBand) => (value >= nextBand.from ? nextBand : band)).color;
 }
 
 interface RankingMapProps {
@@ -46,6 +37,7 @@ interface RankingMapProps {
 export function RankingMap({ rankingId, ranking }: RankingMapProps): ReactElement {
   const goTo = useGoTo();
   const dataset = useDataset();
+  const { width } = useWindowDimensions();
   const [selectedCode, setSelectedCode] = useState('');
   const { unit, bands } = SCALES[rankingId];
   const areas = useMemo(
@@ -68,29 +60,24 @@ export function RankingMap({ rankingId, ranking }: RankingMapProps): ReactElemen
   }
 
   return (
-    <>
-      <AreaMap
-        label={`Map: ${RANKING_VIEWS[rankingId].title}`}
-        areas={areas}
-        onAreaPress={setSelectedCode}
-      />
-      <View style={column}>
-        <View aria-hidden style={styles.legend}>
-          {bands.map(({ from, color }) => (
-            <View key={from} style={[styles.band, { borderTopColor: color }]}>
-              <Muted maxFontSizeMultiplier={1.2}>{from}</Muted>
-            </View>
-          ))}
-          <Muted style={styles.unit}>{unit}</Muted>
-        </View>
-        {renderSelection()}
+    <View style={styles.page}>
+      <View style={[styles.map, { maxHeight: width }]}>
+        <AreaMap
+          label={`Map: ${RANKING_VIEWS[rankingId].title}`}
+          areas={areas}
+          onAreaPress={setSelectedCode}
+        />
       </View>
-    </>
+      <View style={styles.legend}>
+        <BandLegend bands={bands} unit={unit} />
+      </View>
+      {renderSelection()}
+    </View>
   );
 }
 
 const styles = StyleSheet.create({
-  legend: { flexDirection: 'row', paddingHorizontal: space.lg, paddingTop: space.md },
-  band: { flex: 1, borderTopWidth: space.sm },
-  unit: { alignSelf: 'flex-end', paddingLeft: space.sm },
+  page: { ...column, flex: 1 },
+  map: { flex: 1 },
+  legend: { paddingHorizontal: space.lg, paddingTop: space.md },
 });
