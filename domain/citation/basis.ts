@@ -6,7 +6,10 @@ import { formatDate } from '../format/format';
 export const NATIONAL_STATISTICS_SOURCE_ID = 'ember';
 
 /** One of the dataset's sources, or a publication outside it such as a live feed. */
-export type CitedSource = Pick<Source, 'publisher' | 'title' | 'release' | 'licence'> & {
+export type CitedSource = Pick<
+  Source,
+  'publisher' | 'title' | 'release' | 'licence' | 'co2Scope'
+> & {
   url?: string;
 };
 
@@ -52,6 +55,13 @@ export function formatCredits(sources: readonly CitedSource[]): string {
   return [...worksByCredit].map(([credit, works]) => `${credit}: ${works.join('; ')}.`).join(' ');
 }
 
+/** One sentence for each source whose figures are not CO₂ for power in a calendar year. */
+export function listCo2Scopes(sources: readonly CitedSource[]): string[] {
+  return [...new Set(sources)].flatMap(({ publisher, co2Scope }) =>
+    co2Scope ? `Figures from ${publisher} are ${co2Scope}.` : [],
+  );
+}
+
 /** Such as "Wattglobe dataset 10dea685a26c of 1 Aug 2026". */
 export function formatDatasetVersion({ version, publishedDate }: Dataset): string {
   return `Wattglobe dataset ${version} of ${formatDate(publishedDate)}`;
@@ -64,6 +74,7 @@ export function formatCitation(dataset: Dataset, figure: CitedFigure): string {
     `${formatDatasetVersion(dataset)}.`,
   ];
   if (basis.sources.length > 0) sentences.push(`Based on ${formatSources(basis.sources)}.`);
+  sentences.push(...listCo2Scopes(basis.sources));
   if (dataset.notice !== null) sentences.push(dataset.notice);
   return sentences.join(' ');
 }

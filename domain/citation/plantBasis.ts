@@ -1,5 +1,5 @@
 import { sourceOf, type Dataset } from '../dataset/dataset';
-import { formatNumber } from '../format/format';
+import { formatCo2, formatNumber } from '../format/format';
 import {
   CAPACITY_FACTOR_BASES,
   CO2_BASES,
@@ -13,6 +13,8 @@ import {
 import type { Plant } from '../model/plant';
 import { STATUS_PROFILES } from '../model/status';
 import { findSources, NATIONAL_STATISTICS_SOURCE_ID, type Basis } from './basis';
+
+export const SITE_SHARE_LABEL = 'Site share';
 
 const HEAT_RATE_SOURCE_ID = 'gem-coal';
 
@@ -59,13 +61,24 @@ export function getStatedCo2Basis({
 /** Such as "Reported 2025", "Modelled 2024, scaled", "Site share 2025" or "Estimated". */
 export function formatCo2Basis(factors: Provenance): string {
   const { co2Basis, co2Year, isCo2Scaled } = factors;
-  const name = getStatedCo2Basis(factors) === co2Basis ? CO2_BASES[co2Basis] : 'Site share';
+  const name = getStatedCo2Basis(factors) === co2Basis ? CO2_BASES[co2Basis] : SITE_SHARE_LABEL;
   const year = co2Year === null ? '' : ` ${formatCo2Year(co2Year, factors)}`;
   return `${name}${year}${isCo2Scaled ? ', scaled' : ''}`;
 }
 
 function formatCo2Year(year: number, { isCo2YearFiscal }: Provenance): string {
   return isCo2YearFiscal ? `${year - 1}–${String(year).slice(2)}` : String(year);
+}
+
+/** A source's own figure to the tonne, and any other to three significant digits. */
+export function formatQuotableCo2(dataset: Dataset, annualT: number, factors: Provenance): string {
+  // Format 1 stored factors with four digits.
+  const isSourceFigure =
+    dataset.storedFormat > 1 &&
+    factors.co2SourceId !== null &&
+    !factors.isCo2Split &&
+    !factors.isCo2Scaled;
+  return isSourceFigure ? `${formatNumber(annualT)} t` : formatCo2(annualT);
 }
 
 /** The ids of the sources of a plant's factors and annual CO₂, the main one first. */

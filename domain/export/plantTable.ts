@@ -23,6 +23,9 @@ export function plantTable(
   const co2Sources = dataset.provenances.map(
     (provenance) => formatSources(findSources(dataset, getCo2SourceIds(provenance))) || null,
   );
+  const co2ScopeBySourceId = new Map<string | null, string | undefined>(
+    dataset.sources.map(({ id, co2Scope }) => [id, co2Scope]),
+  );
   // A projection can drop a plant's `co2SourceId`, but its factors still derive from that source.
   const getCo2Source = (row: number): Cell =>
     co2Sources[dataset.factors.provenance[dataset.plants.factors[row]]];
@@ -65,6 +68,7 @@ export function plantTable(
     co2Basis: ({ factors }) => getStatedCo2Basis(factors),
     co2Year: ({ factors }) => factors.co2Year,
     co2Adjustment: ({ factors }) => formatCo2Adjustment(factors),
+    co2Scope: ({ factors }) => co2ScopeBySourceId.get(factors.co2SourceId) ?? null,
     co2Source: (_, index) => getCo2Source(rows[index]),
     datasetVersion: () => dataset.version,
   });

@@ -3,7 +3,7 @@ import { StyleSheet, View } from 'react-native';
 import { describePlantCapacity, describePlantCo2 } from '../../../domain/citation/plantBasis';
 import type { Dataset } from '../../../domain/dataset/dataset';
 import { currentAnnualCo2T, yearsInService } from '../../../domain/emissions/emissions';
-import { co2, megawatts } from '../../../domain/format/format';
+import { co2, formatNumber, megawatts } from '../../../domain/format/format';
 import { fuelAndPlaceOf } from '../../../domain/format/plantWords';
 import type { Plant } from '../../../domain/model/plant';
 import { STATUS_PROFILES } from '../../../domain/model/status';
@@ -19,19 +19,30 @@ import { Text } from '../shared/ui/Text';
 function getFigures(dataset: Dataset, plant: Plant, currentYear: number): HeadlineFigure[] {
   const annualT = currentAnnualCo2T(plant);
   const years = yearsInService(plant, currentYear);
+  const listing = describePlantCapacity(dataset, plant);
   const figures: HeadlineFigure[] = [
     {
       label: 'Capacity',
       ...megawatts(plant.capacityMw),
-      basis: describePlantCapacity(dataset, plant),
+      basis: listing,
     },
   ];
-  if (annualT !== null) {
+  if (plant.storageMwh !== null) {
+    figures.push({
+      label: 'Storage',
+      value: formatNumber(plant.storageMwh, 1),
+      unit: 'MWh',
+      basis: listing,
+    });
+  } else if (annualT !== null) {
     figures.push({ label: 'CO₂ a year', ...co2(annualT), basis: describePlantCo2(dataset, plant) });
   }
   if (years !== null) {
     const label = STATUS_PROFILES[plant.status].isClosed ? 'Age at closure' : 'Age';
     figures.push({ label, value: String(years), unit: 'yr' });
+  }
+  if (!STATUS_PROFILES[plant.status].isCommissioned && plant.commissionYear !== null) {
+    figures.push({ label: 'Expected start', value: String(plant.commissionYear) });
   }
   return figures;
 }

@@ -8,13 +8,13 @@ import { BelowFold } from '../shared/ui/BelowFold';
 import { EmptyState } from '../shared/ui/EmptyState';
 import { Screen } from '../shared/ui/Screen';
 import { PlantActions } from './PlantActions';
+import { PlantCo2Chart } from './PlantCo2Chart';
 import { PlantEmissions } from './PlantEmissions';
 import { PlantFacts } from './PlantFacts';
 import { PlantHeadline } from './PlantHeadline';
-import { PlantRetirement } from './PlantRetirement';
 import { PlantSiblings } from './PlantSiblings';
 import { PlantSource } from './PlantSource';
-import { PlantUnits } from './PlantUnits';
+import { PlantTimeline } from './PlantTimeline';
 
 export function PlantScreen({ route }: ScreenProps<'Plant'>): ReactElement {
   const goTo = useGoTo();
@@ -34,12 +34,12 @@ export function PlantScreen({ route }: ScreenProps<'Plant'>): ReactElement {
     <Screen>
       <PlantHeadline plant={plant} />
       <PlantActions plant={plant} />
-      <MiniMap plant={plant} onPress={() => goTo.plantOnMap(plant.id)} />
+      <PlantCo2Chart plant={plant} />
       <BelowFold>
+        <MiniMap plant={plant} onPress={() => goTo.plantOnMap(plant.id)} />
         <PlantFacts plant={plant} />
+        <PlantTimeline plant={plant} />
         <PlantEmissions plant={plant} />
-        <PlantRetirement plant={plant} />
-        <PlantUnits plant={plant} />
         <PlantSiblings plant={plant} />
         <PlantSource plant={plant} />
       </BelowFold>

@@ -1,14 +1,12 @@
 import type { ReactElement } from 'react';
-import { findPlant } from '../../../domain/dataset/dataset';
 import type { Plant } from '../../../domain/model/plant';
-import { useDataset } from '../../services/dataset/useDataset';
 import { PlantRow } from '../shared/plant/PlantRow';
 import { RowsCard } from '../shared/ui/Card';
 import { Section } from '../shared/ui/Section';
+import { useSiblings } from './useSiblings';
 
 export function PlantSiblings({ plant }: { plant: Plant }): ReactElement | null {
-  const dataset = useDataset();
-  const siblings = plant.siblingIds.flatMap((id) => findPlant(dataset, id) ?? []);
+  const siblings = useSiblings(plant);
   if (siblings.length === 0) return null;
   return (
     <Section title="On the same site">

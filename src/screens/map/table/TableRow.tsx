@@ -1,6 +1,8 @@
 import type { ReactElement } from 'react';
 import { View } from 'react-native';
 import { Text } from 'react-native-paper';
+import { formatCo2Basis } from '../../../../domain/citation/plantBasis';
+import { currentAnnualCo2T } from '../../../../domain/emissions/emissions';
 import { placeOf } from '../../../../domain/format/plantWords';
 import type { Plant } from '../../../../domain/model/plant';
 import { useDataset } from '../../../services/dataset/useDataset';
@@ -10,7 +12,7 @@ import { FuelIcon } from '../../shared/plant/FuelIcon';
 import { StatusBadge } from '../../shared/plant/StatusBadge';
 import { Muted } from '../../shared/ui/Muted';
 import { Tappable } from '../../shared/ui/Tappable';
-import { FIGURE_COLUMNS, NAME_COLUMN } from './columns';
+import { FIGURE_COLUMNS, LAST_COLUMN_PCT, NAME_COLUMN } from './columns';
 
 /** The name has a line to itself, so that three columns of figures fit the narrowest phone. */
 export function TableRow({ plant, year }: { plant: Plant; year: number }): ReactElement {
@@ -46,6 +48,11 @@ export function TableRow({ plant, year }: { plant: Plant; year: number }): React
           </Text>
         ))}
       </View>
+      {Boolean(currentAnnualCo2T(plant)) && (
+        <Muted maxFontSizeMultiplier={maxFontScale} style={styles.basis}>
+          {formatCo2Basis(plant.factors)}
+        </Muted>
+      )}
     </Tappable>
   );
 }
@@ -61,5 +68,7 @@ const useStyles = makeStyles(({ colors }) => ({
   title: { flexDirection: 'row', alignItems: 'center', gap: space.sm },
   name: { flexShrink: 1 },
   cells: { flexDirection: 'row', alignItems: 'baseline' },
+  // Ends under the CO₂ column.
+  basis: { textAlign: 'right', marginRight: `${LAST_COLUMN_PCT}%` },
   figure: { ...tabular, textAlign: 'right' },
 }));

@@ -2,6 +2,7 @@ import { currentAnnualCo2T, yearsInService } from '../../../../domain/emissions/
 import { formatCo2, formatMw } from '../../../../domain/format/format';
 import type { Plant } from '../../../../domain/model/plant';
 import type { SortKey } from '../../../../domain/query/sort';
+import { sharePct, sumOf } from '../../../../domain/util/sum';
 
 export interface Column {
   key: SortKey;
@@ -28,7 +29,7 @@ export const FIGURE_COLUMNS: FigureColumn[] = [
   },
   {
     key: 'co2',
-    title: 'Est. CO₂',
+    title: 'CO₂/yr',
     spokenTitle: 'CO₂',
     flex: 7,
     formatCell(plant: Plant): string | null {
@@ -47,3 +48,9 @@ export const FIGURE_COLUMNS: FigureColumn[] = [
     },
   },
 ];
+
+/** The last column's part of the table's width. */
+export const LAST_COLUMN_PCT = sharePct(
+  FIGURE_COLUMNS[FIGURE_COLUMNS.length - 1].flex,
+  sumOf([NAME_COLUMN, ...FIGURE_COLUMNS], ({ flex }) => flex),
+);

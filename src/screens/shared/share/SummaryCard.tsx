@@ -1,9 +1,12 @@
 import type { ReactElement } from 'react';
+import { listCo2Scopes } from '../../../../domain/citation/basis';
 import { describePlantCo2 } from '../../../../domain/citation/plantBasis';
 import { sourceOf } from '../../../../domain/dataset/dataset';
 import type { Plant } from '../../../../domain/model/plant';
 import { useDataset } from '../../../services/dataset/useDataset';
 import { ImageCard, type ImageCardProps } from './ImageCard';
+
+const FOOTNOTE = 'CO₂ is direct fossil CO₂. Lifetime is the years in service at today’s rate.';
 
 interface SummaryCardProps extends Omit<ImageCardProps, 'footnote' | 'sources'> {
   plants: readonly Plant[];
@@ -19,7 +22,7 @@ export function SummaryCard({ plants, ...props }: SummaryCardProps): ReactElemen
   return (
     <ImageCard
       {...props}
-      footnote="CO₂ is direct fossil CO₂. Lifetime is the years in service at today’s rate."
+      footnote={[FOOTNOTE, ...listCo2Scopes(sources)].join(' ')}
       sources={sources}
     />
   );
