@@ -9,7 +9,7 @@ import type { Filter } from './filter';
 import { selectPlants } from './selection';
 
 /** The sources list no earlier closure of an oil or gas unit. */
-const FIRST_OIL_AND_GAS_CLOSURE_YEAR = 2020;
+export const FIRST_OIL_AND_GAS_CLOSURE_YEAR = 2020;
 
 const COMMISSIONED_STATUSES = STATUSES.filter((status) => STATUS_PROFILES[status].isCommissioned);
 const IS_CLOSED = STATUSES.map((status) => STATUS_PROFILES[status].isClosed);

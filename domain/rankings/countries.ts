@@ -25,8 +25,6 @@ export const getCountries = oncePer((dataset: Dataset): Country[] =>
   }),
 );
 
-export const countriesOf = getCountries;
-
 export function findCountryFigures(dataset: Dataset, code: string): Country | undefined {
   return getCountries(dataset).find((country) => country.code === code);
 }

@@ -1,20 +1,21 @@
 import type { Dataset } from '../dataset/dataset';
 import { NO_YEAR } from '../dataset/format';
-import { oncePerDataset } from '../dataset/once';
 import { FUEL_PROFILES, FUELS, type Fuel } from '../model/fuels';
 import { OPERATING } from '../model/status';
-import { DEFAULT_FILTER } from '../query/filter';
-import { selectRows } from '../query/selection';
-import { forEachUnit, operatingRows, type CountedUnit } from '../query/walk';
-import { announcementTiming, estimateTiming } from '../timeline/retirement';
-import { oncePer } from '../util/memo';
+import { DEFAULT_FILTER, type Filter } from '../query/filter';
+import { addPlantAmount, type PlantAmount } from '../query/plantAmounts';
+import { getAllowedCountries, selectRows } from '../query/selection';
+import { forEachUnit, type CountedUnit } from '../query/walk';
+import { announcementTiming, estimateTiming, MAX_YEARS_PAST } from '../timeline/retirement';
 import { sumOf } from '../util/sum';
 
 export const HORIZONS_YEARS = [1, 5, 10];
 
+/** Estimated from typical lifetimes, or announced by owners and governments. */
+export type RetirementBasis = 'estimated' | 'announced';
+
 export interface RetirementQuery {
-  /** Estimated from typical lifetimes, or announced by owners and governments. */
-  basis: 'estimated' | 'announced';
+  basis: RetirementBasis;
   horizonYears: number;
   fuels: Fuel[];
   countryCodes: string[];
@@ -27,140 +28,137 @@ export const DEFAULT_RETIREMENT_QUERY: RetirementQuery = {
   countryCodes: [],
 };
 
-/**
- * A plant's estimated retirement, or the announced closure of its units in one year. Of a
- * binational plant, only the chosen countries' side counts.
- */
-export interface Retirement {
+/** In list order. `longPast` holds the younger units of plants that are too old for the others. */
+export const RETIREMENT_GROUPS = ['upcoming', 'past', 'longPast'] as const;
+
+export type RetirementGroup = (typeof RETIREMENT_GROUPS)[number];
+
+/** An operating unit on the list. Of a binational plant, only the chosen countries' side counts. */
+export interface DueUnit {
   row: number;
+  capacityMw: number;
   year: number;
-  /** The units that are due in that very year. */
-  inYearMw: number;
-  /** With an estimate, also the plant's younger units that are due within the horizon. */
-  retiringMw: number;
+  announcedYear: number;
+  /** With an estimate, the plant's first unit decides the group of all its units. */
+  group: RetirementGroup;
 }
 
 export interface Retirements {
-  /** Each group is in order of year, then largest first. */
-  upcoming: Retirement[];
-  past: Retirement[];
+  /** The years that the totals cover. */
+  firstYear: number;
+  lastYear: number;
+  /** In row order. Includes units whose announced year has passed, which no total counts. */
+  units: DueUnit[];
   plantCount: number;
-  /** Every unit that is due, `unlistedMw` included. */
   retiringMw: number;
-  /** Units that are due at plants that the list leaves out, because their first unit is long past. */
-  unlistedMw: number;
-  /** Units too long past typical life to count as retiring. */
-  longPastMw: number;
 }
 
-function rowsOf(dataset: Dataset, { fuels, countryCodes }: RetirementQuery): readonly number[] {
-  if (fuels.length + countryCodes.length === 0) return operatingRows(dataset);
-  return selectRows(dataset, { ...DEFAULT_FILTER, fuels, countryCodes });
-}
+type UnitFinder = (dataset: Dataset, currentYear: number, query: RetirementQuery) => DueUnit[];
 
-function forEachChosenUnit(
-  dataset: Dataset,
-  rows: readonly number[],
-  { countryCodes }: RetirementQuery,
-  visit: (unit: CountedUnit) => void,
-): void {
-  const isChosen = dataset.countries.map(
-    ({ code }) => countryCodes.length === 0 || countryCodes.includes(code),
-  );
-  forEachUnit(dataset, rows, (unit) => {
-    if (unit.status === OPERATING && isChosen[unit.country]) visit(unit);
-  });
-}
+const BASIS_RULES: Record<RetirementBasis, { findUnits: UnitFinder; maxYearsPast: number }> = {
+  estimated: { findUnits: findEstimatedUnits, maxYearsPast: MAX_YEARS_PAST },
+  announced: { findUnits: findAnnouncedUnits, maxYearsPast: 0 },
+};
 
-/** Gathers units into one retirement for each plant and year. Units must come plant by plant. */
-function retirementList(currentYear: number): {
-  add(unit: CountedUnit, year: number, unitYear?: number): void;
-  finish(unlistedMw?: number, longPastMw?: number): Retirements;
-} {
-  const byYear = new Map<number, Retirement[]>();
-  const rows = new Set<number>();
-  return {
-    add({ row, capacityMw }, year, unitYear = year) {
-      const group = byYear.get(year) ?? [];
-      if (group[group.length - 1]?.row !== row)
-        group.push({ row, year, inYearMw: 0, retiringMw: 0 });
-      const retirement = group[group.length - 1];
-      retirement.retiringMw += capacityMw;
-      if (unitYear === year) retirement.inYearMw += capacityMw;
-      byYear.set(year, group);
-      rows.add(row);
-    },
-    finish(unlistedMw = 0, longPastMw = 0) {
-      const all = [...byYear]
-        .sort(([a], [b]) => a - b)
-        .flatMap(([, group]) => group.sort((a, b) => b.retiringMw - a.retiringMw || a.row - b.row));
-      return {
-        upcoming: all.filter(({ year }) => year >= currentYear),
-        past: all.filter(({ year }) => year < currentYear),
-        plantCount: rows.size,
-        retiringMw: retiringMwOf(all) + unlistedMw,
-        unlistedMw,
-        longPastMw,
-      };
-    },
-  };
-}
-
-function estimated(dataset: Dataset, currentYear: number, query: RetirementQuery): Retirements {
-  const { commissionYear, fuel } = dataset.plants;
-  const { horizonYears } = query;
-  const lifeYears = FUELS.map((id) => FUEL_PROFILES[id].typicalLifetimeYears);
-  // A plant is as old as its first unit, so one that is not yet due has no unit that is.
-  const rows = rowsOf(dataset, query).filter(
-    (row) =>
-      commissionYear[row] !== NO_YEAR &&
-      commissionYear[row] + lifeYears[fuel[row]] <= currentYear + horizonYears,
-  );
-
-  const list = retirementList(currentYear);
-  let [unlistedMw, longPastMw] = [0, 0];
-  forEachChosenUnit(dataset, rows, query, (unit) => {
-    if (unit.startYear === NO_YEAR) return;
-    const life = lifeYears[fuel[unit.row]];
-    const plantYear = commissionYear[unit.row] + life;
-    const timing = estimateTiming(unit.startYear + life - currentYear, horizonYears);
-    if (timing === 'later') return;
-    if (timing === 'longPast') longPastMw += unit.capacityMw;
-    else if (estimateTiming(plantYear - currentYear, horizonYears) === 'longPast') {
-      unlistedMw += unit.capacityMw;
-    } else list.add(unit, plantYear, unit.startYear + life);
-  });
-  return list.finish(unlistedMw, longPastMw);
-}
-
-function announced(dataset: Dataset, currentYear: number, query: RetirementQuery): Retirements {
-  const { row: unitRows, announcedYear } = dataset.units;
-  const withDates = new Set(unitRows.filter((_, at) => announcedYear[at] !== NO_YEAR));
-  const rows = rowsOf(dataset, query).filter((row) => withDates.has(row));
-
-  const list = retirementList(currentYear);
-  forEachChosenUnit(dataset, rows, query, (unit) => {
-    const timing = announcementTiming(unit.announcedYear - currentYear, query.horizonYears);
-    if (unit.announcedYear !== NO_YEAR && timing !== 'later') list.add(unit, unit.announcedYear);
-  });
-  return list.finish();
-}
-
-const answersOf = oncePerDataset((dataset, currentYear: number) =>
-  oncePer((query: RetirementQuery) =>
-    ({ estimated, announced })[query.basis](dataset, currentYear, query),
-  ),
-);
-
-/** The same query object gives the same answer, without another pass. */
-export function retirementsOf(
+export function findRetirements(
   dataset: Dataset,
   currentYear: number,
   query: RetirementQuery,
 ): Retirements {
-  return answersOf(dataset, currentYear)(query);
+  const { findUnits, maxYearsPast } = BASIS_RULES[query.basis];
+  const units = findUnits(dataset, currentYear, query);
+  const firstYear = currentYear - maxYearsPast;
+  const countedUnits = units.filter(({ year }) => year >= firstYear);
+  return {
+    firstYear,
+    lastYear: currentYear + query.horizonYears,
+    units,
+    plantCount: new Set(countedUnits.map(({ row }) => row)).size,
+    retiringMw: sumOf(countedUnits, ({ capacityMw }) => capacityMw),
+  };
 }
 
-export function retiringMwOf(retirements: readonly Retirement[]): number {
-  return sumOf(retirements, ({ retiringMw }) => retiringMw);
+/** The plants with units that are due from `firstYear` to `lastYear`, and the MW of those units. */
+export function listDuePlants(
+  { units }: Retirements,
+  firstYear: number,
+  lastYear: number,
+): PlantAmount[] {
+  const plants: PlantAmount[] = [];
+  for (const { row, year, capacityMw } of units) {
+    if (year >= firstYear && year <= lastYear) addPlantAmount(plants, row, capacityMw);
+  }
+  return plants;
+}
+
+/** Indexed like `FUELS`, then by year from `firstYear`. Each unit counts in its own year. */
+export function sumDueMwByFuel(dataset: Dataset, retirements: Retirements): number[][] {
+  const { units, firstYear, lastYear } = retirements;
+  const mwByFuel = FUELS.map(() => new Array<number>(lastYear - firstYear + 1).fill(0));
+  for (const { row, year, capacityMw } of units) {
+    if (year >= firstYear) mwByFuel[dataset.plants.fuel[row]][year - firstYear] += capacityMw;
+  }
+  return mwByFuel;
+}
+
+function forEachOperatingUnit(
+  dataset: Dataset,
+  { fuels, countryCodes }: RetirementQuery,
+  isCandidate: (row: number) => boolean,
+  visit: (unit: CountedUnit) => void,
+): void {
+  // The rows of `DEFAULT_FILTER` are cached by its identity.
+  const isDefault = fuels.length + countryCodes.length === 0;
+  const filter: Filter = isDefault ? DEFAULT_FILTER : { ...DEFAULT_FILTER, fuels, countryCodes };
+  const isAllowed = getAllowedCountries(dataset, filter);
+  forEachUnit(dataset, selectRows(dataset, filter).filter(isCandidate), (unit) => {
+    if (unit.status === OPERATING && isAllowed[unit.country]) visit(unit);
+  });
+}
+
+function findEstimatedUnits(
+  dataset: Dataset,
+  currentYear: number,
+  query: RetirementQuery,
+): DueUnit[] {
+  const { commissionYear, fuel } = dataset.plants;
+  const { horizonYears } = query;
+  const lifeYears = FUELS.map((name) => FUEL_PROFILES[name].typicalLifetimeYears);
+  // A plant is as old as its first unit, so one that is not yet due has no unit that is.
+  const isPlantDue = (row: number): boolean =>
+    commissionYear[row] !== NO_YEAR &&
+    commissionYear[row] + lifeYears[fuel[row]] <= currentYear + horizonYears;
+
+  const units: DueUnit[] = [];
+  forEachOperatingUnit(dataset, query, isPlantDue, (unit) => {
+    const { row, capacityMw, startYear, announcedYear } = unit;
+    if (startYear === NO_YEAR) return;
+    const year = startYear + lifeYears[fuel[row]];
+    const plantYear = commissionYear[row] + lifeYears[fuel[row]];
+    const timing = estimateTiming(year - currentYear, horizonYears);
+    const group = estimateTiming(plantYear - currentYear, horizonYears);
+    if (timing === 'later' || timing === 'longPast' || group === 'later') return;
+    units.push({ row, capacityMw, year, announcedYear, group });
+  });
+  return units;
+}
+
+function findAnnouncedUnits(
+  dataset: Dataset,
+  currentYear: number,
+  query: RetirementQuery,
+): DueUnit[] {
+  const stored = dataset.units;
+  const datedRows = new Set(
+    stored.row.filter((_, index) => stored.announcedYear[index] !== NO_YEAR),
+  );
+  const isDated = (row: number): boolean => datedRows.has(row);
+
+  const units: DueUnit[] = [];
+  forEachOperatingUnit(dataset, query, isDated, ({ row, capacityMw, announcedYear }) => {
+    const group = announcementTiming(announcedYear - currentYear, query.horizonYears);
+    if (announcedYear === NO_YEAR || group === 'later') return;
+    units.push({ row, capacityMw, year: announcedYear, announcedYear, group });
+  });
+  return units;
 }

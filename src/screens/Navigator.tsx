@@ -4,12 +4,14 @@ import { useRef, type ReactElement } from 'react';
 import { navigationThemeOf, useAppTheme } from '../theme';
 import { AreaScreen } from './area/AreaScreen';
 import { BackupScreen } from './backup/BackupScreen';
+import { BeingBuiltScreen } from './beingBuilt/BeingBuiltScreen';
 import { CalculatorScreen } from './calculator/CalculatorScreen';
 import { CompareScreen } from './compare/CompareScreen';
 import { CompareAreasScreen } from './compareAreas/CompareAreasScreen';
 import { CountryScreen } from './country/CountryScreen';
 import { CountryGridScreen } from './countryGrid/CountryGridScreen';
 import { ImportListScreen } from './importList/ImportListScreen';
+import { OutlookScreen } from './outlook/OutlookScreen';
 import { OwnerScreen } from './owner/OwnerScreen';
 import { PlantScreen } from './plant/PlantScreen';
 import { PlantListScreen } from './plantList/PlantListScreen';
@@ -85,6 +87,12 @@ export function Navigator(): ReactElement {
           name="RetiringSoon"
           component={RetiringSoonScreen}
           options={{ title: 'Retiring Soon' }}
+        />
+        <Stack.Screen name="Outlook" component={OutlookScreen} />
+        <Stack.Screen
+          name="BeingBuilt"
+          component={BeingBuiltScreen}
+          options={{ title: 'Being built' }}
         />
         <Stack.Screen name="Calculator" component={CalculatorScreen} />
         <Stack.Screen name="Compare" component={CompareScreen} />

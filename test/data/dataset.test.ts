@@ -3,7 +3,7 @@ import { findPlant } from '../../domain/dataset/dataset';
 import type { Plant } from '../../domain/model/plant';
 import { findArea, WORLD } from '../../domain/query/area';
 import { selectArea } from '../../domain/rankings/areas';
-import { coalPhaseOutOf } from '../../domain/rankings/coal';
+import { getCoalPhaseOut } from '../../domain/rankings/coal';
 import { findCountryFigures, getCountries } from '../../domain/rankings/countries';
 import { getCountryRanking } from '../../domain/rankings/countryRankings';
 import { rankPlants } from '../../domain/rankings/leaderboards';
@@ -42,7 +42,7 @@ describe('the world', () => {
   });
 
   test('has about 208 GW of coal more than 5 years past typical life', () => {
-    expect(coalPhaseOutOf(dataset, YEAR).world.longPastMw / 1000).toBeCloseTo(208, 0);
+    expect(getCoalPhaseOut(dataset, YEAR).world.longPastMw / 1000).toBeCloseTo(208, 0);
   });
 
   test('emits 13 to 16 Gt of CO₂', () => {
@@ -74,7 +74,7 @@ describe('countries', () => {
   });
 
   test('the UK closed its last coal plant in 2024', () => {
-    const { countries } = coalPhaseOutOf(dataset, YEAR);
+    const { countries } = getCoalPhaseOut(dataset, YEAR);
 
     expect(countries.find(({ country }) => country.code === 'GBR')?.exitYear).toBe(2024);
   });

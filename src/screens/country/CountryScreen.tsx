@@ -1,8 +1,6 @@
 import type { ReactElement } from 'react';
 import { hasLiveGrid } from '../../../domain/grid/coverage';
 import { listAreaCountries } from '../../../domain/rankings/areas';
-import { coalPhaseOutOf } from '../../../domain/rankings/coal';
-import { useCurrentYear } from '../../services/clock';
 import { useDataset } from '../../services/dataset/useDataset';
 import { AreaHeadline } from '../shared/area/AreaHeadline';
 import { AreaPage, type AreaProps } from '../shared/area/AreaPage';
@@ -31,9 +29,6 @@ export function CountryScreen({ route }: ScreenProps<'Country'>): ReactElement {
 function CountrySections({ area }: AreaProps): ReactElement {
   const goTo = useGoTo();
   const [{ code: countryCode, generationYear, listed }] = listAreaCountries(useDataset(), area);
-  const coal = coalPhaseOutOf(useDataset(), useCurrentYear()).countries.find(
-    ({ country }) => country.code === countryCode,
-  );
   const hasOperatingPlant = listed.plantCount > 0;
 
   return (
@@ -71,7 +66,7 @@ function CountrySections({ area }: AreaProps): ReactElement {
             />
           )}
         </BeingBuiltSection>
-        {coal && <CoalPanel coal={coal} />}
+        <CoalPanel countryCode={countryCode} />
         <LargestPlants area={area} />
         <RegionList area={area} />
       </BelowFold>

@@ -4,6 +4,7 @@ import type { Sizing } from '../../../domain/map/markers';
 import type { Filter } from '../../../domain/query/filter';
 import { useSession } from '../../services/session';
 import { radius, space } from '../../theme';
+import { useGoTo } from '../shared/navigation/useGoTo';
 import { Segments } from '../shared/ui/Segments';
 import { Floating, FloatingButton } from './Floating';
 import { LegendSheet } from './LegendSheet';
@@ -15,6 +16,7 @@ const SIZING_OPTIONS: { value: Sizing; label: string }[] = [
 ];
 
 export function MapTools({ onFit }: { onFit(filter: Filter): void }): ReactElement {
+  const goTo = useGoTo();
   const filter = useMapFilter();
   const sizing = useSession((session) => session.map.sizing);
   const changeMap = useSession((session) => session.changeMap);
@@ -29,6 +31,11 @@ export function MapTools({ onFit }: { onFit(filter: Filter): void }): ReactEleme
           onChange={(value) => changeMap({ sizing: value })}
         />
       </Floating>
+      <FloatingButton
+        icon="chart-timeline-variant"
+        label="Outlook for these plants"
+        onPress={() => goTo.screen('Outlook', { source: 'map' })}
+      />
       <FloatingButton
         icon="arrow-expand-all"
         label="Fit the map to these plants"

@@ -45,6 +45,11 @@ export function ListSummary({ list, located, onAdd }: ListSummaryProps): ReactEl
         <ActionTile icon="plus" label="Add plants" onPress={onAdd} />
         <ActionTile icon="map-outline" label="Show on map" onPress={showOnMap} />
         <ActionTile
+          icon="chart-timeline-variant"
+          label="Outlook"
+          onPress={() => goTo.screen('Outlook', { listId: list.id })}
+        />
+        <ActionTile
           icon="tray-arrow-down"
           label="Export CSV"
           onPress={() => exportCsv(list.name, createListTable(dataset, located))}

@@ -1,10 +1,24 @@
-import type { ReactElement } from 'react';
-import { formatNumber, formatPower, power } from '../../../domain/format/format';
-import type { RetirementQuery, Retirements } from '../../../domain/rankings/retiringSoon';
-import { MAX_YEARS_PAST } from '../../../domain/timeline/retirement';
-import { Card } from '../shared/ui/Card';
-import { Figures } from '../shared/ui/Figures';
-import { Muted } from '../shared/ui/Muted';
+import { memo, type ReactElement } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { describeTotalCapacity } from '../../../domain/citation/totalBasis';
+import { formatNumber, power } from '../../../domain/format/format';
+import { describeFilter } from '../../../domain/query/criteria';
+import { DEFAULT_FILTER } from '../../../domain/query/filter';
+import { sumAmounts } from '../../../domain/query/plantAmounts';
+import {
+  listDuePlants,
+  sumDueMwByFuel,
+  type RetirementQuery,
+  type Retirements,
+} from '../../../domain/rankings/retiringSoon';
+import { yearsBetween } from '../../../domain/rankings/trend';
+import { useDataset } from '../../services/dataset/useDataset';
+import { space, useAppTheme } from '../../theme';
+import { createFuelSeries } from '../shared/charts/fuelSeries';
+import { PlantsFact } from '../shared/plant/PlantsFact';
+import { YearBarsCard } from '../shared/rankings/YearBarsCard';
+import { CitedFigures } from '../shared/share/CitedFigures';
+import { BASIS_WORDING } from './wording';
 
 interface RetirementSummaryProps {
   query: RetirementQuery;
@@ -12,35 +26,62 @@ interface RetirementSummaryProps {
   currentYear: number;
 }
 
-const ABOUT_ANNOUNCEMENTS =
-  'As Global Energy Monitor lists them, mostly for fossil and nuclear units. Dates can slip.';
+/** The list's total, and its MW by the year in which each unit is due. */
+export const RetirementSummary = memo(function RetirementSummary({
+  query: { basis, fuels, countryCodes },
+  retirements,
+  currentYear,
+}: RetirementSummaryProps): ReactElement {
+  const { colors } = useAppTheme();
+  const dataset = useDataset();
+  const { firstYear, lastYear, units, plantCount, retiringMw } = retirements;
+  const { title, basisLabel, method } = BASIS_WORDING[basis];
+  const subject = describeFilter(dataset, { ...DEFAULT_FILTER, fuels, countryCodes });
+  const listSubject = `${subject} (${basisLabel.toLowerCase()})`;
+  const rows = units.map(({ row }) => row);
+  const { sources } = describeTotalCapacity(dataset, rows);
+  const years = yearsBetween(firstYear, lastYear);
+  const upcomingPlants = listDuePlants(retirements, currentYear, lastYear);
 
-function aboutEstimate({ unlistedMw, longPastMw }: Retirements): string {
-  return [
-    'Estimated from age, not from closure plans.',
-    unlistedMw > 0 && `Includes ${formatPower(unlistedMw)} at plants too old to be listed.`,
-    longPastMw > 0 &&
-      `Leaves out ${formatPower(longPastMw)} over ${MAX_YEARS_PAST} years past typical life.`,
-  ]
-    .filter(Boolean)
-    .join(' ');
-}
-
-export function RetirementSummary(props: RetirementSummaryProps): ReactElement {
-  const { query, retirements, currentYear } = props;
-  const { plantCount, retiringMw } = retirements;
-  const isEstimate = query.basis === 'estimated';
-  const lastYear = currentYear + query.horizonYears;
-  const period = isEstimate ? `${currentYear - MAX_YEARS_PAST} to ${lastYear}` : `by ${lastYear}`;
   return (
-    <Card testID="retirement-summary">
-      <Figures
-        figures={[
-          { label: plantCount === 1 ? 'Plant' : 'Plants', value: formatNumber(plantCount) },
-          { label: `Due ${period}`, ...power(retiringMw) },
-        ]}
-      />
-      <Muted>{isEstimate ? aboutEstimate(retirements) : ABOUT_ANNOUNCEMENTS}</Muted>
-    </Card>
+    <View style={styles.summary}>
+      <View testID="retirement-summary">
+        <CitedFigures
+          subject={subject}
+          figures={[
+            {
+              label: `Due ${firstYear} to ${lastYear}`,
+              ...power(retiringMw),
+              basis: { label: basisLabel, method, sources },
+            },
+            { label: plantCount === 1 ? 'Plant' : 'Plants', value: formatNumber(plantCount) },
+          ]}
+        />
+      </View>
+      {retiringMw > 0 && (
+        <YearBarsCard
+          key={years.join()}
+          label={`${title} by year`}
+          subject={listSubject}
+          steps={years.map((year) => ({ label: `Due in ${year}`, tick: String(year) }))}
+          showsAnnouncements={basis === 'estimated'}
+          initialStep={years.indexOf(currentYear)}
+          series={createFuelSeries(sumDueMwByFuel(dataset, retirements), colors)}
+          getPlants={(step) => listDuePlants(retirements, years[step], years[step])}
+        >
+          {firstYear < currentYear && (
+            <PlantsFact
+              showsAnnouncements
+              label={`Plants due ${currentYear} to ${lastYear}`}
+              subject={listSubject}
+              total={sumAmounts(upcomingPlants)}
+              getPlants={() => upcomingPlants}
+            />
+          )}
+        </YearBarsCard>
+      )}
+    </View>
   );
-}
+});
+
+const styles = StyleSheet.create({ summary: { gap: space.md } });

@@ -1,16 +1,24 @@
 import { useMemo, useState, type ReactElement } from 'react';
-import { formatPower } from '../../../domain/format/format';
+import { formatCount, formatPower } from '../../../domain/format/format';
+import { FUELS } from '../../../domain/model/fuels';
+import {
+  groupRetirements,
+  sumRetiringMw,
+  type Retirement,
+} from '../../../domain/rankings/retirementRows';
 import {
   DEFAULT_RETIREMENT_QUERY,
-  retirementsOf,
-  retiringMwOf,
-  type Retirement,
+  findRetirements,
+  HORIZONS_YEARS,
+  RETIREMENT_GROUPS,
+  type RetirementGroup,
+  type RetirementQuery,
 } from '../../../domain/rankings/retiringSoon';
-import { retirementTable } from '../../../domain/rankings/tables';
+import { createRetirementTable } from '../../../domain/rankings/tables';
 import { toggled } from '../../../domain/util/toggled';
 import { useCurrentYear } from '../../services/clock';
 import { useDataset } from '../../services/dataset/useDataset';
-import type { ScreenProps } from '../shared/navigation/routes';
+import type { RetiringSoonParams, ScreenProps } from '../shared/navigation/routes';
 import { ListHeading, ListIntro } from '../shared/rankings/ListIntro';
 import { HeaderExport } from '../shared/share/HeaderExport';
 import { IconButton } from '../shared/ui/Button';
@@ -19,64 +27,87 @@ import { ListScreen } from '../shared/ui/Screen';
 import { RetirementControls } from './RetirementControls';
 import { RetirementRow } from './RetirementRow';
 import { RetirementSummary } from './RetirementSummary';
+import { BASIS_WORDING, getGroupWording } from './wording';
 
-const WORDING = {
-  estimated: {
-    title: 'Estimated retirements',
-    past: 'Past typical life',
-    none: 'No plant is near its typical life',
-  },
-  announced: {
-    title: 'Announced closures',
-    past: 'Date passed',
-    none: 'No announced closure is listed',
-  },
-};
+/** A group's id stands for its heading. */
+type Item = Retirement | RetirementGroup;
 
-type Item = Retirement | { title: string; caption: string };
-
-function group(title: string, retirements: Retirement[], folded: string[]): Item[] {
-  if (retirements.length === 0) return [];
-  const years = new Set([retirements[0].year, retirements[retirements.length - 1].year]);
-  const caption = `${[...years].join(' to ')} · ${formatPower(retiringMwOf(retirements))}`;
-  return [{ title, caption }, ...(folded.includes(title) ? [] : retirements)];
+function parseQuery(params: RetiringSoonParams = {}): RetirementQuery {
+  const defaults = DEFAULT_RETIREMENT_QUERY;
+  return {
+    basis: params.basis ?? defaults.basis,
+    horizonYears:
+      HORIZONS_YEARS.find((years) => years === params.horizonYears) ?? defaults.horizonYears,
+    fuels: FUELS.filter((fuel) => params.fuel?.split(',').includes(fuel)),
+    countryCodes: params.countryCode ? params.countryCode.split(',') : [],
+  };
 }
 
-export function RetiringSoonScreen({ route }: ScreenProps<'RetiringSoon'>): ReactElement {
+function serializeQuery({ fuels, countryCodes, ...query }: RetirementQuery): RetiringSoonParams {
+  return {
+    ...query,
+    fuel: fuels.join() || undefined,
+    countryCode: countryCodes.join() || undefined,
+  };
+}
+
+export function RetiringSoonScreen({
+  navigation,
+  route,
+}: ScreenProps<'RetiringSoon'>): ReactElement {
   const dataset = useDataset();
   const currentYear = useCurrentYear();
-  const countryCode = route.params?.countryCode;
-  const [query, setQuery] = useState(
-    countryCode
-      ? { ...DEFAULT_RETIREMENT_QUERY, countryCodes: [countryCode] }
-      : DEFAULT_RETIREMENT_QUERY,
+  const query = useMemo(() => parseQuery(route.params), [route.params]);
+  const { basis } = query;
+  const retirements = useMemo(
+    () => findRetirements(dataset, currentYear, query),
+    [dataset, currentYear, query],
   );
-  const retirements = retirementsOf(dataset, currentYear, query);
-  // Folding the first group is the way to the second, past thousands of rows.
-  const [folded, setFolded] = useState<string[]>([]);
-  const wording = WORDING[query.basis];
-  const items = useMemo(
-    () => [
-      ...group('Upcoming', retirements.upcoming, folded),
-      ...group(wording.past, retirements.past, folded),
-    ],
-    [retirements, wording, folded],
-  );
+  const groups = useMemo(() => groupRetirements(retirements, basis), [retirements, basis]);
+  // Folding a group is the way to the next one, past thousands of rows.
+  const [foldedGroups, setFoldedGroups] = useState<RetirementGroup[]>([]);
+  const items = RETIREMENT_GROUPS.flatMap((group): Item[] => {
+    if (groups[group].length === 0) return [];
+    return foldedGroups.includes(group) ? [group] : [group, ...groups[group]];
+  });
+
+  function renderHeading(group: RetirementGroup): ReactElement {
+    const { title, note } = getGroupWording(basis, group);
+    const plantCount = new Set(groups[group].map(({ row }) => row)).size;
+    const total = `${formatCount(plantCount, 'plant')} · ${formatPower(sumRetiringMw(groups[group]))}`;
+    const isFolded = foldedGroups.includes(group);
+    return (
+      <ListHeading
+        title={title}
+        caption={note ? `${total}\n${note}` : total}
+        action={
+          <IconButton
+            icon={isFolded ? 'chevron-down' : 'chevron-up'}
+            label={`${isFolded ? 'Show' : 'Hide'} ${title}`}
+            onPress={() => setFoldedGroups(toggled(foldedGroups, group))}
+          />
+        }
+      />
+    );
+  }
 
   return (
     <>
       <HeaderExport
-        title={`${wording.title} by ${currentYear + query.horizonYears}`}
-        table={() => retirementTable(dataset, currentYear, query)}
+        title={`${BASIS_WORDING[basis].title} by ${retirements.lastYear}`}
+        table={() => createRetirementTable(dataset, currentYear, query)}
         disabled={items.length === 0}
       />
       <ListScreen
         data={items}
-        keyExtractor={(item) => ('row' in item ? `${item.row}:${item.year}` : item.title)}
-        getItemType={(item) => ('row' in item ? 'plant' : 'heading')}
+        keyExtractor={(item) => (typeof item === 'string' ? item : `${item.row}:${item.year}`)}
+        getItemType={(item) => (typeof item === 'string' ? 'heading' : 'plant')}
         ListHeaderComponent={
           <ListIntro>
-            <RetirementControls query={query} onChange={setQuery}>
+            <RetirementControls
+              query={query}
+              onChange={(changedQuery) => navigation.setParams(serializeQuery(changedQuery))}
+            >
               <RetirementSummary
                 query={query}
                 retirements={retirements}
@@ -88,24 +119,15 @@ export function RetiringSoonScreen({ route }: ScreenProps<'RetiringSoon'>): Reac
         ListEmptyComponent={
           <EmptyState
             icon="timer-sand-empty"
-            title={wording.none}
+            title={BASIS_WORDING[basis].emptyTitle}
             text="Try a longer horizon, or other fuels and countries."
           />
         }
         renderItem={({ item }) =>
-          'row' in item ? (
-            <RetirementRow retirement={item} query={query} currentYear={currentYear} />
+          typeof item === 'string' ? (
+            renderHeading(item)
           ) : (
-            <ListHeading
-              {...item}
-              action={
-                <IconButton
-                  icon={folded.includes(item.title) ? 'chevron-down' : 'chevron-up'}
-                  label={`${folded.includes(item.title) ? 'Show' : 'Hide'} ${item.title}`}
-                  onPress={() => setFolded(toggled(folded, item.title))}
-                />
-              }
-            />
+            <RetirementRow retirement={item} basis={basis} currentYear={currentYear} />
           )
         }
       />

@@ -1,68 +1,97 @@
-import { useState, type ReactElement } from 'react';
+import { useMemo, useState, type ReactElement } from 'react';
+import { StyleSheet, View } from 'react-native';
 import { findPlantSources } from '../../../domain/citation/totalBasis';
-import { COAL_HORIZON_YEARS, coalPhaseOutOf } from '../../../domain/rankings/coal';
-import { coalTable } from '../../../domain/rankings/tables';
+import {
+  COAL_HORIZON_YEARS,
+  getCoalPhaseOut,
+  rankCoalCountries,
+  type CountryCoal,
+} from '../../../domain/rankings/coal';
+import { createCoalTable } from '../../../domain/rankings/tables';
+import { matchCountries } from '../../../domain/search/countries';
 import { toggled } from '../../../domain/util/toggled';
 import { useCurrentYear } from '../../services/clock';
 import { useDataset } from '../../services/dataset/useDataset';
-import { useAppTheme } from '../../theme';
+import { column, space, useAppTheme } from '../../theme';
 import { powerFormatFor } from '../shared/charts/scales';
 import { useGoTo } from '../shared/navigation/useGoTo';
-import { CoalPanel } from '../shared/rankings/CoalPanel';
-import { ListHeading, ListIntro } from '../shared/rankings/ListIntro';
+import { ListHeading } from '../shared/rankings/ListIntro';
 import { HeaderExport } from '../shared/share/HeaderExport';
 import type { Ranking } from '../shared/share/ShareRankingButton';
-import { ProportionBar } from '../shared/ui/Bars';
-import { Chip, Chips } from '../shared/ui/Chip';
+import { EmptyState } from '../shared/ui/EmptyState';
 import { ListScreen } from '../shared/ui/Screen';
-import { Section } from '../shared/ui/Section';
-import { OpeningRow } from './OpeningRow';
+import { SearchField } from '../shared/ui/SearchField';
+import { Segments } from '../shared/ui/Segments';
+import { useScrollReset } from '../shared/ui/useScrollReset';
+import { CoalCountryRow, type CoalSort } from './CoalCountryRow';
+import { CoalExits } from './CoalExits';
+import { WorldCoal } from './WorldCoal';
+
+const SORTS: { value: CoalSort; label: string }[] = [
+  { value: 'operatingMw', label: 'Capacity' },
+  { value: 'announcedMw', label: 'Closing' },
+  { value: 'constructionMw', label: 'Being built' },
+];
+
+const CAPTIONS: Record<CoalSort, (lastYear: number) => string> = {
+  operatingMw: () => 'Operating coal capacity',
+  announcedMw: (lastYear) => `Coal announced to close by ${lastYear}`,
+  constructionMw: () => 'Coal under construction',
+};
 
 export function CoalPhaseOut(): ReactElement {
   const { colors } = useAppTheme();
   const goTo = useGoTo();
   const dataset = useDataset();
   const currentYear = useCurrentYear();
+  const [query, setQuery] = useState('');
+  const [sort, setSort] = useState<CoalSort>('operatingMw');
   const [openCodes, setOpenCodes] = useState<string[]>([]);
-  const { world, countries } = coalPhaseOutOf(dataset, currentYear);
-  const withCoal = countries.filter(({ fleet }) => fleet.operatingMw + fleet.mothballedMw > 0);
-  const format = powerFormatFor(world.operatingMw);
-  const exits = countries.filter(({ exitYear }) => exitYear !== null);
+  const listRef = useScrollReset<CountryCoal>(query);
+  const phaseOut = getCoalPhaseOut(dataset, currentYear);
+  const ranking = useMemo(() => rankCoalCountries(phaseOut, sort), [phaseOut, sort]);
+  const format = powerFormatFor(phaseOut.world.operatingMw);
+  const caption = CAPTIONS[sort](currentYear + COAL_HORIZON_YEARS);
+
+  const isSearching = query.trim() !== '';
+  const matches = matchCountries(dataset.countries, query);
+  const applySearch = (entries: CountryCoal[]): CountryCoal[] =>
+    isSearching
+      ? matches.flatMap((match) => entries.filter(({ country }) => country === match))
+      : entries;
+  const rows = applySearch(ranking);
+  const exits = applySearch(phaseOut.countries.filter(({ exitYear }) => exitYear !== null));
+
+  function openFirstMatch(): void {
+    const [firstMatch] = applySearch(phaseOut.countries);
+    if (isSearching && firstMatch) goTo.country(firstMatch.country.code);
+  }
 
   const getRanking = (): Ranking => ({
-    caption: 'Operating coal capacity',
-    sources: findPlantSources(dataset, { fuels: ['coal'] }),
-    rows: withCoal.map(({ country, fleet }) => ({
+    caption,
+    sources: findPlantSources(dataset, { fuels: ['coal'], statuses: [] }),
+    rows: ranking.map(({ country, fleet }) => ({
       title: country.name,
-      value: format(fleet.operatingMw),
-      amount: fleet.operatingMw,
+      value: format(fleet[sort]),
+      amount: fleet[sort],
       color: colors.fuel.coal,
     })),
   });
 
   const header = (
     <>
-      <ListIntro>
-        <Section title="The world’s coal" caption="Counted unit by unit">
-          <CoalPanel />
-        </Section>
-        {exits.length > 0 && (
-          <Section title="Out of coal" caption="When the last listed plant closed or changed fuel">
-            <Chips>
-              {exits.map(({ country, exitYear }) => (
-                <Chip
-                  key={country.code}
-                  role="button"
-                  label={`${country.name} · ${exitYear}`}
-                  onPress={() => goTo.country(country.code)}
-                />
-              ))}
-            </Chips>
-          </Section>
-        )}
-      </ListIntro>
-      {withCoal.length > 0 && (
-        <ListHeading title="Coal by country" caption="Operating capacity. Tap a figure for more." />
+      {!isSearching && <WorldCoal />}
+      {rows.length > 0 && (
+        <ListHeading title="Coal by country" caption={caption}>
+          <Segments label="Sort by" options={SORTS} value={sort} onChange={setSort} />
+        </ListHeading>
+      )}
+      {rows.length + exits.length === 0 && (
+        <EmptyState
+          icon="magnify-close"
+          title="No country found"
+          text="Only countries that have, had or plan coal plants are listed."
+        />
       )}
     </>
   );
@@ -71,40 +100,40 @@ export function CoalPhaseOut(): ReactElement {
     <>
       <HeaderExport
         title="Coal phase-out"
-        table={() => coalTable(dataset, currentYear)}
+        table={() => createCoalTable(dataset, currentYear)}
         getRanking={getRanking}
-        disabled={countries.length === 0}
+        disabled={phaseOut.countries.length === 0}
       />
+      <View style={styles.search}>
+        <SearchField
+          placeholder="Find a country"
+          value={query}
+          onChangeText={setQuery}
+          onSubmitEditing={openFirstMatch}
+        />
+      </View>
       <ListScreen
-        data={withCoal}
+        ref={listRef}
+        data={rows}
         keyExtractor={({ country }) => country.code}
         ListHeaderComponent={header}
-        renderItem={({ item: coal, index }) => {
-          const { country, fleet } = coal;
-          return (
-            <OpeningRow
-              country={country}
-              rank={index + 1}
-              subtitle={
-                fleet.operatingMw > 0
-                  ? `Est. ${format(fleet.retiringMw)} retiring within ${COAL_HORIZON_YEARS} years`
-                  : `${format(fleet.mothballedMw)} mothballed`
-              }
-              label="Operating coal"
-              figure={format(fleet.operatingMw)}
-              figureWidth={84}
-              isOpen={openCodes.includes(country.code)}
-              onToggle={() => setOpenCodes(toggled(openCodes, country.code))}
-              details={<CoalPanel key={country.code} coal={coal} />}
-            >
-              <ProportionBar
-                fraction={fleet.operatingMw / withCoal[0].fleet.operatingMw}
-                color={colors.fuel.coal}
-              />
-            </OpeningRow>
-          );
-        }}
+        ListFooterComponent={exits.length > 0 ? <CoalExits exits={exits} /> : null}
+        renderItem={({ item: coal }) => (
+          <CoalCountryRow
+            coal={coal}
+            rank={ranking.indexOf(coal) + 1}
+            sort={sort}
+            largestMw={ranking[0].fleet[sort]}
+            format={format}
+            isOpen={openCodes.includes(coal.country.code)}
+            onToggle={() => setOpenCodes(toggled(openCodes, coal.country.code))}
+          />
+        )}
       />
     </>
   );
 }
+
+const styles = StyleSheet.create({
+  search: { ...column, paddingHorizontal: space.lg, paddingBottom: space.sm },
+});

@@ -20,10 +20,18 @@ export interface LeaderboardParams {
 
 export type TransitionView = 'ranking' | 'pace' | 'coal' | 'renewables';
 
-/** Without `areaId`, `companyId`, `listId` or `source`, the outlook covers the world. */
+export interface RetiringSoonParams {
+  basis?: 'estimated' | 'announced';
+  horizonYears?: number;
+  /** These two take one value, or several separated by commas. */
+  countryCode?: string;
+  fuel?: string;
+}
+
+/** Without `areaId`, `companyName`, `listId` or `source`, the outlook covers the world. */
 export interface OutlookParams {
   areaId?: AreaId;
-  companyId?: string;
+  companyName?: string;
   listId?: string;
   /** Covers the plants of the Map tab's current filter. */
   source?: 'map';
@@ -76,7 +84,7 @@ export type Routes = {
   Owner: { name: string };
   CountryGrid: CountryGridParams;
   Transition: { view?: TransitionView; mode?: RankingMode } | undefined;
-  RetiringSoon: { countryCode?: string } | undefined;
+  RetiringSoon: RetiringSoonParams | undefined;
   Outlook: OutlookParams | undefined;
   BeingBuilt: BeingBuiltParams | undefined;
   Calculator: { plantId?: string; calculationId?: string } | undefined;
