@@ -24,7 +24,17 @@ const LAYERS = {
     'rankings',
   ],
   server: ['dataset', 'grid', 'routes'],
-  'server/dataset': ['util', 'geo', 'table', 'registries', 'read', 'plants', 'co2', 'checks'],
+  'server/dataset': [
+    'util',
+    'geo',
+    'table',
+    'registries',
+    'read',
+    'companies',
+    'plants',
+    'co2',
+    'checks',
+  ],
   src: ['theme', 'services', 'screens'],
   'src/screens/shared': [
     'ui',

@@ -3,10 +3,12 @@ import type { CountryFacts, DatasetContent, Source } from '../../domain/dataset/
 import type { Plant } from '../../domain/model/plant';
 import { assignCo2 } from './co2/assign';
 import type { Link } from './co2/links';
+import { resolveCompanies } from './companies/resolveCompanies';
 import { continentOf, countryNameOf } from './geo/countries';
 import { assemblePlants } from './plants/assemble';
 import { collectFormerIds } from './plants/renamedIds';
 import type { Selection } from './plants/select';
+import { unitsIn } from './read/record';
 import type { SourceData } from './read/sourceData';
 import { compareNames } from './util/collections';
 
@@ -14,6 +16,7 @@ export function composeContent(
   data: Omit<SourceData, 'rows' | 'totals'>,
   selection: Pick<Selection, 'rows'>,
 ): { content: DatasetContent; co2Links: Link[] } {
+  const companies = resolveCompanies(unitsIn([...selection.rows.values()].flat()), data.ownership);
   const drafts = assemblePlants(selection.rows, data.findRegion);
   const { links } = assignCo2(drafts, data);
   const plants = drafts.map(({ plant }) => plant);
@@ -32,6 +35,7 @@ export function composeContent(
     batteryCountryCodes: filterListed(data.batteryCountryCodes),
     renamedIds: collectFormerIds(drafts),
     plants,
+    companies,
   };
   return { content, co2Links: links };
 }

@@ -23,6 +23,14 @@ function createTraceDownload(name: string, sha256: string): Record<string, Downl
 const FOSSIL_COPIES =
   'jl-resendiz/transition-credibility-networks/215ce7a646aab8d0d38974117f2eb8de6075489d';
 
+const OWNERSHIP_ARCHIVE = {
+  url: getGitHubUrl(
+    'climatetracecoalition/climate-trace-tools/507b49d117843a3818dd3d23a92759acf6c1bba2',
+    'climate_trace_tools/data/ownership/ownership.zip',
+  ),
+  sha256: '64b2e2f3625a944c90369b27ba72443a85dc742550ba207f809d93f1e1355182',
+};
+
 /**
  * By file name, so that a newer release is never filled in with the copy of an older one. These are
  * pinned public copies, because publishers replace their files or hand them out through a form.
@@ -45,6 +53,11 @@ export const DOWNLOADS: Partial<Record<string, Download>> = {
       'data/raw/gem/Global-Oil-and-Gas-Plant-Tracker-GOGPT-January-2026.xlsx',
     ),
     sha256: 'd64dc73be3e87e8857dc366148509684fcd12e980c33d15dd4dbed217a0d769c',
+  },
+  'gem-owners.csv.gz': { ...OWNERSHIP_ARCHIVE, zipEntry: 'ownership_all_entities_020626.csv' },
+  'gem-owner-links.csv.gz': {
+    ...OWNERSHIP_ARCHIVE,
+    zipEntry: 'ownership_all_entity_relationships_020626.csv',
   },
   'eia-860m.xlsx': {
     url: getGitHubUrl(

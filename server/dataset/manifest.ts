@@ -74,6 +74,16 @@ const SOURCES = {
     note: 'The ids of oil and gas plants in other lists. We changed the data: only those ids are used.',
     expectedTotals: { rows: 14_746 },
   },
+  'gem-owners': {
+    files: [{ file: 'gem-owners.csv.gz' }, { file: 'gem-owner-links.csv.gz' }],
+    release: 'February 2026',
+    ...describeGemTracker('Global Energy Ownership Tracker'),
+    note:
+      'Companies and who holds them, as republished by Climate TRACE. We changed the data: private ' +
+      'people are left out, companies are joined into groups, and a model-labelled table fills large gaps.',
+    ifMissing: 'many subsidiaries are missing from their groups',
+    expectedTotals: { organisations: 12_000, links: 12_000 },
+  },
   eia: {
     files: [{ file: 'eia-860m.xlsx' }],
     release: 'August 2026',

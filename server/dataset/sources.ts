@@ -9,6 +9,7 @@ import { readEmber } from './read/ember';
 import { readGem } from './read/gem';
 import { readCoalLookup, readOilGasLookup } from './read/gemLookups';
 import { readRegionAreas } from './read/naturalEarth';
+import { readOwnership } from './read/ownership';
 import { unitsIn, type SourceTotals } from './read/record';
 import { readRepdBatteries, REPD_COUNTRY_CODE } from './read/repd';
 import type { SourceData } from './read/sourceData';
@@ -48,6 +49,7 @@ export async function readSources(manifest: Manifest, directory: string): Promis
     const data = await readOptional(registry.id, createRegistryReader(registry));
     if (data) registries.push(data);
   }
+  const ownership = await readOptional('gem-owners', readOwnership);
   const regions = await readOptional('regions', readRegionAreas);
 
   const ids = Object.keys(manifest.sources) as SourceId[];
@@ -64,6 +66,7 @@ export async function readSources(manifest: Manifest, directory: string): Promis
     findRegion: createRegionFinder(regions?.areas ?? []),
     statistics: ember.statistics,
     registries,
+    ownership: ownership ?? undefined,
     credits: ids.filter((id) => totals.has(id)).map((id) => getCredit(manifest, id)),
     missingSources: ids
       .filter((id) => !totals.has(id))

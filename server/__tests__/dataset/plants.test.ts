@@ -109,7 +109,7 @@ describe('units', () => {
         { name: 'A', sharePct: 55 },
         { name: 'B', sharePct: 37.5 },
       ],
-      parents: [{ name: 'P', sharePct: null }],
+      parents: [{ name: 'P', sharePct: 92.5 }],
     });
     expect(findByName('Juniper')[0].owners).toEqual([
       { name: 'C', sharePct: 80 },

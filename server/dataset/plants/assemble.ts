@@ -48,7 +48,8 @@ function createDraft(
   const capacityMw = roundTo(capacityMwOf(counted), 2);
   const partnerMw = sumOf(counted, (unit) => unit.capacityMw * (unit.partner?.share ?? 0));
   const partner = counted.find((unit) => unit.partner)?.partner;
-  const units = records.map(toUnit);
+  const owners = stakesOf(counted, 'owners');
+  const units = records.map((record) => toUnit(record, owners));
   const plant: Plant = {
     id,
     name: main.plantName,
@@ -71,7 +72,7 @@ function createDraft(
     status: main.status,
     commissionYear: counted[0].startYear,
     retiredYear: retiredYearOf(units),
-    owners: stakesOf(counted, 'owners'),
+    owners,
     parents: stakesOf(counted, 'parents'),
     units,
     factors: defaultFactors(main.fuel),
@@ -83,9 +84,19 @@ function createDraft(
   return { plant, records, counted, formerIds };
 }
 
-function toUnit(record: UnitRecord): Unit {
+function toUnit(record: UnitRecord, plantOwners: readonly Stake[]): Unit {
   const { name, capacityMw, status, technologies, startYear, retiredYear, announcedYear } = record;
-  return { name, capacityMw, status, technologies, startYear, retiredYear, announcedYear };
+  const unit = { name, capacityMw, status, technologies, startYear, retiredYear, announcedYear };
+  return hasSameStakes(record.owners, plantOwners) ? unit : { ...unit, owners: record.owners };
+}
+
+function hasSameStakes(unitStakes: readonly Stake[], plantStakes: readonly Stake[]): boolean {
+  return (
+    unitStakes.length === plantStakes.length &&
+    plantStakes.every(({ name, sharePct }) =>
+      unitStakes.some((stake) => stake.name === name && stake.sharePct === sharePct),
+    )
+  );
 }
 
 /** Null unless every unit has a figure, since a partial sum would understate the duration. */

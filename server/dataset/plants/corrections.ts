@@ -1,4 +1,6 @@
+import { isDeepStrictEqual } from 'node:util';
 import type { Point } from '../geo/countries';
+import { parseStakes } from '../read/owners';
 import type { IdPrefix, RowResult, UnitRecord } from '../read/record';
 
 export interface Correction {
@@ -40,6 +42,20 @@ const undated = (
   set: { startYear: null },
   reason: `${startYear} is ${why}`,
 });
+
+function replaceOwners(
+  idPrefix: IdPrefix,
+  plantName: string,
+  [listedOwners, actualOwners]: [string, string],
+  reason: string,
+): Correction {
+  return {
+    idPrefix,
+    where: { plantName, owners: parseStakes(listedOwners) },
+    set: { owners: parseStakes(actualOwners), ownerEntities: [], parents: [], parentEntities: [] },
+    reason,
+  };
+}
 
 const moved = (
   idPrefix: IdPrefix,
@@ -104,6 +120,64 @@ export const CORRECTIONS: Correction[] = [
     set: null,
     reason: 'laboratory equipment, not a power plant',
   },
+
+  replaceOwners(
+    'coal',
+    'Eemshaven power station',
+    ['Essent NV [100%]', 'RWE Generation NL BV [100%]'],
+    'stayed with RWE when E.ON acquired Essent',
+  ),
+  replaceOwners(
+    'nuclear',
+    'Beaver Valley nuclear power plant',
+    ['PPL Susquehanna LLC [100%]', 'Vistra Corp [100%]'],
+    'bought by Vistra in 2024',
+  ),
+  replaceOwners(
+    'nuclear',
+    'Davis Besse nuclear power plant',
+    ['Cleveland Electric Illuminating Co [100%]', 'Vistra Corp [100%]'],
+    'bought by Vistra in 2024',
+  ),
+  replaceOwners(
+    'nuclear',
+    'Perry nuclear power plant',
+    ['Cleveland Electric Illuminating Co [100%]', 'Vistra Corp [100%]'],
+    'bought by Vistra in 2024',
+  ),
+  replaceOwners(
+    'nuclear',
+    'Nine Mile Point nuclear power plant',
+    ['Exelon Nuclear; Electricité De France (EDF)', 'Constellation Energy Corp'],
+    'EDF sold its stake in 2021',
+  ),
+  replaceOwners(
+    'nuclear',
+    'Susquehanna nuclear power plant',
+    [
+      'PPL CORP (former Pennsylvania Power & Light CO (PP&L)) [100%]',
+      'Talen Energy Corp [90%]; Allegheny Electric Cooperative Inc [10%]',
+    ],
+    'PPL spun off its plants as Talen in 2015',
+  ),
+  replaceOwners(
+    'nuclear',
+    'Alvin W Vogtle nuclear power plant',
+    [
+      'Georgia Power Co [100%]',
+      'Georgia Power Co [45.7%]; Oglethorpe Power Corp [30%]; Municipal Electric Authority of Georgia [22.7%]; Dalton Utilities [1.6%]',
+    ],
+    'has four owners',
+  ),
+  replaceOwners(
+    'nuclear',
+    'Edwin I Hatch nuclear power plant',
+    [
+      'Georgia Power Co [100%]',
+      'Georgia Power Co [50.1%]; Oglethorpe Power Corp [30%]; Municipal Electric Authority of Georgia [17.7%]; Dalton Utilities [2.2%]',
+    ],
+    'has four owners',
+  ),
 ];
 
 /** Corrects one source's rows, and adds the corrections that found a row to `applied`. */
@@ -117,8 +191,8 @@ export function applyCorrections(
       ({ idPrefix, where }) =>
         idPrefix === result.idPrefix &&
         where.plantName === result.plantName &&
-        Object.entries(where).every(
-          ([field, value]) => result[field as keyof UnitRecord] === value,
+        Object.entries(where).every(([field, value]) =>
+          isDeepStrictEqual(result[field as keyof UnitRecord], value),
         ),
     );
     if (!correction) return result;

@@ -1,6 +1,7 @@
 import type { CountryGroup, NationalStatistics, Source } from '../../../domain/dataset/content';
 import type { RegionFinder } from '../geo/regions';
 import type { RegistryData } from '../registries/registry';
+import type { Ownership } from './ownership';
 import type { RowResult, SourceTotals } from './record';
 
 export type PlantSourceId = 'gem' | 'eia' | 'repd' | 'wri';
@@ -15,6 +16,8 @@ export interface SourceData {
   statistics: Map<string, NationalStatistics>;
   /** The emissions registries that were read. */
   registries: RegistryData[];
+  /** Absent without GEM's ownership files. */
+  ownership?: Ownership;
   /** The sources that were read. */
   credits: Source[];
   /** The optional sources that were not. Each one's `note` says what is lost. */
