@@ -57,7 +57,7 @@ describe('a country’s page', () => {
     expectTexts('fact:Total capacity', /2,500 MW/);
     expectTexts('fact:Listed plants', /2,000 MW/);
     expectTexts('fact:Not listed one by one', /500 MW/);
-    expectTexts('fuel:wind', /1,000 MW listed1,500 MW60%$/);
+    expectTexts('fuel:wind', /1,500 MW60%1,000 MW listed one by one$/);
   });
 
   test('exports the years of a chart', async () => {

@@ -1,5 +1,5 @@
 import type { ReactElement } from 'react';
-import { formatCo2 } from '../../../domain/format/format';
+import { formatCo2, formatCount } from '../../../domain/format/format';
 import { describeCo2 } from '../../../domain/rankings/areaBasis';
 import { listAreaCountries } from '../../../domain/rankings/areas';
 import { createCountryTable } from '../../../domain/rankings/countryTable';
@@ -19,7 +19,7 @@ export function MemberList({ area }: AreaProps): ReactElement {
   return (
     <SubareaList
       title="Countries"
-      caption="CO₂ a year from generation"
+      caption={`CO₂ a year in ${formatCount(countries.length, 'country', 'countries')}`}
       subject={area.name}
       rows={countries.map((country) => ({
         areaId: country.areaId,

@@ -35,21 +35,7 @@ export function CapacitySection({ area }: AreaProps): ReactElement | null {
 
   return (
     <>
-      <ChartSection
-        title="Capacity by fuel"
-        caption={unlistedMw > 0 ? 'All plants, listed or not' : 'Listed plants in operation'}
-        subject={area.name}
-        getSources={() => basis.sources}
-        getTable={() => createCapacityTable(dataset, area)}
-        hasOwnCard
-      >
-        <CapacityByFuel
-          mwByFuel={listed.mwByFuel}
-          unlistedMwByGroup={unlistedMwByGroup}
-          onPressFuel={(fuel) => showPlants([fuel])}
-        />
-      </ChartSection>
-      <Section title="Capacity in figures">
+      <Section title="Capacity">
         <RowsCard>
           {!isInHeadline && (
             <CitedFact
@@ -88,6 +74,20 @@ export function CapacitySection({ area }: AreaProps): ReactElement | null {
           />
         </RowsCard>
       </Section>
+      <ChartSection
+        title="Capacity by fuel"
+        caption={unlistedMw > 0 ? 'All plants, listed or not' : 'Listed plants in operation'}
+        subject={area.name}
+        getSources={() => basis.sources}
+        getTable={() => createCapacityTable(dataset, area)}
+        hasOwnCard
+      >
+        <CapacityByFuel
+          mwByFuel={listed.mwByFuel}
+          unlistedMwByGroup={unlistedMwByGroup}
+          onPressFuel={(fuel) => showPlants([fuel])}
+        />
+      </ChartSection>
     </>
   );
 }

@@ -1,5 +1,6 @@
 import type { ReactElement } from 'react';
 import { formatMw } from '../../../../domain/format/format';
+import { getShortName } from '../../../../domain/format/shortName';
 import { FUEL_PROFILES } from '../../../../domain/model/fuels';
 import { listAreaCountries, selectArea } from '../../../../domain/rankings/areas';
 import { rankPlants } from '../../../../domain/rankings/leaderboards';
@@ -29,6 +30,7 @@ export function LargestPlants({ area }: AreaProps): ReactElement | null {
       <PlantRow
         key={plant.id}
         plant={plant}
+        title={getShortName(plant)}
         subtitle={[FUEL_PROFILES[plant.fuel].label, detail].filter(Boolean).join(' · ')}
         valueCaption={isOneSide ? `of ${formatMw(dataset.plants.capacityMw[row])}` : undefined}
       />

@@ -21,7 +21,7 @@ export function Axes({ plot, unit }: { plot: Plot; unit: string }): ReactElement
         {unit}
       </Text>
       {yTicks.map(({ text, position: y }) => (
-        <Text key={y} x={left - space.sm} y={y + AXIS_FONT_SIZE / 3} textAnchor="end">
+        <Text key={y} x={left - space.xs} y={y + AXIS_FONT_SIZE / 3} textAnchor="end">
           {text}
         </Text>
       ))}

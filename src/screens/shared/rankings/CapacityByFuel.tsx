@@ -54,15 +54,19 @@ export function CapacityByFuel(props: CapacityByFuelProps): ReactElement | null 
         >
           <FuelIcon fuel={fuel ?? OTHER_RENEWABLES_FUEL} size={24} />
           <View style={styles.label}>
-            <Text variant="bodyMedium">{label}</Text>
+            <View style={styles.line}>
+              <Text variant="bodyMedium" style={styles.label}>
+                {label}
+              </Text>
+              <Text variant="labelLarge" style={tabular}>
+                {format(totalMw)}
+              </Text>
+              <Muted style={styles.share}>{formatPct(sharePct(totalMw, fleetMw))}</Muted>
+            </View>
             {listedMw < totalMw && (
-              <Muted>{listedMw > 0 ? `${format(listedMw)} listed` : 'None listed'}</Muted>
+              <Muted>{`${listedMw > 0 ? format(listedMw) : 'None'} listed one by one`}</Muted>
             )}
           </View>
-          <Text variant="labelLarge" style={tabular}>
-            {format(totalMw)}
-          </Text>
-          <Muted style={styles.share}>{formatPct(sharePct(totalMw, fleetMw))}</Muted>
         </Tappable>
       ))}
       {mwByFuel.storage > 0 && <BatteryCoverageNote style={styles.note} />}
@@ -74,6 +78,7 @@ const styles = StyleSheet.create({
   ring: { padding: space.lg },
   row: { ...listRow, paddingVertical: space.sm },
   note: { paddingHorizontal: space.lg, paddingVertical: space.md },
+  line: { flexDirection: 'row', alignItems: 'center', gap: space.md },
   label: { flex: 1 },
   share: { ...tabular, minWidth: 36, textAlign: 'right' },
 });
