@@ -1,13 +1,15 @@
-import type { CountryFacts } from '../dataset/content';
+import { holds } from '../dataset/columns';
 import type { Dataset } from '../dataset/dataset';
-import { foldPagesInBatches } from '../dataset/foldedText';
-import { splitCells, textReader } from '../dataset/textColumn';
-import { OPERATING } from '../model/status';
-import { companyKey, fold } from '../util/fold';
-import { oncePer } from '../util/memo';
-import { matchCountries } from './countries';
-import { findBestMatches } from './ranking';
-import { indexText } from './textIndex';
+import { splitCells, textReader, type TextColumn } from '../dataset/textColumn';
+import { getCompanyList } from '../owners/companyList';
+import type { NamedArea } from '../query/area';
+import { listSearchAreas } from './areas';
+import { splitQuery } from './engine/queryWords';
+import { createRanking, type Match, type Ranking } from './engine/ranking';
+import type { PlantSet, SetFilter } from './plantSet';
+import { rankQuery } from './rankQuery';
+import { listCorrections, listEquivalents, listOmissions } from './rewrites';
+import { getCompleteIndex, type ItemKind, type SearchIndex } from './searchIndex';
 
 export interface PlantMatch {
   row: number;
@@ -15,82 +17,116 @@ export interface PlantMatch {
   otherName: string | null;
 }
 
-/** Operating MW for each value of a plant column. */
-function operatingMwBy({ plants }: Dataset, column: ArrayLike<number>): number[] {
-  const { status, capacityMw } = plants;
-  const sums: number[] = [];
-  for (let row = 0, count = column.length; row < count; row++) {
-    const value = column[row];
-    sums[value] = (sums[value] ?? 0) + (status[row] === OPERATING ? capacityMw[row] : 0);
-  }
-  return sums;
+/** A filter, with the keywords that describe it. */
+export interface SetMatch {
+  filter: SetFilter;
+  query: string;
 }
 
-const plantIndexesOf = oncePer(({ names, otherNames, plants }: Dataset) =>
-  [names, otherNames].map((column) => indexText(column, plants.capacityMw)),
-);
+export type SearchResult =
+  | ({ kind: 'set' } & SetMatch)
+  | ({ kind: 'plant' } & PlantMatch)
+  | { kind: 'company'; company: number; otherName: string | null }
+  | { kind: 'area'; area: NamedArea };
 
-const companyIndexOf = oncePer((dataset: Dataset) => {
-  const { company, ownership } = dataset.stakes;
-  const mwByOwnership = operatingMwBy(dataset, dataset.plants.ownership);
-  const mwByCompany: number[] = [];
-  for (let at = 0; at < company.length; at++) {
-    mwByCompany[company[at]] = (mwByCompany[company[at]] ?? 0) + mwByOwnership[ownership[at]];
-  }
-  return indexText(dataset.companies, mwByCompany);
-});
-
-const largestCountriesOf = oncePer((dataset: Dataset) => {
-  const mwByCountry = operatingMwBy(dataset, dataset.plants.country);
-  return dataset.countries
-    .map((country, at) => ({ country, mw: mwByCountry[at] ?? 0 }))
-    .sort((a, b) => b.mw - a.mw)
-    .map(({ country }) => country);
-});
-
-/** Builds the indexes that the first search needs, yielding so that the caller can handle input. */
-export function* buildSearchIndexes(dataset: Dataset): Generator<void> {
-  for (const column of [dataset.names, dataset.otherNames, dataset.companies]) {
-    yield* foldPagesInBatches(column);
-  }
-  for (const buildIndex of [plantIndexesOf, companyIndexOf, largestCountriesOf]) {
-    buildIndex(dataset);
-    yield;
-  }
+export interface SearchResponse<Result = SearchResult> {
+  /** Best first. A set does not count against the limit. */
+  results: Result[];
+  hasMore: boolean;
+  /** The folded word that was left out because nothing matched the whole query. */
+  omittedWord: string | null;
 }
 
-/** Plants of any status: the best match first, then the largest. */
+/** Searches plants, companies and areas in one ranking. docs/search.md gives the rules. */
+export function searchAll(index: SearchIndex, query: string, limit: number): SearchResponse {
+  const texts = splitQuery(query);
+  if (texts.length === 0) return { results: [], hasMore: false, omittedWord: null };
+  const response = searchWords(index, texts, limit, null);
+  if (response.results.length > 0) return response;
+
+  for (const omission of listOmissions(index, texts)) {
+    const partialResponse = searchWords(index, omission.texts, limit, omission.omittedWord);
+    if (partialResponse.results.length > 0) return partialResponse;
+  }
+  return response;
+}
+
+/** As `searchAll`, without sets, companies and areas. */
+export function searchIndexedPlants(
+  index: SearchIndex,
+  query: string,
+  limit: number,
+): SearchResponse<PlantMatch> {
+  const segments = index.segments.filter(({ kind }) => kind === 'plant');
+  const response = searchAll({ ...index, segments }, query, limit);
+  return { ...response, results: response.results.filter((result) => result.kind === 'plant') };
+}
+
+/** Plants of any status, best first. The first call for a dataset builds its whole index. */
 export function searchPlants(dataset: Dataset, query: string, limit: number): PlantMatch[] {
-  if (query.trim() === '') return [];
-  const indexes = plantIndexesOf(dataset);
-  const otherNamesAt = textReader(dataset.otherNames);
-  return findBestMatches(indexes, query, limit).map(({ row, index }) => ({
-    row,
-    otherName: index === indexes[0] ? null : closestTo(query, splitCells(otherNamesAt(row))),
-  }));
+  return searchIndexedPlants(getCompleteIndex(dataset), query, limit).results;
 }
 
-function closestTo(query: string, names: readonly string[]): string {
-  const words = fold(query).split(' ');
-  const scores = names.map(fold).map((name) => words.filter((word) => name.includes(word)).length);
-  return names[scores.indexOf(Math.max(...scores))];
-}
-
-/** Enough matches for each company that is asked for to leave room for its other spellings. */
-const MATCHES_PER_COMPANY = 4;
-
-/** Owners and parent companies, in one spelling each: the best match first, then the largest. */
 export function searchCompanies(dataset: Dataset, query: string, limit: number): string[] {
-  if (query.trim() === '') return [];
-  const nameAt = textReader(dataset.companies);
-  const matches = findBestMatches([companyIndexOf(dataset)], query, limit * MATCHES_PER_COMPANY);
-  const names = matches.map(({ row }) => nameAt(row));
-  const keys = names.map(companyKey);
-  return names.filter((_, at) => keys.indexOf(keys[at]) === at).slice(0, limit);
+  const readName = textReader(getCompanyList(dataset).names);
+  const { results } = searchAll(getCompleteIndex(dataset), query, 10 * limit);
+  return results.flatMap((result) => (result.kind === 'company' ? readName(result.company) : []));
 }
 
-/** Countries by name or code: the best match first, then the largest. */
-export function searchCountries(dataset: Dataset, query: string, limit: number): CountryFacts[] {
-  if (query.trim() === '') return [];
-  return matchCountries(largestCountriesOf(dataset), query).slice(0, limit);
+function searchWords(
+  index: SearchIndex,
+  texts: readonly string[],
+  limit: number,
+  omittedWord: string | null,
+): SearchResponse {
+  const ranking = createRanking<ItemKind>(limit + 1);
+  let set = createSetMatch(rankQuery(ranking, index, texts), texts);
+  listEquivalents(index, texts).forEach((equivalent) => rankQuery(ranking, index, equivalent));
+  const hasExactPlant = ranking
+    .listMatches()
+    .some(({ kind, isApproximate }) => kind === 'plant' && !isApproximate);
+  if (!set && !hasExactPlant && omittedWord === null) set = rankCorrections(ranking, index, texts);
+
+  const matches = ranking.listMatches();
+  const results = matches.slice(0, limit).map((match) => createResult(index.dataset, match));
+  if (set) {
+    // "Kursk nuclear power plant" describes a set too, but it is a plant's name.
+    const isPlantName = texts.length > 2 && matches[0]?.kind === 'plant' && matches[0].isVerbatim;
+    results.splice(isPlantName ? 1 : 0, 0, { kind: 'set', ...set });
+  }
+  return { results, hasMore: matches.length > limit, omittedWord };
+}
+
+/** Returns the set that a correction describes, if the best matching plant belongs to it. */
+function rankCorrections(
+  ranking: Ranking<ItemKind>,
+  index: SearchIndex,
+  texts: readonly string[],
+): SetMatch | null {
+  let setMatch: SetMatch | null = null;
+  for (const correction of listCorrections(index, texts)) {
+    const set = rankQuery(ranking, index, correction.texts, correction.penalty);
+    const bestRow = ranking.listMatches().find(({ kind }) => kind === 'plant')?.item;
+    if (bestRow !== undefined && set?.isMember(bestRow) && holds(set.candidateRows, bestRow)) {
+      setMatch = createSetMatch(set, correction.texts);
+    }
+  }
+  return setMatch;
+}
+
+function createSetMatch(set: PlantSet | null, texts: readonly string[]): SetMatch | null {
+  return set && { filter: set.filter, query: texts.join(' ') };
+}
+
+function createResult(dataset: Dataset, { kind, item, aliasIndex }: Match<ItemKind>): SearchResult {
+  const readAlias = (aliases: TextColumn): string | null =>
+    aliasIndex < 0 ? null : splitCells(textReader(aliases)(item))[aliasIndex];
+  switch (kind) {
+    case 'plant':
+      return { kind, row: item, otherName: readAlias(dataset.otherNames) };
+    case 'company':
+      return { kind, company: item, otherName: readAlias(getCompanyList(dataset).aliases) };
+    case 'area':
+      return { kind, area: listSearchAreas(dataset)[item] };
+  }
 }

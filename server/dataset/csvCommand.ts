@@ -7,6 +7,7 @@ import { plantTable } from '../../domain/export/plantTable';
 import type { Table } from '../../domain/export/table';
 import { sortRows } from '../../domain/query/sort';
 import { createAllCountriesTable } from '../../domain/rankings/countryTable';
+import { createSearchTable } from '../../domain/search/searchTable';
 import { runCommand } from '../command';
 import { readSettings } from '../settings';
 import { readPublishedDataset } from './store';
@@ -14,6 +15,7 @@ import { readPublishedDataset } from './store';
 /** Each option selects one table. Without any, the command prints every plant. */
 const OPTIONS = {
   countries: { type: 'boolean' },
+  search: { type: 'string' },
 } as const;
 
 type Options = ReturnType<typeof parseArgs<{ options: typeof OPTIONS }>>['values'];
@@ -28,6 +30,7 @@ function parseOptions(): Options {
 function createTable(dataset: Dataset, options: Options): Table {
   const currentYear = new Date().getFullYear();
   if (options.countries) return createAllCountriesTable(dataset, currentYear);
+  if (options.search !== undefined) return createSearchTable(dataset, options.search);
 
   const rows = sortRows(dataset, getAllRows(dataset), { key: 'capacity', descending: true });
   return plantTable(dataset, rows);

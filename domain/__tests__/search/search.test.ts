@@ -1,137 +1,156 @@
-import * as fc from 'fast-check';
-import { anyPlants } from '../../../test/fixtures/anyPlants';
-import { aPlant, datasetOf, IN } from '../../../test/fixtures/plants';
-import { unpackText } from '../../dataset/textColumn';
-import { spellingsOf } from '../../owners/spellings';
-import { matchCountries } from '../../search/countries';
-import { searchCompanies, searchCountries, searchPlants } from '../../search/search';
-import { fold } from '../../util/fold';
+import { aPlant, datasetOf } from '../../../test/fixtures/plants';
+import { SEARCH_DATASET } from '../../../test/fixtures/searchDataset';
+import { describeResults } from '../../../test/fixtures/searchResults';
+import { searchAll, searchPlants } from '../../search/search';
+import { getCompleteIndex, getIndexBuilder } from '../../search/searchIndex';
 
-const ownedBy = (name: string) => [{ name, sharePct: null }];
+const search = (query: string) => describeResults(SEARCH_DATASET, query);
+const searchIds = (query: string, dataset = SEARCH_DATASET) =>
+  searchPlants(dataset, query, 10).map(({ row }) => dataset.plantAt(row).id);
+const index = getCompleteIndex(SEARCH_DATASET);
 
-const dataset = datasetOf([
-  aPlant({ name: 'Afşin-Elbistan power station', capacityMw: 2795 }),
-  aPlant({ name: 'Afsin solar farm', capacityMw: 5 }),
-  aPlant({ name: 'Belchatow power station', ...IN.poland, owners: ownedBy('PGE S.A.') }),
-  aPlant({ name: 'Turów', ...IN.poland, capacityMw: 10, owners: ownedBy('Pge SA') }),
-  aPlant({ name: 'Three Gorges Dam', ...IN.china, otherNames: ['Sanxia', '长江三峡水电站'] }),
-  aPlant({ name: 'Sayano dam', otherNames: ['Саяно-Шушенская ГЭС'], status: 'mothballed' }),
-  aPlant({ name: 'St. Lucie', ...IN.usa, capacityMw: 1, owners: ownedBy('PGE Oregon') }),
-  aPlant({ name: 'Vindhyachal', ...IN.india, parents: ownedBy('NTPC Ltd') }),
-  aPlant({ name: 'Grain', capacityMw: 1 }),
-  aPlant({ name: 'Isle of Grain', capacityMw: 2 }),
-  aPlant({ name: 'Medway', otherNames: ['Grain North'], capacityMw: 3 }),
-  aPlant({ name: 'Grainger', capacityMw: 4 }),
-  aPlant({ name: 'Ingrain', capacityMw: 5 }),
-]);
-
-const namesFor = (query: string) =>
-  searchPlants(dataset, query, 10).map(({ row }) => dataset.plantAt(row).name);
-
-describe('searching plants', () => {
+describe('the first result', () => {
   it.each([
-    ['Bełchatów', 'Belchatow power station'],
-    ['TUROW', 'Turów'],
-    ['elbistan, afsin', 'Afşin-Elbistan power station'],
-    ['gorges thr', 'Three Gorges Dam'],
-    ['st.lucie', 'St. Lucie'],
-    ['шушенская', 'Sayano dam'],
-  ])('for %j finds %s', (query, name) => expect(namesFor(query)).toEqual([name]));
-
-  it.each(['', '  ', '.*', '(', 'belchatow turow'])('for %j finds nothing', (query) => {
-    expect(namesFor(query)).toEqual([]);
+    ['a generic word', 'drax power plant', 'Drax power station (biomass)'],
+    ['a generic word', 'itaipu dam', 'Itaipu hydroelectric plant (hydro)'],
+    ['a unit', 'sizewell b', 'Sizewell nuclear power plant (nuclear)'],
+    ['a unit in the name', 'mundra b', 'Mundra B power station (coal)'],
+    ['another spelling', 'belchatov', 'Belchatow power station (coal)'],
+    ['another spelling', 'Jaenschwalde', 'Janschwalde power station (coal)'],
+    ['a distant transliteration', 'zaporozhye', 'Zaporizhzhia (gas)'],
+    ['an extra letter', 'three georges', 'Three Gorges Dam (hydro)'],
+    ['swapped letters', 'Crauchan', 'Cruachan hydroelectric plant (pumped_storage)'],
+    ['two typos', 'balchatuw', 'Belchatow power station (coal)'],
+    ['accents', 'Bełchatów', 'Belchatow power station (coal)'],
+    ['no accents', 'TUROW', 'Turów power station (coal)'],
+    ['another script', 'запорізька', 'Zaporizhzhia (gas)'],
+    ['another word order', 'gorges thr', 'Three Gorges Dam (hydro)'],
+    ['the end of a word', 'schwalde', 'Janschwalde power station (coal)'],
+    ['a missing space', 'threegorges', 'Three Gorges Dam (hydro)'],
+    ['a dot for a space', 'st.lucie', 'St. Lucie (nuclear)'],
+    ['an extra space', 'la salle', 'LaSalle (nuclear)'],
+    ['an abbreviation in full', 'saint lucie', 'St. Lucie (nuclear)'],
+    ['an unfinished keyword', 'belchatow pol', 'Belchatow power station (coal)'],
+    ['a misspelled generic word', 'belchatow powr station', 'Belchatow power station (coal)'],
+  ])('allows for %s in %j', (_, query, expected) => {
+    expect(search(query)[0]).toBe(expected);
+    expect(searchAll(index, query, 1).omittedWord).toBeNull();
   });
+});
 
-  it('ranks the whole name, a word, another name, the start of a word, then any part', () => {
-    expect(namesFor('grain')).toEqual(['Grain', 'Isle of Grain', 'Medway', 'Grainger', 'Ingrain']);
-  });
+describe('a keyword narrows the result', () => {
+  it.each([
+    ['fuel', 'Drax coal', ['drax-coal']],
+    ['status', 'drax operating', ['drax-biomass']],
+    ["any unit's status", 'sizewell under construction', ['sizewell-nuclear-power-plant']],
+    ['technology', 'hornsea offshore', ['hornsea-wind-farm']],
+    ['technology', 'whitelee offshore', []],
+    ['country', 'belchatow poland', ['belchatow-power-station']],
+    ['country', 'belchatow germany', []],
+    ['either side of a border', 'itaipu paraguay', ['itaipu-hydroelectric-plant']],
+    ['region', 'samson texas', ['samson-solar-farm']],
+    ['continent', 'niagara asia', []],
+    ['hydro, which covers pumped storage', 'cruachan hydropower', ['cruachan-hydroelectric-plant']],
+  ])('by %s in %j', (_, query, expected) => expect(searchIds(query)).toEqual(expected));
+});
 
-  it('treats a single character as a prefix, not as a whole word', () => {
-    const plants = datasetOf([
-      aPlant({ name: 'Unit T', capacityMw: 1 }),
-      aPlant({ name: 'Turów' }),
+describe('the ranking', () => {
+  it('puts an operating plant before a somewhat larger retired one, and both before their owner', () => {
+    expect(search('Drax')).toEqual([
+      'Drax power station (biomass)',
+      'Drax power station (coal)',
+      'company: Drax Group PLC',
     ]);
-
-    const [{ row }] = searchPlants(plants, 't', 1);
-
-    expect(plants.plantAt(row).name).toBe('Turów');
   });
 
-  it('puts the largest of equal matches first', () => {
-    expect(namesFor('afsin')).toEqual(['Afşin-Elbistan power station', 'Afsin solar farm']);
+  it('puts a large plant before a tiny one whose whole name matches', () => {
+    expect(searchIds('niagara')).toEqual(['robert-moses-niagara', 'niagara']);
   });
 
-  it('gives the same results whatever was searched before', () => {
-    const query = fc.string({ unit: fc.constantFrom(...'ab1l峡 '), maxLength: 3 });
-    fc.assert(
-      fc.property(anyPlants, query, query, query, (plants, prefix, firstSuffix, secondSuffix) => {
-        const usedDataset = datasetOf(plants);
-        searchPlants(usedDataset, prefix, 9);
-        searchPlants(usedDataset, prefix + firstSuffix, 9);
-
-        expect(searchPlants(usedDataset, prefix + secondSuffix, 9)).toEqual(
-          searchPlants(datasetOf(plants), prefix + secondSuffix, 9),
-        );
-      }),
-    );
+  it('puts a tiny plant first for its full name', () => {
+    const dataset = datasetOf([
+      aPlant({ name: 'Ash Creek power station', capacityMw: 3000 }),
+      aPlant({ name: 'Ash power station', capacityMw: 1 }),
+    ]);
+    expect(searchIds('ash power station', dataset)[0]).toBe('ash-power-station');
   });
 
-  it('says which other name matched', () => {
-    expect(searchPlants(dataset, '三峡', 5)).toMatchObject([{ otherName: '长江三峡水电站' }]);
-    expect(searchPlants(dataset, 'gorges', 5)).toMatchObject([{ otherName: null }]);
+  it('puts a company before the plants that carry its name', () => {
+    expect(search('RWE')).toEqual(['company: RWE AG', 'Nordsee (RWE) wind farm (wind)']);
   });
 
-  it('finds what reading every name finds, and a shorter list is the start of a longer one', () => {
-    const query = fc.string({ unit: fc.constantFrom(...'ab1l峡 '), minLength: 1, maxLength: 4 });
-    fc.assert(
-      fc.property(anyPlants, query, fc.integer({ min: 1, max: 9 }), (plants, text, limit) => {
-        fc.pre(fold(text) !== '');
-        const any = datasetOf(plants);
-        const words = fold(text).split(' ');
-        const holds = (name: string) => words.every((word) => fold(name).includes(word));
-        const expected = plants.filter((p) => holds(p.name) || holds(p.otherNames.join(' ')));
-        const all = searchPlants(any, text, 1000);
-        expect(all.map(({ row }) => any.plantAt(row).id).sort()).toEqual(
-          expected.map(({ id }) => id).sort(),
-        );
-        expect(searchPlants(any, text, limit)).toEqual(all.slice(0, limit));
-      }),
-    );
-  });
-});
-
-describe('searching companies', () => {
-  it('finds owners and parents, each once, the largest first', () => {
-    expect(searchCompanies(dataset, 'pge', 5)).toEqual(['PGE S.A.', 'PGE Oregon']);
-    expect(searchCompanies(dataset, 'ntp', 5)).toEqual(['NTPC Ltd']);
+  it('puts a company first if the query has a company word', () => {
+    expect(search('drax group')[0]).toBe('company: Drax Group PLC');
   });
 
-  it('knows every spelling of one', () => {
-    const names = unpackText(dataset.companies);
-    const spellings = (name: string) => spellingsOf(dataset, name).map((at) => names[at]);
-    expect(spellings('PGE, SA').sort()).toEqual(['PGE S.A.', 'Pge SA']);
-    expect(spellings('PGE')).toEqual([]);
+  it('puts a region first, then the plants named after it, then those in it', () => {
+    expect(search('texas')).toEqual([
+      'region:USA-texas',
+      'South Texas nuclear power plant (nuclear)',
+      'Samson solar farm (solar)',
+    ]);
+  });
+
+  it('puts a country before a region of the same name', () => {
+    expect(search('georgia').slice(0, 2)).toEqual(['country:GEO', 'region:USA-georgia']);
+  });
+
+  it('puts a whole word before a prefix, and both before a typo of any size', () => {
+    const dataset = datasetOf([
+      aPlant({ name: 'Green', capacityMw: 9000 }),
+      aPlant({ name: 'Greinger', capacityMw: 100 }),
+      aPlant({ name: 'Grein', capacityMw: 1 }),
+    ]);
+    expect(searchIds('grein', dataset)).toEqual(['grein', 'greinger', 'green']);
+  });
+
+  it('drops typos that are far behind an exact match', () => {
+    const dataset = datasetOf([aPlant({ name: 'Drax' }), aPlant({ name: 'Dram', capacityMw: 9 })]);
+    expect(searchIds('drax', dataset)).toEqual(['drax']);
   });
 });
 
-describe('searching countries', () => {
-  it.each([
-    ['pol', ['POL']],
-    ['deu', ['DEU']],
-    ['U.S.', ['USA']],
-    ['in', ['IND', 'CHN']],
-  ])('for %j finds %j', (query, codes) => {
-    expect(searchCountries(dataset, query, 5).map(({ code }) => code)).toEqual(codes);
-  });
+it.each(['', '  ', '.*', '(', 'zzzz', 'zzzz power plant'])('%j finds nothing', (query) => {
+  expect(search(query)).toEqual([]);
+});
 
-  it('knows everyday names in any list, and keeps all of it for a blank query', () => {
-    const list = [
-      { code: 'UKR', name: 'Ukraine' },
-      { code: 'GBR', name: 'United Kingdom' },
-      { code: 'TUR', name: 'Türkiye' },
-    ];
-    expect(matchCountries(list, 'uk')).toEqual([list[1], list[0]]);
-    expect(matchCountries(list, 'Turkey')).toEqual([list[2]]);
-    expect(matchCountries(list, ' ')).toEqual(list);
+it('leaves out one unknown word, and says which', () => {
+  expect(searchAll(index, 'belchatow emissions', 5)).toMatchObject({
+    results: [{ row: SEARCH_DATASET.rowOf('belchatow-power-station') }],
+    omittedWord: 'emissions',
   });
+});
+
+it.each([
+  ['三峡', '长江三峡水电站'],
+  ['gorges', null],
+])('%j is matched by the other name %j', (query, otherName) => {
+  expect(searchPlants(SEARCH_DATASET, query, 5)).toMatchObject([{ otherName }]);
+});
+
+it.each([
+  [1, true],
+  [2, false],
+])('with a limit of %i, hasMore for two matches is %s', (limit, expected) => {
+  expect(searchAll(index, 'niagara', limit).hasMore).toBe(expected);
+});
+
+it('finds large plants before the index is complete', () => {
+  const smallPlants = Array.from({ length: 5000 }, (_, number) =>
+    aPlant({ name: `Ash solar project ${number}`, capacityMw: 1 }),
+  );
+  const builder = getIndexBuilder(datasetOf([...smallPlants, aPlant({ name: 'Ash' })]));
+  const states = [];
+
+  while (!builder.getIndex()?.isComplete) {
+    builder.advance();
+    const partialIndex = builder.getIndex();
+    if (!partialIndex) continue;
+    states.push([partialIndex.isComplete, searchAll(partialIndex, 'ash', 3).results.length]);
+  }
+
+  expect(states.slice(-2)).toEqual([
+    [false, 1],
+    [true, 3],
+  ]);
 });

@@ -1,4 +1,4 @@
-import { screen } from '@testing-library/react-native';
+import { act, fireEvent, screen } from '@testing-library/react-native';
 import { aPlant, IN } from '../../../test/fixtures/plants';
 import { launchApp, press } from '../../../test/launchApp';
 import { ListMapView } from '../../../test/standIns/ListMapView';
@@ -14,7 +14,20 @@ const owned = aPlant({
 });
 const getCameraTarget = () => screen.UNSAFE_getByType(ListMapView).props.target;
 
-beforeEach(() => launchApp(standInServices([...SCATTERED_PLANTS, owned])));
+const fireOnField = (eventName: string) =>
+  act(async () => fireEvent(screen.getByRole('searchbox'), eventName));
+
+let services: ReturnType<typeof standInServices>;
+beforeEach(() => {
+  services = standInServices([...SCATTERED_PLANTS, owned]);
+  return launchApp(services);
+});
+
+async function relaunchAndOpenSearch() {
+  screen.unmount();
+  await launchApp(services);
+  await fireOnField('focus');
+}
 
 test('a chosen plant is flown to and drawn, even though the filter leaves it out', async () => {
   await typeSearchQuery('deccan');
@@ -52,4 +65,49 @@ test('a country can be shown on the map, fitted and with a chip that removes it'
 test('a search that finds nothing says what to try', async () => {
   await typeSearchQuery('zzz');
   expect(screen.getByText('Check the spelling, or try fewer words.')).toBeOnTheScreen();
+});
+
+test("a company's row shows its capacity", async () => {
+  await typeSearchQuery('cerrado');
+  expect(screen.getByTestId('owner-result')).toHaveTextContent(/Cerrado Energia.*1\.0+ GW/);
+});
+
+test("a set's row has the totals that the map then shows", async () => {
+  await typeSearchQuery('coal brazil');
+  await screen.findByText(/^1 plant · 1\.0+ GW$/);
+
+  await pressText('Coal, Brazil');
+
+  expect(getMarkerNames()).toEqual(['São Simão']);
+  expect(screen.getByTestId('map-summary')).toHaveTextContent(/^1 plant.*1\.0+ GW/);
+});
+
+test('Enter opens the first result', async () => {
+  await typeSearchQuery('sao simoa');
+  await fireOnField('submitEditing');
+  expect(screen.getByTestId('selected-marker')).toHaveTextContent('Selected: São Simão');
+});
+
+test('results that leave a word out say so', async () => {
+  await typeSearchQuery('deccan emissions');
+  expect(screen.getByText('Results without “emissions”')).toBeOnTheScreen();
+});
+
+describe('recent results', () => {
+  beforeEach(async () => {
+    await typeSearchQuery('deccan');
+    await pressText('Deccan Coal');
+  });
+
+  test('fill the empty field, also after a restart', async () => {
+    await relaunchAndOpenSearch();
+    expect(getTitles('plant-row')).toEqual(['Deccan Coal']);
+  });
+
+  test('stay cleared after a restart', async () => {
+    await fireOnField('focus');
+    await press('Clear recent results');
+    await relaunchAndOpenSearch();
+    expect(screen.getByText('Search the whole world')).toBeOnTheScreen();
+  });
 });

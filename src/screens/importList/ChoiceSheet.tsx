@@ -5,12 +5,14 @@ import { formatNumber } from '../../../domain/format/format';
 import { getShortName } from '../../../domain/format/shortName';
 import type { EntryMatch } from '../../../domain/saved/import/matchEntries';
 import { fitName } from '../../../domain/saved/name';
-import { searchPlants } from '../../../domain/search/search';
+import { searchIndexedPlants } from '../../../domain/search/search';
 import { useDataset } from '../../services/dataset/useDataset';
+import { useSearchIndex } from '../../services/dataset/useSearchIndex';
 import { space } from '../../theme';
 import { Sheet } from '../shared/navigation/Sheet';
 import { PlantPicker } from '../shared/plant/PlantPicker';
 import { PlantRow } from '../shared/plant/PlantRow';
+import { SearchProgress } from '../shared/plant/SearchNotes';
 import { Button } from '../shared/ui/Button';
 import { EmptyState } from '../shared/ui/EmptyState';
 import { Muted } from '../shared/ui/Muted';
@@ -28,13 +30,14 @@ interface ChoiceSheetProps {
 export function ChoiceSheet({ match, onChoose, onClose }: ChoiceSheetProps): ReactElement {
   const { entry } = match;
   const dataset = useDataset();
+  const index = useSearchIndex();
   const [isSearching, setIsSearching] = useState(false);
   const name = fitName(entry.name);
   const rows = useMemo(() => {
-    if (match.status === 'ambiguous') return match.rows;
-    const suggestions = searchPlants(dataset, getShortName({ name }), MAX_SUGGESTIONS);
-    return [...new Set([...match.rows, ...suggestions.map(({ row }) => row)])];
-  }, [dataset, match, name]);
+    if (match.status === 'ambiguous' || !index?.isComplete) return match.rows;
+    const { results } = searchIndexedPlants(index, getShortName({ name }), MAX_SUGGESTIONS);
+    return [...new Set([...match.rows, ...results.map(({ row }) => row)])];
+  }, [index, match, name]);
   const details = [
     `Row ${formatNumber(entry.rowNumber)}`,
     entry.fuel,
@@ -59,11 +62,15 @@ export function ChoiceSheet({ match, onChoose, onClose }: ChoiceSheetProps): Rea
       <FlashList
         data={rows}
         ListEmptyComponent={
-          <EmptyState
-            icon="magnify-close"
-            title="No similar name"
-            text="Search under another name, or leave this row out."
-          />
+          index?.isComplete ? (
+            <EmptyState
+              icon="magnify-close"
+              title="No similar name"
+              text="Search under another name, or leave this row out."
+            />
+          ) : (
+            <SearchProgress />
+          )
         }
         renderItem={({ item: row }) => {
           const plant = dataset.plantAt(row);

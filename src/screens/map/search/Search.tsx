@@ -5,7 +5,7 @@ import { Button } from '../../shared/ui/Button';
 import { SearchField } from '../../shared/ui/SearchField';
 import { Floating } from '../Floating';
 import { useBackButton } from '../useBackButton';
-import { SearchResults } from './SearchResults';
+import { SearchResults, type SearchResultsHandle } from './SearchResults';
 
 interface SearchProps {
   open: boolean;
@@ -23,6 +23,7 @@ export function Search(props: SearchProps): ReactElement {
   const { open, paddingTop, onOpenChange } = props;
   const styles = useStyles();
   const field = useRef<TextInput>(null);
+  const results = useRef<SearchResultsHandle>(null);
   const [query, setQuery] = useState('');
   if (!open && query !== '') setQuery('');
 
@@ -47,6 +48,7 @@ export function Search(props: SearchProps): ReactElement {
                 setQuery(text);
               }}
               onFocus={() => onOpenChange(true)}
+              onSubmitEditing={() => results.current?.openFirstResult()}
               style={styles.field}
             />
           </Floating>
@@ -54,7 +56,9 @@ export function Search(props: SearchProps): ReactElement {
         </View>
         {!open && props.below}
       </View>
-      {open && <SearchResults query={query.trim()} onChoosePlant={props.onChoosePlant} />}
+      {open && (
+        <SearchResults ref={results} query={query.trim()} onChoosePlant={props.onChoosePlant} />
+      )}
     </View>
   );
 }

@@ -1,117 +1,107 @@
-import { useMemo, type ReactElement } from 'react';
-import { Keyboard, StyleSheet } from 'react-native';
-import { useDataset } from '../../../services/dataset/useDataset';
-import { useSearchIndexing } from '../../../services/dataset/useSearchIndexing';
+import { useImperativeHandle, useMemo, type ReactElement, type Ref } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { resolveRefs } from '../../../../domain/search/recent';
+import { searchAll, type SearchResult } from '../../../../domain/search/search';
+import { useSearchIndex } from '../../../services/dataset/useSearchIndex';
+import { useRecentResults } from '../../../services/recentResults';
 import { space } from '../../../theme';
-import { useGoTo } from '../../shared/navigation/useGoTo';
-import { PlantRow } from '../../shared/plant/PlantRow';
-import { IconButton } from '../../shared/ui/Button';
+import { MAX_SEARCH_RESULTS, OmittedWordNote, SearchFooter } from '../../shared/plant/SearchNotes';
+import { Button } from '../../shared/ui/Button';
 import { EmptyState } from '../../shared/ui/EmptyState';
-import { IconTile } from '../../shared/ui/IconTile';
-import { ListRow } from '../../shared/ui/ListRow';
 import { Muted } from '../../shared/ui/Muted';
 import { ListScreen } from '../../shared/ui/Screen';
 import { useScrollReset } from '../../shared/ui/useScrollReset';
-import { resultsFor, type Result } from './results';
+import { ResultRow } from './ResultRow';
+import { useOpenResult } from './useOpenResult';
+
+export interface SearchResultsHandle {
+  openFirstResult(): void;
+}
 
 interface SearchResultsProps {
   query: string;
+  ref: Ref<SearchResultsHandle>;
   onChoosePlant(row: number): void;
 }
 
-export function SearchResults({ query, onChoosePlant }: SearchResultsProps): ReactElement {
-  const dataset = useDataset();
-  const goTo = useGoTo();
-  const results = useMemo(() => resultsFor(dataset, query), [dataset, query]);
-  const listRef = useScrollReset<Result>(results);
-  useSearchIndexing();
+/** The results for `query` or, while it is empty, the results that were opened last. */
+export function SearchResults({ query, ref, onChoosePlant }: SearchResultsProps): ReactElement {
+  const index = useSearchIndex();
+  const { refs, clearRecent } = useRecentResults();
+  const openResult = useOpenResult(onChoosePlant);
+  const listRef = useScrollReset<SearchResult>(query);
+  const isBlank = query === '';
+  const response = useMemo(
+    () => index && searchAll(index, query, MAX_SEARCH_RESULTS),
+    [index, query],
+  );
+  const recentResults = useMemo(
+    () => (index && isBlank ? resolveRefs(index, refs) : []),
+    [index, isBlank, refs],
+  );
+  useImperativeHandle(ref, () => ({
+    openFirstResult() {
+      if (response?.results[0]) openResult(response.results[0]);
+    },
+  }));
 
-  function renderResult({ item }: { item: Result }): ReactElement {
-    switch (item.kind) {
-      case 'heading':
-        return (
-          <Muted variant="labelMedium" role="heading" aria-level={2} style={styles.heading}>
-            {item.title}
-          </Muted>
-        );
-      case 'plant':
-        return (
-          <PlantRow
-            plant={dataset.plantAt(item.row)}
-            onPress={choosing(() => onChoosePlant(item.row))}
-          >
-            {item.otherName !== null && (
-              <Muted numberOfLines={1}>Also called {item.otherName}</Muted>
-            )}
-          </PlantRow>
-        );
-      case 'owner':
-        return (
-          <ListRow
-            testID="owner-result"
-            leading={<IconTile icon="domain" />}
-            title={item.name}
-            onPress={choosing(() => goTo.owner(item.name))}
-          />
-        );
-      case 'country': {
-        const { code, name, continent } = item.country;
-        return (
-          <ListRow
-            testID="country-result"
-            leading={<IconTile icon="flag-outline" />}
-            title={name}
-            subtitle={continent}
-            onPress={choosing(() => goTo.country(code))}
-            trailing={
-              <IconButton
-                icon="map-outline"
-                label={`Show ${name} on the map`}
-                style={styles.trailing}
-                onPress={choosing(() => goTo.filterOnMap({ countryCodes: [code] }))}
-              />
-            }
-          />
-        );
-      }
-    }
-  }
-
+  const hasRecent = index ? recentResults.length > 0 : refs.length > 0;
   return (
     <ListScreen
       ref={listRef}
       testID="search-results"
-      data={results}
+      data={isBlank ? recentResults : response?.results}
       getItemType={({ kind }) => kind}
-      renderItem={renderResult}
+      renderItem={({ item }) => (
+        <ResultRow result={item} isRecent={isBlank} onPress={() => openResult(item)} />
+      )}
       keyboardDismissMode="on-drag"
-      ListEmptyComponent={<NoResults query={query} />}
+      ListHeaderComponent={
+        <View style={styles.header}>
+          {isBlank && hasRecent && <RecentHeading onClear={clearRecent} />}
+          <OmittedWordNote response={response} />
+        </View>
+      }
+      ListFooterComponent={
+        <>
+          {isBlank && !hasRecent && <Introduction />}
+          {!isBlank && <SearchFooter response={response} isComplete={index?.isComplete ?? false} />}
+        </>
+      }
     />
   );
 }
 
-const choosing = (go: () => void) => (): void => {
-  Keyboard.dismiss();
-  go();
-};
+function RecentHeading({ onClear }: { onClear(): void }): ReactElement {
+  return (
+    <View style={styles.heading}>
+      <Muted variant="labelMedium" role="heading" aria-level={2}>
+        Recent
+      </Muted>
+      <Button aria-label="Clear recent results" onPress={() => onClear()}>
+        Clear
+      </Button>
+    </View>
+  );
+}
 
-function NoResults({ query }: { query: string }): ReactElement {
-  return query === '' ? (
+function Introduction(): ReactElement {
+  return (
     <EmptyState
       icon="magnify"
       title="Search the whole world"
-      text="Find a plant by its English or local name, a company that owns plants, or a country."
-    />
-  ) : (
-    <EmptyState
-      icon="magnify-close"
-      title="Nothing found"
-      text="Check the spelling, or try fewer words."
+      text="Find a plant, company, country or region, or try “coal Poland” or “nuclear under construction”."
     />
   );
 }
 
 const styles = StyleSheet.create({
-  heading: { paddingHorizontal: space.lg, paddingTop: space.lg },
-  trailing: { marginRight: space.sm },
+  header: { paddingTop: space.sm },
+  heading: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    justifyContent: 'space-between',
+    paddingLeft: space.lg,
+    paddingRight: space.md,
+  },
 });

@@ -1,7 +1,6 @@
 import { useMemo, useState, type ReactElement } from 'react';
 import { sortRows } from '../../../../domain/query/sort';
 import { useCurrentYear } from '../../../services/clock';
-import { useSearchIndexing } from '../../../services/dataset/useSearchIndexing';
 import { useSession } from '../../../services/session';
 import { EmptyState } from '../../shared/ui/EmptyState';
 import { ListScreen } from '../../shared/ui/Screen';
@@ -10,6 +9,7 @@ import { useSelection } from '../useFiltered';
 import { TableFooter } from './TableFooter';
 import { TableHead } from './TableHead';
 import { TableRow } from './TableRow';
+import { useNameFolding } from './useNameFolding';
 
 /** FlashList lays out every item that it is given, so it gets them as the scrolling nears them. */
 const FIRST_ROWS = 500;
@@ -21,8 +21,8 @@ export function PlantTable(): ReactElement {
   const sort = useSession((session) => session.map.sort);
   const changeMap = useSession((session) => session.changeMap);
   const resetFilter = useSession((session) => session.resetFilter);
-  // Sorting by name reuses the folded names of the search index.
-  useSearchIndexing();
+  // Sorting by name needs every name folded.
+  useNameFolding();
   const { dataset, rows: filtered } = useSelection();
   const rows = useMemo(
     () => sortRows(dataset, filtered, sort, year),

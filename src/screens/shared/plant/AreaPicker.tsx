@@ -1,6 +1,7 @@
 import { useState, type ReactElement } from 'react';
 import type { Dataset } from '../../../../domain/dataset/dataset';
-import { findArea, listAreas, type AreaId, type NamedArea } from '../../../../domain/query/area';
+import { findArea, type AreaId, type NamedArea } from '../../../../domain/query/area';
+import { listSearchAreas } from '../../../../domain/search/areas';
 import { oncePer } from '../../../../domain/util/memo';
 import { useDataset } from '../../../services/dataset/useDataset';
 import { Sheet } from '../navigation/Sheet';
@@ -23,7 +24,10 @@ export function createAreaOption({
   return { id, name, caption, code: area.countryCodes[0] ?? area.countryGroupIds[0] ?? '' };
 }
 
-const listOptions = oncePer((dataset: Dataset) => listAreas(dataset).map(createAreaOption));
+/** These areas have their codes among their aliases. */
+const listOptions = oncePer((dataset: Dataset) =>
+  listSearchAreas(dataset).map((area) => ({ ...area, code: '' })),
+);
 
 /** A chip that names one area, and opens a choice of the world, a continent, group, country or region. */
 export function AreaPicker({ areaId, onChange }: AreaPickerProps): ReactElement {

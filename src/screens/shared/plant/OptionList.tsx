@@ -1,6 +1,7 @@
 import { useMemo, useState, type ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { matchCountries } from '../../../../domain/search/countries';
+import type { NamedItem } from '../../../../domain/search/matchNames';
 import { listRow, space, useAppTheme, type IconName } from '../../../theme';
 import { EmptyState } from '../ui/EmptyState';
 import { Icon } from '../ui/Icon';
@@ -11,9 +12,8 @@ import { Tappable } from '../ui/Tappable';
 import { Text } from '../ui/Text';
 import { useScrollReset } from '../ui/useScrollReset';
 
-export interface PickerOption {
+export interface PickerOption extends NamedItem {
   code: string;
-  name: string;
   caption?: string;
 }
 
@@ -41,6 +41,13 @@ export function OptionList<Option extends PickerOption>(
   const [query, setQuery] = useState('');
   const matches = useMemo(() => matchCountries(options, query), [options, query]);
   const listRef = useScrollReset<Option>(matches);
+
+  function chooseFirstMatch(): void {
+    const [option] = matches;
+    if (query.trim() === '' || !option) return;
+    // A second press would clear a checkbox.
+    if (role === 'radio' || !isChosen(option)) onPress(option);
+  }
 
   function renderOption({ item: option }: { item: Option }): ReactElement {
     const isChecked = isChosen(option);
@@ -70,6 +77,7 @@ export function OptionList<Option extends PickerOption>(
         placeholder={`Search ${noun}`}
         value={query}
         onChangeText={setQuery}
+        onSubmitEditing={chooseFirstMatch}
         style={styles.search}
       />
       <ListScreen

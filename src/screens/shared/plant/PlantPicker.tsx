@@ -3,11 +3,11 @@ import { useMemo, useState, type ReactElement, type ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
 import type { Plant } from '../../../../domain/model/plant';
 import { plantsOf } from '../../../../domain/saved/items';
-import { locate } from '../../../../domain/saved/plantRefs';
-import { searchPlants, type PlantMatch } from '../../../../domain/search/search';
+import { searchIndexedPlants, type PlantMatch } from '../../../../domain/search/search';
 import { useCompareSet } from '../../../services/compareSet';
 import { useDataset } from '../../../services/dataset/useDataset';
-import { useSearchIndexing } from '../../../services/dataset/useSearchIndexing';
+import { useSearchIndex } from '../../../services/dataset/useSearchIndex';
+import { useRecentResults } from '../../../services/recentResults';
 import { useSaved } from '../../../services/saved/useSaved';
 import { space } from '../../../theme';
 import { Sheet } from '../navigation/Sheet';
@@ -17,9 +17,9 @@ import { Muted } from '../ui/Muted';
 import { SearchField } from '../ui/SearchField';
 import { useScrollReset } from '../ui/useScrollReset';
 import { PlantRow } from './PlantRow';
+import { MAX_SEARCH_RESULTS, OmittedWordNote, OtherName, SearchFooter } from './SearchNotes';
 
-const MAX_MATCHES = 50;
-const MAX_SUGGESTIONS = 8;
+const MAX_SAVED_SUGGESTIONS = 8;
 
 interface PlantPickerProps {
   title: string;
@@ -42,15 +42,27 @@ export function PlantPicker({ title, rowFor, footer, onClose }: PlantPickerProps
 // The query is held inside the sheet: text that passes through a portal arrives late and moves the caret.
 function PlantSearch({ rowFor }: Pick<PlantPickerProps, 'rowFor'>): ReactElement {
   const dataset = useDataset();
+  const index = useSearchIndex();
+  const { addRecent } = useRecentResults();
   const [text, setText] = useState('');
   const query = text.trim();
+  const isBlank = query === '';
   const suggestions = useSuggestions();
   const listRef = useScrollReset<PlantMatch>(query);
-  useSearchIndexing();
-  const matches = useMemo(
-    () => (query === '' ? suggestions : searchPlants(dataset, query, MAX_MATCHES)),
-    [dataset, query, suggestions],
+  const response = useMemo(
+    () => index && searchIndexedPlants(index, query, MAX_SEARCH_RESULTS),
+    [index, query],
   );
+
+  function choosePlant(plant: Plant): void {
+    // Recording a suggestion would move its row under the finger.
+    if (!isBlank) addRecent({ kind: 'plant', key: plant.id });
+    rowFor(plant).onPress?.();
+  }
+
+  function chooseFirstResult(): void {
+    if (response?.results[0]) choosePlant(dataset.plantAt(response.results[0].row));
+  }
 
   return (
     <>
@@ -59,39 +71,45 @@ function PlantSearch({ rowFor }: Pick<PlantPickerProps, 'rowFor'>): ReactElement
         value={text}
         autoFocus
         onChangeText={setText}
+        onSubmitEditing={chooseFirstResult}
         style={styles.search}
       />
-      {query === '' && matches.length > 0 && (
+      {isBlank && suggestions.length > 0 && (
         <Muted variant="labelMedium" style={styles.heading}>
-          Plants you compared or saved
+          Recent and saved plants
         </Muted>
       )}
+      <OmittedWordNote response={response} />
       <FlashList
         ref={listRef}
-        data={matches}
+        data={isBlank ? suggestions : response?.results}
         keyboardDismissMode="on-drag"
         keyboardShouldPersistTaps="handled"
         maintainVisibleContentPosition={{ disabled: true }}
         ListEmptyComponent={
-          query === '' ? (
+          isBlank ? (
             <EmptyState
               icon="magnify"
               title="Find a plant"
               text="Type its English or local name."
             />
-          ) : (
-            <EmptyState
-              icon="magnify-close"
-              title="No such plant"
-              text="Check the spelling, or try fewer words."
-            />
+          ) : null
+        }
+        ListFooterComponent={
+          isBlank ? null : (
+            <SearchFooter response={response} isComplete={index?.isComplete ?? false} />
           )
         }
         renderItem={({ item: { row, otherName } }) => {
           const plant = dataset.plantAt(row);
           return (
-            <PlantRow plant={plant} testID="plant-choice" {...rowFor(plant)}>
-              {otherName !== null && <Muted numberOfLines={1}>Also called {otherName}</Muted>}
+            <PlantRow
+              plant={plant}
+              testID="plant-choice"
+              {...rowFor(plant)}
+              onPress={() => choosePlant(plant)}
+            >
+              <OtherName name={otherName} />
             </PlantRow>
           );
         }}
@@ -102,16 +120,18 @@ function PlantSearch({ rowFor }: Pick<PlantPickerProps, 'rowFor'>): ReactElement
 
 function useSuggestions(): PlantMatch[] {
   const dataset = useDataset();
+  const { refs } = useRecentResults();
   const compared = useCompareSet().plants;
   const items = useSaved((state) => state.items);
   // Taken once, since a row must not move when it is pressed.
-  const [plants] = useState(() =>
-    [...compared, ...items.flatMap(plantsOf)].slice(0, MAX_SUGGESTIONS),
+  const [savedIds] = useState(() =>
+    [...compared, ...items.flatMap(plantsOf)].slice(0, MAX_SAVED_SUGGESTIONS).map(({ id }) => id),
   );
-  return useMemo(
-    () => locate(dataset, plants).rows.map((row) => ({ row, otherName: null })),
-    [dataset, plants],
-  );
+  return useMemo(() => {
+    const recentIds = refs.filter(({ kind }) => kind === 'plant').map(({ key }) => key);
+    const rows = new Set(dataset.rowsOf([...recentIds, ...savedIds]));
+    return [...rows].filter((row) => row !== undefined).map((row) => ({ row, otherName: null }));
+  }, [dataset, refs, savedIds]);
 }
 
 const styles = StyleSheet.create({

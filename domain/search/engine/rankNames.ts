@@ -1,0 +1,94 @@
+import { getAliasIndex, PRIOR_RESOLUTION, type NameIndex } from './nameIndex';
+import type { Ranking } from './ranking';
+import {
+  getGradePenalty,
+  scoreEntry,
+  VERBATIM_BONUS,
+  WHOLE_NAME_BONUS,
+  type QueryWord,
+} from './scoring';
+import { findTerms, RESPELLED, type TermMatches, type Tolerance } from './termLookup';
+
+/** Bounds the time of a keystroke. Candidates come in order of prior, so the smallest are cut. */
+const MAX_CANDIDATES = 1200;
+
+export interface RankOptions<Kind> {
+  kind: Kind;
+  /** For words that are a guess at what was meant. Above 0, it makes every match approximate. */
+  penalty?: number;
+  isWholeNameRequired?: boolean;
+}
+
+/** Adds the items of `index` that match `words` to `ranking`. At least one word must be required. */
+export function rankNames<Kind>(
+  ranking: Ranking<Kind>,
+  index: NameIndex,
+  words: readonly QueryWord[],
+  { kind, penalty = 0, isWholeNameRequired = false }: RankOptions<Kind>,
+): void {
+  const { dictionary, entryByRank, itemByEntry, priors } = index;
+  if (entryByRank.length === 0) return;
+  const maxGain = PRIOR_RESOLUTION + WHOLE_NAME_BONUS - penalty;
+  const maxExactGain = maxGain + (words.length > 1 ? VERBATIM_BONUS : 0);
+  const topPrior = priors[itemByEntry[entryByRank[0]]];
+  let minScore = ranking.getMinScore(penalty > 0);
+  if (topPrior + maxExactGain <= minScore) return;
+
+  const canTypoRank =
+    topPrior + maxGain - getGradePenalty(RESPELLED, 0) > ranking.getMinScore(true);
+  const findWordTerms = (word: QueryWord): TermMatches =>
+    findTerms(dictionary, word.text, getTolerance(word, words, canTypoRank));
+  const requiredTerms = words.filter(({ getMissPenalty }) => !getMissPenalty).map(findWordTerms);
+  const ranks = findCandidates(index, requiredTerms, Math.max(MAX_CANDIDATES, ranking.limit));
+  if (ranks.length === 0) return;
+
+  const gradesByWord = words.map((word) => findWordTerms(word).grades);
+  for (let candidate = 0; candidate < ranks.length; candidate++) {
+    const entry = entryByRank[ranks[candidate]];
+    const item = itemByEntry[entry];
+    if (priors[item] + maxExactGain <= minScore) break;
+    const result = scoreEntry(index, entry, words, gradesByWord);
+    if (!result || (isWholeNameRequired && !result.isWholeName)) continue;
+
+    const score = result.score - penalty;
+    const isApproximate = result.isApproximate || penalty > 0;
+    if (score <= minScore || score <= ranking.getMinScore(isApproximate)) continue;
+    const aliasIndex = getAliasIndex(index, entry);
+    ranking.add({ kind, item, aliasIndex, score, isApproximate, isVerbatim: result.isVerbatim });
+    minScore = ranking.getMinScore(penalty > 0);
+  }
+}
+
+function getTolerance(word: QueryWord, words: readonly QueryWord[], isFuzzy: boolean): Tolerance {
+  // The last word may be the start of another: "co" is also how "coulee" begins.
+  if (word.isKeyword) return word === words[words.length - 1] ? 'partial' : 'exact';
+  return isFuzzy ? 'fuzzy' : 'partial';
+}
+
+/** The first `maxCount` ranks of the entries that have a term of each of `termsByWord`. */
+function findCandidates(
+  { postings: { offsets, ranks }, entryByRank }: NameIndex,
+  termsByWord: readonly TermMatches[],
+  maxCount: number,
+): number[] {
+  if (termsByWord.some(({ termIds }) => termIds.length === 0)) return [];
+  const matchedWordCounts = new Uint8Array(entryByRank.length);
+  for (let wordIndex = 0; wordIndex < termsByWord.length; wordIndex++) {
+    const { termIds } = termsByWord[wordIndex];
+    for (let index = 0; index < termIds.length; index++) {
+      const termId = termIds[index];
+      for (let offset = offsets[termId], end = offsets[termId + 1]; offset < end; offset++) {
+        const rank = ranks[offset];
+        if (matchedWordCounts[rank] === wordIndex) matchedWordCounts[rank] = wordIndex + 1;
+      }
+    }
+  }
+
+  const candidates: number[] = [];
+  let rank = matchedWordCounts.indexOf(termsByWord.length);
+  while (rank >= 0 && candidates.length < maxCount) {
+    candidates.push(rank);
+    rank = matchedWordCounts.indexOf(termsByWord.length, rank + 1);
+  }
+  return candidates;
+}

@@ -1,0 +1,42 @@
+import { act, fireEvent, screen } from '@testing-library/react-native';
+import { aPlant, IN } from '../../../test/fixtures/plants';
+import { launchApp, press } from '../../../test/launchApp';
+import { standInServices } from '../../../test/standIns/services';
+import { createList, typeText } from '../../../test/userActions';
+
+const PLANTS = [
+  aPlant({ name: 'Belchatow', ...IN.poland }),
+  ...Array.from({ length: 51 }, (_, index) => aPlant({ name: `Ash ${index}` })),
+];
+
+async function submitText(label: string, text: string) {
+  await typeText(label, text);
+  await act(async () => fireEvent(screen.getByLabelText(label), 'submitEditing'));
+}
+
+async function openPlantPicker() {
+  await createList('Coal');
+  await press('Add plants');
+}
+
+beforeEach(() => launchApp(standInServices(PLANTS)));
+
+test('the plant picker says when there are more matches', async () => {
+  await openPlantPicker();
+  await typeText('Search plants by name', 'ash');
+  expect(screen.getByText(/^There are more matches/)).toBeOnTheScreen();
+});
+
+test('Enter in the plant picker chooses the first plant', async () => {
+  await openPlantPicker();
+  await submitText('Search plants by name', 'belchatov power plant');
+  expect(screen.getByTestId('plant-choice')).toHaveTextContent(/Belchatow.*Added/);
+});
+
+test('Enter in the country picker chooses the first country', async () => {
+  await press(/^Filter/);
+  await press('Choose countries');
+  await submitText('Search countries', 'polnad');
+  await press('Done');
+  expect(screen.getByText('Show 1 plant')).toBeOnTheScreen();
+});
