@@ -49,6 +49,7 @@ export function createWalkthrough(page: Page): WalkthroughStep[] {
     close,
     createStep('map-filtered', findButton('Close')),
     createStep('search-empty', searchField),
+    { ...createStep('search-set', searchField, findRow('set-result')), text: 'coal poland' },
     { ...createStep('search', searchField, findRow('plant-row')), text: 'belchatow power' },
     createStep('map-plant', findRow('plant-row'), findRow('preview-card')),
     createStep('plant', findRow('preview-card'), find('heading', 'Facts')),
