@@ -9,6 +9,7 @@ import type { PlantSourceId } from '../../server/dataset/read/sourceData';
 import { getCredit } from '../../server/dataset/sources';
 import { groupBy } from '../../server/dataset/util/collections';
 import { readSampleTable } from './readSampleTable';
+import { readSampleRegistries } from './sampleRegistries';
 import { addSampleStatistics } from './sampleStatistics';
 
 type UnitFacts = 'fuel' | 'status' | 'capacityMw' | 'startYear' | 'retiredYear' | 'announcedYear';
@@ -35,16 +36,18 @@ export function sampleContent(): DatasetContent {
   const data = readSampleTable<SampleRow>('plants.csv');
   const bySource = [...groupBy(data, (row) => row.source)];
   const rows = new Map(bySource.map(([source, own]) => [source, own.map(createRecord)]));
+  const registries = readSampleRegistries();
+  const sourceIds = [...rows.keys(), ...registries.map(({ registry }) => registry.id)];
   const { content } = composeContent(
     {
       coalPhaseOutYears: new Map(),
       statistics: new Map(),
-      registries: [],
+      registries,
       countryGroups: [],
       batteryCountryCodes: ['USA', 'GBR'],
       findRegion: ({ countryCode, regionName }) =>
         regionName === null ? null : createRegion(countryCode, regionName),
-      credits: [...rows.keys()].map((id) => getCredit(MANIFEST, id)),
+      credits: sourceIds.map((id) => getCredit(MANIFEST, id)),
       missingSources: [],
     },
     { rows },

@@ -8,7 +8,11 @@ export const METHOD: { title: string; text: string }[] = [
   },
   {
     title: 'Annual CO₂',
-    text: 'Capacity × capacity factor × 8,760 hours × emission factor. The factors come from the plant’s own reports where there are any, else from its country’s fleet, else from the defaults below. Each profile names its basis. Only direct fossil CO₂ is counted, so biomass is zero.',
+    text: 'A plant’s figure is the one it reported to a public registry, unless Climate TRACE has modelled one that is two or more years newer. With neither, we estimate it from its country’s fleet or the defaults below. Each equals capacity × capacity factor × 8,760 hours × emission factor. Only direct fossil emissions count, so biomass is zero. Modelled, Australian and Taiwanese figures are CO₂-equivalent.',
+  },
+  {
+    title: 'Shares, scaling and likely ranges',
+    text: 'A figure that covers several plants is split in proportion to our estimates, and a part of a report is called a site share. A figure is scaled where the plant’s capacity differs from the one it covers. A likely range is set to hold the reports of eight in ten similar plants. Errors may be larger where no plant reports.',
   },
   {
     title: 'Lifetime CO₂',
