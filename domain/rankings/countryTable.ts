@@ -41,8 +41,9 @@ export function createCountryTable(
       const gPerKwh = computeIntensityGPerKwh(generation);
       return gPerKwh === null ? null : rounded(gPerKwh / 1000, 4);
     },
-    transitionScore: ({ index, totalMw }) =>
-      totalMw > 0 ? rounded(transitions[index].score, 2) : null,
+    // Sorting by this column must not rank a country whose score rests on listed plants alone.
+    transitionScore: ({ index, generationYear }) =>
+      generationYear === null ? null : rounded(transitions[index].score, 2),
     renewableCapacityPct: ({ renewableSharePct }) => rounded(renewableSharePct, 2),
     notCoalCapacityPct: ({ index }) => rounded(transitions[index].sharesPct.notCoal, 2),
     newMw: ({ index }) => rounded(transitions[index].newMw, 2),

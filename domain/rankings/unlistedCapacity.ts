@@ -21,7 +21,9 @@ const OVERLAPPING_GROUPS: Partial<Record<GenerationFuel, GenerationFuel>> = {
 export function getLatestCapacityMw(statistics: NationalStatistics): AmountByGroup {
   const { years, capacityYear, capacityMw, capacityMwByYear } = statistics;
   if (years.every((year) => year <= (capacityYear ?? 0))) return capacityMw;
-  return mapGroups((group) => capacityMwByYear[group]?.at(-1) || (capacityMw[group] ?? 0));
+  return mapGroups(
+    (group) => capacityMwByYear[group]?.[years.length - 1] || (capacityMw[group] ?? 0),
+  );
 }
 
 /** For each fuel group, the MW by which `nationalMw` exceeds the listed plants. */
