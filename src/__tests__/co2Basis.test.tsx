@@ -1,8 +1,9 @@
 import { screen } from '@testing-library/react-native';
 import { CITED_SOURCES, MODELLED_FACTORS } from '../../test/fixtures/citedSources';
 import { aPlant } from '../../test/fixtures/plants';
-import { launchApp, press, pressText } from '../../test/launchApp';
+import { launchApp, press } from '../../test/launchApp';
 import { standInServices } from '../../test/standIns/services';
+import { pressText } from './map/helpers';
 
 test('the table, the card, the profile and its image name the same basis', async () => {
   const plant = aPlant({ name: 'Barry', factors: { ...MODELLED_FACTORS, isCo2Scaled: true } });

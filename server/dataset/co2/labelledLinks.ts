@@ -63,7 +63,7 @@ export const LABELLED_LINKS: Record<RegistryId, LabelledLink[]> = {
     [['Afşin-Elbistan A power station (coal, oil) at 38.347, 37.026', 'Afşin-Elbistan B power station (coal) at 38.353, 36.981'], ['coal-103674'], 'A and B, 4 km apart, are listed as one plant.'],
     [['İÇDAŞ Biga power station (coal) at 40.444, 27.131'], ['coal-103640', 'coal-103641'], 'Its 1,605 MW are Biga and Bekirli, 8 km apart.'],
     [['Rabigh-2 power plant (oil, gas, other_fossil) at 22.669, 39.036'], ['oilgas-408239-gas', 'oilgas-408239-oil', 'oilgas-409073'], 'Its 7,400 MW include Rabigh 1, 2 km away.'],
-    [['Shoaiba power plant (oil, other_fossil) at 20.628, 39.556'], ['oilgas-408244', 'oilgas-408243'], 'Its 9,448 MW include Shoaiba and Shoaiba II.'],
+    [['Shoaiba power plant (oil, other_fossil) at 20.628, 39.556'], ['oilgas-408244', 'oilgas-408243'], 'Its 9,448 MW include Shoaiba II and Shoaiba, which the plant list puts on the wrong coast.'],
     [['Shuqaiq Steam Power Plant (oil) at 17.639, 42.108'], ['oilgas-408247'], 'The same name and 2,640 MW, at another position.'],
     [['Yanbu 3 power plant (oil) at 23.861, 38.383'], ['oilgas-408049'], 'The same name and a similar size. The plant list has it at Yanbu 1’s position.'],
     [['Belews Creek (gas) at 36.282, -80.059'], ['coal-104072'], 'Burns both gas and coal.'],

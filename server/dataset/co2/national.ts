@@ -1,21 +1,15 @@
 import type { GenerationFuel, NationalStatistics } from '../../../domain/dataset/content';
+import { GROUP_BY_PLANT_FUEL, GROUP_PROFILES } from '../../../domain/dataset/fuelGroups';
 import { HOURS_PER_YEAR } from '../../../domain/emissions/emissions';
 import type { Factors } from '../../../domain/model/factors';
 import type { Fuel } from '../../../domain/model/fuels';
 import { sumOf } from '../../../domain/util/sum';
 
-/** Ember's group for each fuel that makes up most of one. */
-const GROUPS: Partial<Record<Fuel, GenerationFuel>> = {
-  coal: 'coal',
-  gas: 'gas',
-  oil: 'other_fossil',
-  nuclear: 'nuclear',
-  hydro: 'hydro',
-  wind: 'wind',
-  solar: 'solar',
-  biomass: 'bioenergy',
-  geothermal: 'other_renewables',
-};
+/** Ember's group for `fuel`, if that fuel makes up most of it. */
+function findGroup(fuel: Fuel): GenerationFuel | null {
+  const group = GROUP_BY_PLANT_FUEL[fuel];
+  return group !== null && GROUP_PROFILES[group].mainFuel === fuel ? group : null;
+}
 
 export const FOSSIL_FUELS: Fuel[] = ['coal', 'gas', 'oil'];
 
@@ -25,13 +19,13 @@ const MIN_CAPACITY_FACTOR = 0.01;
 const MAX_CAPACITY_FACTOR = 0.95;
 
 function fleetMw(national: NationalStatistics, fuel: Fuel): number {
-  const group = GROUPS[fuel];
+  const group = findGroup(fuel);
   return (group && national.capacityMw[group]) ?? 0;
 }
 
 /** In the year of the capacity figures, since only figures of one year may be divided. */
 function generationMwh(national: NationalStatistics, fuel: Fuel): number {
-  const group = GROUPS[fuel];
+  const group = findGroup(fuel);
   const position = national.years.findIndex((year) => year === national.capacityYear);
   return ((group && national.generationTwh[group]?.[position]) ?? 0) * 1e6;
 }
