@@ -1,3 +1,5 @@
+import { formatIntensity } from '../format/energy';
+import { formatNumber } from '../format/format';
 import { sumOf } from '../util/sum';
 import { HOUR_MS, MINUTE_MS } from './time';
 import type { GridForecast, GridSnapshot, UsualHours } from './wire';
@@ -12,6 +14,7 @@ interface MeasureProfile {
   label: string;
   windowLabel: string;
   unit: string;
+  format(value: number): string;
   isHigherBetter: boolean;
   /** How the measure differs from the app's own figures. */
   note: string;
@@ -22,6 +25,7 @@ export const FORECAST_MEASURES: Record<GridForecast['measure'], MeasureProfile> 
     label: 'Carbon intensity forecast',
     windowLabel: 'Lowest-carbon hours ahead',
     unit: 'g/kWh',
+    format: formatIntensity,
     isHigherBetter: false,
     note: 'The operator uses its own method, so its figures differ from ours.',
   },
@@ -29,6 +33,7 @@ export const FORECAST_MEASURES: Record<GridForecast['measure'], MeasureProfile> 
     label: 'Renewable share forecast',
     windowLabel: 'Most renewable hours ahead',
     unit: '% of demand',
+    format: (pct) => `${formatNumber(pct)}%`,
     isHigherBetter: true,
     note: 'Renewable output as a share of demand, not carbon. It can pass 100%.',
   },
@@ -60,6 +65,21 @@ export function findBestWindow(forecast: GridForecast, nowMs: number): ForecastW
     if (!best || sign * meanValue > sign * best.meanValue) best = { startMs, endMs, meanValue };
   }
   return best;
+}
+
+/** Every step from the one that contains `nowMs` to the forecast's last. A gap has a null value. */
+export function layOutForecast(
+  { points, stepMinutes }: GridForecast,
+  nowMs: number,
+): { startMs: number; value: number | null }[] {
+  const stepMs = stepMinutes * MINUTE_MS;
+  const valuesByStartMs = new Map(points.map(({ period, value }) => [Date.parse(period), value]));
+  const startsMs = [...valuesByStartMs.keys()].filter((startMs) => startMs + stepMs > nowMs);
+  const steps = [];
+  for (let startMs = startsMs[0]; startMs <= startsMs[startsMs.length - 1]; startMs += stepMs) {
+    steps.push({ startMs, value: valuesByStartMs.get(startMs) ?? null });
+  }
+  return steps;
 }
 
 export type BestHours =

@@ -1,4 +1,4 @@
-import { formatCount, formatDate } from '../format/format';
+import { formatCount, formatDate, formatPct } from '../format/format';
 import { narrowArea } from './area';
 import { fuelsOf, totalMwOf, type GridFuel } from './fuels';
 import { getMeasuredUntilMs, isLate, type StaleReason } from './staleness';
@@ -11,9 +11,10 @@ const LARGE_UNKNOWN_PCT = 10;
 /** A device may be this far behind the server without its clock being wrong. */
 const CLOCK_DRIFT_MS = 5 * MINUTE_MS;
 
-export function hasMuchUnknownFuel({ unknownPct }: GridHeadline): boolean {
-  return unknownPct >= LARGE_UNKNOWN_PCT;
-}
+const STALE_LABELS: Record<StaleReason, string> = {
+  refresh_failed: 'Stale: refresh failed',
+  late: 'Stale: over 3 hours old',
+};
 
 /** What the server already found stale stays so, whatever the device's clock says. */
 export function staleReasonOnDevice(
@@ -23,6 +24,20 @@ export function staleReasonOnDevice(
 ): StaleReason | null {
   if (lastRefreshFailed) return 'refresh_failed';
   return headline.stale || isLate(headline, nowMs) ? 'late' : null;
+}
+
+/** A short label for each reason to read the headline's figures with care. */
+export function listCautions(
+  headline: GridHeadline,
+  nowMs: number,
+  lastRefreshFailed: boolean,
+): string[] {
+  const { unknownPct, hasLargeUnknownSeries } = headline;
+  const staleReason = staleReasonOnDevice(headline, nowMs, lastRefreshFailed);
+  const cautions = staleReason ? [STALE_LABELS[staleReason]] : [];
+  if (unknownPct >= LARGE_UNKNOWN_PCT) cautions.push(`${formatPct(unknownPct)} unknown fuel`);
+  if (hasLargeUnknownSeries) cautions.push('Output may be missing');
+  return cautions;
 }
 
 /** The age of the newest data, such as "25 min ago". A clock that is set back gets the date. */

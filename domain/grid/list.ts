@@ -1,28 +1,28 @@
-import { matchCountries } from '../search/countries';
-import { getGridId } from './grids';
+import { describeGrid, getGridId } from './grids';
 import { staleReasonOnDevice } from './headline';
+import { searchGrids } from './search';
 import type { GridHeadline, GridList, GridListEntry } from './wire';
-import { findZone, listZones } from './zones';
+import { listZones } from './zones';
 
-export type GridOrder = 'name' | 'cleanest' | 'dirtiest' | 'renewable';
-
-/** Why a headline cannot be compared with the others. */
-export type RankExclusion = 'stale' | 'regions_left_out' | 'unknown_series' | 'unknown_fuel';
+export type RankingOrder = 'cleanest' | 'dirtiest' | 'renewable';
+export type GridOrder = 'name' | RankingOrder;
 
 const MAX_RANKED_UNKNOWN_PCT = 25;
 
-const SORT_KEYS: Record<Exclude<GridOrder, 'name'>, (headline: GridHeadline) => number> = {
+const SORT_KEYS: Record<RankingOrder, (headline: GridHeadline) => number> = {
   cleanest: (headline) => headline.carbonIntensityGPerKwh,
   dirtiest: (headline) => -headline.carbonIntensityGPerKwh,
   renewable: (headline) => -headline.renewablePct,
 };
 
-/** Null for a ranked grid. A failed refresh affects all grids alike, so it excludes none. */
-export function getRankExclusion(headline: GridHeadline, nowMs: number): RankExclusion | null {
-  if (staleReasonOnDevice(headline, nowMs, false)) return 'stale';
-  if (headline.regionsLeftOut.length > 0) return 'regions_left_out';
-  if (headline.hasLargeUnknownSeries) return 'unknown_series';
-  return headline.unknownPct > MAX_RANKED_UNKNOWN_PCT ? 'unknown_fuel' : null;
+/** A failed refresh affects all grids alike, so it excludes none. */
+function canRank(headline: GridHeadline, nowMs: number): boolean {
+  return (
+    staleReasonOnDevice(headline, nowMs, false) === null &&
+    headline.regionsLeftOut.length === 0 &&
+    !headline.hasLargeUnknownSeries &&
+    headline.unknownPct <= MAX_RANKED_UNKNOWN_PCT
+  );
 }
 
 /** Ranked grids, then excluded ones, then those without data. Ties keep the order of `entries`. */
@@ -35,49 +35,65 @@ export function sortGrids(
   const keyedEntries = entries.map((entry) => {
     const { headline } = entry;
     if (!headline) return { entry, tier: 2, key: 0 };
-    const tier = getRankExclusion(headline, nowMs) ? 1 : 0;
+    const tier = canRank(headline, nowMs) ? 0 : 1;
     return { entry, tier, key: SORT_KEYS[order](headline) };
   });
   return keyedEntries.sort((a, b) => a.tier - b.tier || a.key - b.key).map(({ entry }) => entry);
 }
 
-function listSearchTerms(entry: GridListEntry): (string | null)[] {
-  if (entry.zone) {
-    const zone = findZone(getGridId(entry));
-    return [entry.zoneName, ...(zone?.aliases ?? []), ...(zone?.regions ?? [])];
-  }
-  // The area of a country with zones repeats their names, which must find the zones themselves.
-  const hasZones = listZones(entry.countryCode).length > 0;
-  return hasZones ? [entry.countryName] : [entry.countryName, entry.area];
+export type RankedGrid = GridListEntry & { headline: GridHeadline };
+
+/** Only the grids that can be compared, in rank order. */
+export function rankGrids(
+  entries: readonly GridListEntry[],
+  order: RankingOrder,
+  nowMs: number,
+): RankedGrid[] {
+  return sortGrids(entries, order, nowMs).filter(
+    (entry): entry is RankedGrid => entry.headline !== null && canRank(entry.headline, nowMs),
+  );
 }
 
-/** The best match first. */
-function searchGrids(entries: readonly GridListEntry[], query: string): GridListEntry[] {
-  const candidates = entries.map((entry) => ({
-    entry,
-    code: entry.zone ?? entry.countryCode,
-    name: listSearchTerms(entry).join(' '),
-  }));
-  return matchCountries(candidates, query).map(({ entry }) => entry);
-}
+export type GridSection = 'pinned' | 'countries' | 'unranked';
+
+export type GridListRow =
+  | { kind: 'heading'; section: GridSection }
+  | { kind: 'grid'; entry: GridListEntry; rank?: number };
 
 interface ListOptions {
   query: string;
   order: GridOrder;
   nowMs: number;
-  pinnedIds?: readonly string[];
+  pinnedIds: readonly string[];
 }
 
-/** The rows of the grid list, pinned ones first. A zone is listed only if it is pinned or found. */
-export function listGrids(
-  { countries, zones }: Pick<GridList, 'countries' | 'zones'>,
-  { query, order, nowMs, pinnedIds = [] }: ListOptions,
-): GridListEntry[] {
-  const isPinned = (entry: GridListEntry): boolean => pinnedIds.includes(getGridId(entry));
-  const matches =
-    query.trim() === ''
-      ? [...countries, ...zones.filter(isPinned)]
-      : searchGrids([...countries, ...zones], query);
-  const sorted = sortGrids(matches, order, nowMs);
-  return [...sorted.filter(isPinned), ...sorted.filter((entry) => !isPinned(entry))];
+/** Pinned grids, then ranked countries, then the rest. With a `query`, only its matches, best first. */
+export function listGridRows(list: GridList, options: ListOptions): GridListRow[] {
+  const { query, order, nowMs, pinnedIds } = options;
+  if (query.trim() !== '') return searchGrids(list, query).map((entry) => ({ kind: 'grid', entry }));
+
+  const ranking: GridListEntry[] = order === 'name' ? [] : rankGrids(list.countries, order, nowMs);
+  const ranks = new Map(ranking.map((entry, index) => [entry, index + 1]));
+  const rows: Record<GridSection, GridListRow[]> = { pinned: [], countries: [], unranked: [] };
+  for (const entry of sortGrids([...list.countries, ...list.zones], order, nowMs)) {
+    const row: GridListRow = { kind: 'grid', entry, rank: ranks.get(entry) };
+    const isUnranked = order !== 'name' && !ranks.has(entry);
+    if (pinnedIds.includes(getGridId(entry))) rows.pinned.push(row);
+    else if (entry.zone === null) rows[isUnranked ? 'unranked' : 'countries'].push(row);
+  }
+
+  const addHeading = (section: GridSection): GridListRow[] =>
+    rows[section].length === 0 ? [] : [{ kind: 'heading', section }, ...rows[section]];
+  return [
+    ...addHeading('pinned'),
+    ...(rows.pinned.length > 0 ? addHeading('countries') : rows.countries),
+    ...addHeading('unranked'),
+  ];
+}
+
+/** A country's zones. If `list` has none, those that this version knows, without figures. */
+export function listZoneEntries(list: GridList | null, countryCode: string): GridListEntry[] {
+  const entries = list?.zones.filter((zone) => zone.countryCode === countryCode) ?? [];
+  if (entries.length > 0) return entries;
+  return listZones(countryCode).map(({ id }) => ({ ...describeGrid(id), headline: null, day: null }));
 }

@@ -13,3 +13,8 @@ export function hourOf(timeMs: number): number {
 export function toInstant(timeMs: number): string {
   return `${new Date(timeMs).toISOString().slice(0, 19)}Z`;
 }
+
+/** Such as "2025-05-01 09:00 UTC". */
+export function formatUtc(instant: string): string {
+  return `${instant.slice(0, 10)} ${instant.slice(11, 16)} UTC`;
+}

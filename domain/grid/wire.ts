@@ -1,5 +1,5 @@
 import { z } from 'zod';
-import { GRID_FUELS } from './fuels';
+import { GRID_FUELS, type GridMix } from './fuels';
 
 // A field with a default is absent from the responses that version 1.0.0 of the app has cached.
 
@@ -54,7 +54,9 @@ const hourlyFiguresSchema = z.object({
   renewablePct: z.array(percent.nullable()),
 });
 
-const weekSchema = hourlyFiguresSchema.extend({
+export const pointSchema = z.object({ period: instant, fuel, mw });
+
+export const weekSchema = hourlyFiguresSchema.extend({
   mwByFuel: z.partialRecord(fuel, z.array(mw.nullable())),
 });
 
@@ -86,7 +88,7 @@ export const gridSnapshotSchema = z.object({
   ...descriptionSchema.shape,
   ...gridHeadlineSchema.shape,
   /** Hourly means of the 24 hours that end with the headline hour, oldest first. Gaps are left out. */
-  points: z.array(z.object({ period: instant, fuel, mw })),
+  points: z.array(pointSchema),
   /** Those of the 24 hours that are complete, oldest first. */
   hours: z.array(z.object({ period: instant, ...figures })),
   week: weekSchema.nullable().default(null),
@@ -107,7 +109,19 @@ export const gridSnapshotSchema = z.object({
   notice,
 });
 
-/** An array without the entries that fail `entrySchema`, such as those with a fuel added later. */
+/** Reads a fuel that is newer than this version as unknown fuel, so that totals stay correct. */
+export const lenientFuelSchema = fuel.catch('other');
+
+export const lenientMixSchema = z.record(z.string(), mw).transform((mwByName) => {
+  const mix: GridMix = {};
+  for (const [name, fuelMw] of Object.entries(mwByName)) {
+    const knownFuel = lenientFuelSchema.parse(name);
+    mix[knownFuel] = (mix[knownFuel] ?? 0) + fuelMw;
+  }
+  return mix;
+});
+
+/** An array without the entries that fail `entrySchema`. */
 function createLenientArraySchema<Entry>(entrySchema: z.ZodType<Entry>): z.ZodType<Entry[]> {
   return z
     .array(z.unknown())
@@ -117,9 +131,12 @@ function createLenientArraySchema<Entry>(entrySchema: z.ZodType<Entry>): z.ZodTy
 const entriesSchema = createLenientArraySchema(
   descriptionSchema.extend({
     /** Null until the grid has data. */
-    headline: gridHeadlineSchema.nullable(),
+    headline: gridHeadlineSchema.extend({ mwByFuel: lenientMixSchema }).nullable(),
     /** The last 24 hours. */
     day: hourlyFiguresSchema.nullable().default(null),
+    /** As in the snapshot. Absent until the grid has data. */
+    source: z.string().optional(),
+    credit: z.string().optional(),
   }),
 );
 

@@ -1,55 +1,78 @@
 import { useIsFocused } from '@react-navigation/native';
-import { useLayoutEffect, useMemo, type ReactElement } from 'react';
-import { GRID_COUNTRIES, hasLiveGrid } from '../../../domain/grid/coverage';
-import { dayOf } from '../../../domain/grid/day';
-import { wallClockOf } from '../../../domain/grid/wallClock';
-import type { GridSnapshot } from '../../../domain/grid/wire';
-import { useGridSnapshot, type Live } from '../../services/grid/useGrid';
-import { NoLiveData } from '../shared/grid/LiveStatus';
+import { useCallback, useLayoutEffect, useMemo, type ReactElement } from 'react';
+import { describeGrid, getGridName, isGridId } from '../../../domain/grid/grids';
+import { createGridClock } from '../../../domain/grid/wallClock';
+import { listZones } from '../../../domain/grid/zones';
+import { useGridList, useGridSnapshot } from '../../services/grid/useGrid';
+import { LiveProblemBar, NoLiveData } from '../shared/grid/LiveStatus';
 import { useLiveControls } from '../shared/grid/useLiveControls';
 import type { ScreenProps } from '../shared/navigation/routes';
+import { BelowFold } from '../shared/ui/BelowFold';
 import { Screen } from '../shared/ui/Screen';
-import { CleanestHour } from './CleanestHour';
-import { DayChart } from './DayChart';
+import { BestHoursSection } from './BestHoursSection';
 import { GridSource } from './GridSource';
 import { Headline } from './Headline';
+import { HistorySection } from './HistorySection';
 import { OutputByFuel } from './OutputByFuel';
+import { PinButton } from './PinButton';
+import { ZoneList } from './ZoneList';
 
+/** The live grid of a country or of one of its zones. */
 export function CountryGridScreen({ navigation, route }: ScreenProps<'CountryGrid'>): ReactElement {
-  const { countryCode } = route.params;
-  const live = useGridSnapshot(countryCode, useIsFocused());
-  const refreshControl = useLiveControls(live);
+  const { countryCode, zoneId, range = 'day', chart = 'mix' } = route.params;
+  const gridId = zoneId ?? countryCode;
+  const hasZones = zoneId === undefined && listZones(countryCode).length > 0;
+  const isFocused = useIsFocused();
+  const live = useGridSnapshot(gridId, isFocused);
+  const liveList = useGridList(isFocused && hasZones);
+  const { response: snapshot, refresh: refreshSnapshot } = live;
+  const { refresh: refreshList } = liveList;
 
-  // A newer server can cover countries that this version of the app does not list.
-  const title = hasLiveGrid(countryCode)
-    ? GRID_COUNTRIES[countryCode].name
-    : live.reply?.countryName;
+  const refresh = useCallback(
+    () => Promise.all([refreshSnapshot(), hasZones && refreshList()]),
+    [refreshSnapshot, refreshList, hasZones],
+  );
+  const pinButton = useMemo(() => <PinButton gridId={gridId} />, [gridId]);
+  const refreshControl = useLiveControls({ ...live, refresh }, pinButton);
+  const clock = useMemo(() => snapshot && createGridClock(snapshot), [snapshot]);
+
+  // A newer server can cover grids that this version of the app does not list.
+  const grid = isGridId(gridId) ? describeGrid(gridId) : snapshot;
+  const title = grid && getGridName(grid);
   useLayoutEffect(() => {
     if (title) navigation.setOptions({ title });
   }, [navigation, title]);
 
-  return (
-    <Screen testID="country-grid" refreshControl={refreshControl}>
-      {live.reply ? <Sections snapshot={live.reply} live={live} /> : <NoLiveData live={live} />}
-    </Screen>
-  );
-}
-
-interface SectionsProps {
-  snapshot: GridSnapshot;
-  live: Live<GridSnapshot>;
-}
-
-function Sections({ snapshot, live }: SectionsProps): ReactElement {
-  const day = useMemo(() => dayOf(snapshot), [snapshot]);
-  const clock = useMemo(() => wallClockOf(snapshot), [snapshot]);
+  // Zones have feeds of their own, so they are listed even if the country's has failed.
+  const zoneList = hasZones && <ZoneList countryCode={countryCode} live={liveList} />;
   return (
     <>
-      <Headline snapshot={snapshot} live={live} clock={clock} />
-      <DayChart snapshot={snapshot} day={day} clock={clock} />
-      <CleanestHour day={day} clock={clock} />
-      <OutputByFuel snapshot={snapshot} clock={clock} />
-      <GridSource snapshot={snapshot} clock={clock} />
+      <Screen testID="country-grid" refreshControl={refreshControl}>
+        {snapshot && clock ? (
+          <>
+            <Headline snapshot={snapshot} clock={clock} lastRefreshFailed={live.lastRefreshFailed} />
+            <HistorySection
+              snapshot={snapshot}
+              clock={clock}
+              range={range}
+              chart={chart}
+              onChange={navigation.setParams}
+            />
+            <BelowFold>
+              <BestHoursSection snapshot={snapshot} clock={clock} />
+              {zoneList}
+              <OutputByFuel snapshot={snapshot} clock={clock} />
+              <GridSource snapshot={snapshot} clock={clock} />
+            </BelowFold>
+          </>
+        ) : (
+          <>
+            <NoLiveData live={live} />
+            {!live.isLoading && zoneList}
+          </>
+        )}
+      </Screen>
+      <LiveProblemBar live={live} />
     </>
   );
 }

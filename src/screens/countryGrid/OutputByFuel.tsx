@@ -1,9 +1,7 @@
-import type { ReactElement } from 'react';
+import { memo } from 'react';
 import { formatMw, formatPct } from '../../../domain/format/format';
 import { GRID_FUEL_PROFILES } from '../../../domain/grid/fuels';
 import { sharesOf } from '../../../domain/grid/headline';
-import type { WallClock } from '../../../domain/grid/wallClock';
-import type { GridSnapshot } from '../../../domain/grid/wire';
 import { useAppTheme } from '../../theme';
 import { gridFuelColor } from '../../theme/gridColors';
 import { FuelIcon } from '../shared/plant/FuelIcon';
@@ -11,18 +9,14 @@ import { ProportionBar } from '../shared/ui/Bars';
 import { RowsCard } from '../shared/ui/Card';
 import { ListRow } from '../shared/ui/ListRow';
 import { Section } from '../shared/ui/Section';
+import type { SnapshotProps } from './SnapshotProps';
 
-interface OutputByFuelProps {
-  snapshot: GridSnapshot;
-  clock: WallClock;
-}
-
-export function OutputByFuel({ snapshot, clock }: OutputByFuelProps): ReactElement {
+export const OutputByFuel = memo(function OutputByFuel({ snapshot, clock }: SnapshotProps) {
   const { scheme } = useAppTheme();
   return (
     <Section
       title="Output by fuel"
-      caption={`Mean of ${clock.hour(Date.parse(snapshot.headlineHour))}`}
+      caption={`Mean of ${clock.formatPeriod(Date.parse(snapshot.headlineHour))}`}
     >
       <RowsCard>
         {sharesOf(snapshot).map(({ fuel, mw, pct }) => {
@@ -43,4 +37,4 @@ export function OutputByFuel({ snapshot, clock }: OutputByFuelProps): ReactEleme
       </RowsCard>
     </Section>
   );
-}
+});

@@ -1,91 +1,114 @@
+import type { BottomTabScreenProps } from '@react-navigation/bottom-tabs';
 import { useIsFocused } from '@react-navigation/native';
 import { useMemo, useState, type ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { Divider } from 'react-native-paper';
-import { listGrids, type GridOrder } from '../../../domain/grid/list';
-import { useNowMs } from '../../services/clock';
+import { searchGrids } from '../../../domain/grid/search';
 import { useGridList } from '../../services/grid/useGrid';
-import { space } from '../../theme';
-import { INTENSITY_BANDS } from '../../theme/gridColors';
-import { BandLegend } from '../shared/grid/BandLegend';
-import { LiveNotes, NoLiveData } from '../shared/grid/LiveStatus';
+import { column, space } from '../../theme';
+import { LiveProblemBar, NoLiveData } from '../shared/grid/LiveStatus';
 import { useLiveControls } from '../shared/grid/useLiveControls';
-import { EmptyState } from '../shared/ui/EmptyState';
-import { Muted } from '../shared/ui/Muted';
-import { ListScreen, Screen } from '../shared/ui/Screen';
+import { useOpenGrid } from '../shared/grid/useOpenGrid';
+import type { TabRoutes } from '../shared/navigation/routes';
+import { Button } from '../shared/ui/Button';
+import { Screen } from '../shared/ui/Screen';
 import { SearchField } from '../shared/ui/SearchField';
 import { Segments } from '../shared/ui/Segments';
-import { GridRow } from './GridRow';
+import { GridListView } from './GridListView';
+import { GridMap } from './GridMap';
+import { MEASURE_OPTIONS } from './measures';
+import { ShareGridRanking } from './ShareGridRanking';
 
-const ORDERS: { value: GridOrder; label: string }[] = [
-  { value: 'name', label: 'A–Z' },
-  { value: 'cleanest', label: 'Cleanest' },
-  { value: 'dirtiest', label: 'Dirtiest' },
-  { value: 'renewable', label: 'Renewable' },
-];
+type LiveGridScreenProps = BottomTabScreenProps<TabRoutes, 'LiveGrid'>;
 
-export function LiveGridScreen(): ReactElement {
+export function LiveGridScreen({ navigation, route }: LiveGridScreenProps): ReactElement {
+  const { mode = 'list', order = 'name', measure = 'intensity' } = route.params ?? {};
+  const isMap = mode === 'map';
   const live = useGridList(useIsFocused());
-  const refreshControl = useLiveControls(live);
-  const nowMs = useNowMs();
+  const list = live.response;
   const [query, setQuery] = useState('');
-  const [order, setOrder] = useState<GridOrder>('name');
+  const hasQuery = query.trim() !== '';
+  const openGrid = useOpenGrid();
 
-  const countries = live.reply?.countries;
-  const shown = useMemo(
-    () => listGrids({ countries: countries ?? [], zones: [] }, { query, order, nowMs }),
-    [countries, order, query, nowMs],
-  );
+  const shareButton = useMemo(() => {
+    if (!list || isMap || hasQuery || order === 'name') return null;
+    return <ShareGridRanking list={list} order={order} />;
+  }, [list, isMap, hasQuery, order]);
+  const refreshControl = useLiveControls(live, shareButton);
 
-  if (!countries) {
+  if (!list) {
     return (
       <Screen refreshControl={refreshControl}>
         <NoLiveData live={live} />
       </Screen>
     );
   }
+
+  const openBestMatch = (): void => {
+    const [bestMatch] = hasQuery ? searchGrids(list, query) : [];
+    if (bestMatch) openGrid(bestMatch);
+  };
+
   return (
-    <ListScreen
-      testID="grid-list"
-      data={shown}
-      keyExtractor={({ countryCode }) => countryCode}
-      renderItem={({ item }) => (
-        <GridRow entry={item} nowMs={nowMs} lastRefreshFailed={live.lastRefreshFailed} />
-      )}
-      refreshControl={refreshControl}
-      ItemSeparatorComponent={Separator}
-      ListHeaderComponent={
-        <View style={styles.header}>
-          <LiveNotes live={live} />
-          <SearchField placeholder="Search countries" value={query} onChangeText={setQuery} />
-          <Segments label="Sort by" options={ORDERS} value={order} onChange={setOrder} />
-          <BandLegend bands={INTENSITY_BANDS} unit="g/kWh" />
+    <>
+      <View style={styles.toolbar}>
+        <View style={styles.fill}>
+          {isMap ? (
+            <Segments
+              label="Shade by"
+              options={MEASURE_OPTIONS}
+              value={measure}
+              onChange={(value) => navigation.setParams({ measure: value })}
+            />
+          ) : (
+            <SearchField
+              placeholder="Country or zone"
+              aria-label="Search countries and zones"
+              value={query}
+              onChangeText={setQuery}
+              onSubmitEditing={openBestMatch}
+            />
+          )}
         </View>
-      }
-      ListEmptyComponent={
-        <EmptyState
-          icon="earth-off"
-          title="No live grid matches"
-          text={`Only ${countries.length} countries have a live feed. Try another name.`}
-        />
-      }
-      ListFooterComponent={
-        shown.length === 0 ? null : (
-          <Muted style={styles.footer}>
-            Direct CO₂ of domestic generation in each grid’s latest complete hour.
-          </Muted>
-        )
-      }
-    />
+        <Button
+          compact
+          mode="contained-tonal"
+          icon={isMap ? 'format-list-bulleted' : 'map-outline'}
+          aria-label={isMap ? 'Show list' : 'Show map'}
+          maxFontSizeMultiplier={1.2}
+          style={styles.modeButton}
+          onPress={() => navigation.setParams({ mode: isMap ? 'list' : 'map' })}
+        >
+          {isMap ? 'List' : 'Map'}
+        </Button>
+      </View>
+      {isMap ? (
+        <GridMap list={list} live={live} measure={measure} />
+      ) : (
+        <>
+          <GridListView
+            list={list}
+            query={query}
+            order={order}
+            lastRefreshFailed={live.lastRefreshFailed}
+            refreshControl={refreshControl}
+            onOrderChange={(value) => navigation.setParams({ order: value })}
+          />
+          <LiveProblemBar live={live} />
+        </>
+      )}
+    </>
   );
 }
 
-function Separator(): ReactElement {
-  return <Divider style={styles.separator} />;
-}
-
 const styles = StyleSheet.create({
-  header: { gap: space.md, paddingHorizontal: space.lg, paddingVertical: space.xs },
-  separator: { marginHorizontal: space.lg },
-  footer: { paddingHorizontal: space.lg, paddingTop: space.md },
+  toolbar: {
+    ...column,
+    flexDirection: 'row',
+    alignItems: 'flex-start',
+    gap: space.sm,
+    paddingHorizontal: space.lg,
+    paddingBottom: space.sm,
+  },
+  fill: { flex: 1 },
+  modeButton: { minWidth: 84 },
 });

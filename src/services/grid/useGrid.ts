@@ -1,10 +1,10 @@
 import { QueryClient, useQuery } from '@tanstack/react-query';
 import { useCallback, useEffect } from 'react';
 import type { z } from 'zod';
+import { lenientSnapshotSchema } from '../../../domain/grid/lenientSnapshot';
 import { MINUTE_MS } from '../../../domain/grid/time';
 import {
   gridListSchema,
-  gridSnapshotSchema,
   type GridList,
   type GridSnapshot,
 } from '../../../domain/grid/wire';
@@ -15,16 +15,16 @@ import { readCached, writeCached } from './gridCache';
 
 const REFRESH_EVERY_MS = 5 * MINUTE_MS;
 
-/** The newest reply that the device has, and how the attempts to get a newer one are going. */
-export interface Live<Reply> {
-  reply: Reply | null;
+/** The newest response that the device has, and how the attempts to get a newer one are going. */
+export interface Live<Body> {
+  response: Body | null;
   /** There is nothing to show yet, but there may be soon. */
   isLoading: boolean;
   isRefreshing: boolean;
   /** Stays true during a retry, until one succeeds. */
   lastRefreshFailed: boolean;
   failure: ApiFailure | null;
-  /** The reply is shown, but will be gone once the app closes. */
+  /** The response is shown, but will be gone once the app closes. */
   couldNotKeep: boolean;
   refresh(): Promise<unknown>;
 }
@@ -41,20 +41,22 @@ export function useGridList(isFocused: boolean): Live<GridList> {
   return useLive('list', gridListSchema, isFocused, (api) => api.getGridList());
 }
 
-export function useGridSnapshot(countryCode: string, isFocused: boolean): Live<GridSnapshot> {
-  return useLive(countryCode, gridSnapshotSchema, isFocused, (api) => api.getGrid(countryCode));
+export function useGridSnapshot(gridId: string, isFocused: boolean): Live<GridSnapshot> {
+  // In upper case, no `gridId` can equal the list's key.
+  const key = gridId.toUpperCase();
+  return useLive(key, lenientSnapshotSchema, isFocused, (api) => api.getGrid(key));
 }
 
 /**
- * Gives the cached reply at once, and asks the server whenever the screen comes into view. Nothing
- * here compares times, so a wrong clock can neither hold back a refresh nor outrank its reply.
+ * Gives the cached response at once, and asks the server whenever the screen comes into view. Nothing
+ * here compares times, so a wrong clock can neither hold back a refresh nor outrank its response.
  */
-function useLive<Reply>(
+function useLive<Body>(
   key: string,
-  schema: z.ZodType<Reply>,
+  schema: z.ZodType<Body>,
   isFocused: boolean,
-  request: (api: Api) => Promise<Reply>,
-): Live<Reply> {
+  request: (api: Api) => Promise<Body>,
+): Live<Body> {
   const services = useServices();
   const client = useQueryClient();
 
@@ -66,15 +68,15 @@ function useLive<Reply>(
     },
     client,
   );
-  const fetched = useQuery<{ reply: Reply; isKept: boolean }, ApiError>(
+  const fetched = useQuery<{ response: Body; isKept: boolean }, ApiError>(
     {
       queryKey: ['fetched', key],
       async queryFn() {
-        const reply = await request(services.api).catch((error: unknown) => {
+        const response = await request(services.api).catch((error: unknown) => {
           services.logger.logError(`Refreshing grid ${key}`, error);
           throw error;
         });
-        return { reply, isKept: await writeCached(services, key, reply) };
+        return { response, isKept: await writeCached(services, key, response) };
       },
       subscribed: isFocused,
       refetchOnMount: 'always',
@@ -87,10 +89,10 @@ function useLive<Reply>(
   const refresh = useCallback(() => refetch({ cancelRefetch: false }), [refetch]);
   useEffect(() => (isFocused ? onForeground(refresh) : undefined), [isFocused, refresh]);
 
-  const reply = data?.reply ?? cached.data ?? null;
+  const response = data?.response ?? cached.data ?? null;
   return {
-    reply,
-    isLoading: reply === null && (cached.isPending || fetched.isPending),
+    response,
+    isLoading: response === null && (cached.isPending || fetched.isPending),
     isRefreshing: fetched.isFetching,
     // A query that has never succeeded forgets its error while it tries again.
     lastRefreshFailed: data ? fetched.isError : fetched.errorUpdateCount > 0,

@@ -1,11 +1,14 @@
-import type { ReactElement } from 'react';
+import { BottomTabBarHeightContext } from '@react-navigation/bottom-tabs';
+import { useContext, type ReactElement } from 'react';
 import { ActivityIndicator, StyleSheet, View } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import type { ApiFailure } from '../../../services/api/Api';
 import type { Live } from '../../../services/grid/useGrid';
-import { space, useAppTheme } from '../../../theme';
+import { column, space, useAppTheme } from '../../../theme';
 import { EmptyState } from '../ui/EmptyState';
 import { Muted } from '../ui/Muted';
 import { Note } from '../ui/Note';
+import { useAnnouncement } from '../ui/useAnnouncement';
 
 const CAUSES: Record<ApiFailure, string> = {
   unreachable: 'There is no connection to the server.',
@@ -41,23 +44,30 @@ export function NoLiveData({ live }: { live: Live<unknown> }): ReactElement {
   );
 }
 
-/** What the reader must know about all the live figures on a screen. */
-export function LiveNotes({ live }: { live: Live<unknown> }): ReactElement {
+function describeProblem({ response, lastRefreshFailed, failure, couldNotKeep }: Live<unknown>): string | null {
+  if (response === null) return null;
+  if (lastRefreshFailed) return `Refresh failed. ${failure ? CAUSES[failure] : 'Trying again.'}`;
+  return couldNotKeep ? 'Could not keep these figures for offline use. The device may be full.' : null;
+}
+
+/**
+ * Reports a failed refresh or cache write. Render it after the screen's scroll view, where it is
+ * visible at any scroll offset and moves no row when it appears.
+ */
+export function LiveProblemBar({ live }: { live: Live<unknown> }): ReactElement | null {
+  const problem = describeProblem(live);
+  const hasTabBar = useContext(BottomTabBarHeightContext) !== undefined;
+  const { bottom } = useSafeAreaInsets();
+  useAnnouncement(problem);
+  if (problem === null) return null;
   return (
-    <>
-      {live.lastRefreshFailed && (
-        <Note>
-          {live.failure ? CAUSES[live.failure] : 'Trying again.'} These are the last figures
-          received.
-        </Note>
-      )}
-      {live.couldNotKeep && (
-        <Note>Could not keep these figures for offline use. The device may be full.</Note>
-      )}
-    </>
+    <View testID="live-problem" role="alert" style={[styles.bar, !hasTabBar && { marginBottom: bottom }]}>
+      <Note tone="caution">{problem}</Note>
+    </View>
   );
 }
 
 const styles = StyleSheet.create({
   loading: { flexGrow: 1, alignItems: 'center', justifyContent: 'center', gap: space.md },
+  bar: { ...column, paddingHorizontal: space.lg, paddingVertical: space.sm },
 });

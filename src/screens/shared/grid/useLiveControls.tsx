@@ -1,5 +1,5 @@
 import { useNavigation } from '@react-navigation/native';
-import { useLayoutEffect, useState, type ReactElement } from 'react';
+import { useLayoutEffect, useState, type ReactElement, type ReactNode } from 'react';
 import { RefreshControl, View, type RefreshControlProps } from 'react-native';
 import type { Live } from '../../../services/grid/useGrid';
 import { useAppTheme } from '../../../theme';
@@ -8,13 +8,14 @@ import { BusyIconButton } from '../ui/BusyIconButton';
 
 /**
  * Puts a refresh button in the screen's header, with the server's notice where it cannot scroll
- * away, and returns the control for pulling to refresh.
+ * away, and returns the control for pulling to refresh. `action` is one more header button: memoize it.
  */
 export function useLiveControls(
   live: Live<{ notice: string | null }>,
+  action?: ReactNode,
 ): ReactElement<RefreshControlProps> {
   const { refresh, isRefreshing } = live;
-  const notice = live.reply?.notice;
+  const notice = live.response?.notice;
   const navigation = useNavigation();
   const { colors } = useAppTheme();
   // Its spinner pushes the page down, which only the reader's own pull should do.
@@ -25,6 +26,7 @@ export function useLiveControls(
       headerRight: () => (
         <>
           <View>{notice ? <Badge tone="caution" label={notice} /> : null}</View>
+          {action}
           <BusyIconButton
             icon="refresh"
             label="Refresh"
@@ -34,7 +36,7 @@ export function useLiveControls(
         </>
       ),
     });
-  }, [navigation, notice, isRefreshing, refresh]);
+  }, [navigation, notice, action, isRefreshing, refresh]);
 
   return (
     <RefreshControl
