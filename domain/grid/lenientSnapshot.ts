@@ -57,7 +57,9 @@ const partialSnapshotSchema = gridSnapshotSchema.extend({
   hours: shape.hours.catch([]),
   week: weekSchema
     .extend({
-      mwByFuel: z.record(z.string(), weekSchema.shape.mwByFuel.valueType).transform(mergeWeekSeries),
+      mwByFuel: z
+        .record(z.string(), weekSchema.shape.mwByFuel.valueType)
+        .transform(mergeWeekSeries),
     })
     .nullable()
     .catch(null),

@@ -57,8 +57,7 @@ export function rankGrids(
 export type GridSection = 'pinned' | 'countries' | 'unranked';
 
 export type GridListRow =
-  | { kind: 'heading'; section: GridSection }
-  | { kind: 'grid'; entry: GridListEntry; rank?: number };
+  { kind: 'heading'; section: GridSection } | { kind: 'grid'; entry: GridListEntry; rank?: number };
 
 interface ListOptions {
   query: string;
@@ -70,7 +69,8 @@ interface ListOptions {
 /** Pinned grids, then ranked countries, then the rest. With a `query`, only its matches, best first. */
 export function listGridRows(list: GridList, options: ListOptions): GridListRow[] {
   const { query, order, nowMs, pinnedIds } = options;
-  if (query.trim() !== '') return searchGrids(list, query).map((entry) => ({ kind: 'grid', entry }));
+  if (query.trim() !== '')
+    return searchGrids(list, query).map((entry) => ({ kind: 'grid', entry }));
 
   const ranking: GridListEntry[] = order === 'name' ? [] : rankGrids(list.countries, order, nowMs);
   const ranks = new Map(ranking.map((entry, index) => [entry, index + 1]));
@@ -95,5 +95,9 @@ export function listGridRows(list: GridList, options: ListOptions): GridListRow[
 export function listZoneEntries(list: GridList | null, countryCode: string): GridListEntry[] {
   const entries = list?.zones.filter((zone) => zone.countryCode === countryCode) ?? [];
   if (entries.length > 0) return entries;
-  return listZones(countryCode).map(({ id }) => ({ ...describeGrid(id), headline: null, day: null }));
+  return listZones(countryCode).map(({ id }) => ({
+    ...describeGrid(id),
+    headline: null,
+    day: null,
+  }));
 }

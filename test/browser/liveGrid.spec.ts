@@ -5,7 +5,7 @@ test.use({ expectedInConsole: /ERR_INTERNET_DISCONNECTED/ });
 
 async function openGrid(page: Page, country: string) {
   await openTab(page, 'Live Grid');
-  await page.getByRole('searchbox', { name: 'Search countries' }).fill(country);
+  await page.getByRole('searchbox', { name: 'Search countries and zones' }).fill(country);
   await press(page, new RegExp(country));
 }
 
@@ -22,7 +22,7 @@ test('check 8: offline after one fetch, the last chart shows with its time and a
   const [hour, shape] = [await readout.textContent(), await coal.getAttribute('d')];
 
   // The page itself must still load, as an installed app would.
-  await page.route(/\/(grid|dataset)(\/\w+)?$/, (route) => route.abort('internetdisconnected'));
+  await page.route(/\/(grid|dataset)(\/\w+)*$/, (route) => route.abort('internetdisconnected'));
   await openApp(page);
   await openGrid(page, 'Poland');
   await expect(page.getByTestId('grid-headline')).toContainText('Stale: refresh failed');
@@ -47,4 +47,14 @@ test('check 9: offline with no snapshot, live data is unavailable', async ({ pag
   await context.setOffline(false);
   await press(page, 'Retry');
   await expect(page.getByTestId('area:nuclear')).toBeVisible();
+});
+
+test('a zone’s screen loads from the zone’s own address', async ({ page }) => {
+  await openApp(page);
+  const response = page.waitForResponse(/\/grid\/USA\/CAL$/);
+
+  await openGrid(page, 'California');
+
+  expect((await response).status()).toBe(200);
+  await expect(page.getByTestId('grid-headline')).toContainText('Los Angeles time');
 });

@@ -4,11 +4,11 @@ import { GRID_COUNTRY_CODES } from '../../grid/coverage';
 import { dayOf } from '../../grid/day';
 import { describeArea, formatAge, sharesOf } from '../../grid/headline';
 import { HOUR_MS, toInstant } from '../../grid/time';
-import { wallClockOf } from '../../grid/wallClock';
+import { createGridClock } from '../../grid/wallClock';
 import type { GridSnapshot } from '../../grid/wire';
 
 const getHourLabels = (snapshot: GridSnapshot) =>
-  dayOf(snapshot).hours.map(({ startMs }) => wallClockOf(snapshot).hour(startMs));
+  dayOf(snapshot).hours.map(({ startMs }) => createGridClock(snapshot).formatPeriod(startMs));
 
 describe('a day', () => {
   test('has gaps, never zeros, for missing hours and missing fuels', () => {
@@ -40,7 +40,7 @@ describe('a day', () => {
 describe('the wall clock', () => {
   test('tells the two 02:00s of a 25-hour day apart', () => {
     const snapshot = createSnapshot('DEU', undefined, { until: '2025-10-26T02:00:00Z' });
-    expect(wallClockOf(snapshot).name).toBe('Berlin time (UTC+1)');
+    expect(createGridClock(snapshot).name).toBe('Berlin time (UTC+1)');
     expect(getHourLabels(snapshot).slice(-2)).toEqual([
       '26 Oct, 02:00–03:00 (UTC+2)',
       '26 Oct, 02:00–03:00',
@@ -49,16 +49,25 @@ describe('the wall clock', () => {
 
   test('skips the hour that a 23-hour day lacks', () => {
     const snapshot = createSnapshot('USA', undefined, { until: '2025-03-09T08:00:00Z' });
-    expect(wallClockOf(snapshot).name).toBe('New York time (UTC-4)');
+    expect(createGridClock(snapshot).name).toBe('New York time (UTC-4)');
     expect(getHourLabels(snapshot).slice(-2)).toEqual([
       '9 Mar, 01:00–02:00 (UTC-5)',
       '9 Mar, 03:00–04:00',
     ]);
   });
 
+  test('names the offset of a period during which the clocks change', () => {
+    const clock = createGridClock(
+      createSnapshot('DEU', undefined, { until: '2025-03-29T12:00:00Z' }),
+    );
+    expect(clock.formatPeriod(Date.parse('2025-03-30T00:00:00Z'), 3 * HOUR_MS)).toBe(
+      '30 Mar, 01:00–04:00 (UTC+1)',
+    );
+  });
+
   test('uses UTC, and says so, for a zone that the device does not know', () => {
     const snapshot = { ...createSnapshot('DEU'), timeZone: 'Europe/Atlantis' };
-    expect(wallClockOf(snapshot).name).toBe('UTC');
+    expect(createGridClock(snapshot).name).toBe('UTC');
     expect(getHourLabels(snapshot).at(-1)).toBe('15 Jun, 11:00–12:00');
   });
 

@@ -1,5 +1,5 @@
 import { createSnapshot } from '../../../test/fixtures/grid';
-import { findBestHours, findBestWindow } from '../../grid/bestHours';
+import { findBestHours, findBestWindow, layOutForecast } from '../../grid/bestHours';
 import { getHourFigures, layOutWeek, listRecentHourStartsMs } from '../../grid/history';
 import { HOUR_MS, toInstant } from '../../grid/time';
 import type { GridForecast } from '../../grid/wire';
@@ -96,4 +96,10 @@ describe('a week', () => {
     const intensities = lastHoursMs.map((ms) => getHourFigures(week, ms)?.carbonIntensityGPerKwh);
     expect(intensities).toEqual([450, undefined]);
   });
+});
+
+test('a forecast is laid out from the current step, with null for a gap', () => {
+  const forecast = createForecast('carbon_intensity', [10, 20, null, 40]);
+  const steps = layOutForecast(forecast, NOON_MS + 1.5 * HOUR_MS);
+  expect(steps.map(({ value }) => value)).toEqual([20, null, 40]);
 });

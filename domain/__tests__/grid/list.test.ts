@@ -1,10 +1,20 @@
 import { toListEntry } from '../../../server/grid/snapshot/snapshot';
 import { createSnapshot } from '../../../test/fixtures/grid';
 import { getGridId, GRID_IDS } from '../../grid/grids';
-import { listGrids, sortGrids } from '../../grid/list';
+import { listGridRows, type GridListRow } from '../../grid/list';
 import { findZoneByRegion, GRID_ZONES, listZones } from '../../grid/zones';
 
 const NOW_MS = Date.parse('2027-06-15T12:10:00Z');
+
+function describeRow(row: GridListRow) {
+  if (row.kind === 'heading') return row.section;
+  return row.rank ? `${row.rank}. ${getGridId(row.entry)}` : getGridId(row.entry);
+}
+
+function listRows(list, options) {
+  const defaults = { query: '', order: 'name', nowMs: NOW_MS, pinnedIds: [] };
+  return listGridRows({ zones: [], ...list }, { ...defaults, ...options }).map(describeRow);
+}
 
 describe('a ranking', () => {
   const POLAND = toListEntry('POL', createSnapshot('POL', [{ coal: 5 }]));
@@ -16,8 +26,19 @@ describe('a ranking', () => {
     ['is over a quarter unknown fuel', createSnapshot('FRA', [{ nuclear: 74, other: 26 }])],
     ['has a large unknown series', { ...CLEAN, hasLargeUnknownSeries: true }],
   ])('puts a grid that %s after the rest, and before those without data', (_, snapshot) => {
-    const entries = [toListEntry('PER', null), toListEntry('FRA', snapshot), POLAND];
-    expect(sortGrids(entries, 'cleanest', NOW_MS).map(getGridId)).toEqual(['POL', 'FRA', 'PER']);
+    const countries = [toListEntry('PER', null), toListEntry('FRA', snapshot), POLAND];
+    expect(listRows({ countries }, { order: 'cleanest' })).toEqual([
+      '1. POL',
+      'unranked',
+      'FRA',
+      'PER',
+    ]);
+  });
+
+  test('keeps the rank of a pinned country', () => {
+    const countries = [toListEntry('FRA', CLEAN), POLAND];
+    const rows = listRows({ countries }, { order: 'cleanest', pinnedIds: ['POL'] });
+    expect(rows).toEqual(['pinned', '2. POL', 'countries', '1. FRA']);
   });
 });
 
@@ -27,15 +48,14 @@ describe('the list', () => {
     countries: entries.filter(({ zone }) => !zone),
     zones: entries.filter(({ zone }) => zone),
   };
-  const listIds = (query: string, pinnedIds: string[] = []) =>
-    listGrids(list, { query, order: 'name', nowMs: NOW_MS, pinnedIds }).map(getGridId);
 
   test('has only countries until a zone is searched for or pinned', () => {
-    expect(listIds('')).toHaveLength(62);
+    expect(listRows(list, {})).toHaveLength(62);
   });
 
   test.each([
     ['California', 'USA/CAL'],
+    ['US', 'USA'],
     ['texas', 'USA/TEX'],
     ['ERCOT', 'USA/TEX'],
     ['Oklahoma', 'USA/CENT'],
@@ -46,11 +66,19 @@ describe('the list', () => {
     ['South Australia', 'AUS/SA'],
     ['Western Australia', 'AUS/WA'],
   ])('finds "%s" first as %s', (query, expectedId) => {
-    expect(listIds(query)[0]).toBe(expectedId);
+    expect(listRows(list, { query })[0]).toBe(expectedId);
   });
 
   test('starts with the pinned grids', () => {
-    expect(listIds('', ['USA/CAL', 'POL']).slice(0, 3)).toEqual(['POL', 'USA/CAL', 'ARG']);
+    const rows = listRows(list, { pinnedIds: ['USA/CAL', 'POL'] });
+    expect(rows.slice(0, 5)).toEqual(['pinned', 'POL', 'USA/CAL', 'countries', 'ARG']);
+  });
+
+  test('keeps the best match first in a ranking', () => {
+    const countries = [toListEntry('AUS', createSnapshot('AUS', [{ coal: 5 }]))];
+    const zones = [toListEntry('AUS/SA', createSnapshot('AUS/SA', [{ wind: 5 }]))];
+    const rows = listRows({ countries, zones }, { query: 'Australia', order: 'cleanest' });
+    expect(rows).toEqual(['AUS', 'AUS/SA']);
   });
 });
 

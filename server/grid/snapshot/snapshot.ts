@@ -101,5 +101,7 @@ export function toListEntry(id: GridId, snapshot: GridSnapshot | null): GridList
     // Parsing keeps the headline's own fields and drops the rest.
     headline: gridHeadlineSchema.parse(snapshot),
     day: snapshot.week && sliceLastDay(snapshot.week),
+    source: snapshot.source,
+    credit: snapshot.credit,
   };
 }

@@ -1,5 +1,6 @@
 import { screen } from '@testing-library/react-native';
 import { createSnapshot } from '../../../test/fixtures/grid';
+import releasedCache from '../../../test/fixtures/gridCacheVersion1.json';
 import { launchApp, press } from '../../../test/launchApp';
 import { openLiveGrid, createServicesWithGrids } from '../../../test/liveGrid';
 
@@ -102,4 +103,20 @@ test('a clock set back neither stops a refresh nor makes late figures look new',
   expect(await screen.findByText('100 g/kWh')).toBeVisible();
   expect(screen.getByText(/ended 1[56] Jun 2027/)).toBeVisible();
   expect(screen.getByText('Stale: over 3 hours old')).toBeVisible();
+});
+
+test('the cache of version 1.0.0 opens offline', async () => {
+  const services = createServicesWithGrids();
+  (await launchApp(services)).unmount();
+  for (const [fileName, body] of Object.entries(releasedCache)) {
+    services.files.texts.set(fileName, JSON.stringify(body));
+  }
+  services.api.failure = 'unreachable';
+
+  await openLiveGrid(services, 'Germany');
+
+  expect(screen.getByTestId('grid-headline')).toHaveTextContent(/250 g\/kWh.*75%.*4,000 MW/);
+  expect(screen.getByRole('adjustable', { name: /over 24 hours/ })).toHaveAccessibilityValue({
+    text: '15 Jun, 12:00–13:00: Coal 1,000 MW, Wind 3,000 MW',
+  });
 });

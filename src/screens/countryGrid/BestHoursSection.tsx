@@ -17,7 +17,13 @@ export const BestHoursSection = memo(function BestHoursSection({ snapshot, clock
   const bestHours = findBestHours(snapshot, nowMs);
   if (!bestHours) return null;
   if (bestHours.basis === 'history') {
-    return <UsualHoursSection usualHours={bestHours.usualHours} isFlat={bestHours.isFlat} clock={clock} />;
+    return (
+      <UsualHoursSection
+        usualHours={bestHours.usualHours}
+        isFlat={bestHours.isFlat}
+        clock={clock}
+      />
+    );
   }
   return (
     <ForecastSection
@@ -40,7 +46,10 @@ function UsualHoursSection({ usualHours, isFlat, clock }: UsualHoursSectionProps
   const { startTime, endTime, carbonIntensityGPerKwh, dayMeanGPerKwh, dayCount } = usualHours;
   const dayMean = formatIntensity(dayMeanGPerKwh);
   const figure = isFlat
-    ? { value: 'Similar all day', label: `No time of day was clearly below the mean of ${dayMean}.` }
+    ? {
+        value: 'Similar all day',
+        label: `No time of day was clearly below the mean of ${dayMean}.`,
+      }
     : {
         value: `${startTime}–${endTime}`,
         label: `${formatIntensity(carbonIntensityGPerKwh)} on average, against ${dayMean} all day. ${clock.name}.`,

@@ -50,7 +50,11 @@ export function CountryGridScreen({ navigation, route }: ScreenProps<'CountryGri
       <Screen testID="country-grid" refreshControl={refreshControl}>
         {snapshot && clock ? (
           <>
-            <Headline snapshot={snapshot} clock={clock} lastRefreshFailed={live.lastRefreshFailed} />
+            <Headline
+              snapshot={snapshot}
+              clock={clock}
+              lastRefreshFailed={live.lastRefreshFailed}
+            />
             <HistorySection
               snapshot={snapshot}
               clock={clock}

@@ -16,7 +16,10 @@ export function GridSource({ snapshot, clock }: SnapshotProps): ReactElement {
         <Fact label="Last fetched" value={clock.formatDateAndTime(Date.parse(fetchedAt))} />
         {forecast && <Fact label="Forecast" value={forecast.source} basis={forecast.credit} />}
         {forecast && (
-          <Fact label="Forecast fetched" value={clock.formatDateAndTime(Date.parse(forecast.fetchedAt))} />
+          <Fact
+            label="Forecast fetched"
+            value={clock.formatDateAndTime(Date.parse(forecast.fetchedAt))}
+          />
         )}
       </RowsCard>
     </Section>

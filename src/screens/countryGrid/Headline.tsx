@@ -1,7 +1,8 @@
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { findCountry } from '../../../domain/dataset/dataset';
-import { formatNumber, formatPct, power } from '../../../domain/format/format';
+import { toIntensityQuantity } from '../../../domain/format/energy';
+import { formatPct, power } from '../../../domain/format/format';
 import { describeHeadline, formatGridSubject } from '../../../domain/grid/basis';
 import { totalMwOf } from '../../../domain/grid/fuels';
 import { describeArea, formatAge, listCautions } from '../../../domain/grid/headline';
@@ -43,12 +44,15 @@ export function Headline({ snapshot, clock, lastRefreshFailed }: HeadlineProps):
           figures={[
             {
               label: 'Carbon intensity',
-              value: formatNumber(snapshot.carbonIntensityGPerKwh),
-              unit: 'g/kWh',
+              ...toIntensityQuantity(snapshot.carbonIntensityGPerKwh),
               basis: bases.intensity,
             },
             { label: 'Renewable', value: formatPct(snapshot.renewablePct), basis: bases.renewable },
-            { label: 'Generation', ...power(totalMwOf(snapshot.mwByFuel)), basis: bases.generation },
+            {
+              label: 'Generation',
+              ...power(totalMwOf(snapshot.mwByFuel)),
+              basis: bases.generation,
+            },
           ]}
         />
         <Cautions labels={listCautions(snapshot, nowMs, lastRefreshFailed)} />

@@ -73,12 +73,18 @@ export const HistorySection = memo(function HistorySection(props: HistorySection
         getSources={() => [describeFeed(snapshot)]}
       >
         {chart === 'mix' ? (
-          <MixChart label={`Generation by fuel over ${range.label}`} steps={steps} fuelSeries={series} />
+          <MixChart
+            label={`Generation by fuel over ${range.label}`}
+            steps={steps}
+            fuelSeries={series}
+          />
         ) : (
           <LineChart
             label={`Carbon intensity over ${range.label}`}
             steps={steps}
-            series={[{ key: 'intensity', label: 'Direct CO₂', color: colors.primary, values: intensities }]}
+            series={[
+              { key: 'intensity', label: 'Direct CO₂', color: colors.primary, values: intensities },
+            ]}
             unit="g/kWh"
             format={formatIntensity}
           />

@@ -2,7 +2,12 @@ import { useMemo, type ReactElement } from 'react';
 import { StyleSheet, View, type RefreshControlProps } from 'react-native';
 import { formatCount } from '../../../domain/format/format';
 import { getGridId } from '../../../domain/grid/grids';
-import { listGridRows, type GridListRow, type GridOrder, type GridSection } from '../../../domain/grid/list';
+import {
+  listGridRows,
+  type GridListRow,
+  type GridOrder,
+  type GridSection,
+} from '../../../domain/grid/list';
 import type { GridList } from '../../../domain/grid/wire';
 import { useNowMs } from '../../services/clock';
 import { useGridPins } from '../../services/grid/useGridPins';
@@ -77,7 +82,12 @@ export function GridListView(props: GridListViewProps): ReactElement {
       ListHeaderComponent={
         hasQuery ? null : (
           <View style={styles.header}>
-            <Segments label="Sort by" options={ORDER_OPTIONS} value={order} onChange={onOrderChange} />
+            <Segments
+              label="Sort by"
+              options={ORDER_OPTIONS}
+              value={order}
+              onChange={onOrderChange}
+            />
           </View>
         )
       }

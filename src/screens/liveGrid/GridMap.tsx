@@ -48,7 +48,12 @@ export function GridMap({ list, live, measure }: GridMapProps): ReactElement {
           <LiveProblemBar live={live} />
           {selectedCode !== null && (
             <View style={styles.selection}>
-              <SelectedArea list={list} code={selectedCode} time={time} onClose={() => setSelectedCode(null)} />
+              <SelectedArea
+                list={list}
+                code={selectedCode}
+                time={time}
+                onClose={() => setSelectedCode(null)}
+              />
             </View>
           )}
         </View>

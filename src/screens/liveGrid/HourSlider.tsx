@@ -26,7 +26,13 @@ export function HourSlider({ hourStartMs, nowMs, onChange }: HourSliderProps): R
       : `${clock.formatPeriod(hourStartMs)}, ${clock.name}`;
   return (
     <View>
-      <Text aria-hidden variant="labelLarge" numberOfLines={1} maxFontSizeMultiplier={1.2} style={tabular}>
+      <Text
+        aria-hidden
+        variant="labelLarge"
+        numberOfLines={1}
+        maxFontSizeMultiplier={1.2}
+        style={tabular}
+      >
         {label}
       </Text>
       <View style={styles.row}>

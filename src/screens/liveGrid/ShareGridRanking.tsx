@@ -6,7 +6,11 @@ import { formatUtc, toInstant } from '../../../domain/grid/time';
 import type { GridList } from '../../../domain/grid/wire';
 import { useNowMs } from '../../services/clock';
 import { getBandColor } from '../../theme/gridColors';
-import { MAX_ROW_COUNT, ShareRankingButton, type Ranking } from '../shared/share/ShareRankingButton';
+import {
+  MAX_ROW_COUNT,
+  ShareRankingButton,
+  type Ranking,
+} from '../shared/share/ShareRankingButton';
 import { MEASURE_VIEWS, type GridMeasure } from './measures';
 
 const RANKING_VIEWS: Record<RankingOrder, { title: string; measure: GridMeasure }> = {

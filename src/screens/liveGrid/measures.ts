@@ -1,6 +1,6 @@
+import { formatIntensity } from '../../../domain/format/energy';
 import { formatPct } from '../../../domain/format/format';
 import type { HourFigures } from '../../../domain/grid/day';
-import { formatIntensity } from '../../../domain/format/energy';
 import { INTENSITY_BANDS, RENEWABLE_BANDS, type ColorBands } from '../../theme/gridColors';
 import type { LiveGridParams } from '../shared/navigation/routes';
 
@@ -21,7 +21,12 @@ export const MEASURE_VIEWS: Record<GridMeasure, MeasureView> = {
     unit: 'g CO₂/kWh',
     format: formatIntensity,
   },
-  renewable: { field: 'renewablePct', bands: RENEWABLE_BANDS, unit: '% renewable', format: formatPct },
+  renewable: {
+    field: 'renewablePct',
+    bands: RENEWABLE_BANDS,
+    unit: '% renewable',
+    format: formatPct,
+  },
 };
 
 export const MEASURE_OPTIONS: { value: GridMeasure; label: string }[] = [

@@ -36,5 +36,6 @@ export interface Api {
     onBytes: (savedBytes: number) => void,
   ): Promise<void>;
   getGridList(): Promise<GridList>;
-  getGrid(countryCode: string): Promise<GridSnapshot>;
+  /** `gridId` is a country such as "DEU" or a zone such as "USA/CAL". */
+  getGrid(gridId: string): Promise<GridSnapshot>;
 }

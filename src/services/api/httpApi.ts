@@ -1,6 +1,7 @@
 import { z } from 'zod';
 import { datasetMetaSchema } from '../../../domain/dataset/format';
-import { gridListSchema, gridSnapshotSchema } from '../../../domain/grid/wire';
+import { lenientSnapshotSchema } from '../../../domain/grid/lenientSnapshot';
+import { gridListSchema } from '../../../domain/grid/wire';
 import { parseJson } from '../../../domain/util/json';
 import { HttpStatusError, type FileStore } from '../files/FileStore';
 import { ApiError, type Api, type ApiFailure } from './Api';
@@ -23,7 +24,10 @@ export function createHttpApi(address: string, files: FileStore): Api {
   return {
     getMeta: () => getJson(`${baseUrl}/dataset/meta`, datasetMetaSchema),
     getGridList: () => getJson(`${baseUrl}/grid`, gridListSchema),
-    getGrid: (code) => getJson(`${baseUrl}/grid/${encodeURIComponent(code)}`, gridSnapshotSchema),
+    getGrid(gridId) {
+      const path = gridId.split('/').map(encodeURIComponent).join('/');
+      return getJson(`${baseUrl}/grid/${path}`, lenientSnapshotSchema);
+    },
     getPlants(version, fileName, onBytes) {
       const url = `${baseUrl}/dataset/plants?version=${version}`;
       return runRequest(url, STALL_TIMEOUT_MS, ({ signal, restartTimer, markResponded }) =>

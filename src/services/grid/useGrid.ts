@@ -3,11 +3,7 @@ import { useCallback, useEffect } from 'react';
 import type { z } from 'zod';
 import { lenientSnapshotSchema } from '../../../domain/grid/lenientSnapshot';
 import { MINUTE_MS } from '../../../domain/grid/time';
-import {
-  gridListSchema,
-  type GridList,
-  type GridSnapshot,
-} from '../../../domain/grid/wire';
+import { gridListSchema, type GridList, type GridSnapshot } from '../../../domain/grid/wire';
 import type { Api, ApiError, ApiFailure } from '../api/Api';
 import { onForeground } from '../clock';
 import { perApp, useServices } from '../Services';

@@ -16,14 +16,14 @@ test('a recorded German day goes from its feed, through the poller, to the scree
   await openApp(page);
   await openTab(page, 'Live Grid');
   await page.getByRole('radio', { name: 'Cleanest' }).click();
-  await press(page, /^178 g\/kWh Germany As of \d+ min ago 77% renewable Wind/);
+  await press(page, /^178 g\/kWh 1\. Germany 77% renewable Wind/);
 
   await expect(page.getByTestId('grid-headline')).toHaveText(
     /^30 Mar, 23:00–00:00Berlin time \(UTC\+2\).*178 g\/kWh.*77%/,
   );
   await expect(page.getByTestId('output:wind')).toContainText('32,974 MW');
   await expect(page.getByTestId('output:coal')).toContainText('6,927 MW');
-  await expect(page.getByTestId('fact:Source')).toContainText('Energy-Charts');
+  await expect(page.getByTestId('fact:Generation')).toContainText('Energy-Charts');
   await expect(page.getByText(/Stale|Simulated/)).toHaveCount(0);
 
   // The clocks went forward, so the day has 23 hours and the chart's first is blank.

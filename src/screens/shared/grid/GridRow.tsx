@@ -64,13 +64,18 @@ function MainFuels({ headline, nowMs }: { headline: GridHeadline; nowMs: number 
   const styles = useStyles();
   const { scheme } = useAppTheme();
   const shares = sharesOf(headline).slice(0, MAIN_FUEL_COUNT);
-  const labels = shares.map(({ fuel, pct }) => `${GRID_FUEL_PROFILES[fuel].label} ${formatPct(pct)}`);
+  const labels = shares.map(
+    ({ fuel, pct }) => `${GRID_FUEL_PROFILES[fuel].label} ${formatPct(pct)}`,
+  );
   return (
     <>
       <View style={styles.bar}>
         {shares.map(({ fuel, pct }, index) => (
           // Keyed by index, so that a recycled row keeps its views.
-          <View key={index} style={{ width: `${pct}%`, backgroundColor: gridFuelColor(fuel, scheme) }} />
+          <View
+            key={index}
+            style={{ width: `${pct}%`, backgroundColor: gridFuelColor(fuel, scheme) }}
+          />
         ))}
       </View>
       <View style={styles.line}>

@@ -1,6 +1,6 @@
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { formatNumber } from '../../../../domain/format/format';
+import { toIntensityQuantity } from '../../../../domain/format/energy';
 import { inkOn, radius, space, tabular, useAppTheme } from '../../../theme';
 import { getBandColor, INTENSITY_BANDS } from '../../../theme/gridColors';
 import { Text } from '../ui/Text';
@@ -14,7 +14,7 @@ export function IntensityTile({ gPerKwh }: { gPerKwh: number | null }): ReactEle
   return (
     <View style={[styles.tile, { backgroundColor }]}>
       <Text variant="titleLarge" maxFontSizeMultiplier={1.4} style={[tabular, { color }]}>
-        {gPerKwh === null ? '–' : formatNumber(gPerKwh)}
+        {gPerKwh === null ? '–' : toIntensityQuantity(gPerKwh).value}
       </Text>
       <Text variant="labelSmall" maxFontSizeMultiplier={1.4} style={{ color }}>
         g/kWh

@@ -44,10 +44,17 @@ export function NoLiveData({ live }: { live: Live<unknown> }): ReactElement {
   );
 }
 
-function describeProblem({ response, lastRefreshFailed, failure, couldNotKeep }: Live<unknown>): string | null {
+function describeProblem({
+  response,
+  lastRefreshFailed,
+  failure,
+  couldNotKeep,
+}: Live<unknown>): string | null {
   if (response === null) return null;
   if (lastRefreshFailed) return `Refresh failed. ${failure ? CAUSES[failure] : 'Trying again.'}`;
-  return couldNotKeep ? 'Could not keep these figures for offline use. The device may be full.' : null;
+  return couldNotKeep
+    ? 'Could not keep these figures for offline use. The device may be full.'
+    : null;
 }
 
 /**
@@ -61,7 +68,11 @@ export function LiveProblemBar({ live }: { live: Live<unknown> }): ReactElement 
   useAnnouncement(problem);
   if (problem === null) return null;
   return (
-    <View testID="live-problem" role="alert" style={[styles.bar, !hasTabBar && { marginBottom: bottom }]}>
+    <View
+      testID="live-problem"
+      role="alert"
+      style={[styles.bar, !hasTabBar && { marginBottom: bottom }]}
+    >
       <Note tone="caution">{problem}</Note>
     </View>
   );

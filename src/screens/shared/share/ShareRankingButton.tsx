@@ -9,7 +9,7 @@ import { Text } from '../ui/Text';
 import { ImageCard } from './ImageCard';
 import { ShareSheet } from './ShareSheet';
 
-const MAX_ROW_COUNT = 10;
+export const MAX_ROW_COUNT = 10;
 
 export interface RankingRow {
   title: string;
