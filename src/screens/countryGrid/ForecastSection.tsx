@@ -1,8 +1,8 @@
 import type { ReactElement } from 'react';
 import { View } from 'react-native';
+import { Divider } from 'react-native-paper';
 import { describeFeed, formatGridSubject } from '../../../domain/grid/basis';
 import {
-  BEST_WINDOW_HOURS,
   FORECAST_MEASURES,
   layOutForecast,
   type ForecastWindow,
@@ -45,6 +45,7 @@ export function ForecastSection(props: ForecastSectionProps): ReactElement {
           {format(bestWindow.meanValue)} on average. {clock.name}.
         </Muted>
       </View>
+      <Divider />
       <LineChart
         label={label}
         steps={createTimeSteps(periods, forecast.stepMinutes * MINUTE_MS, clock)}
@@ -52,7 +53,7 @@ export function ForecastSection(props: ForecastSectionProps): ReactElement {
         unit={unit}
         format={format}
         initialStep={0}
-        reference={{ step: windowStep, label: `Best ${BEST_WINDOW_HOURS} hours` }}
+        reference={{ step: windowStep, label: `Best from ${clock.formatTime(bestWindow.startMs)}` }}
       />
       <Muted>{note}</Muted>
     </ChartSection>

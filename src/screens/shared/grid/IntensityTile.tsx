@@ -28,7 +28,8 @@ const styles = StyleSheet.create({
     alignSelf: 'flex-start',
     alignItems: 'center',
     minWidth: 56,
-    padding: space.sm,
+    paddingHorizontal: space.xs,
+    paddingVertical: space.sm,
     borderRadius: radius.md,
   },
 });
