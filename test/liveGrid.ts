@@ -12,8 +12,10 @@ export function createServicesWithGrids(...snapshots: GridSnapshot[]) {
   return services;
 }
 
-async function waitForRefresh() {
+export async function waitForRefresh() {
   await screen.findByRole('button', { name: 'Refresh', busy: false });
+  // A grid's sections mount one by one after the response arrives, and its source is the last.
+  if (screen.queryByTestId('grid-headline')) await screen.findByTestId('fact:Generation');
 }
 
 /** Starts the app on the list, or on one country's grid, and waits for the server's answer. */

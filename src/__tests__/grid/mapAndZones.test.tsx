@@ -1,7 +1,7 @@
 import { act, fireEvent, screen } from '@testing-library/react-native';
 import { createSnapshot } from '../../../test/fixtures/grid';
 import { press } from '../../../test/launchApp';
-import { createServicesWithGrids, openLiveGrid } from '../../../test/liveGrid';
+import { createServicesWithGrids, openLiveGrid, waitForRefresh } from '../../../test/liveGrid';
 import { typeText } from '../../../test/userActions';
 
 const USA = createSnapshot('USA');
@@ -35,8 +35,9 @@ describe('the map', () => {
     );
 
     await press(/California/);
+    await waitForRefresh();
 
-    expect(await screen.findByTestId('grid-headline')).toHaveTextContent(/Los Angeles time/);
+    expect(screen.getByTestId('grid-headline')).toHaveTextContent(/Los Angeles time/);
   });
 });
 
@@ -45,9 +46,12 @@ describe('a zone', () => {
     await openLiveGrid(createServicesWithGrids(USA, CALIFORNIA));
 
     await typeText('Search countries and zones', 'california');
-    fireEvent(screen.getByLabelText('Search countries and zones'), 'submitEditing');
+    await act(async () =>
+      fireEvent(screen.getByLabelText('Search countries and zones'), 'submitEditing'),
+    );
+    await waitForRefresh();
 
-    expect(await screen.findByText('180 g/kWh')).toBeVisible();
+    expect(screen.getByText('180 g/kWh')).toBeVisible();
   });
 
   test('is listed on its country’s screen even if the country has no data', async () => {
@@ -66,7 +70,7 @@ describe('a zone', () => {
     await openLiveGrid(services, 'United States');
 
     await press(/California/);
-    await screen.findByText('180 g/kWh');
+    await waitForRefresh();
 
     expect(await services.files.list()).toContain('grid-USA-CAL.json');
   });
@@ -77,7 +81,7 @@ describe('a pin', () => {
     const services = createServicesWithGrids(USA, CALIFORNIA);
     const app = await openLiveGrid(services, 'United States');
     await press(/California/);
-    await screen.findByText('180 g/kWh');
+    await waitForRefresh();
 
     await press('Pin this grid');
     app.unmount();

@@ -48,6 +48,10 @@ export const METHOD: { title: string; text: string }[] = [
   },
   {
     title: 'Live grids',
-    text: 'Intensity is the direct CO₂ of a country’s own generation in its latest complete hour. Imports and storage are left out. Each grid’s page credits its publisher.',
+    text: 'Intensity is the direct CO₂ of a grid’s own generation in its latest complete hour, with its country’s emission factors. Imports and storage are left out, and so are readings that do not fit the country’s capacity and yearly generation. A grid that is stale, incomplete or over a quarter unknown fuel is not ranked. The map draws zones along state borders, which grids follow only roughly.',
+  },
+  {
+    title: 'Best hours',
+    text: 'Where a publisher forecasts carbon intensity or renewable share, we show its best three hours ahead. Elsewhere we show the three hours that were cleanest on average over the last week, which is history and no forecast. Each grid’s page credits its publishers.',
   },
 ];
