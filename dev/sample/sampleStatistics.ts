@@ -51,9 +51,15 @@ export function addSampleStatistics(content: DatasetContent): DatasetContent {
 function createStatistics(rows: StatisticsRow[]): NationalStatistics {
   const mapFuels = <Value>(compute: (row: StatisticsRow) => Value): Record<string, Value> =>
     Object.fromEntries(rows.map((row) => [row.fuel, compute(row)]));
-  return {
+  const generation = {
     years: YEARS,
     generationTwh: mapFuels((row) => interpolateYears(row, 'twh').map((twh) => roundTo(twh, 2))),
+  };
+  const hasCapacity = rows.some((row) => row[`gw${LAST_YEAR}`]);
+  if (!hasCapacity)
+    return { ...generation, capacityYear: null, capacityMw: {}, capacityMwByYear: {} };
+  return {
+    ...generation,
     capacityYear: LAST_YEAR,
     capacityMw: mapFuels((row) => Math.round(row[`gw${LAST_YEAR}`] * 1000)),
     capacityMwByYear: mapFuels((row) =>

@@ -52,8 +52,6 @@ export interface CountryFacts {
   /** The national target as GEM lists it. */
   coalPhaseOutYear: number | null;
   national: NationalStatistics | null;
-  /** The annual CO₂ that national generation implies, set only where ours is over 2× away from it. */
-  conflictingCo2T: number | null;
 }
 
 /** A group of countries, such as the EU. */

@@ -7,7 +7,7 @@ import { getReleaseYear } from '../timeline/serviceYears';
 import { oncePer } from '../util/memo';
 import { createAreaFigures, type AreaFigures } from './areaFigures';
 import { sumListedFleets, type ListedFleet } from './listedFleets';
-import { computeUnlistedMw } from './unlistedCapacity';
+import { computeUnlistedMw, getLatestCapacityMw } from './unlistedCapacity';
 
 /** Counted back from the dataset's release, so that one version always gives the same figures. */
 export const MAX_STATISTICS_AGE_YEARS = 5;
@@ -60,7 +60,9 @@ function computeCountryFigures(
     name,
     listed,
     unlistedMwByGroup:
-      national && capacityYear ? computeUnlistedMw(listed.mwByFuel, national.capacityMw) : {},
+      national && capacityYear
+        ? computeUnlistedMw(listed.mwByFuel, getLatestCapacityMw(national))
+        : {},
     generation: nationalGeneration ?? listedGeneration,
     generationYear,
     capacityYear,

@@ -67,7 +67,6 @@ function countriesOf(
         continent: continentOf(code),
         coalPhaseOutYear: coalPhaseOutYears.get(code) ?? null,
         national,
-        conflictingCo2T: null,
       };
     })
     .sort((a, b) => compareNames(a.name, b.name));

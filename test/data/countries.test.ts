@@ -1,4 +1,7 @@
-import type { Dataset } from '../../domain/dataset/dataset';
+import { readFileSync } from 'node:fs';
+import path from 'node:path';
+import { gunzipSync } from 'node:zlib';
+import { openDataset, type Dataset } from '../../domain/dataset/dataset';
 import { sumGroups } from '../../domain/dataset/fuelGroups';
 import { computeIntensityGPerKwh } from '../../domain/emissions/generation';
 import { findArea, WORLD } from '../../domain/query/area';
@@ -8,7 +11,7 @@ import { findRank, getCountryRanking, type RankingId } from '../../domain/rankin
 import { computePace } from '../../domain/rankings/pace';
 import { getTransitions } from '../../domain/rankings/transition';
 import { computeGridProfile } from '../../server/grid/profile/profile';
-import { openRealDataset } from './realDataset';
+import { openRealDataset, RELEASED_DATASET_DIR } from './realDataset';
 
 const YEAR = 2027;
 
@@ -104,4 +107,10 @@ test('the world’s countries add up to Ember’s own world total of 31,739 TWh'
 test('the EU generated about 2,800 TWh', () => {
   const { generation } = getAreaFigures(dataset, findArea(dataset, 'group:eu')!);
   expectWithinPct(sumGroups(generation.twhByGroup), 2800, 1);
+});
+
+test('the format 1 dataset of release 1.0.0 gives whole-country figures too', () => {
+  const file = readFileSync(path.join(RELEASED_DATASET_DIR, 'plants-10dea685a26c.json.gz'));
+  const releasedDataset = openDataset(gunzipSync(file).toString());
+  expectWithinPct(findCountryFigures(releasedDataset, 'CUB')!.generation.co2T, 12e6, 15);
 });

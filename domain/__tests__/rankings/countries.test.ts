@@ -74,6 +74,17 @@ describe('a country’s capacity', () => {
     expect(createCountry([{ fuel: 'gas' }], national).totalMw).toBe(1200);
   });
 
+  test('takes a fuel’s figure from a year that lacks the other fuels', () => {
+    const national = createYearlyStatistics({
+      2024: { twh: { gas: 1 }, mw: { gas: 1500, solar: 100 } },
+      2025: { twh: { gas: 1 }, mw: { solar: 300 } },
+    });
+    const lastCompleteYear = { capacityYear: 2024, capacityMw: { gas: 1500, solar: 100 } };
+    expect(createCountry([{ fuel: 'gas' }], { ...national, ...lastCompleteYear }).totalMw).toBe(
+      1800,
+    );
+  });
+
   test('includes unlisted solar in the renewable share', () => {
     const national = createStatistics({ solar: 3000 }, { coal: 1 });
     expect(createCountry([{ fuel: 'coal' }], national).renewableSharePct).toBe(75);
