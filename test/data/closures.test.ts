@@ -1,4 +1,4 @@
-import type { Dataset } from '../../domain/dataset/dataset';
+import { openDataset, type Dataset } from '../../domain/dataset/dataset';
 import { sumAmounts } from '../../domain/query/plantAmounts';
 import { getCoalPhaseOut } from '../../domain/rankings/coal';
 import {
@@ -11,7 +11,8 @@ import {
   findRetirements,
   listDuePlants,
 } from '../../domain/rankings/retiringSoon';
-import { openRealDataset } from './realDataset';
+import { readPublishedDataset } from '../../server/dataset/store';
+import { openRealDataset, RELEASED_DATASET_DIR } from './realDataset';
 
 const YEAR = 2027;
 
@@ -21,8 +22,8 @@ beforeAll(async () => {
   dataset = await openRealDataset();
 });
 
-function findCoalRetirements(countryCode: string) {
-  const retirements = findRetirements(dataset, YEAR, {
+function findCoalRetirements(countryCode: string, source = dataset) {
+  const retirements = findRetirements(source, YEAR, {
     ...DEFAULT_RETIREMENT_QUERY,
     fuels: ['coal'],
     countryCodes: [countryCode],
@@ -76,4 +77,12 @@ test('all 3,500 MW of Dutch coal are announced to close', () => {
     operatingMw: 3500,
     announcedMw: 3500,
   });
+});
+
+test('in the dataset of release 1.0.0, the rows of US coal add up to its 43,382 MW', async () => {
+  const released = openDataset((await readPublishedDataset(RELEASED_DATASET_DIR)).text);
+
+  const { groups } = findCoalRetirements('USA', released);
+
+  expect(Math.round(sumRetiringMw(Object.values(groups).flat()))).toBe(43_382);
 });
