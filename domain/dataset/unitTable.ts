@@ -21,16 +21,20 @@ export const getUnitTable = oncePer(({ count: plantCount, plants, units }: Datas
   const retiredYear = new Uint16Array(count);
   const announcedYear = new Uint16Array(count);
 
+  // Hermes repeats each property lookup, and most plants are one implied unit.
+  const storedRow = units.row;
+  const { capacityMw: plantMw, status: plantStatus, commissionYear } = plants;
+  const plantTechnologySet = plants.technologySet;
   for (let row = 0, index = 0, stored = 0; row < plantCount; row++) {
-    if (units.row[stored] !== row) {
+    if (storedRow[stored] !== row) {
       unitRow[index] = row;
-      capacityMw[index] = plants.capacityMw[row];
-      status[index] = plants.status[row];
-      technologySet[index] = plants.technologySet[row];
-      startYear[index] = plants.commissionYear[row];
+      capacityMw[index] = plantMw[row];
+      status[index] = plantStatus[row];
+      technologySet[index] = plantTechnologySet[row];
+      startYear[index] = commissionYear[row];
       index++;
     }
-    for (; units.row[stored] === row; stored++, index++) {
+    for (; storedRow[stored] === row; stored++, index++) {
       unitRow[index] = row;
       capacityMw[index] = units.capacityMw[stored];
       status[index] = units.status[stored];

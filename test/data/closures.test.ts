@@ -11,8 +11,7 @@ import {
   findRetirements,
   listDuePlants,
 } from '../../domain/rankings/retiringSoon';
-import { readPublishedDataset } from '../../server/dataset/store';
-import { openRealDataset, RELEASED_DATASET_DIR } from './realDataset';
+import { openRealDataset, readReleasedText } from './realDataset';
 
 const YEAR = 2027;
 
@@ -79,8 +78,8 @@ test('all 3,500 MW of Dutch coal are announced to close', () => {
   });
 });
 
-test('in the dataset of release 1.0.0, the rows of US coal add up to its 43,382 MW', async () => {
-  const released = openDataset((await readPublishedDataset(RELEASED_DATASET_DIR)).text);
+test('in the dataset of release 1.0.0, the rows of US coal add up to its 43,382 MW', () => {
+  const released = openDataset(readReleasedText());
 
   const { groups } = findCoalRetirements('USA', released);
 

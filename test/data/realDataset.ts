@@ -1,4 +1,6 @@
+import { readFileSync } from 'node:fs';
 import path from 'node:path';
+import { gunzipSync } from 'node:zlib';
 import { openDataset } from '../../domain/dataset/dataset';
 import { readPublishedDataset } from '../../server/dataset/store';
 import { PROJECT_DIR } from '../../server/settings';
@@ -11,6 +13,11 @@ export const REAL_DATA_DIR = path.resolve(
   PROJECT_DIR,
   process.env.REAL_DATA_DIR || '.data/test-real',
 );
+
+export function readReleasedText() {
+  const filePath = path.join(RELEASED_DATASET_DIR, 'plants-10dea685a26c.json.gz');
+  return String(gunzipSync(readFileSync(filePath)));
+}
 
 export async function openRealDataset() {
   return openDataset((await readPublishedDataset(REAL_DATA_DIR)).text);

@@ -1,6 +1,3 @@
-import { readFileSync } from 'node:fs';
-import path from 'node:path';
-import { gunzipSync } from 'node:zlib';
 import { findPlant, openDataset } from '../../domain/dataset/dataset';
 import { unpackText } from '../../domain/dataset/textColumn';
 import { distanceKm } from '../../server/dataset/geo/geography';
@@ -11,15 +8,14 @@ import { aPlant } from '../fixtures/plants';
 import FORMAT_1_RECORDS from '../fixtures/savedFormat1.json';
 import { storeFormat1Data } from '../standIns/format1Device';
 import { standInServices } from '../standIns/services';
-import { openRealDataset, REAL_DATA_DIR, RELEASED_DATASET_DIR } from './realDataset';
+import { openRealDataset, readReleasedText, REAL_DATA_DIR } from './realDataset';
 
 // The global setup built REAL_DATA_DIR over the released dataset.
 
 jest.mock('expo-crypto', () => jest.requireActual('node:crypto'));
 jest.mock('../standIns/ListMapView', () => ({}));
 
-const releasedPath = path.join(RELEASED_DATASET_DIR, 'plants-10dea685a26c.json.gz');
-const releasedText = String(gunzipSync(readFileSync(releasedPath)));
+const releasedText = readReleasedText();
 const released = openDataset(releasedText);
 const releasedIds = unpackText(released.ids);
 
