@@ -24,11 +24,15 @@ export const METHOD: { title: string; text: string }[] = [
   },
   {
     title: 'Retirement',
-    text: 'The estimate is the commission year plus the fuel’s typical life. Many plants run longer. Announced dates are shown apart.',
+    text: 'The estimate is the commission year plus the fuel’s typical life. Many plants run longer. An announced date comes first, and totals leave out dates that have passed.',
   },
   {
     title: 'The year slider',
     text: 'A year shows the units in service at its end. Past years omit undated units. In the outlook, a unit closes as announced or at its typical life, and one already past that runs five more years. An undated unit under construction opens in three years.',
+  },
+  {
+    title: 'Outlook',
+    text: 'It follows the year slider’s rules, with a life that you can change. Committed CO₂ is each unit’s CO₂ at today’s rate until it closes. Planned units count only if you include them. It is what existing plans imply, not a forecast.',
   },
   {
     title: 'A country’s CO₂',
