@@ -1,11 +1,6 @@
 import type { NationalStatistics } from '../../../domain/dataset/content';
 import { findCountry, type Dataset } from '../../../domain/dataset/dataset';
-import {
-  FOSSIL_GROUPS,
-  mapGroups,
-  sumGroups,
-  type AmountByGroup,
-} from '../../../domain/dataset/fuelGroups';
+import { mapGroups, sumGroups, type AmountByGroup } from '../../../domain/dataset/fuelGroups';
 import { findLatestYearIndex, getTwhByGroup } from '../../../domain/emissions/generation';
 import { getEmissionFactorLookup } from '../../../domain/emissions/rates';
 import { getCountryCode, type GridId } from '../../../domain/grid/grids';
