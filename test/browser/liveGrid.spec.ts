@@ -14,7 +14,7 @@ test('check 8: offline after one fetch, the last chart shows with its time and a
 }) => {
   await openApp(page);
   await openGrid(page, 'Poland');
-  const readout = page.getByTestId('chart-readout');
+  const readout = page.getByTestId('chart-readout').first();
   const coal = page.getByTestId('area:coal');
   await expect(readout).toHaveText(/^\d+ \w+, \d\d:00–\d\d:00[\d,]+ MW$/);
   await expect(page.getByText('Simulated', { exact: true }).last()).toBeVisible();

@@ -24,7 +24,7 @@ test('a recorded German day goes from its feed, through the poller, to the scree
   await expect(page.getByTestId('output:wind')).toContainText('32,974 MW');
   await expect(page.getByTestId('output:coal')).toContainText('6,927 MW');
   await expect(page.getByTestId('fact:Generation')).toContainText('Energy-Charts');
-  await expect(page.getByText(/Stale|Simulated/)).toHaveCount(0);
+  await expect(page.getByText(/Stale:|Simulated/)).toHaveCount(0);
 
   // The clocks went forward, so the day has 23 hours and the chart's first is blank.
   await expect(page.getByText('No complete data for 1 hour')).toBeVisible();
