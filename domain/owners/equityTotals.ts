@@ -9,9 +9,14 @@ import { createUnitSelector, EXCLUDED } from '../timeline/unitSelection';
 import { getCompanyTable } from './companyTable';
 import { getStakeTable, getUnitOwnerships } from './stakeTable';
 
-export interface TotalColumns {
+interface TotalColumns {
   capacityMw: Float64Array;
   annualCo2T: Float64Array;
+}
+
+export interface EquityTotals extends TotalColumns {
+  /** The part of `capacityMw` that rests only on stated shares. */
+  statedMw: Float64Array;
 }
 
 /**
@@ -23,23 +28,28 @@ export function computeEquityTotals(
   dataset: Dataset,
   filter: Filter,
   { skipsCoveredStakes }: { skipsCoveredStakes: boolean },
-): TotalColumns {
+): EquityTotals {
   const { count: companyCount, links } = getCompanyTable(dataset);
-  const { count, company, ownership, fraction, isCoveredByParent } = getStakeTable(dataset);
+  const { count, company, ownership, fraction, isStated, isCoveredByParent } = getStakeTable(dataset);
   const { capacityMw: ownedMw, annualCo2T: ownedCo2T } = sumByOwnership(dataset, filter);
   const { capacityMw, annualCo2T } = createColumns(companyCount);
+  const statedMw = new Float64Array(companyCount);
 
   for (let index = 0; index < count; index++) {
     if (skipsCoveredStakes && isCoveredByParent[index]) continue;
-    capacityMw[company[index]] += ownedMw[ownership[index]] * fraction[index];
+    const mw = ownedMw[ownership[index]] * fraction[index];
+    capacityMw[company[index]] += mw;
+    if (isStated[index]) statedMw[company[index]] += mw;
     annualCo2T[company[index]] += ownedCo2T[ownership[index]] * fraction[index];
   }
   links.company.forEach((subsidiary, index) => {
     const linkFraction = links.sharePct[index] / 100;
-    capacityMw[links.holder[index]] += capacityMw[subsidiary] * linkFraction;
-    annualCo2T[links.holder[index]] += annualCo2T[subsidiary] * linkFraction;
+    const holder = links.holder[index];
+    capacityMw[holder] += capacityMw[subsidiary] * linkFraction;
+    annualCo2T[holder] += annualCo2T[subsidiary] * linkFraction;
+    if (!links.isAssumed[index]) statedMw[holder] += statedMw[subsidiary] * linkFraction;
   });
-  return { capacityMw, annualCo2T };
+  return { capacityMw, annualCo2T, statedMw };
 }
 
 function sumByOwnership(dataset: Dataset, filter: Filter): TotalColumns {

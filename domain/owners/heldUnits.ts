@@ -1,3 +1,4 @@
+import { getAllRows } from '../dataset/allRows';
 import type { Dataset } from '../dataset/dataset';
 import { getUnitTable } from '../dataset/unitTable';
 import { createLruCache } from '../util/lruCache';
@@ -41,7 +42,9 @@ export function listHeldUnits(dataset: Dataset, name: string): readonly HeldUnit
 /** As `listHeldUnits`, with only the stakes that the company holds itself. */
 export function listDirectUnits(dataset: Dataset, name: string): readonly HeldUnit[] {
   const company = findCompany(dataset, name);
-  return company === undefined ? [] : collectUnits(dataset, new Map([[company, WHOLE_SHARE]]));
+  if (company === undefined) return [];
+  const rows = new Set(listHeldUnits(dataset, name).map(({ row }) => row));
+  return collectUnits(dataset, new Map([[company, WHOLE_SHARE]]), [...rows]);
 }
 
 /** The share that `holder` has of itself and of each company below it. */
@@ -57,13 +60,14 @@ function traceShares(dataset: Dataset, holder: number): Map<number, Share> {
   return shares;
 }
 
-function collectUnits(dataset: Dataset, sharesByCompany: Map<number, Share>): HeldUnit[] {
-  const { count, company, ownership, fraction, isStated } = getStakeTable(dataset);
+function collectUnits(dataset: Dataset, sharesByCompany: Map<number, Share>, rows: readonly number[] = getAllRows(dataset)): HeldUnit[] {
+  const { count, company, ownership, fraction, isStated, isDirect } = getStakeTable(dataset);
   const sharesByOwnership = new Map<number, Share>();
   for (let index = 0; index < count; index++) {
     const companyShare = sharesByCompany.get(company[index]);
     if (!companyShare) continue;
     const share = scaleShare(companyShare, fraction[index], isStated[index] === 1);
+    share.isDirect &&= isDirect[index] === 1;
     addShare(sharesByOwnership, ownership[index], share);
   }
 
@@ -71,7 +75,8 @@ function collectUnits(dataset: Dataset, sharesByCompany: Map<number, Share>): He
   const ownershipByRow = dataset.plants.ownership;
   const unitOwnerships = getUnitOwnerships(dataset);
   const units: HeldUnit[] = [];
-  for (let row = 0, rowCount = dataset.count; row < rowCount; row++) {
+  for (let index = 0, rowCount = rows.length; index < rowCount; index++) {
+    const row = rows[index];
     const overrides = unitOwnerships.get(row);
     if (!overrides && !sharesByOwnership.has(ownershipByRow[row])) continue;
     for (let unitIndex = offsets[row]; unitIndex < offsets[row + 1]; unitIndex++) {

@@ -1,53 +1,128 @@
+import { holds } from '../dataset/columns';
 import type { Dataset } from '../dataset/dataset';
+import { getUnitTable } from '../dataset/unitTable';
+import { getCo2TPerMw } from '../emissions/rates';
+import { FUEL_PROFILES, FUELS, toMwByFuel, type Fuel, type MwByFuel } from '../model/fuels';
+import { OPERATING } from '../model/status';
+import { DEFAULT_FILTER, type Area, type Filter } from '../query/filter';
+import { selectPlants } from '../query/selection';
+import { sumOf } from '../util/sum';
+import { listHeldUnits } from './heldUnits';
+import { ALL_PLANTS, listSubsetUnits, type Subset } from './subsets';
 
-/** A company's part in the plant in `row`. */
+/** A company's equity share of some units of the plant in `row`. */
 export interface Holding {
   row: number;
-  /** "owner" where it holds any of the plant itself, and "parent" where only its subsidiaries do. */
+  /** "owner" where it holds any of the units itself, and "parent" where only other companies do. */
   role: 'owner' | 'parent';
-  /** Null where the source states none. */
-  sharePct: number | null;
+  capacityMw: number;
+  /** The part of `capacityMw` that comes from splitting unstated shares equally. */
+  assumedMw: number;
+  annualCo2T: number;
+  /** The earliest of the units, in a subset of closures. */
+  closingYear: number | null;
 }
 
-type Part = Omit<Holding, 'row'>;
-
-/** Every plant, of any status, that names one of these spellings of a company. Rows ascend. */
-export function holdingsOf(dataset: Dataset, spellings: readonly number[]): Holding[] {
-  const parts = partsByOwnership(dataset, spellings);
-  const { ownership } = dataset.plants;
-  const holdings: Holding[] = [];
-  for (let row = 0, count = ownership.length; row < count; row++) {
-    const part = parts.get(ownership[row]);
-    if (part) holdings.push({ row, ...part });
-  }
-  return holdings;
+export interface HoldingTotals {
+  plantCount: number;
+  capacityMw: number;
+  annualCo2T: number;
+  mwByFuel: MwByFuel;
 }
 
-function partsByOwnership({ stakes }: Dataset, spellings: readonly number[]): Map<number, Part> {
-  const { company, ownership, isParent, sharePct } = stakes;
-  const shares = new Map<number, Record<Holding['role'], (number | null)[]>>();
-  for (const spelling of spellings) {
-    for (let at = company.indexOf(spelling); at >= 0; at = company.indexOf(spelling, at + 1)) {
-      const byRole = shares.get(ownership[at]) ?? { owner: [], parent: [] };
-      byRole[isParent[at] ? 'parent' : 'owner'].push(sharePct[at]);
-      shares.set(ownership[at], byRole);
-    }
-  }
-  return new Map(
-    [...shares].map(([key, { owner, parent }]) => [
-      key,
-      {
-        role: owner.length > 0 ? 'owner' : 'parent',
-        // A parent's share already includes what it holds directly, so the two are never added.
-        sharePct: Math.max(statedPct(owner), statedPct(parent)) || null,
-      },
-    ]),
+export type FuelGroup = Fuel | 'renewable';
+
+export interface HoldingCriteria {
+  subset: Subset;
+  fuel?: FuelGroup;
+  area?: Area;
+}
+
+/** Holdings, with a projection in which each plant has the whole of what they are a share of. */
+export interface HoldingSelection {
+  dataset: Dataset;
+  holdings: Holding[];
+}
+
+/** The filter that selects the plants, statuses and border sides of `criteria`. */
+export function createHoldingFilter({ subset, fuel, area }: HoldingCriteria): Filter {
+  const fuels = FUELS.filter((candidate) =>
+    fuel === 'renewable' ? FUEL_PROFILES[candidate].isRenewable : candidate === fuel,
   );
+  return { ...DEFAULT_FILTER, ...area, fuels, statuses: subset.statuses };
 }
 
-/** Units of one plant can name the company in different spellings, each with its own share. */
-function statedPct(shares: (number | null)[]): number {
-  if (!shares.every((pct) => pct !== null)) return 0;
-  const totalPct = shares.reduce((sum, pct) => sum + pct, 0);
-  return Math.min(100, totalPct);
+/** One holding for each plant, in row order. */
+export function listHoldings(dataset: Dataset, name: string, subset: Subset): Holding[] {
+  const units = getUnitTable(dataset);
+  const co2TPerMw = getCo2TPerMw(dataset);
+  const holdingsByRow = new Map<number, Holding>();
+  for (const unit of listSubsetUnits(dataset, name, subset)) {
+    const { row, unitIndex, fraction, statedFraction } = unit;
+    const holding = holdingsByRow.get(row) ?? createEmptyHolding(row);
+    const unitMw = units.capacityMw[unitIndex];
+    holding.capacityMw += unitMw * fraction;
+    holding.assumedMw += unitMw * (fraction - statedFraction);
+    if (units.status[unitIndex] === OPERATING) {
+      holding.annualCo2T += unitMw * fraction * co2TPerMw[dataset.plants.factors[row]];
+    }
+    if (unit.isDirect) holding.role = 'owner';
+    const year = subset.getClosingYear?.(dataset, unit);
+    if (year) holding.closingYear = Math.min(holding.closingYear ?? year, year);
+    holdingsByRow.set(row, holding);
+  }
+  return [...holdingsByRow.values()];
+}
+
+/** The company's holdings that meet `criteria`, the largest first. */
+export function selectHoldings(
+  dataset: Dataset,
+  name: string,
+  criteria: HoldingCriteria,
+): HoldingSelection {
+  const selection = selectPlants(dataset, createHoldingFilter(criteria));
+  const holdings = listHoldings(dataset, name, criteria.subset)
+    .filter(({ row }) => holds(selection.rows, row))
+    .map((holding) => scaleHolding(holding, selection.sideFractions.get(holding.row) ?? 1))
+    .sort((a, b) => b.capacityMw - a.capacityMw);
+  return { dataset: selection.dataset, holdings };
+}
+
+/**
+ * Every plant at which the company holds a unit, by status and then the largest first. Its share is
+ * that of the units with the plant's status, which is 0 if it holds only others.
+ */
+export function selectAllHoldings(dataset: Dataset, name: string): HoldingSelection {
+  const { status } = dataset.plants;
+  const holdingsByRow = new Map<number, Holding>();
+  for (const { row } of listHeldUnits(dataset, name)) holdingsByRow.set(row, createEmptyHolding(row));
+  for (const holding of listHoldings(dataset, name, ALL_PLANTS)) holdingsByRow.set(holding.row, holding);
+  const holdings = [...holdingsByRow.values()].sort(
+    (a, b) => status[a.row] - status[b.row] || b.capacityMw - a.capacityMw,
+  );
+  return { dataset, holdings };
+}
+
+export function sumHoldings(dataset: Dataset, holdings: readonly Holding[]): HoldingTotals {
+  const mwByFuel = FUELS.map(() => 0);
+  for (const { row, capacityMw } of holdings) mwByFuel[dataset.plants.fuel[row]] += capacityMw;
+  return {
+    plantCount: holdings.length,
+    capacityMw: sumOf(holdings, ({ capacityMw }) => capacityMw),
+    annualCo2T: sumOf(holdings, ({ annualCo2T }) => annualCo2T),
+    mwByFuel: toMwByFuel(mwByFuel),
+  };
+}
+
+export function scaleHolding(holding: Holding, factor: number): Holding {
+  return {
+    ...holding,
+    capacityMw: holding.capacityMw * factor,
+    assumedMw: holding.assumedMw * factor,
+    annualCo2T: holding.annualCo2T * factor,
+  };
+}
+
+function createEmptyHolding(row: number): Holding {
+  return { row, role: 'parent', capacityMw: 0, assumedMw: 0, annualCo2T: 0, closingYear: null };
 }

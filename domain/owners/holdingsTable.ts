@@ -1,21 +1,20 @@
-import type { Dataset } from '../dataset/dataset';
-import { currentAnnualCo2T } from '../emissions/emissions';
 import { plantTable } from '../export/plantTable';
-import { rounded, type Cell, type Table } from '../export/table';
-import type { Holding } from './holdings';
+import { rounded, type Table } from '../export/table';
+import { STATUS_PROFILES } from '../model/status';
+import { sharePct } from '../util/sum';
+import type { HoldingSelection } from './holdings';
 
 /** A company's plants for export, each in full and by the company's share. */
-export function holdingsTable(dataset: Dataset, holdings: readonly Holding[]): Table {
-  function partOf(whole: number | null, { sharePct }: Holding): Cell {
-    return whole === null || sharePct === null ? null : rounded((whole * sharePct) / 100, 2);
-  }
+export function createHoldingsTable({ dataset, holdings }: HoldingSelection): Table {
   const rows = holdings.map(({ row }) => row);
   return plantTable(dataset, rows, {
     after: {
-      role: (_, at) => holdings[at].role,
-      sharePct: (_, at) => rounded(holdings[at].sharePct, 2),
-      shareCapacityMw: (plant, at) => partOf(plant.capacityMw, holdings[at]),
-      shareAnnualCo2T: (plant, at) => partOf(currentAnnualCo2T(plant), holdings[at]),
+      role: (_, index) => holdings[index].role,
+      sharePct: (plant, index) => rounded(sharePct(holdings[index].capacityMw, plant.capacityMw), 2),
+      shareCapacityMw: (_, index) => rounded(holdings[index].capacityMw, 2),
+      shareAnnualCo2T: ({ status }, index) =>
+        STATUS_PROFILES[status].isOperating ? rounded(holdings[index].annualCo2T, 2) : null,
+      shareBasis: (_, index) => (holdings[index].assumedMw > 0 ? 'assumed' : 'stated'),
     },
   });
 }

@@ -1,85 +1,84 @@
 import type { CountryFacts } from '../dataset/content';
 import type { Dataset } from '../dataset/dataset';
 import { textReader } from '../dataset/textColumn';
-import { getCo2TPerMw } from '../emissions/rates';
-import { OPERATING } from '../model/status';
-import { applySideFractions, computeSideFractions } from '../query/borderShares';
-import type { FilterSpec } from '../query/filter';
-import { computeTotals, type Totals } from '../query/totals';
-import { holdingsOf, type Holding } from './holdings';
-import { spellingsOf } from './spellings';
+import { forEachSide } from '../query/walk';
+import {
+  findGroupName,
+  getCompanyList,
+  listHolders,
+  listSubsidiaries,
+  type LinkedCompany,
+} from './companyList';
+import { findCompany, getCompanyTable } from './companyTable';
+import { listHoldings, scaleHolding, sumHoldings, type Holding, type HoldingTotals } from './holdings';
+import { SUBSETS, type SubsetId } from './subsets';
 
-type Sums = Pick<Totals, 'operatingCount' | 'capacityMw' | 'annualCo2T'>;
-
-/** All that a company holds, as an owner or as a parent. Every sum counts operating plants only. */
-export interface Portfolio {
-  name: string;
-  spellings: string[];
-  /** Operating, then mothballed, then retired, and the largest first within each. */
-  holdings: Holding[];
-  /** Each plant in full, however small the company's part. */
-  whole: Totals;
-  /** Its part of the plants for which the source states one. */
-  byShare: Sums;
-  /** The other plants, in full. */
-  withoutShare: Sums;
-  /** Whole plants, the country with the most MW first. A binational dam is split between its two. */
-  countries: { country: CountryFacts; totals: Totals }[];
+export interface Subsidiary extends LinkedCompany {
+  /** The headline of its own page. */
+  wholeMw: number;
+  /** The part of `wholeMw` that counts for its holder. */
+  capacityMw: number;
 }
 
-export function portfolioOf(dataset: Dataset, name: string): Portfolio {
-  const { status, capacityMw } = dataset.plants;
-  const spellings = spellingsOf(dataset, name);
-  const holdings = holdingsOf(dataset, spellings);
-  const operating = holdings.filter(({ row }) => status[row] === OPERATING);
-  const rows = operating.map(({ row }) => row);
-  const stated = operating.filter(({ sharePct }) => sharePct !== null);
-  const unstated = operating.filter(({ sharePct }) => sharePct === null);
+/** What a company holds, itself and through other companies, by equity share. */
+export interface Portfolio {
+  name: string;
+  /** Null for the head of a group, and for a joint venture that no company controls. */
+  groupName: string | null;
+  holders: LinkedCompany[];
+  operatingRows: number[];
+  totals: Record<SubsetId, HoldingTotals>;
+  /** Those with operating plants, the largest first. With `totals.direct` they make the total. */
+  subsidiaries: Subsidiary[];
+  /** The largest first. A binational dam is split between its two. */
+  countries: { country: CountryFacts; totals: HoldingTotals }[];
+}
+
+/** Null if `dataset` has no company with this name or alias. */
+export function computePortfolio(dataset: Dataset, nameOrAlias: string): Portfolio | null {
+  const company = findCompany(dataset, nameOrAlias);
+  if (company === undefined) return null;
+  const name = textReader(getCompanyTable(dataset).names)(company);
+  const operating = listHoldings(dataset, name, SUBSETS.operating);
+  const totals = Object.entries(SUBSETS).map(([id, subset]) => [
+    id,
+    sumHoldings(dataset, listHoldings(dataset, name, subset)),
+  ]);
   return {
     name,
-    spellings: spellings.map(textReader(dataset.companies)),
-    holdings: holdings.sort(
-      (a, b) => status[a.row] - status[b.row] || capacityMw[b.row] - capacityMw[a.row],
-    ),
-    whole: computeTotals(dataset, rows),
-    byShare: sumsOf(dataset, stated),
-    withoutShare: sumsOf(dataset, unstated),
-    countries: countriesOf(dataset, rows),
+    groupName: findGroupName(dataset, company),
+    holders: listHolders(dataset, company),
+    operatingRows: operating.map(({ row }) => row),
+    totals: Object.fromEntries(totals) as Portfolio['totals'],
+    subsidiaries: rankSubsidiaries(dataset, company),
+    countries: rankCountries(dataset, operating),
   };
 }
 
-/** Shows the company's operating plants or, if it has none, the others. */
-export function createCompanyFilter({ name, whole }: Portfolio): Partial<FilterSpec> {
-  const scope = { kind: 'company', name } as const;
-  return whole.operatingCount > 0 ? { scope } : { scope, statuses: [] };
-}
-
-function sumsOf(dataset: Dataset, holdings: Holding[]): Sums {
-  const { capacityMw, factors } = dataset.plants;
-  const ratesT = getCo2TPerMw(dataset);
-  const sums = { operatingCount: holdings.length, capacityMw: 0, annualCo2T: 0 };
-  for (const { row, sharePct } of holdings) {
-    const mw = (capacityMw[row] * (sharePct ?? 100)) / 100;
-    sums.capacityMw += mw;
-    sums.annualCo2T += mw * ratesT[factors[row]];
-  }
-  return sums;
-}
-
-function countriesOf(dataset: Dataset, rows: number[]): Portfolio['countries'] {
-  const sides = [
-    ...rows.map((row) => ({ row, country: dataset.plants.country[row] })),
-    ...dataset.borderShares.filter(({ row }) => rows.includes(row)),
-  ].sort((a, b) => a.row - b.row);
-  return [...new Set(sides.map((side) => side.country))]
-    .map((at) => {
-      const country = dataset.countries[at];
-      const rowsThere = sides.filter((side) => side.country === at).map(({ row }) => row);
-      const fractions = computeSideFractions(
-        dataset,
-        dataset.countries.map((other) => other === country),
-      );
-      return { country, totals: computeTotals(applySideFractions(dataset, fractions), rowsThere) };
+function rankSubsidiaries(dataset: Dataset, company: number): Subsidiary[] {
+  return listSubsidiaries(dataset, company)
+    .map((subsidiary) => {
+      const wholeMw = getCompanyList(dataset).capacityMw[subsidiary.company];
+      return { ...subsidiary, wholeMw, capacityMw: (wholeMw * subsidiary.sharePct) / 100 };
     })
+    .filter(({ capacityMw }) => capacityMw > 0)
+    .sort((a, b) => b.capacityMw - a.capacityMw);
+}
+
+function rankCountries(dataset: Dataset, holdings: readonly Holding[]): Portfolio['countries'] {
+  const holdingsByCountry = new Map<number, Holding[]>();
+  const rows = holdings.map(({ row }) => row);
+  let index = 0;
+  forEachSide(dataset, rows, (row, country, fraction) => {
+    index = rows.indexOf(row, index);
+    const countryHoldings = holdingsByCountry.get(country) ?? [];
+    countryHoldings.push(scaleHolding(holdings[index], fraction));
+    holdingsByCountry.set(country, countryHoldings);
+  });
+  return [...holdingsByCountry]
+    .map(([country, countryHoldings]) => ({
+      country: dataset.countries[country],
+      totals: sumHoldings(dataset, countryHoldings),
+    }))
     .sort((a, b) => b.totals.capacityMw - a.totals.capacityMw);
 }

@@ -46,7 +46,7 @@ export function rankGroups(
 }
 
 /** The indexes of the companies that no other company holds. */
-export function listGroupHeads(dataset: Dataset): number[] {
+function listGroupHeads(dataset: Dataset): number[] {
   const { count, links } = getCompanyTable(dataset);
   const hasHolder = new Uint8Array(count);
   for (const company of links.company) hasHolder[company] = 1;

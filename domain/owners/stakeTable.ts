@@ -12,9 +12,14 @@ export interface StakeTable {
   fraction: Float64Array;
   /** 0 where `fraction` comes from an equal split. */
   isStated: Uint8Array;
+  /** 0 for a parent that is not also an owner. */
+  isDirect: Uint8Array;
   /** 1 for an owner's stake whose MW a parent's stake counts again. Rankings skip those. */
   isCoveredByParent: Uint8Array;
 }
+
+/** The companies that the same ownership lists in the other role. */
+type OtherStakes = Partial<Record<'owners' | 'parents', number[]>>;
 
 /** With company links, parents follow from the owners. Without them, the listed parents count. */
 export const getStakeTable = oncePer((dataset: Dataset): StakeTable => {
@@ -27,11 +32,12 @@ export const getStakeTable = oncePer((dataset: Dataset): StakeTable => {
     company: new Uint32Array(length),
     fraction: new Float64Array(length),
     isStated: new Uint8Array(length),
+    isDirect: new Uint8Array(length),
     isCoveredByParent: new Uint8Array(length),
   };
 
   /** A parent's share includes what it holds directly, so its stake as an owner is skipped. */
-  function appendStakes(start: number, end: number, parents: readonly number[] = []): void {
+  function appendStakes(start: number, end: number, { parents = [], owners = [] }: OtherStakes = {}): void {
     const fractions = splitShares(sharePct.slice(start, end));
     for (let stake = start; stake < end; stake++) {
       if (parents.includes(companyByStake[stake])) continue;
@@ -40,6 +46,7 @@ export const getStakeTable = oncePer((dataset: Dataset): StakeTable => {
       table.company[index] = companyByStake[stake];
       table.fraction[index] = fractions[stake - start];
       table.isStated[index] = Number(sharePct[stake] !== null);
+      table.isDirect[index] = Number(!isParent[stake] || owners.includes(companyByStake[stake]));
       table.isCoveredByParent[index] = Number(parents.length > 0);
     }
   }
@@ -52,8 +59,8 @@ export const getStakeTable = oncePer((dataset: Dataset): StakeTable => {
     if (dataset.companyLinks || parentStart === end) {
       appendStakes(start, parentStart);
     } else {
-      appendStakes(start, parentStart, companyByStake.slice(parentStart, end));
-      appendStakes(parentStart, end);
+      appendStakes(start, parentStart, { parents: companyByStake.slice(parentStart, end) });
+      appendStakes(parentStart, end, { owners: companyByStake.slice(start, parentStart) });
     }
   }
   return table;

@@ -1,6 +1,8 @@
-import { useMemo, useState, type ReactElement } from 'react';
-import { holdingsTable } from '../../../domain/owners/holdingsTable';
-import { createCompanyFilter, type Portfolio } from '../../../domain/owners/portfolio';
+import { useState, type ReactElement } from 'react';
+import { createCompanyFilter } from '../../../domain/owners/companyScope';
+import { selectAllHoldings } from '../../../domain/owners/holdings';
+import { createHoldingsTable } from '../../../domain/owners/holdingsTable';
+import type { Portfolio } from '../../../domain/owners/portfolio';
 import { useDataset } from '../../services/dataset/useDataset';
 import { useGoTo } from '../shared/navigation/useGoTo';
 import { SaveToListSheet } from '../shared/saved/SaveToListSheet';
@@ -8,12 +10,11 @@ import { useCsvExport } from '../shared/share/useCsvExport';
 import { ActionTile, ActionTiles } from '../shared/ui/ActionTiles';
 
 export function OwnerActions({ portfolio }: { portfolio: Portfolio }): ReactElement {
-  const { name, holdings } = portfolio;
+  const { name } = portfolio;
   const dataset = useDataset();
   const goTo = useGoTo();
   const { exportCsv, isExporting } = useCsvExport();
-  const [isSaving, setIsSaving] = useState(false);
-  const rows = useMemo(() => holdings.map(({ row }) => row), [holdings]);
+  const [rowsToSave, setRowsToSave] = useState<number[] | null>(null);
   return (
     <ActionTiles>
       <ActionTile
@@ -21,15 +22,15 @@ export function OwnerActions({ portfolio }: { portfolio: Portfolio }): ReactElem
         label="Show on map"
         onPress={() => goTo.filterOnMap(createCompanyFilter(portfolio))}
       />
-      <ActionTile icon="bookmark-outline" label="Save as list" onPress={() => setIsSaving(true)} />
+      <ActionTile icon="bookmark-outline" label="Save as list" onPress={() => setRowsToSave(selectAllHoldings(dataset, name).holdings.map(({ row }) => row))} />
       <ActionTile
         icon="tray-arrow-down"
         label={isExporting ? 'Exporting…' : 'Export CSV'}
         active={isExporting}
-        onPress={() => exportCsv(name, holdingsTable(dataset, holdings))}
+        onPress={() => exportCsv(name, createHoldingsTable(selectAllHoldings(dataset, name)))}
       />
-      {isSaving && (
-        <SaveToListSheet rows={rows} suggestedName={name} onClose={() => setIsSaving(false)} />
+      {rowsToSave && (
+        <SaveToListSheet rows={rowsToSave} suggestedName={name} onClose={() => setRowsToSave(null)} />
       )}
     </ActionTiles>
   );

@@ -1,64 +1,86 @@
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { co2, formatCount, formatPower, power } from '../../../domain/format/format';
+import { describeTotalCapacity, describeTotalCo2 } from '../../../domain/citation/totalBasis';
+import { co2, formatCount, formatPct, power } from '../../../domain/format/format';
+import type { CompanyStake } from '../../../domain/model/company';
+import { describeEquityTotal } from '../../../domain/owners/equityBasis';
 import type { Portfolio } from '../../../domain/owners/portfolio';
+import { useDataset } from '../../services/dataset/useDataset';
 import { space } from '../../theme';
+import { useGoTo } from '../shared/navigation/useGoTo';
+import { CitedFigures } from '../shared/share/CitedFigures';
 import { RowsCard } from '../shared/ui/Card';
-import { Figures } from '../shared/ui/Figures';
+import { Fact } from '../shared/ui/Fact';
 import { Muted } from '../shared/ui/Muted';
-import { Note } from '../shared/ui/Note';
 import { Text } from '../shared/ui/Text';
+import { SubsetRow } from './SubsetRow';
+
+const HEADLINE_SUBSETS = ['operating', 'assumed'] as const;
 
 export function OwnerHeadline({ portfolio }: { portfolio: Portfolio }): ReactElement {
-  const { name, whole, byShare, withoutShare } = portfolio;
+  const { name, totals, operatingRows } = portfolio;
+  const dataset = useDataset();
+  const goTo = useGoTo();
+  const holderLinks = listHolderLinks(portfolio);
+  const subsets = HEADLINE_SUBSETS.filter((subset) => totals[subset].plantCount > 0);
+  const figures = [
+    {
+      label: 'Operating capacity',
+      ...power(totals.operating.capacityMw),
+      basis: describeEquityTotal(dataset, describeTotalCapacity(dataset, operatingRows)),
+    },
+    {
+      label: 'CO₂ a year',
+      ...co2(totals.operating.annualCo2T),
+      basis: describeEquityTotal(dataset, describeTotalCo2(dataset, operatingRows)),
+    },
+  ];
   return (
     <View style={styles.headline}>
       <View>
         <Text variant="headlineMedium" role="heading" aria-level={2}>
           {name}
         </Text>
-        <Muted variant="bodyMedium">{summaryOf(portfolio)}</Muted>
+        <Muted variant="bodyMedium">{formatSummary(portfolio)}</Muted>
       </View>
-      {whole.operatingCount > 0 && (
+      {operatingRows.length > 0 && <CitedFigures subject={name} figures={figures} />}
+      {holderLinks.length + subsets.length > 0 && (
         <RowsCard>
-          <Measure title="Whole plants" sums={whole} />
-          {byShare.operatingCount > 0 && <Measure title="By its stated share" sums={byShare} />}
+          {holderLinks.map((link) => (
+            <Fact key={link.value} {...link} onPress={() => goTo.owner(link.value)} />
+          ))}
+          {subsets.map((subset) => (
+            <SubsetRow key={subset} portfolio={portfolio} subset={subset} />
+          ))}
         </RowsCard>
       )}
-      {withoutShare.operatingCount > 0 && <Note>{missingSharesOf(portfolio)}</Note>}
     </View>
   );
 }
 
-function Measure({ title, sums }: { title: string; sums: Portfolio['byShare'] }): ReactElement {
-  return (
-    <View testID={`measure:${title}`} style={styles.measure}>
-      <Text variant="labelLarge">{title}</Text>
-      <Figures
-        figures={[
-          { label: 'Operating capacity', ...power(sums.capacityMw) },
-          { label: 'Estimated CO₂/yr', ...co2(sums.annualCo2T) },
-        ]}
-      />
-    </View>
-  );
+function formatSummary({ operatingRows, countries }: Portfolio): string {
+  if (operatingRows.length === 0) return 'No operating plants';
+  const location =
+    countries.length === 1
+      ? countries[0].country.name
+      : formatCount(countries.length, 'country', 'countries');
+  return `Operates in ${location}`;
 }
 
-function summaryOf({ whole, countries, holdings }: Portfolio): string {
-  if (whole.operatingCount === 0) return `${formatCount(holdings.length, 'plant')}, none operating`;
-  const where = formatCount(countries.length, 'country', 'countries');
-  return `${formatCount(whole.operatingCount, 'operating plant')} in ${where}`;
+/** The company's group, and then its other direct holders. */
+function listHolderLinks({ groupName, holders }: Portfolio): { label: string; value: string }[] {
+  const links = holders.map((holder) => ({
+    label: formatHolderLabel(holder.name === groupName ? 'Group' : 'Held by', holder),
+    value: holder.name,
+  }));
+  const isGroupListed = groupName === null || holders.some(({ name }) => name === groupName);
+  return isGroupListed ? links : [{ label: 'Group', value: groupName }, ...links];
 }
 
-function missingSharesOf({ byShare, withoutShare }: Portfolio): string {
-  if (byShare.operatingCount === 0) {
-    return 'The sources state no share for this company, so its own part may be smaller.';
-  }
-  const plants = formatCount(withoutShare.operatingCount, 'plant');
-  return `No share is stated for ${plants} (${formatPower(withoutShare.capacityMw)}), counted only under whole plants.`;
+/** A subsidiary that counts in full shows no share, since its holder may own less than all of it. */
+function formatHolderLabel(role: string, { sharePct, isAssumed }: CompanyStake): string {
+  if (sharePct === 100) return role;
+  return `${role}, ${formatPct(sharePct, 1)}${isAssumed ? ' assumed' : ''}`;
 }
 
-const styles = StyleSheet.create({
-  headline: { gap: space.md },
-  measure: { gap: space.xs, paddingHorizontal: space.lg, paddingVertical: space.md },
-});
+const styles = StyleSheet.create({ headline: { gap: space.lg } });

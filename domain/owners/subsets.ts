@@ -1,0 +1,72 @@
+import type { Dataset } from '../dataset/dataset';
+import { NO_YEAR } from '../dataset/format';
+import { decodeYear } from '../dataset/plantReader';
+import { getUnitTable } from '../dataset/unitTable';
+import { FUELS } from '../model/fuels';
+import { STATUS_PROFILES, type Status } from '../model/status';
+import { DEFAULT_FILTER } from '../query/filter';
+import { retirementYearOf } from '../timeline/retirement';
+import { getReleaseYear } from '../timeline/serviceYears';
+import { createUnitSelector, EXCLUDED } from '../timeline/unitSelection';
+import { listDirectUnits, listHeldUnits, type HeldUnit } from './heldUnits';
+
+const AGING_HORIZON_YEARS = 10;
+
+/** A part of what a company holds. Each total on its page is one subset, and opens its plants. */
+export type SubsetId = Exclude<Status, 'other'> | 'direct' | 'assumed' | 'announced' | 'aging';
+
+export interface Subset {
+  label: string;
+  /** Says what the subset rests on, where its label does not. */
+  note?: string;
+  /** As in a filter: empty selects the units of each plant's own status. */
+  statuses: Status[];
+  listUnits?: typeof listHeldUnits;
+  /** Null leaves the unit out. */
+  getClosingYear?(dataset: Dataset, unit: HeldUnit): number | null;
+}
+
+function createStatusSubset(status: Status): Subset {
+  return { label: STATUS_PROFILES[status].label, statuses: [status] };
+}
+
+export const SUBSETS: Record<SubsetId, Subset> = {
+  operating: createStatusSubset('operating'),
+  construction: createStatusSubset('construction'),
+  planned: createStatusSubset('planned'),
+  mothballed: createStatusSubset('mothballed'),
+  retired: createStatusSubset('retired'),
+  direct: { label: 'Held directly', statuses: ['operating'], listUnits: listDirectUnits },
+  assumed: { label: 'Assumed shares', note: 'stakes not stated, split equally', statuses: ['operating'], listUnits: listAssumedUnits },
+  announced: { label: 'Announced to close', statuses: ['operating'], getClosingYear: getAnnouncedYear },
+  aging: { label: 'At the end of typical life', note: `estimate, within ${AGING_HORIZON_YEARS} years`, statuses: ['operating'], getClosingYear: getAgingYear },
+};
+
+export const ALL_PLANTS: Subset = { label: 'All plants', statuses: [] };
+
+export function listSubsetUnits(dataset: Dataset, name: string, subset: Subset): HeldUnit[] {
+  const { statuses, listUnits = listHeldUnits, getClosingYear } = subset;
+  const selectUnit = createUnitSelector(dataset, { ...DEFAULT_FILTER, statuses });
+  return listUnits(dataset, name).filter(
+    (unit) => selectUnit(unit.unitIndex) !== EXCLUDED && getClosingYear?.(dataset, unit) !== null,
+  );
+}
+
+/** Keeps only the part of each share that comes from an equal split. */
+function listAssumedUnits(dataset: Dataset, name: string): HeldUnit[] {
+  return listHeldUnits(dataset, name)
+    .filter(({ fraction, statedFraction }) => fraction > statedFraction)
+    .map((unit) => ({ ...unit, fraction: unit.fraction - unit.statedFraction, statedFraction: 0 }));
+}
+
+function getAnnouncedYear(dataset: Dataset, { unitIndex }: HeldUnit): number | null {
+  return decodeYear(getUnitTable(dataset).announcedYear[unitIndex]);
+}
+
+/** The end of the unit's typical life, if that is within the horizon and no date is announced. */
+function getAgingYear(dataset: Dataset, { row, unitIndex }: HeldUnit): number | null {
+  const { startYear, announcedYear } = getUnitTable(dataset);
+  if (announcedYear[unitIndex] !== NO_YEAR || startYear[unitIndex] === NO_YEAR) return null;
+  const year = retirementYearOf(FUELS[dataset.plants.fuel[row]], startYear[unitIndex]);
+  return year <= getReleaseYear(dataset) + AGING_HORIZON_YEARS ? year : null;
+}

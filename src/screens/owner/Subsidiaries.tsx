@@ -1,0 +1,40 @@
+import type { ReactElement } from 'react';
+import { formatPct, formatPower } from '../../../domain/format/format';
+import type { Portfolio, Subsidiary } from '../../../domain/owners/portfolio';
+import { useGoTo } from '../shared/navigation/useGoTo';
+import { ProportionBar } from '../shared/ui/Bars';
+import { ListRow } from '../shared/ui/ListRow';
+import { SubsetRow } from './SubsetRow';
+import { TopRowsSection } from './TopRowsSection';
+
+export function Subsidiaries({ portfolio }: { portfolio: Portfolio }): ReactElement {
+  const { subsidiaries, totals } = portfolio;
+  const goTo = useGoTo();
+  return (
+    <TopRowsSection
+      title="Subsidiaries"
+      caption="With joint ventures, by the capacity that counts here"
+      items={subsidiaries}
+      getKey={({ name }) => name}
+      getCapacityMw={({ capacityMw }) => capacityMw}
+      renderRow={(subsidiary) => (
+        <ListRow
+          testID="subsidiary"
+          title={subsidiary.name}
+          subtitle={formatStake(subsidiary)}
+          value={formatPower(subsidiary.capacityMw)}
+          onPress={() => goTo.owner(subsidiary.name)}
+        >
+          <ProportionBar fraction={subsidiary.capacityMw / subsidiaries[0].capacityMw} />
+        </ListRow>
+      )}
+    >
+      {totals.direct.plantCount > 0 && <SubsetRow portfolio={portfolio} subset="direct" />}
+    </TopRowsSection>
+  );
+}
+
+function formatStake({ sharePct, wholeMw, isAssumed }: Subsidiary): string {
+  const stake = sharePct === 100 ? 'In full' : `${formatPct(sharePct, 1)} of ${formatPower(wholeMw)}`;
+  return isAssumed ? `${stake}, assumed` : stake;
+}
