@@ -1,6 +1,11 @@
 import * as fc from 'fast-check';
 import { anyFilter } from '../../test/fixtures/anyPlants';
-import { ACME_COMPANIES, ACME_PLANTS, createCompany, createStakes } from '../../test/fixtures/companies';
+import {
+  ACME_COMPANIES,
+  ACME_PLANTS,
+  createCompany,
+  createStakes,
+} from '../../test/fixtures/companies';
 import FORMAT_1_FILE from '../../test/fixtures/plantFileFormat1.json';
 import { aPlant, createPlantWithUnits, datasetOf, IN } from '../../test/fixtures/plants';
 import { openDataset, type Dataset } from '../dataset/dataset';
@@ -86,7 +91,10 @@ describe('a portfolio', () => {
 
 describe('a ranking', () => {
   test('has groups, and neither subsidiaries nor joint ventures', () => {
-    expect(rankByMw(ACME_DATASET)).toEqual([['Acme SA', 900], ['Rival', 600]]);
+    expect(rankByMw(ACME_DATASET)).toEqual([
+      ['Acme SA', 900],
+      ['Rival', 600],
+    ]);
   });
 
   test("gives a unit under construction to its own owner, not the plant's", () => {
@@ -105,7 +113,10 @@ describe('in a file without company links', () => {
   ]);
 
   test('parents are the groups, in any spelling', () => {
-    expect(rankByMw(dataset)).toEqual([['Acme SA', 1750], ['Rival', 250]]);
+    expect(rankByMw(dataset)).toEqual([
+      ['Acme SA', 1750],
+      ['Rival', 250],
+    ]);
   });
 
   test('an owner below a parent has its own portfolio', () => {
@@ -154,20 +165,30 @@ describe('for any owners and links', () => {
   const anyOwnedPlants = fc
     .array(fc.tuple(fc.array(anyUnit, { minLength: 1, maxLength: 3 }), anySite), { minLength: 1 })
     .map((plants) =>
-      plants.map(([units, site], index) => createPlantWithUnits(units, { ...site, name: `P${index}` })),
+      plants.map(([units, site], index) =>
+        createPlantWithUnits(units, { ...site, name: `P${index}` }),
+      ),
     );
   // Only later names hold a company, so the links have no cycle.
   const anyCompanies = fc.tuple(
     ...NAMES.map((name, index) =>
-      fc.tuple(fc.subarray(NAMES.slice(index + 1)), fc.integer({ min: 1, max: 100 })).map(([holders, totalPct]) =>
-        createCompany(name, Object.fromEntries(holders.map((holder) => [holder, totalPct / holders.length]))),
-      ),
+      fc
+        .tuple(fc.subarray(NAMES.slice(index + 1)), fc.integer({ min: 1, max: 100 }))
+        .map(([holders, totalPct]) =>
+          createCompany(
+            name,
+            Object.fromEntries(holders.map((holder) => [holder, totalPct / holders.length])),
+          ),
+        ),
     ),
   );
   const anyLinkedDataset = fc
     .tuple(anyOwnedPlants, anyCompanies)
     .map(([plants, companies]) => datasetOf(plants, { companies }));
-  const anyDataset = fc.oneof(anyLinkedDataset, anyOwnedPlants.map((plants) => datasetOf(plants)));
+  const anyDataset = fc.oneof(
+    anyLinkedDataset,
+    anyOwnedPlants.map((plants) => datasetOf(plants)),
+  );
 
   test('the groups count no MW and no tonne twice', () => {
     fc.assert(
@@ -189,7 +210,10 @@ describe('for any owners and links', () => {
           const criteria = { subset: SUBSETS[board.subset], fuel: board.fuel, area: area.area };
           for (const group of rankGroups(dataset, createBoardFilter(board, area), board.measure)) {
             const { holdings } = selectHoldings(dataset, group.name, criteria);
-            expect(sumHoldings(dataset, holdings)[board.measure]).toBeCloseTo(group[board.measure], 1);
+            expect(sumHoldings(dataset, holdings)[board.measure]).toBeCloseTo(
+              group[board.measure],
+              1,
+            );
           }
         }
       }),
@@ -203,7 +227,9 @@ describe('for any owners and links', () => {
         for (const portfolio of NAMES.flatMap((name) => computePortfolio(dataset, name) ?? [])) {
           const { totals, subsidiaries, countries } = portfolio;
           expect(sumMw([...subsidiaries, totals.direct])).toBeCloseTo(totals.operating.capacityMw);
-          expect(sumMw(countries.map((country) => country.totals))).toBeCloseTo(totals.operating.capacityMw);
+          expect(sumMw(countries.map((country) => country.totals))).toBeCloseTo(
+            totals.operating.capacityMw,
+          );
         }
       }),
       { numRuns: 40 },

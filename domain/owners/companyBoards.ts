@@ -70,6 +70,12 @@ export function createAllGroupsTable(dataset: Dataset): Table {
   return createGroupTable(dataset, groups, WORLD);
 }
 
-function computeBoardTotals(dataset: Dataset, criteria: BoardCriteria, area: NamedArea): EquityTotals {
-  return computeEquityTotals(dataset, createBoardFilter(criteria, area), { skipsCoveredStakes: true });
+function computeBoardTotals(
+  dataset: Dataset,
+  criteria: BoardCriteria,
+  area: NamedArea,
+): EquityTotals {
+  return computeEquityTotals(dataset, createBoardFilter(criteria, area), {
+    skipsCoveredStakes: true,
+  });
 }

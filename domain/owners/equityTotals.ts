@@ -30,7 +30,8 @@ export function computeEquityTotals(
   { skipsCoveredStakes }: { skipsCoveredStakes: boolean },
 ): EquityTotals {
   const { count: companyCount, links } = getCompanyTable(dataset);
-  const { count, company, ownership, fraction, isStated, isCoveredByParent } = getStakeTable(dataset);
+  const { count, company, ownership, fraction, isStated, isCoveredByParent } =
+    getStakeTable(dataset);
   const { capacityMw: ownedMw, annualCo2T: ownedCo2T } = sumByOwnership(dataset, filter);
   const { capacityMw, annualCo2T } = createColumns(companyCount);
   const statedMw = new Float64Array(companyCount);

@@ -60,7 +60,11 @@ function traceShares(dataset: Dataset, holder: number): Map<number, Share> {
   return shares;
 }
 
-function collectUnits(dataset: Dataset, sharesByCompany: Map<number, Share>, rows: readonly number[] = getAllRows(dataset)): HeldUnit[] {
+function collectUnits(
+  dataset: Dataset,
+  sharesByCompany: Map<number, Share>,
+  rows: readonly number[] = getAllRows(dataset),
+): HeldUnit[] {
   const { count, company, ownership, fraction, isStated, isDirect } = getStakeTable(dataset);
   const sharesByOwnership = new Map<number, Share>();
   for (let index = 0; index < count; index++) {

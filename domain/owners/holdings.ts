@@ -95,8 +95,10 @@ export function selectHoldings(
 export function selectAllHoldings(dataset: Dataset, name: string): HoldingSelection {
   const { status } = dataset.plants;
   const holdingsByRow = new Map<number, Holding>();
-  for (const { row } of listHeldUnits(dataset, name)) holdingsByRow.set(row, createEmptyHolding(row));
-  for (const holding of listHoldings(dataset, name, ALL_PLANTS)) holdingsByRow.set(holding.row, holding);
+  for (const { row } of listHeldUnits(dataset, name))
+    holdingsByRow.set(row, createEmptyHolding(row));
+  for (const holding of listHoldings(dataset, name, ALL_PLANTS))
+    holdingsByRow.set(holding.row, holding);
   const holdings = [...holdingsByRow.values()].sort(
     (a, b) => status[a.row] - status[b.row] || b.capacityMw - a.capacityMw,
   );

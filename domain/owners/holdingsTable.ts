@@ -10,7 +10,8 @@ export function createHoldingsTable({ dataset, holdings }: HoldingSelection): Ta
   return plantTable(dataset, rows, {
     after: {
       role: (_, index) => holdings[index].role,
-      sharePct: (plant, index) => rounded(sharePct(holdings[index].capacityMw, plant.capacityMw), 2),
+      sharePct: (plant, index) =>
+        rounded(sharePct(holdings[index].capacityMw, plant.capacityMw), 2),
       shareCapacityMw: (_, index) => rounded(holdings[index].capacityMw, 2),
       shareAnnualCo2T: ({ status }, index) =>
         STATUS_PROFILES[status].isOperating ? rounded(holdings[index].annualCo2T, 2) : null,

@@ -10,7 +10,13 @@ import {
   type LinkedCompany,
 } from './companyList';
 import { findCompany, getCompanyTable } from './companyTable';
-import { listHoldings, scaleHolding, sumHoldings, type Holding, type HoldingTotals } from './holdings';
+import {
+  listHoldings,
+  scaleHolding,
+  sumHoldings,
+  type Holding,
+  type HoldingTotals,
+} from './holdings';
 import { SUBSETS, type SubsetId } from './subsets';
 
 export interface Subsidiary extends LinkedCompany {

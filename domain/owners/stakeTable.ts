@@ -37,7 +37,11 @@ export const getStakeTable = oncePer((dataset: Dataset): StakeTable => {
   };
 
   /** A parent's share includes what it holds directly, so its stake as an owner is skipped. */
-  function appendStakes(start: number, end: number, { parents = [], owners = [] }: OtherStakes = {}): void {
+  function appendStakes(
+    start: number,
+    end: number,
+    { parents = [], owners = [] }: OtherStakes = {},
+  ): void {
     const fractions = splitShares(sharePct.slice(start, end));
     for (let stake = start; stake < end; stake++) {
       if (parents.includes(companyByStake[stake])) continue;

@@ -37,9 +37,23 @@ export const SUBSETS: Record<SubsetId, Subset> = {
   mothballed: createStatusSubset('mothballed'),
   retired: createStatusSubset('retired'),
   direct: { label: 'Held directly', statuses: ['operating'], listUnits: listDirectUnits },
-  assumed: { label: 'Assumed shares', note: 'stakes not stated, split equally', statuses: ['operating'], listUnits: listAssumedUnits },
-  announced: { label: 'Announced to close', statuses: ['operating'], getClosingYear: getAnnouncedYear },
-  aging: { label: 'At the end of typical life', note: `estimate, within ${AGING_HORIZON_YEARS} years`, statuses: ['operating'], getClosingYear: getAgingYear },
+  assumed: {
+    label: 'Assumed shares',
+    note: 'stakes not stated, split equally',
+    statuses: ['operating'],
+    listUnits: listAssumedUnits,
+  },
+  announced: {
+    label: 'Announced to close',
+    statuses: ['operating'],
+    getClosingYear: getAnnouncedYear,
+  },
+  aging: {
+    label: 'At the end of typical life',
+    note: `estimate, within ${AGING_HORIZON_YEARS} years`,
+    statuses: ['operating'],
+    getClosingYear: getAgingYear,
+  },
 };
 
 export const ALL_PLANTS: Subset = { label: 'All plants', statuses: [] };

@@ -15,7 +15,11 @@ const dataDir = tempFolder();
 
 beforeAll(() => {
   const plants = Array.from({ length: PLANT_COUNT }, (_, index) =>
-    aPlant({ name: `Łódź ${index + 1}`, capacityMw: index + 1 }),
+    aPlant({
+      name: `Łódź ${index + 1}`,
+      capacityMw: index + 1,
+      owners: [{ name: 'Acme SA', sharePct: 50 }],
+    }),
   );
   return publishDataset(dataDir, packDataset(contentOf(plants)));
 });
@@ -42,6 +46,13 @@ test('prints every country with --countries', async () => {
   const { stdout } = spawnCsvCommand(dataDir, '--countries');
   expect(readCsv(await text(stdout))).toMatchObject([
     { rank: '1', countryCode: 'DEU', totalMw: '12502500', listedPlantCount: '5000' },
+  ]);
+});
+
+test('--companies prints the groups by equity share', async () => {
+  const { stdout } = spawnCsvCommand(dataDir, '--companies');
+  expect(readCsv(await text(stdout))).toMatchObject([
+    { name: 'Acme SA', shareCapacityMw: '6251250', shareAnnualCo2T: '27380475000' },
   ]);
 });
 

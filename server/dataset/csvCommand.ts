@@ -5,6 +5,7 @@ import { openDataset, type Dataset } from '../../domain/dataset/dataset';
 import { csvChunks } from '../../domain/export/csv';
 import { plantTable } from '../../domain/export/plantTable';
 import type { Table } from '../../domain/export/table';
+import { createAllGroupsTable } from '../../domain/owners/companyBoards';
 import { sortRows } from '../../domain/query/sort';
 import { createAllCountriesTable } from '../../domain/rankings/countryTable';
 import { createSearchTable } from '../../domain/search/searchTable';
@@ -14,6 +15,7 @@ import { readPublishedDataset } from './store';
 
 /** Each option selects one table. Without any, the command prints every plant. */
 const OPTIONS = {
+  companies: { type: 'boolean' },
   countries: { type: 'boolean' },
   search: { type: 'string' },
 } as const;
@@ -29,6 +31,7 @@ function parseOptions(): Options {
 
 function createTable(dataset: Dataset, options: Options): Table {
   const currentYear = new Date().getFullYear();
+  if (options.companies) return createAllGroupsTable(dataset);
   if (options.countries) return createAllCountriesTable(dataset, currentYear);
   if (options.search !== undefined) return createSearchTable(dataset, options.search);
 

@@ -1,6 +1,11 @@
 import { fireEvent, screen } from '@testing-library/react-native';
 import type { Plant } from '../../domain/model/plant';
-import { ACME_COMPANIES, ACME_PLANTS, createCompany, createStakes } from '../../test/fixtures/companies';
+import {
+  ACME_COMPANIES,
+  ACME_PLANTS,
+  createCompany,
+  createStakes,
+} from '../../test/fixtures/companies';
 import { aPlant, contentOf } from '../../test/fixtures/plants';
 import { launchApp, press, returnToForeground } from '../../test/launchApp';
 import { readCsv } from '../../test/readCsv';
@@ -43,7 +48,9 @@ describe('the Companies leaderboard', () => {
 describe('a company page', () => {
   test('leads with capacity and CO₂ by equity share', async () => {
     await openAcme();
-    expect(screen.getByTestId('figure:Operating capacity')).toHaveTextContent(/^900 MW.*By equity share/);
+    expect(screen.getByTestId('figure:Operating capacity')).toHaveTextContent(
+      /^900 MW.*By equity share/,
+    );
     expect(screen.getByTestId('figure:CO₂ a year')).toHaveTextContent(/^3.5 Mt/);
   });
 
@@ -64,7 +71,11 @@ describe('a company page', () => {
     const names = ['S1', 'S2', 'S3', 'S4', 'S5', 'S6', 'S7'];
     await openAcme(
       names.map((name, index) =>
-        aPlant({ name: `Plant ${index}`, capacityMw: 10 * (index + 1), owners: createStakes({ [name]: 100 }) }),
+        aPlant({
+          name: `Plant ${index}`,
+          capacityMw: 10 * (index + 1),
+          owners: createStakes({ [name]: 100 }),
+        }),
       ),
       names.map((name) => createCompany(name, { 'Acme SA': 100 })),
     );

@@ -10,6 +10,7 @@ import { CompareScreen } from './compare/CompareScreen';
 import { CompareAreasScreen } from './compareAreas/CompareAreasScreen';
 import { CountryScreen } from './country/CountryScreen';
 import { CountryGridScreen } from './countryGrid/CountryGridScreen';
+import { HoldingsScreen } from './holdings/HoldingsScreen';
 import { ImportListScreen } from './importList/ImportListScreen';
 import { OutlookScreen } from './outlook/OutlookScreen';
 import { OwnerScreen } from './owner/OwnerScreen';
@@ -77,6 +78,7 @@ export function Navigator(): ReactElement {
           options={{ title: 'Compare countries' }}
         />
         <Stack.Screen name="Owner" component={OwnerScreen} />
+        <Stack.Screen name="Holdings" component={HoldingsScreen} />
         <Stack.Screen
           name="CountryGrid"
           component={CountryGridScreen}

@@ -1,8 +1,5 @@
-import type { Dataset } from '../../domain/dataset/dataset';
-import { textReader } from '../../domain/dataset/textColumn';
-import { holdingsOf } from '../../domain/owners/holdings';
-import { spellingsOf } from '../../domain/owners/spellings';
-import type { Filter, FilterSpec, Scope, ScopeRef } from '../../domain/query/filter';
+import { getCompanyScope } from '../../domain/owners/companyScope';
+import type { Filter, FilterSpec, Scope } from '../../domain/query/filter';
 import type { PlantList } from '../../domain/saved/items';
 import { oncePer } from '../../domain/util/memo';
 import { useDataset } from './dataset/useDataset';
@@ -15,15 +12,8 @@ const getListScope = oncePer(({ name, plants }: PlantList): Scope => ({
   plantIds: plants.map(({ id }) => id),
 }));
 
-const getCompanyScopeResolver = oncePer((dataset: Dataset) =>
-  oncePer(({ name }: { name: string }): Scope => {
-    const readId = textReader(dataset.ids);
-    const holdings = holdingsOf(dataset, spellingsOf(dataset, name));
-    return { label: name, plantIds: holdings.map(({ row }) => readId(row)) };
-  }),
-);
-
-function useScope(ref: ScopeRef | null): Scope | null {
+function useScope(spec: FilterSpec): Scope | null {
+  const ref = spec.scope;
   const dataset = useDataset();
   const list = useSavedItem('list', ref?.kind === 'list' ? ref.id : undefined);
   if (ref === null) return null;
@@ -31,7 +21,7 @@ function useScope(ref: ScopeRef | null): Scope | null {
     case 'list':
       return list ? getListScope(list) : DELETED_LIST_SCOPE;
     case 'company':
-      return getCompanyScopeResolver(dataset)(ref);
+      return getCompanyScope(dataset, ref.name, spec);
   }
 }
 
@@ -47,5 +37,5 @@ function getFilter(spec: FilterSpec, scope: Scope | null): Filter {
 
 /** `spec` with its scope resolved to the plants that the list or company has now. */
 export function useResolvedFilter(spec: FilterSpec): Filter {
-  return getFilter(spec, useScope(spec.scope));
+  return getFilter(spec, useScope(spec));
 }

@@ -28,7 +28,11 @@ test.each([
   ['Drax', 'Drax Group PLC', 3],
 ])('"%s" is the group %s, with %d GW', (alias, expectedName, expectedGw) => {
   const { name, holders, totals } = getPortfolio(alias);
-  expect([name, holders, Math.round(totals.operating.capacityMw / 1000)]).toEqual([expectedName, [], expectedGw]);
+  expect([name, holders, Math.round(totals.operating.capacityMw / 1000)]).toEqual([
+    expectedName,
+    [],
+    expectedGw,
+  ]);
 });
 
 test("Koeberg's owner has the CO₂ of Eskom's coal fleet", () => {
@@ -65,7 +69,9 @@ test.each<[string, number, Partial<Filter>]>([
 
 test('no state or fund manager is among the 100 largest groups', () => {
   const names = rankGroups(dataset, DEFAULT_FILTER, 'capacityMw', 100).map(({ name }) => name);
-  expect(names.filter((name) => /government|state-owned|blackrock|vanguard|\bfund\b/i.test(name))).toEqual([]);
+  expect(
+    names.filter((name) => /government|state-owned|blackrock|vanguard|\bfund\b/i.test(name)),
+  ).toEqual([]);
 });
 
 test('no two companies differ only in case, accents or punctuation', () => {
@@ -75,7 +81,8 @@ test('no two companies differ only in case, accents or punctuation', () => {
 
 test('no name or alias is labelled as a private person', () => {
   const aliases = unpackText(dataset.companyAliases!).flatMap(splitCells);
-  const isPerson = (name: string) => /^private (owner|investor|individual)|natural person/i.test(name);
+  const isPerson = (name: string) =>
+    /^private (owner|investor|individual)|natural person/i.test(name);
   expect([...unpackText(dataset.companies), ...aliases].filter(isPerson)).toEqual([]);
 });
 

@@ -28,7 +28,9 @@ export function HoldingsScreen({ route }: ScreenProps<'Holdings'>): ReactElement
     [dataset, name, subset, fuel, area],
   );
   const fuelLabel = fuel === 'renewable' ? 'Renewables' : fuel && FUEL_PROFILES[fuel].label;
-  const criteria = [subset.label, fuelLabel, area !== WORLD && area.name].filter(Boolean).join(' · ');
+  const criteria = [subset.label, fuelLabel, area !== WORLD && area.name]
+    .filter(Boolean)
+    .join(' · ');
 
   return (
     <>
@@ -46,15 +48,29 @@ export function HoldingsScreen({ route }: ScreenProps<'Holdings'>): ReactElement
           <ListHeading title={name} caption={`${criteria} · by equity share`}>
             <Figures figures={listFigures(sumHoldings(dataset, selection.holdings))} />
             <Chips>
-              <Chip role="button" label="Company page" trailingIcon="chevron-right" onPress={() => goTo.owner(name)} />
+              <Chip
+                role="button"
+                label="Company page"
+                trailingIcon="chevron-right"
+                onPress={() => goTo.owner(name)}
+              />
               {area !== WORLD && (
-                <Chip role="button" label={area.name} trailingIcon="chevron-right" onPress={() => goTo.area(area.id)} />
+                <Chip
+                  role="button"
+                  label={area.name}
+                  trailingIcon="chevron-right"
+                  onPress={() => goTo.area(area.id)}
+                />
               )}
             </Chips>
           </ListHeading>
         }
         ListEmptyComponent={
-          <EmptyState icon="domain-off" title="No such plants" text="The company’s page shows what it holds." />
+          <EmptyState
+            icon="domain-off"
+            title="No such plants"
+            text="The company’s page shows what it holds."
+          />
         }
       />
     </>

@@ -80,8 +80,13 @@ export function CompanyBoard({ params, setParams }: BoardProps): ReactElement {
     const selection = selectPlants(dataset, filter);
     return {
       caption: CAPTION,
-      sources: describeEquityTotal(dataset, describeTotal(selection.dataset, selection.rows)).sources,
-      rows: groups.map((group) => ({ title: group.name, amount: group[measure], ...formatGroup(group) })),
+      sources: describeEquityTotal(dataset, describeTotal(selection.dataset, selection.rows))
+        .sources,
+      rows: groups.map((group) => ({
+        title: group.name,
+        amount: group[measure],
+        ...formatGroup(group),
+      })),
     };
   }
 
@@ -113,7 +118,11 @@ export function CompanyBoard({ params, setParams }: BoardProps): ReactElement {
           </ListHeading>
         }
         ListEmptyComponent={
-          <EmptyState icon="domain-off" title="No company to rank" text="Try another measure or a wider area." />
+          <EmptyState
+            icon="domain-off"
+            title="No company to rank"
+            text="Try another measure or a wider area."
+          />
         }
         renderItem={({ item: group, index }) => (
           <ListRow

@@ -6,6 +6,7 @@ import { CountryRanking } from '../shared/rankings/CountryRanking';
 import { ListIntro } from '../shared/rankings/ListIntro';
 import { Segments } from '../shared/ui/Segments';
 import type { BoardProps } from './BoardProps';
+import { CompanyBoard } from './CompanyBoard';
 import { PlantBoard } from './PlantBoard';
 
 /** In display order. */
@@ -31,6 +32,7 @@ const BOARDS: Record<BoardId, { label: string; render(props: BoardProps): ReactE
       />
     ),
   },
+  companies: { label: 'Companies', render: (props) => <CompanyBoard {...props} /> },
 };
 
 const OPTIONS = (Object.keys(BOARDS) as BoardId[]).map((value) => ({

@@ -22,7 +22,13 @@ export function OwnerActions({ portfolio }: { portfolio: Portfolio }): ReactElem
         label="Show on map"
         onPress={() => goTo.filterOnMap(createCompanyFilter(portfolio))}
       />
-      <ActionTile icon="bookmark-outline" label="Save as list" onPress={() => setRowsToSave(selectAllHoldings(dataset, name).holdings.map(({ row }) => row))} />
+      <ActionTile
+        icon="bookmark-outline"
+        label="Save as list"
+        onPress={() =>
+          setRowsToSave(selectAllHoldings(dataset, name).holdings.map(({ row }) => row))
+        }
+      />
       <ActionTile
         icon="tray-arrow-down"
         label={isExporting ? 'Exporting…' : 'Export CSV'}
@@ -30,7 +36,11 @@ export function OwnerActions({ portfolio }: { portfolio: Portfolio }): ReactElem
         onPress={() => exportCsv(name, createHoldingsTable(selectAllHoldings(dataset, name)))}
       />
       {rowsToSave && (
-        <SaveToListSheet rows={rowsToSave} suggestedName={name} onClose={() => setRowsToSave(null)} />
+        <SaveToListSheet
+          rows={rowsToSave}
+          suggestedName={name}
+          onClose={() => setRowsToSave(null)}
+        />
       )}
     </ActionTiles>
   );

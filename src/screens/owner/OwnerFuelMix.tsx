@@ -17,7 +17,9 @@ export function OwnerFuelMix({ portfolio }: { portfolio: Portfolio }): ReactElem
       title="Fuel mix"
       caption="Operating capacity, by equity share"
       subject={name}
-      getSources={() => describeEquityTotal(dataset, describeTotalCapacity(dataset, operatingRows)).sources}
+      getSources={() =>
+        describeEquityTotal(dataset, describeTotalCapacity(dataset, operatingRows)).sources
+      }
       hasOwnCard
     >
       <CapacityByFuel

@@ -40,7 +40,11 @@ export function OwnerScreen({ route }: ScreenProps<'Owner'>): ReactElement {
         <OwnerFuelMix portfolio={portfolio} />
         <Subsidiaries portfolio={portfolio} />
         <OwnerCountries portfolio={portfolio} />
-        <SubsetSection title="Being built" portfolio={portfolio} subsets={['construction', 'planned']} />
+        <SubsetSection
+          title="Being built"
+          portfolio={portfolio}
+          subsets={['construction', 'planned']}
+        />
         <SubsetSection
           title="Closures"
           portfolio={portfolio}

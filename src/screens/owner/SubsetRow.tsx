@@ -39,7 +39,11 @@ interface SubsetSectionProps {
 }
 
 /** Shows those of `subsets` that have plants, or nothing if none has. */
-export function SubsetSection({ title, portfolio, subsets }: SubsetSectionProps): ReactElement | null {
+export function SubsetSection({
+  title,
+  portfolio,
+  subsets,
+}: SubsetSectionProps): ReactElement | null {
   const heldSubsets = subsets.filter((subset) => portfolio.totals[subset].plantCount > 0);
   if (heldSubsets.length === 0) return null;
   return (

@@ -35,6 +35,7 @@ export function Subsidiaries({ portfolio }: { portfolio: Portfolio }): ReactElem
 }
 
 function formatStake({ sharePct, wholeMw, isAssumed }: Subsidiary): string {
-  const stake = sharePct === 100 ? 'In full' : `${formatPct(sharePct, 1)} of ${formatPower(wholeMw)}`;
+  const stake =
+    sharePct === 100 ? 'In full' : `${formatPct(sharePct, 1)} of ${formatPower(wholeMw)}`;
   return isAssumed ? `${stake}, assumed` : stake;
 }

@@ -45,7 +45,11 @@ export function TopRowsSection<Item>(props: TopRowsSectionProps<Item>): ReactEle
       </RowsCard>
       {isSheetOpen && (
         <Sheet title={`More ${title.toLowerCase()}`} tall onClose={() => setIsSheetOpen(false)}>
-          <FlashList data={otherItems} keyExtractor={getKey} renderItem={({ item }) => renderRow(item)} />
+          <FlashList
+            data={otherItems}
+            keyExtractor={getKey}
+            renderItem={({ item }) => renderRow(item)}
+          />
         </Sheet>
       )}
     </Section>

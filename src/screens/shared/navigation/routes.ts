@@ -2,12 +2,15 @@ import type { NavigatorScreenParams } from '@react-navigation/native';
 import type { StackScreenProps } from '@react-navigation/stack';
 import type { GridOrder } from '../../../../domain/grid/list';
 import type { Fuel } from '../../../../domain/model/fuels';
+import type { CompanyBoardId } from '../../../../domain/owners/companyBoards';
+import type { FuelGroup } from '../../../../domain/owners/holdings';
+import type { SubsetId } from '../../../../domain/owners/subsets';
 import type { AreaId } from '../../../../domain/query/area';
 import type { MeasureId } from '../../../../domain/rankings/measures';
 
 export type RankingMode = 'list' | 'map';
 
-export type BoardId = 'largest' | 'oldest' | 'emitters' | 'polluting' | 'cleanest';
+export type BoardId = 'largest' | 'oldest' | 'emitters' | 'polluting' | 'cleanest' | 'companies';
 
 /** A board ignores the params that do not apply to it. */
 export interface LeaderboardParams {
@@ -15,6 +18,7 @@ export interface LeaderboardParams {
   areaId?: AreaId;
   fuel?: Fuel;
   technology?: string;
+  companiesBy?: CompanyBoardId;
   mode?: RankingMode;
 }
 
@@ -81,7 +85,10 @@ export type Routes = {
   Area: { areaId: AreaId };
   /** `areaIds` are separated by commas. */
   CompareAreas: { areaIds?: string; measure?: MeasureId } | undefined;
+  /** `name` is a company's name, or an alias that only one company has. */
   Owner: { name: string };
+  /** The plants behind one total of a company. The default `subset` is `operating`. */
+  Holdings: { name: string; subset?: SubsetId; fuel?: FuelGroup; areaId?: AreaId };
   CountryGrid: CountryGridParams;
   Transition: { view?: TransitionView; mode?: RankingMode } | undefined;
   RetiringSoon: RetiringSoonParams | undefined;
