@@ -464,6 +464,11 @@ export const COMPANY_CORRECTIONS: readonly CompanyCorrection[] = [
   },
   { name: 'NTPC Ltd', subsidiaries: ['NTPC Renewable Energy'], reason: 'Its renewables company.' },
   {
+    name: 'Adani Power Ltd',
+    subsidiaries: ['Anuppur Thermal Energy (MP) Pvt Ltd', 'Mirzapur Thermal Energy (UP) Pvt Ltd'],
+    reason: 'The project companies of its new coal plants.',
+  },
+  {
     name: 'Adani Green Energy',
     subsidiaries: ['Adani Renewable Energy Holding Four Ltd'],
     reason: 'A wholly owned holding company.',

@@ -64,7 +64,7 @@ function formatSummary({ operatingRows, countries }: Portfolio): string {
     countries.length === 1
       ? countries[0].country.name
       : formatCount(countries.length, 'country', 'countries');
-  return `Operates in ${location}`;
+  return `Owns plants in ${location}`;
 }
 
 /** The company's group, and then its other direct holders. */

@@ -1,4 +1,5 @@
 import { T_PER_YEAR } from '../../../domain/emissions/emissions';
+import { EQUITY_METHOD } from '../../../domain/owners/equityBasis';
 
 /** How each figure is made, for a reader who has only the app. docs/ has the detail. */
 export const METHOD: { title: string; text: string }[] = [
@@ -49,6 +50,10 @@ export const METHOD: { title: string; text: string }[] = [
   {
     title: 'Rankings',
     text: 'A ranked country has at least 100 MW. Cleanest, Transition and Pace also need national statistics from the last five years. Pace is the fall in intensity over the ten years up to a country’s latest figures.',
+  },
+  {
+    title: 'Companies',
+    text: `A group is what one company controls. It stops below states, people and fund managers. ${EQUITY_METHOD} Ownership is Global Energy Monitor’s, with its largest gaps filled from a model-labelled table.`,
   },
   {
     title: 'Live grids',
