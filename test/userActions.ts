@@ -1,5 +1,7 @@
-import { act, fireEvent, screen, within } from '@testing-library/react-native';
+import { act, fireEvent, screen, waitFor, within } from '@testing-library/react-native';
 import { press } from './launchApp';
+import { readCsv } from './readCsv';
+import type { standInServices } from './standIns/services';
 
 export async function typeText(label: string | RegExp, text: string) {
   await act(async () => fireEvent.changeText(screen.getByLabelText(label), text));
@@ -41,4 +43,11 @@ export async function createList(listName: string) {
   await press('New list');
   await typeText('Name', listName);
   await press('Create list');
+}
+
+/** Presses "Export CSV" and returns the rows of the shared file. */
+export async function exportRows({ sharing }: ReturnType<typeof standInServices>) {
+  await press('Export CSV');
+  await waitFor(() => expect(sharing.shareCsv).toHaveBeenCalled());
+  return readCsv(sharing.shareCsv.mock.calls[0][0]);
 }

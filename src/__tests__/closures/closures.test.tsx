@@ -1,7 +1,7 @@
 import { screen } from '@testing-library/react-native';
 import { press, returnToForeground } from '../../../test/launchApp';
-import { typeText } from '../../../test/userActions';
-import { expectText, exportRows, openScreen, selectNextYear } from './helpers';
+import { exportRows, typeText } from '../../../test/userActions';
+import { expectText, openScreen, selectNextYear } from './helpers';
 
 describe('Retiring Soon', () => {
   test('gives a row’s announced dates before its estimate', async () => {

@@ -1,8 +1,7 @@
-import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
+import { act, fireEvent, screen } from '@testing-library/react-native';
 import { createPlantFromUnits } from '../../../test/fixtures/fleets';
 import { aCountry, aPlant, IN } from '../../../test/fixtures/plants';
 import { launchApp, press } from '../../../test/launchApp';
-import { readCsv } from '../../../test/readCsv';
 import { standInServices } from '../../../test/standIns/services';
 
 const owners = [{ name: 'Acme', sharePct: 40 }];
@@ -35,12 +34,6 @@ export async function openScreen(...path: (string | RegExp)[]) {
   await launchApp(services);
   for (const name of path) await press(name);
   return services;
-}
-
-export async function exportRows({ sharing }: ReturnType<typeof standInServices>) {
-  await press('Export CSV');
-  await waitFor(() => expect(sharing.shareCsv).toHaveBeenCalled());
-  return readCsv(sharing.shareCsv.mock.calls[0][0]);
 }
 
 export function expectText(testID: string, text: RegExp | string) {

@@ -1,7 +1,7 @@
 import { screen } from '@testing-library/react-native';
 import { press } from '../../../test/launchApp';
-import { addPlants, createList } from '../../../test/userActions';
-import { expectText, exportRows, openScreen, selectNextYear } from './helpers';
+import { exportRows, addPlants, createList } from '../../../test/userActions';
+import { expectText, openScreen, selectNextYear } from './helpers';
 
 describe('the outlook', () => {
   test('lists what closes in the year that is selected on the chart', async () => {

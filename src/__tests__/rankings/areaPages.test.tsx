@@ -1,5 +1,6 @@
 import { screen } from '@testing-library/react-native';
-import { expectTexts, exportRows, openScreen } from './helpers';
+import { exportRows } from '../../../test/userActions';
+import { expectTexts, openScreen } from './helpers';
 
 const openCountry = (...path: (string | RegExp)[]) =>
   openScreen('Leaderboards', 'Most polluting', ...path);

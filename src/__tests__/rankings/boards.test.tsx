@@ -1,6 +1,7 @@
 import { fireEvent, screen } from '@testing-library/react-native';
 import { press, returnToForeground } from '../../../test/launchApp';
-import { expectTexts, exportRows, openScreen } from './helpers';
+import { exportRows } from '../../../test/userActions';
+import { expectTexts, openScreen } from './helpers';
 
 describe('a board of plants', () => {
   test('can be narrowed to a technology', async () => {

@@ -1,9 +1,8 @@
-import { screen, waitFor } from '@testing-library/react-native';
+import { screen } from '@testing-library/react-native';
 import { defaultFactors } from '../../../domain/model/factors';
 import { createStatistics, createYearlyStatistics } from '../../../test/fixtures/fleets';
 import { aCountry, aPlant, IN } from '../../../test/fixtures/plants';
 import { launchApp, press } from '../../../test/launchApp';
-import { readCsv } from '../../../test/readCsv';
 import { standInServices } from '../../../test/standIns/services';
 
 const TEXAS = { ...IN.usa, region: { id: 'USA-texas', name: 'Texas', countryCode: 'USA' } };
@@ -54,12 +53,6 @@ export async function openScreen(...path: (string | RegExp)[]) {
   await launchApp(services);
   for (const name of path) await press(name);
   return services;
-}
-
-export async function exportRows({ sharing }: ReturnType<typeof standInServices>) {
-  await press('Export CSV');
-  await waitFor(() => expect(sharing.shareCsv).toHaveBeenCalled());
-  return readCsv(sharing.shareCsv.mock.calls[0][0]);
 }
 
 /** Expects the elements with `testID` to have `texts`, in that order. */
