@@ -17,7 +17,7 @@ test('the table, the card, the profile and its image name the same basis', async
   await press('Table');
   expect(screen.getByTestId('table-row')).toHaveTextContent(expectedBasis);
 
-  await press(/Barry.*Modelled/);
+  await press(/Barry/);
   expect(screen.getByTestId('figure:CO₂ a year')).toHaveTextContent(expectedBasis);
 
   await press('Share');
