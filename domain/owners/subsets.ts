@@ -39,7 +39,7 @@ export const SUBSETS: Record<SubsetId, Subset> = {
   direct: { label: 'Held directly', statuses: ['operating'], listUnits: listDirectUnits },
   assumed: {
     label: 'Assumed shares',
-    note: 'stakes not stated, split equally',
+    note: 'split equally',
     statuses: ['operating'],
     listUnits: listAssumedUnits,
   },
@@ -50,7 +50,7 @@ export const SUBSETS: Record<SubsetId, Subset> = {
   },
   aging: {
     label: 'At the end of typical life',
-    note: `estimate, within ${AGING_HORIZON_YEARS} years`,
+    note: `${AGING_HORIZON_YEARS}-year estimate`,
     statuses: ['operating'],
     getClosingYear: getAgingYear,
   },

@@ -51,7 +51,7 @@ describe('a company page', () => {
     expect(screen.getByTestId('figure:Operating capacity')).toHaveTextContent(
       /^900 MW.*By equity share/,
     );
-    expect(screen.getByTestId('figure:CO₂ a year')).toHaveTextContent(/^3.5 Mt/);
+    expect(screen.getByTestId('figure:Annual CO₂')).toHaveTextContent(/^3.5 Mt/);
   });
 
   test('opens the plants behind a total, and marks an assumed share', async () => {

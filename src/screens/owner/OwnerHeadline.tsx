@@ -30,7 +30,7 @@ export function OwnerHeadline({ portfolio }: { portfolio: Portfolio }): ReactEle
       basis: describeEquityTotal(dataset, describeTotalCapacity(dataset, operatingRows)),
     },
     {
-      label: 'CO₂ a year',
+      label: 'Annual CO₂',
       ...co2(totals.operating.annualCo2T),
       basis: describeEquityTotal(dataset, describeTotalCo2(dataset, operatingRows)),
     },

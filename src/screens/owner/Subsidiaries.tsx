@@ -13,7 +13,7 @@ export function Subsidiaries({ portfolio }: { portfolio: Portfolio }): ReactElem
   return (
     <TopRowsSection
       title="Subsidiaries"
-      caption="With joint ventures, by the capacity that counts here"
+      caption="And stakes in joint ventures"
       items={subsidiaries}
       getKey={({ name }) => name}
       getCapacityMw={({ capacityMw }) => capacityMw}
@@ -36,6 +36,6 @@ export function Subsidiaries({ portfolio }: { portfolio: Portfolio }): ReactElem
 
 function formatStake({ sharePct, wholeMw, isAssumed }: Subsidiary): string {
   const stake =
-    sharePct === 100 ? 'In full' : `${formatPct(sharePct, 1)} of ${formatPower(wholeMw)}`;
+    sharePct === 100 ? 'Counted in full' : `${formatPct(sharePct, 1)} of ${formatPower(wholeMw)}`;
   return isAssumed ? `${stake}, assumed` : stake;
 }
