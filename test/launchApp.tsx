@@ -14,8 +14,9 @@ export function startApp(services: Services) {
   return render(<App services={{ ...services }} />);
 }
 
-/** Starts the app and waits for its tabs. */
+/** Starts the app on its default view, not the last one, and waits for its tabs. */
 export async function launchApp(services: Services) {
+  await services.records.removeItem('session/view');
   const app = startApp(services);
   await screen.findByLabelText('Stats');
   await act(async () => {});
@@ -32,4 +33,8 @@ export async function press(name: string | RegExp, role: string | RegExp = CONTR
 
 export async function returnToForeground() {
   await act(async () => appStateListeners.forEach((listener) => listener('active')));
+}
+
+export async function moveToBackground() {
+  await act(async () => appStateListeners.forEach((listener) => listener('background')));
 }

@@ -5,6 +5,12 @@ import { configure } from '@testing-library/react-native';
 
 configure({ asyncUtilTimeout: 15_000 });
 
+// React's development build captures a stack trace per element, and Jest sets this limit to 100.
+Error.stackTraceLimit = 10;
+
+// React reads the clock around each component, and the preset's `jest.fn` records every call.
+performance.now = Date.now;
+
 jest.mock('expo-crypto', () => ({ randomUUID: jest.requireActual('node:crypto').randomUUID }));
 jest.mock('react-native-worklets', () => jest.requireActual('react-native-worklets/src/mock'));
 jest.mock('react-native-reanimated', () => jest.requireActual('react-native-reanimated/mock'));
