@@ -27,7 +27,8 @@ function join({ value, unit }: Quantity): string {
 
 /** One plant's or unit's capacity, always in MW. */
 export function megawatts(mw: number): Quantity {
-  return { value: formatNumber(mw, mw < 1 ? 2 : mw < 100 ? 1 : 0), unit: 'MW' };
+  const sizeMw = Math.abs(mw);
+  return { value: formatNumber(mw, sizeMw < 1 ? 2 : sizeMw < 100 ? 1 : 0), unit: 'MW' };
 }
 
 /** A fleet's capacity: MW, or GW from 10,000 MW. */

@@ -83,7 +83,7 @@ describe('the coal phase-out', () => {
     await openCoal('Operating coal of Germany: 1,000 MW', /^Announced date passed/);
 
     expectText('plants-total', '1 plant · 200 MW');
-    expectText('plant-row', /Lignite.*200 MW$/);
+    expectText('plant-row', /Lignite.*Germany200 MW/);
   });
 
   test('exports a row for each country that has, plans or had coal', async () => {
@@ -97,7 +97,7 @@ describe('the coal phase-out', () => {
   });
 
   test('links to the coal panel of a country that has closed its last plant', async () => {
-    await openCoal('Poland · 2024', /^Retired in 2024/);
+    await openCoal('Poland · 2024', /^Plants retired in 2024/);
 
     expectText('plants-total', '1 plant · 1,000 MW');
   });

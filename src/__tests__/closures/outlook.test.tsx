@@ -1,6 +1,6 @@
 import { screen } from '@testing-library/react-native';
 import { press } from '../../../test/launchApp';
-import { exportRows, addPlants, createList } from '../../../test/userActions';
+import { exportRows, addPlants, createList, openPlantProfile } from '../../../test/userActions';
 import { expectText, openScreen, selectNextYear } from './helpers';
 
 describe('the outlook', () => {
@@ -74,6 +74,16 @@ describe('the outlook', () => {
     expect(screen.getByRole('heading', { name: 'Projects' })).toBeVisible();
     expectText('fact:Unbuilt, with no date', /600 MWAssumed to open in 2029/);
   });
+
+  test('covers a company by equity share', async () => {
+    await openScreen();
+    await openPlantProfile('Lignite');
+
+    await press(/Acme/);
+    await press(/^Outlook/);
+
+    expectText('figure:Operating', /^400 MW/);
+  });
 });
 
 describe('Being built', () => {
@@ -81,6 +91,15 @@ describe('Being built', () => {
     await openScreen('Stats', 'Being built', 'Planned', 'By country', /India/);
 
     expectText('table-totals', /^1Plant700 MW/);
+  });
+
+  test('opens a company’s plants by equity share', async () => {
+    await openScreen('Stats', 'Being built', 'By company');
+    expectText('part-row', '1Acme240 MW');
+
+    await press(/Acme/);
+
+    expectText('plant-row', /Newbuild.*240 MW/);
   });
 
   test('exports its rows', async () => {

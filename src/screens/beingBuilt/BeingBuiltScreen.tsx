@@ -70,7 +70,7 @@ function BeingBuiltList({ area, params, onChange }: BeingBuiltListProps): ReactE
       case 'country':
         return goTo.filterOnMap({ ...criteria, countryCodes: [part.countryCode] }, table);
       case 'company':
-        return goTo.owner(part.name);
+        return goTo.screen('Holdings', { name: part.name, subset: status, fuel, areaId: area.id });
     }
   }
 
