@@ -7,7 +7,7 @@ import {
   type Fleet,
 } from '../../../domain/outlook/fleet';
 import { listHeldUnits } from '../../../domain/owners/heldUnits';
-import { findArea } from '../../../domain/query/area';
+import { AREA_GROUPS, findArea } from '../../../domain/query/area';
 import { listCriteria } from '../../../domain/query/criteria';
 import { DEFAULT_FILTER_SPEC, type FilterSpec } from '../../../domain/query/filter';
 import { useDataset } from '../../services/dataset/useDataset';
@@ -43,7 +43,8 @@ export function useOutlookScope(params: OutlookParams): OutlookScope | null {
     const fleet = selectFleet(dataset, filter, { lifeChangeYears, includesPlanned });
     if (companyName === undefined) {
       const labels = listCriteria(dataset, filter).map(({ label }) => label);
-      return { name: labels.join(', ') || 'World', fleet };
+      const isWorld = !filter.scope && AREA_GROUPS.every((group) => filter[group].length === 0);
+      return { name: (isWorld ? [...labels, 'World'] : labels).join(', '), fleet };
     }
     const fuelLabels = filter.fuels.map((name) => FUEL_PROFILES[name].label);
     return {
