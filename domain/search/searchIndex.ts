@@ -85,7 +85,7 @@ export function getCompleteIndex(dataset: Dataset): SearchIndex {
 }
 
 function* buildIndex(dataset: Dataset, publish: (index: SearchIndex) => void): Steps<void> {
-  yield* warmCaches(dataset, [listAreas, listSearchAreas, getUnitTable, listTechnologies]);
+  yield* warmCaches(dataset, [listAreas, listSearchAreas]);
   const keywords = yield* buildKeywords(dataset);
   const plantPriors = yield* computePlantPriors(dataset);
   const { capacityMw } = dataset.plants;
@@ -102,6 +102,7 @@ function* buildIndex(dataset: Dataset, publish: (index: SearchIndex) => void): S
   yield* addSegment('area', createNameSource(listSearchAreas(dataset)));
   const isLarge = (row: number): boolean => capacityMw[row] >= MIN_LARGE_PLANT_MW;
   yield* addSegment('plant', { ...plants, includesItem: isLarge });
+  yield* warmCaches(dataset, [getUnitTable, listTechnologies]);
   yield* warmCaches(dataset, [getCompanyTable, getStakeTable, getCompanyList]);
   yield* addSegment('company', createCompanySource(dataset));
   yield* addSegment('plant', { ...plants, includesItem: (row) => !isLarge(row) }, true);

@@ -7,7 +7,7 @@ import {
   WHOLE_NAME_BONUS,
   type QueryWord,
 } from './scoring';
-import { findTerms, RESPELLED, type TermMatches, type Tolerance } from './termLookup';
+import { findTerms, PREFIX, RESPELLED, type TermMatches, type Tolerance } from './termLookup';
 
 /** Bounds the time of a keystroke. Candidates come in order of prior, so the smallest are cut. */
 const MAX_CANDIDATES = 1200;
@@ -26,7 +26,7 @@ export function rankNames<Kind>(
   words: readonly QueryWord[],
   { kind, penalty = 0, isWholeNameRequired = false }: RankOptions<Kind>,
 ): void {
-  const { dictionary, entryByRank, itemByEntry, priors } = index;
+  const { dictionary, entryByRank, itemByEntry, priors, termOffsets } = index;
   if (entryByRank.length === 0) return;
   const maxGain = PRIOR_RESOLUTION + WHOLE_NAME_BONUS - penalty;
   const maxExactGain = maxGain + (words.length > 1 ? VERBATIM_BONUS : 0);
@@ -34,10 +34,9 @@ export function rankNames<Kind>(
   let minScore = ranking.getMinScore(penalty > 0);
   if (topPrior + maxExactGain <= minScore) return;
 
-  const canTypoRank =
-    topPrior + maxGain - getGradePenalty(RESPELLED, 0) > ranking.getMinScore(true);
+  const tolerance = getUsefulTolerance(ranking, topPrior + maxGain, minScore);
   const findWordTerms = (word: QueryWord): TermMatches =>
-    findTerms(dictionary, word.text, getTolerance(word, words, canTypoRank));
+    findTerms(dictionary, word.text, getWordTolerance(word, words, tolerance));
   const requiredTerms = words.filter(({ getMissPenalty }) => !getMissPenalty).map(findWordTerms);
   const ranks = findCandidates(index, requiredTerms, Math.max(MAX_CANDIDATES, ranking.limit));
   if (ranks.length === 0) return;
@@ -47,6 +46,8 @@ export function rankNames<Kind>(
     const entry = entryByRank[ranks[candidate]];
     const item = itemByEntry[entry];
     if (priors[item] + maxExactGain <= minScore) break;
+    const canBeVerbatim = termOffsets[entry + 1] - termOffsets[entry] === words.length;
+    if (!canBeVerbatim && priors[item] + maxGain <= minScore) continue;
     const result = scoreEntry(index, entry, words, gradesByWord);
     if (!result || (isWholeNameRequired && !result.isWholeName)) continue;
 
@@ -59,10 +60,24 @@ export function rankNames<Kind>(
   }
 }
 
-function getTolerance(word: QueryWord, words: readonly QueryWord[], isFuzzy: boolean): Tolerance {
+/** The widest tolerance whose matches could still enter `ranking`, which saves slower lookups. */
+function getUsefulTolerance(
+  ranking: Pick<Ranking<unknown>, 'getMinScore'>,
+  maxScore: number,
+  minScore: number,
+): Tolerance {
+  if (maxScore - getGradePenalty(RESPELLED, 1) > ranking.getMinScore(true)) return 'fuzzy';
+  return maxScore - getGradePenalty(PREFIX, 1) > minScore ? 'partial' : 'exact';
+}
+
+function getWordTolerance(
+  word: QueryWord,
+  words: readonly QueryWord[],
+  tolerance: Tolerance,
+): Tolerance {
+  if (!word.isKeyword || tolerance === 'exact') return tolerance;
   // The last word may be the start of another: "co" is also how "coulee" begins.
-  if (word.isKeyword) return word === words[words.length - 1] ? 'partial' : 'exact';
-  return isFuzzy ? 'fuzzy' : 'partial';
+  return word === words[words.length - 1] ? 'partial' : 'exact';
 }
 
 /** The first `maxCount` ranks of the entries that have a term of each of `termsByWord`. */
