@@ -67,12 +67,6 @@ export function searchPlants(dataset: Dataset, query: string, limit: number): Pl
   return searchIndexedPlants(getCompleteIndex(dataset), query, limit).results;
 }
 
-export function searchCompanies(dataset: Dataset, query: string, limit: number): string[] {
-  const readName = textReader(getCompanyList(dataset).names);
-  const { results } = searchAll(getCompleteIndex(dataset), query, 10 * limit);
-  return results.flatMap((result) => (result.kind === 'company' ? readName(result.company) : []));
-}
-
 function searchWords(
   index: SearchIndex,
   texts: readonly string[],

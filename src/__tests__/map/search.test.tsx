@@ -48,8 +48,7 @@ test('a plant found by another name says which', async () => {
 test('an owner leads to its page', async () => {
   await typeSearchQuery('cerrado');
   await pressText('Cerrado Energia');
-  await press('All plants (1)');
-  expect(getTitles('plant-row')).toEqual(['São Simão']);
+  expect(screen.getByTestId('owner')).toHaveTextContent(/Cerrado Energia/);
 });
 
 test('a country can be shown on the map, fitted and with a chip that removes it', async () => {
