@@ -37,8 +37,15 @@ export function rankNames<Kind>(
   const tolerance = getUsefulTolerance(ranking, topPrior + maxGain, minScore);
   const findWordTerms = (word: QueryWord): TermMatches =>
     findTerms(dictionary, word.text, getWordTolerance(word, words, tolerance));
-  const requiredTerms = words.filter(({ getMissPenalty }) => !getMissPenalty).map(findWordTerms);
-  const ranks = findCandidates(index, requiredTerms, Math.max(MAX_CANDIDATES, ranking.limit));
+  const requiredWords = words.filter(({ getMissPenalty }) => !getMissPenalty);
+  const maxCount = Math.max(MAX_CANDIDATES, ranking.limit);
+  const ranks = findCandidates(index, requiredWords.map(findWordTerms), maxCount);
+  if (ranks.length === maxCount && requiredWords.some(({ isKeyword }) => !isKeyword)) {
+    // The prefixes and typos of a word such as "xxii" must not crowd out its exact matches.
+    const exactTerms = requiredWords.map(({ text }) => findTerms(dictionary, text, 'exact'));
+    const exactRanks = findCandidates(index, exactTerms, maxCount);
+    ranks.push(...exactRanks.filter((rank) => rank > ranks[maxCount - 1]));
+  }
   if (ranks.length === 0) return;
 
   const gradesByWord = words.map((word) => findWordTerms(word).grades);

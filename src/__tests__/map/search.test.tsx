@@ -68,17 +68,17 @@ test('a search that finds nothing says what to try', async () => {
 
 test("a company's row shows its capacity", async () => {
   await typeSearchQuery('cerrado');
-  expect(screen.getByTestId('owner-result')).toHaveTextContent(/Cerrado Energia.*1\.0+ GW/);
+  expect(screen.getByTestId('owner-result')).toHaveTextContent(/Cerrado Energia.*1,000 MW/);
 });
 
 test("a set's row has the totals that the map then shows", async () => {
   await typeSearchQuery('coal brazil');
-  await screen.findByText(/^1 plant · 1\.0+ GW$/);
+  await screen.findByText('1 plant · 1,000 MW');
 
   await pressText('Coal, Brazil');
 
   expect(getMarkerNames()).toEqual(['São Simão']);
-  expect(screen.getByTestId('map-summary')).toHaveTextContent(/^1 plant.*1\.0+ GW/);
+  expect(screen.getByTestId('map-summary')).toHaveTextContent(/^1 plant.*1,000 MW/);
 });
 
 test('Enter opens the first result', async () => {

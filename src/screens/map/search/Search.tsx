@@ -41,7 +41,7 @@ export function Search(props: SearchProps): ReactElement {
             <SearchField
               ref={field}
               aria-label="Search plants, owners and countries"
-              placeholder="Plant, owner or country"
+              placeholder="Plant, owner or area"
               value={query}
               onChangeText={(text) => {
                 onOpenChange(true);
