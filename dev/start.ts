@@ -1,6 +1,5 @@
 import { networkInterfaces } from 'node:os';
 import { parseArgs } from 'node:util';
-import fastifyStatic from '@fastify/static';
 import closeWithGrace from 'close-with-grace';
 import getPort from 'get-port';
 import { pino } from 'pino';
@@ -9,6 +8,7 @@ import { runCommand } from '../server/command';
 import { openLiveGrid } from '../server/grid/liveGrid';
 import { realSources } from '../server/grid/sources';
 import { readSettings } from '../server/settings';
+import { serveBuiltPreview } from './builtPreview';
 import { bestDataset, sampleDataset } from './datasets';
 import { buildPreview, servePhoneApp, servePreview } from './expo';
 import { simulatedSources } from './grid/simulatedSources';
@@ -41,7 +41,7 @@ runCommand(async () => {
   if (settings.pollGrid || !flags.live) grid.start();
 
   const app = buildApp({ dataset, grid, log });
-  if (flags.built) app.register(fastifyStatic, { root: await buildPreview() });
+  if (flags.built) serveBuiltPreview(app, await buildPreview());
   closeWithGrace(async ({ err }) => {
     if (err) console.error(err);
     await app.close();

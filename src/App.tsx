@@ -6,7 +6,8 @@ import { GestureHandlerRootView } from 'react-native-gesture-handler';
 import { KeyboardProvider } from 'react-native-keyboard-controller';
 import { PaperProvider } from 'react-native-paper';
 import { SafeAreaProvider } from 'react-native-safe-area-context';
-import { Navigator } from './screens/Navigator';
+import { useLaunch } from './screens/links/useLaunch';
+import { Navigator, type NavigatorOverrides } from './screens/Navigator';
 import { DatasetGate } from './screens/setup/DatasetGate';
 import { DoubleTapGuard } from './screens/shared/navigation/DoubleTapGuard';
 import { ScreenBoundary } from './screens/shared/navigation/ScreenBoundary';
@@ -21,7 +22,12 @@ const paperSettings: ComponentProps<typeof PaperProvider>['settings'] = {
   icon: ({ name, size, color }) => <Icon name={name as IconName} size={size} color={color} />,
 };
 
-export function App({ services }: { services: Services }): ReactElement {
+interface AppProps {
+  services: Services;
+  navigatorOverrides?: NavigatorOverrides;
+}
+
+export function App({ services, navigatorOverrides }: AppProps): ReactElement {
   const theme = themes[useColorScheme() === 'dark' ? 'dark' : 'light'];
   const [fontsLoaded, fontError] = useFonts(fontAssets);
 
@@ -35,12 +41,7 @@ export function App({ services }: { services: Services }): ReactElement {
               <DoubleTapGuard>
                 <SheetHost>
                   {(fontsLoaded || fontError !== null) && (
-                    <DatasetGate>
-                      <ScreenBoundary>
-                        <Navigator />
-                      </ScreenBoundary>
-                      <ExportProgressSheet />
-                    </DatasetGate>
+<Screens navigatorOverrides={navigatorOverrides} />
                   )}
                 </SheetHost>
                 <ToastHost />
@@ -50,5 +51,17 @@ export function App({ services }: { services: Services }): ReactElement {
         </SafeAreaProvider>
       </GestureHandlerRootView>
     </ServicesContext>
+  );
+}
+
+function Screens({ navigatorOverrides }: Pick<AppProps, 'navigatorOverrides'>): ReactElement {
+  const launch = useLaunch();
+  return (
+    <DatasetGate>
+      <ScreenBoundary>
+        {launch && <Navigator launch={launch} overrides={navigatorOverrides} />}
+      </ScreenBoundary>
+      <ExportProgressSheet />
+    </DatasetGate>
   );
 }

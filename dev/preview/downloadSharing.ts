@@ -1,11 +1,14 @@
 import { captureRef } from 'react-native-view-shot';
 import type { Sharing } from '../../src/services/sharing/Sharing';
+import { copyLink } from './copyLink';
 
 /** A browser has no share sheet for files, so the preview downloads them. */
 export const downloadSharing: Sharing = {
   async shareImage(view, fileName) {
     download(await captureRef(view, { format: 'png', result: 'data-uri' }), fileName);
   },
+
+  shareLink: copyLink,
 
   shareText: (text, fileName) => downloadParts([text], fileName),
 

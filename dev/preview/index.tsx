@@ -1,3 +1,4 @@
+import './tabletFlag';
 import '@expo/metro-runtime';
 import AsyncStorage from '@react-native-async-storage/async-storage';
 import { registerRootComponent } from 'expo';
@@ -10,6 +11,7 @@ import { pickBrowserDocument } from './browserDocuments';
 import { createBrowserFiles } from './browserFiles';
 import { downloadSharing } from './downloadSharing';
 import { createIframeMap } from './IframeMapView';
+import { navigatorOverrides } from './navigatorOverrides';
 import './escapeAsBack';
 import './inertScreens';
 import './phoneFrame.css';
@@ -27,10 +29,9 @@ const services: Services = {
   logger: createLogger(files, now),
   pickDocument: pickBrowserDocument,
   openUrl: async (url) => window.open(url, '_blank', 'noopener'),
+  linkPrefix: `${location.origin}/`,
   copyText: (text) => navigator.clipboard.writeText(text),
   now,
 };
 
-document.body.classList.toggle('phone', !new URLSearchParams(location.search).has('tablet'));
-
-registerRootComponent(() => <App services={services} />);
+registerRootComponent(() => <App services={services} navigatorOverrides={navigatorOverrides} />);

@@ -27,3 +27,23 @@ svg [font-family='PlusJakartaSans_400Regular'] {
 svg [font-family='PlusJakartaSans_600SemiBold'] {
   font-family: PlusJakartaSans_600SemiBold, sans-serif;
 }
+
+/* A phone's text input has no focus ring and no intrinsic width. */
+input {
+  min-width: 0;
+  outline: none;
+}
+
+.copied-link {
+  position: fixed;
+  inset: auto 16px 72px;
+  max-width: 356px;
+  margin: 0 auto;
+  padding: 12px;
+  border-radius: 12px;
+  background: light-dark(#14201f, #eaf0ee);
+  color: light-dark(#eaf0ee, #14201f);
+  font: 14px PlusJakartaSans_400Regular, sans-serif;
+  overflow-wrap: anywhere;
+  pointer-events: none;
+}

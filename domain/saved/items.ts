@@ -5,7 +5,7 @@ export const MIN_COMPARED = 2;
 export const MAX_COMPARED = 4;
 
 /** The name is kept so that a plant which leaves the dataset can still be told from the others. */
-const plantRefSchema = z.object({ id: z.string().min(1), name: z.string() });
+export const plantRefSchema = z.object({ id: z.string().min(1), name: z.string() });
 
 const tonnes = z.number().nonnegative();
 

@@ -1,6 +1,6 @@
 import { NavigationContainer, useNavigationContainerRef } from '@react-navigation/native';
 import { createStackNavigator, type StackNavigationOptions } from '@react-navigation/stack';
-import { useRef, type ReactElement } from 'react';
+import { useRef, type ComponentProps, type ReactElement, type ReactNode } from 'react';
 import { navigationThemeOf, useAppTheme } from '../theme';
 import { AreaScreen } from './area/AreaScreen';
 import { BackupScreen } from './backup/BackupScreen';
@@ -12,6 +12,12 @@ import { CountryScreen } from './country/CountryScreen';
 import { CountryGridScreen } from './countryGrid/CountryGridScreen';
 import { HoldingsScreen } from './holdings/HoldingsScreen';
 import { ImportListScreen } from './importList/ImportListScreen';
+import { BadLinkScreen } from './links/BadLinkScreen';
+import { SendLinkButton } from './links/SendLinkButton';
+import type { Launch } from './links/useLaunch';
+import { useLinking } from './links/useLinking';
+import { useRestoredState } from './links/useRestoredState';
+import { useSessionWriter } from './links/useSessionWriter';
 import { OutlookScreen } from './outlook/OutlookScreen';
 import { OwnerScreen } from './owner/OwnerScreen';
 import { PlantScreen } from './plant/PlantScreen';
@@ -36,18 +42,36 @@ const screenOptions: StackNavigationOptions = {
     <Header
       title={options.title ?? route.name}
       onBack={navigation.goBack}
-      actions={options.headerRight?.({})}
+      actions={<>{options.headerRight?.({})}<SendLinkButton route={route} /></>}
     />
   ),
-  // A long list that loses its height under another screen renders every row it has.
-  detachPreviousScreen: false,
-  cardStyle: { flex: 1 },
+  freezeOnBlur: true,
 };
 
-export function Navigator(): ReactElement {
+// Freezing hides a screen with `display: 'none'`, which on iOS would destroy the map's WebView.
+const tabsOptions: StackNavigationOptions = { headerShown: false, freezeOnBlur: false };
+
+/** What an entry point can add to the navigator. */
+export interface NavigatorOverrides {
+  containerProps?: Partial<Omit<ComponentProps<typeof NavigationContainer>, 'linking' | 'ref'>>;
+  screenOptions?: StackNavigationOptions;
+  /** Rendered inside the navigation container. */
+  children?: ReactNode;
+}
+
+interface NavigatorProps {
+  /** Read only on mount. */
+  launch: Launch;
+  overrides?: NavigatorOverrides;
+}
+
+export function Navigator({ launch, overrides }: NavigatorProps): ReactElement {
   const containerRef = useNavigationContainerRef<Routes>();
   const routeKeyRef = useRef<string>(undefined);
   const markTransition = useMarkTransition();
+  const restoredState = useRestoredState(launch);
+  const linking = useLinking(containerRef, launch.linkPath);
+  useSessionWriter(containerRef);
 
   function handleStateChange(): void {
     const routeKey = containerRef.getCurrentRoute()?.key;
@@ -58,16 +82,18 @@ export function Navigator(): ReactElement {
   return (
     <NavigationContainer
       theme={navigationThemeOf(useAppTheme())}
-      documentTitle={{ enabled: false }}
+      linking={linking}
+      initialState={restoredState}
       ref={containerRef}
       onStateChange={handleStateChange}
+      {...overrides?.containerProps}
     >
       <Stack.Navigator
         UNSTABLE_router={ignoreRepeatedPush}
         screenLayout={renderInBoundary}
-        screenOptions={screenOptions}
+        screenOptions={{ ...screenOptions, ...overrides?.screenOptions }}
       >
-        <Stack.Screen name="Tabs" component={Tabs} options={{ headerShown: false }} />
+        <Stack.Screen name="Tabs" component={Tabs} options={tabsOptions} />
         <Stack.Screen name="Plant" component={PlantScreen} options={{ title: 'Plant Profile' }} />
         <Stack.Screen name="Country" component={CountryScreen} />
         <Stack.Screen name="Region" component={RegionScreen} />
@@ -119,7 +145,9 @@ export function Navigator(): ReactElement {
           component={SourcesScreen}
           options={{ title: 'Sources and method' }}
         />
+        <Stack.Screen name="BadLink" component={BadLinkScreen} options={{ title: 'Link' }} />
       </Stack.Navigator>
+      {overrides?.children}
     </NavigationContainer>
   );
 }

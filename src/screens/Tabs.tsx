@@ -9,6 +9,7 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { TAB_BAR_HEIGHT, useAppTheme, type IconName } from '../theme';
 import { CompareTray } from './compare/CompareTray';
 import { LeaderboardsScreen } from './leaderboards/LeaderboardsScreen';
+import { SendLinkButton } from './links/SendLinkButton';
 import { LiveGridScreen } from './liveGrid/LiveGridScreen';
 import { MapScreen } from './map/MapScreen';
 import { SavedScreen } from './saved/SavedScreen';
@@ -30,6 +31,11 @@ function tab(title: string, icon: IconName, focusedIcon: IconName): BottomTabNav
   };
 }
 
+function MapTab(): ReactElement {
+  const { colors } = useAppTheme();
+  return <MapScreen linkButton={<SendLinkButton route={{ name: 'Map' }} iconColor={colors.onSurface} />} />;
+}
+
 export function Tabs(): ReactElement {
   const { colors } = useAppTheme();
   const { bottom } = useSafeAreaInsets();
@@ -46,7 +52,7 @@ export function Tabs(): ReactElement {
         header: ({ options, route }) => (
           <Header
             title={options.title ?? route.name}
-            actions={options.headerRight?.({ canGoBack: false })}
+            actions={<>{options.headerRight?.({ canGoBack: false })}<SendLinkButton route={route} /></>}
           />
         ),
         tabBarAllowFontScaling: false,
@@ -63,7 +69,7 @@ export function Tabs(): ReactElement {
     >
       <Tab.Screen
         name="Map"
-        component={MapScreen}
+        component={MapTab}
         options={{ ...tab('Map', 'map-outline', 'map'), headerShown: false }}
       />
       <Tab.Screen

@@ -25,6 +25,8 @@ export interface Services {
   pickDocument: DocumentPicker;
   /** Opens `url` outside the app. Rejects if nothing on the device can. */
   openUrl(url: string): Promise<unknown>;
+  /** What precedes the path in a link to a screen, such as "wattglobe://". In lower case. */
+  linkPrefix: string;
   copyText(text: string): Promise<unknown>;
   now(): Date;
 }

@@ -10,7 +10,7 @@ export interface CompareSet {
   changePlants(change: (plants: PlantRef[]) => PlantRef[]): void;
 }
 
-const useCompareStore = perApp(() =>
+export const useCompareStore = perApp(() =>
   createStore<CompareSet>((set) => ({
     plants: [],
     setPlants: (plants) => set({ plants }),
@@ -18,7 +18,7 @@ const useCompareStore = perApp(() =>
   })),
 );
 
-/** The plants gathered while browsing. They last until the app closes. */
+/** The plants gathered while browsing. */
 export function useCompareSet(): CompareSet {
   return useStore(useCompareStore());
 }

@@ -21,6 +21,7 @@ export function createPhoneServices(apiUrl: string, mapPageHtml: string): Servic
     logger: createLogger(files, now),
     pickDocument: pickPhoneDocument,
     openUrl: (url) => Linking.openURL(url),
+    linkPrefix: 'wattglobe://',
     copyText: setStringAsync,
     now,
   };

@@ -33,7 +33,7 @@ export type MapRequest = { kind: 'plant'; plantId: string } | { kind: 'state'; s
 
 const MAX_HISTORY_LENGTH = 10;
 
-/** State that lasts until the app closes. */
+/** Of this state, only `map` is restored at the next launch. */
 export interface Session {
   map: MapState;
   /** The states that `openMap` replaced, the latest last. */
@@ -43,12 +43,12 @@ export interface Session {
   changeFilter(change: Partial<FilterSpec>): void;
   resetFilter(): void;
   showPlant(plantId: string): void;
-  /** Replaces the map's state and moves its camera. `restoreMap` undoes that. */
-  openMap(state: MapState, origin: MapOrigin): void;
+  /** Replaces the map's state and moves its camera. With an `origin`, `restoreMap` undoes that. */
+  openMap(state: MapState, origin?: MapOrigin): void;
   restoreMap(): void;
 }
 
-const useSessionStore = perApp(() =>
+export const useSessionStore = perApp(() =>
   createStore<Session>((set, get) => ({
     map: DEFAULT_MAP_STATE,
     mapHistory: [],
@@ -62,7 +62,7 @@ const useSessionStore = perApp(() =>
       const { map, mapHistory } = get();
       set({
         map: state,
-        mapHistory: [...mapHistory, { state: map, origin }].slice(-MAX_HISTORY_LENGTH),
+        mapHistory: origin ? [...mapHistory, { state: map, origin }].slice(-MAX_HISTORY_LENGTH) : [],
         mapRequest: { kind: 'state', state },
       });
     },

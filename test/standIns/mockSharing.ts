@@ -6,6 +6,7 @@ export function createMockSharing() {
   return {
     shareCsv,
     shareImage: jest.fn().mockResolvedValue(undefined),
+    shareLink: jest.fn().mockResolvedValue(undefined),
     shareText: jest.fn().mockResolvedValue(undefined),
     createCsvFile: jest.fn((fileName: string): CsvFile => {
       const chunks: string[] = [];

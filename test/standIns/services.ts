@@ -23,6 +23,7 @@ export function standInServices(plants: Plant[], content: Partial<DatasetContent
     logger: createLogger(memoryFiles(), now),
     pickDocument: jest.fn().mockResolvedValue(null),
     openUrl: jest.fn().mockResolvedValue(undefined),
+    linkPrefix: 'wattglobe://',
     copyText: jest.fn().mockResolvedValue(undefined),
     now,
   } satisfies Services;

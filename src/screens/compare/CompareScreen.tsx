@@ -6,11 +6,17 @@ import { useSavedActions, useSavedItem } from '../../services/saved/useSaved';
 import type { ScreenProps } from '../shared/navigation/routes';
 import { useClearToastOnMount } from '../shared/navigation/Toast';
 import { ItemGone } from '../shared/saved/ItemPage';
+import { LinkedComparison } from './LinkedComparison';
 import { SideBySide } from './SideBySide';
 
+export function CompareScreen(props: ScreenProps<'Compare'>): ReactElement {
+  const { plantIds, comparisonId } = props.route.params ?? {};
+  if (plantIds !== undefined) return <LinkedComparison {...props} />;
+  return <LocalComparison comparisonId={comparisonId} />;
+}
+
 /** Edits a saved comparison in place, as a list is edited, or else the Compare set. */
-export function CompareScreen({ route }: ScreenProps<'Compare'>): ReactElement {
-  const comparisonId = route.params?.comparisonId;
+function LocalComparison({ comparisonId }: { comparisonId?: string }): ReactElement {
   const comparison = useSavedItem('comparison', comparisonId);
   const savedActions = useSavedActions();
   const compareSet = useCompareSet();

@@ -1,4 +1,4 @@
-import { useMemo, useState, type ReactElement } from 'react';
+import { useMemo, useState, type ReactElement, type ReactNode } from 'react';
 import { View, type LayoutChangeEvent } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { useDataset } from '../../services/dataset/useDataset';
@@ -7,6 +7,7 @@ import { column, makeStyles, space } from '../../theme';
 import { useReturnFromMap } from '../shared/navigation/mapOrigin';
 import { FilterBar } from './filter/FilterBar';
 import { FilterButton } from './filter/FilterButton';
+import { Floating } from './Floating';
 import { MapSummary } from './MapSummary';
 import { MapTools } from './MapTools';
 import { PlantMap } from './PlantMap';
@@ -17,7 +18,7 @@ import { PlantTable } from './table/PlantTable';
 import { useBackButton } from './useBackButton';
 import { useMapFocus, type MapFocus } from './useMapFocus';
 
-export function MapScreen(): ReactElement {
+export function MapScreen({ linkButton }: { linkButton: ReactNode }): ReactElement {
   const styles = useStyles();
   const safeArea = useSafeAreaInsets();
   const dataset = useDataset();
@@ -55,7 +56,7 @@ export function MapScreen(): ReactElement {
         open={focus.searching}
         onOpenChange={focus.setSearching}
         paddingTop={safeArea.top + space.md}
-        beside={<FilterButton onAreaChange={focus.fit} />}
+        beside={<><FilterButton onAreaChange={focus.fit} /><Floating round>{linkButton}</Floating></>}
         below={<FilterBar />}
         onLayout={measureTop}
         onChoosePlant={(row) => showPlant(dataset.plantAt(row).id)}

@@ -18,6 +18,7 @@ const SIZING_OPTIONS: { value: Sizing; label: string }[] = [
 export function MapTools({ onFit }: { onFit(filter: Filter): void }): ReactElement {
   const goTo = useGoTo();
   const filter = useMapFilter();
+  const filterSpec = useSession((session) => session.map.filter);
   const sizing = useSession((session) => session.map.sizing);
   const changeMap = useSession((session) => session.changeMap);
   const [isLegendOpen, setIsLegendOpen] = useState(false);
@@ -34,7 +35,7 @@ export function MapTools({ onFit }: { onFit(filter: Filter): void }): ReactEleme
       <FloatingButton
         icon="chart-timeline-variant"
         label="Outlook for these plants"
-        onPress={() => goTo.screen('Outlook', { source: 'map' })}
+        onPress={() => goTo.screen('Outlook', { filter: filterSpec })}
       />
       <FloatingButton
         icon="arrow-expand-all"

@@ -8,9 +8,10 @@ export interface CsvFile {
   discard(): void;
 }
 
-/** Hands a file to the system's share sheet. Each rejects if the file could not be made or offered. */
+/** Hands a file or link to the system's share sheet. Each rejects if that could not be made or offered. */
 export interface Sharing {
   shareImage(view: View, fileName: string): Promise<void>;
+  shareLink(url: string): Promise<void>;
   shareText(text: string, fileName: string, type: 'json' | 'txt'): Promise<void>;
   /** Creates an empty file, in place of any earlier one with this name. */
   createCsvFile(fileName: string): CsvFile;

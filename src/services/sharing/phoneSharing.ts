@@ -1,5 +1,6 @@
 import { File, Paths } from 'expo-file-system';
 import { shareAsync } from 'expo-sharing';
+import { Share } from 'react-native';
 import { captureRef } from 'react-native-view-shot';
 import type { Sharing } from './Sharing';
 
@@ -15,6 +16,11 @@ export const phoneSharing: Sharing = {
     const file = new File(Paths.cache, fileName);
     file.write(await captureRef(view, { format: 'png', result: 'base64' }), { encoding: 'base64' });
     await shareAsync(file.uri, { mimeType: 'image/png', UTI: 'public.png' });
+  },
+
+  async shareLink(url) {
+    // Android ignores the `url` option.
+    await Share.share({ message: url });
   },
 
   async shareText(text, fileName, type) {

@@ -44,6 +44,6 @@ const useStyles = makeStyles(({ colors }) => ({
     minHeight: 56,
     paddingHorizontal: space.xs,
   },
-  title: { flex: 1, paddingHorizontal: space.xs },
-  tabTitle: { paddingHorizontal: space.md },
+  title: { flex: 1, paddingLeft: space.xs },
+  tabTitle: { paddingLeft: space.md },
 }));

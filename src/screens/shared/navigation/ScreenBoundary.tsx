@@ -2,15 +2,24 @@ import type { ReactElement, ReactNode } from 'react';
 import { ErrorBoundary, type FallbackProps } from 'react-error-boundary';
 import { messageOf } from '../../../../domain/util/errors';
 import { useServices } from '../../../services/Services';
+import { useSessionStorage } from '../../../services/sessionStorage';
 import { EmptyState } from '../ui/EmptyState';
 
 /** Keeps an exception in one screen from taking the others with it. */
 export function ScreenBoundary({ children }: { children: ReactNode }): ReactElement {
   const { logger } = useServices();
+  const { discardView } = useSessionStorage();
+
+  function handleError(error: unknown): void {
+    logger.logError('Rendering a screen', error);
+    // The next launch must not restore the state that caused the error.
+    discardView();
+  }
+
   return (
     <ErrorBoundary
       FallbackComponent={BrokenScreen}
-      onError={(error) => logger.logError('Rendering a screen', error)}
+      onError={handleError}
     >
       {children}
     </ErrorBoundary>

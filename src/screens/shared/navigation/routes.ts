@@ -6,6 +6,7 @@ import type { CompanyBoardId } from '../../../../domain/owners/companyBoards';
 import type { FuelGroup } from '../../../../domain/owners/holdings';
 import type { SubsetId } from '../../../../domain/owners/subsets';
 import type { AreaId } from '../../../../domain/query/area';
+import type { FilterSpec } from '../../../../domain/query/filter';
 import type { MeasureId } from '../../../../domain/rankings/measures';
 
 export type RankingMode = 'list' | 'map';
@@ -32,13 +33,13 @@ export interface RetiringSoonParams {
   fuel?: string;
 }
 
-/** Without `areaId`, `companyName`, `listId` or `source`, the outlook covers the world. */
+/** Without `areaId`, `companyName`, `listId` or `filter`, the outlook covers the world. */
 export interface OutlookParams {
   areaId?: AreaId;
   companyName?: string;
   listId?: string;
-  /** Covers the plants of the Map tab's current filter. */
-  source?: 'map';
+  /** Covers the plants of a map filter, whatever its statuses and year. */
+  filter?: FilterSpec;
   fuel?: Fuel;
   view?: 'capacity' | 'changes' | 'co2';
   /** Added to the typical life of every fuel. */
@@ -68,6 +69,13 @@ export interface CountryGridParams {
   chart?: 'mix' | 'intensity';
 }
 
+/** Why a link cannot be opened. */
+export interface LinkError {
+  kind: 'malformed' | 'tooLong' | 'conflict' | 'unknownScreen' | 'invalidValue' | 'notInDataset';
+  /** The part of the link that is at fault. */
+  subject?: string;
+}
+
 export type TabRoutes = {
   Map: undefined;
   LiveGrid: LiveGridParams | undefined;
@@ -95,12 +103,14 @@ export type Routes = {
   Outlook: OutlookParams | undefined;
   BeingBuilt: BeingBuiltParams | undefined;
   Calculator: { plantId?: string; calculationId?: string } | undefined;
-  Compare: { comparisonId?: string } | undefined;
+  /** Without params, shows the Compare set. `plantIds` are separated by commas. */
+  Compare: { comparisonId?: string; plantIds?: string } | undefined;
   PlantList: { listId: string };
   ImportList: undefined;
   Backup: undefined;
   RecentlyDeleted: undefined;
   Sources: undefined;
+  BadLink: { path: string; error: LinkError };
 };
 
 export type ScreenProps<Name extends keyof Routes> = StackScreenProps<Routes, Name>;

@@ -48,12 +48,9 @@ const useStyles = makeStyles(({ colors }) => ({
   input: {
     ...faces.regular,
     flex: 1,
-    minWidth: 0,
     minHeight: TOUCH_TARGET,
     paddingHorizontal: space.sm,
     color: colors.onSurface,
     fontSize: 16,
-    outlineStyle: 'solid',
-    outlineWidth: 0,
   },
 }));

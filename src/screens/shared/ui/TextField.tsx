@@ -79,13 +79,10 @@ const useStyles = makeStyles(({ colors }) => ({
   input: {
     ...faces.regular,
     flex: 1,
-    minWidth: 0,
     minHeight: TOUCH_TARGET,
     paddingHorizontal: space.md,
     color: colors.onSurface,
     fontSize: 16,
-    outlineStyle: 'solid',
-    outlineWidth: 0,
   },
   error: { color: colors.error },
 }));
