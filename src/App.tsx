@@ -41,7 +41,7 @@ export function App({ services, navigatorOverrides }: AppProps): ReactElement {
               <DoubleTapGuard>
                 <SheetHost>
                   {(fontsLoaded || fontError !== null) && (
-<Screens navigatorOverrides={navigatorOverrides} />
+                    <Screens navigatorOverrides={navigatorOverrides} />
                   )}
                 </SheetHost>
                 <ToastHost />

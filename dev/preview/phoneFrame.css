@@ -43,7 +43,9 @@ input {
   border-radius: 12px;
   background: light-dark(#14201f, #eaf0ee);
   color: light-dark(#eaf0ee, #14201f);
-  font: 14px PlusJakartaSans_400Regular, sans-serif;
+  font:
+    14px PlusJakartaSans_400Regular,
+    sans-serif;
   overflow-wrap: anywhere;
   pointer-events: none;
 }

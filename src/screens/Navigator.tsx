@@ -42,7 +42,12 @@ const screenOptions: StackNavigationOptions = {
     <Header
       title={options.title ?? route.name}
       onBack={navigation.goBack}
-      actions={<>{options.headerRight?.({})}<SendLinkButton route={route} /></>}
+      actions={
+        <>
+          {options.headerRight?.({})}
+          <SendLinkButton route={route} />
+        </>
+      }
     />
   ),
   freezeOnBlur: true,

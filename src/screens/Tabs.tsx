@@ -33,7 +33,11 @@ function tab(title: string, icon: IconName, focusedIcon: IconName): BottomTabNav
 
 function MapTab(): ReactElement {
   const { colors } = useAppTheme();
-  return <MapScreen linkButton={<SendLinkButton route={{ name: 'Map' }} iconColor={colors.onSurface} />} />;
+  return (
+    <MapScreen
+      linkButton={<SendLinkButton route={{ name: 'Map' }} iconColor={colors.onSurface} />}
+    />
+  );
 }
 
 export function Tabs(): ReactElement {
@@ -52,7 +56,12 @@ export function Tabs(): ReactElement {
         header: ({ options, route }) => (
           <Header
             title={options.title ?? route.name}
-            actions={<>{options.headerRight?.({ canGoBack: false })}<SendLinkButton route={route} /></>}
+            actions={
+              <>
+                {options.headerRight?.({ canGoBack: false })}
+                <SendLinkButton route={route} />
+              </>
+            }
           />
         ),
         tabBarAllowFontScaling: false,

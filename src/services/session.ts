@@ -62,7 +62,9 @@ export const useSessionStore = perApp(() =>
       const { map, mapHistory } = get();
       set({
         map: state,
-        mapHistory: origin ? [...mapHistory, { state: map, origin }].slice(-MAX_HISTORY_LENGTH) : [],
+        mapHistory: origin
+          ? [...mapHistory, { state: map, origin }].slice(-MAX_HISTORY_LENGTH)
+          : [],
         mapRequest: { kind: 'state', state },
       });
     },

@@ -1,10 +1,10 @@
-import fc from 'fast-check';
+import * as fc from 'fast-check';
+import { sampleContent } from '../../../dev/sample/sampleContent';
 import { CONTINENTS } from '../../../domain/model/continents';
 import { FUELS } from '../../../domain/model/fuels';
 import { STATUSES } from '../../../domain/model/status';
 import { listAreas } from '../../../domain/query/area';
 import { listComparableAreas } from '../../../domain/rankings/comparison';
-import { sampleContent } from '../../../dev/sample/sampleContent';
 import { aPlant, datasetOf } from '../../../test/fixtures/plants';
 import { formatPath, parsePath, type LinkTarget } from '../../screens/links/linkCodec';
 import { LINK_TABLE, type LinkName, type LinkParams } from '../../screens/links/linkTable';
@@ -77,11 +77,19 @@ const ANY_PARAMS: { [Name in LinkName]: fc.Arbitrary<LinkParams[Name]> } = {
     mode: choose('map', 'table'),
     sort: fc.record({ key: choose('capacity', 'co2', 'age', 'name'), descending: fc.boolean() }),
     camera: fc.option(
-      fc.record({ lat: createDecimal(-90, 90), lon: createDecimal(-180, 180), zoom: createDecimal(-1, 9) }),
+      fc.record({
+        lat: createDecimal(-90, 90),
+        lon: createDecimal(-180, 180),
+        zoom: createDecimal(-1, 9),
+      }),
     ),
   }),
   LiveGrid: fc.record(
-    { mode, order: choose('name', 'cleanest', 'dirtiest', 'renewable'), measure: choose('intensity', 'renewable') },
+    {
+      mode,
+      order: choose('name', 'cleanest', 'dirtiest', 'renewable'),
+      measure: choose('intensity', 'renewable'),
+    },
     ALL_OPTIONAL,
   ),
   CountryGrid: fc.record(
@@ -104,7 +112,10 @@ const ANY_PARAMS: { [Name in LinkName]: fc.Arbitrary<LinkParams[Name]> } = {
   Region: fc.record({ regionId: choose(...dataset.regions.map(({ id }) => id)) }),
   Area: fc.record({ areaId: choose('world', 'continent:North America') }),
   CompareAreas: fc.record(
-    { areaIds: fc.subarray(comparableAreaIds, { maxLength: 4 }).map(joinValues), measure: choose('co2', 'wind-solar') },
+    {
+      areaIds: fc.subarray(comparableAreaIds, { maxLength: 4 }).map(joinValues),
+      measure: choose('co2', 'wind-solar'),
+    },
     ALL_OPTIONAL,
   ),
   Owner: fc.record({ name }),
@@ -112,7 +123,10 @@ const ANY_PARAMS: { [Name in LinkName]: fc.Arbitrary<LinkParams[Name]> } = {
     { name, subset: choose('operating', 'aging'), fuel: choose('coal', 'renewable'), areaId },
     { requiredKeys: ['name'] },
   ),
-  Transition: fc.record({ view: choose('ranking', 'pace', 'coal', 'renewables'), mode }, ALL_OPTIONAL),
+  Transition: fc.record(
+    { view: choose('ranking', 'pace', 'coal', 'renewables'), mode },
+    ALL_OPTIONAL,
+  ),
   RetiringSoon: fc.record(
     {
       basis: choose('estimated', 'announced'),
@@ -129,7 +143,12 @@ const ANY_PARAMS: { [Name in LinkName]: fc.Arbitrary<LinkParams[Name]> } = {
     fc.record({ filter, ...outlookOptions }),
   ),
   BeingBuilt: fc.record(
-    { areaId, fuel, status: choose('construction', 'planned'), groupBy: choose('fuel', 'country', 'company') },
+    {
+      areaId,
+      fuel,
+      status: choose('construction', 'planned'),
+      groupBy: choose('fuel', 'country', 'company'),
+    },
     ALL_OPTIONAL,
   ),
   Compare: fc.oneof(
@@ -203,7 +222,10 @@ test.each([
   ['map?countries=DEU,XXX', 'notInDataset'],
   ['leaderboards?area=region:atlantis', 'notInDataset'],
 ])('%j is refused as %s', (path, kind) => {
-  expect(resolveLink(dataset, path)).toMatchObject({ name: 'BadLink', params: { error: { kind } } });
+  expect(resolveLink(dataset, path)).toMatchObject({
+    name: 'BadLink',
+    params: { error: { kind } },
+  });
 });
 
 test('a path over 4,000 characters is refused', () => {

@@ -28,7 +28,10 @@ export function resolveLink(dataset: Dataset, path: string): Destination {
   const { target, errors } = parsePath(dataset, path);
   if (target && errors.length === 0) return target;
   // One character past the limit keeps an oversized path invalid.
-  return { name: 'BadLink', params: { path: path.slice(0, MAX_PATH_LENGTH + 1), error: errors[0] } };
+  return {
+    name: 'BadLink',
+    params: { path: path.slice(0, MAX_PATH_LENGTH + 1), error: errors[0] },
+  };
 }
 
 /** Null for a route that has no link. */

@@ -1,7 +1,9 @@
 import {
   findFocusedRoute,
   StackActions,
+  type CommonActions,
   type LinkingOptions,
+  type NavigationAction,
   type NavigationContainerRef,
 } from '@react-navigation/native';
 import { useMemo } from 'react';
@@ -51,9 +53,11 @@ export function useLinking(
       // A linked screen opens on top of the others, so that no unsaved work is closed.
       getActionFromState(state) {
         const { name, params } = findFocusedRoute(state) ?? { name: 'Map' };
-        return isTab({ name })
+        const action = isTab({ name })
           ? StackActions.popTo('Tabs', { screen: name, params })
           : StackActions.push(name, params);
+        // React Navigation dispatches any action, but types only the common ones.
+        return action as NavigationAction as CommonActions.Action;
       },
 
       getPathFromState(state) {

@@ -12,7 +12,11 @@ import type { Launch } from './useLaunch';
  * Restores the Compare set and the map, and returns the stored screens. Returns undefined if a
  * link launched the app, which leaves the first screen to `useLinking`.
  */
-export function useRestoredState({ view, comparedPlants, linkPath }: Launch): InitialState | undefined {
+export function useRestoredState({
+  view,
+  comparedPlants,
+  linkPath,
+}: Launch): InitialState | undefined {
   const { logger } = useServices();
   const dataset = useDataset();
   const sessionStore = useSessionStore();
@@ -33,7 +37,9 @@ export function useRestoredState({ view, comparedPlants, linkPath }: Launch): In
     const map = linked?.name === 'Map' ? linked : restoreTarget(view.map);
     if (map?.name === 'Map') sessionStore.getState().openMap(map.params);
     if (linked) return undefined;
-    return createRootState([view.tab, ...view.screens].flatMap((path) => restoreTarget(path) ?? []));
+    return createRootState(
+      [view.tab, ...view.screens].flatMap((path) => restoreTarget(path) ?? []),
+    );
   });
   return initialState;
 }

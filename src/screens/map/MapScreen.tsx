@@ -56,7 +56,12 @@ export function MapScreen({ linkButton }: { linkButton: ReactNode }): ReactEleme
         open={focus.searching}
         onOpenChange={focus.setSearching}
         paddingTop={safeArea.top + space.md}
-        beside={<><FilterButton onAreaChange={focus.fit} /><Floating round>{linkButton}</Floating></>}
+        beside={
+          <>
+            <FilterButton onAreaChange={focus.fit} />
+            <Floating round>{linkButton}</Floating>
+          </>
+        }
         below={<FilterBar />}
         onLayout={measureTop}
         onChoosePlant={(row) => showPlant(dataset.plantAt(row).id)}

@@ -17,10 +17,7 @@ export function ScreenBoundary({ children }: { children: ReactNode }): ReactElem
   }
 
   return (
-    <ErrorBoundary
-      FallbackComponent={BrokenScreen}
-      onError={handleError}
-    >
+    <ErrorBoundary FallbackComponent={BrokenScreen} onError={handleError}>
       {children}
     </ErrorBoundary>
   );
