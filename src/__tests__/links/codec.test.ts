@@ -20,6 +20,7 @@ const dataset = datasetOf([], {
   plants: [
     ...sample.plants,
     aPlant({
+      sourceId: sample.sources[0].id,
       technologies: TECHNOLOGIES,
       owners: COMPANY_NAMES.map((name) => ({ name, sharePct: 30 })),
       region: { id: 'DEU-saxony', name: 'Saxony', countryCode: 'DEU' },
