@@ -20,9 +20,9 @@ interface OutlookControlsProps {
 /** One row of chips that choose the plants, and one for the assumptions. */
 export function OutlookControls({ scope, params, onChange }: OutlookControlsProps): ReactElement {
   const { colors } = useAppTheme();
-  const { areaId = 'world', companyName, listId, source, fuel } = params;
+  const { areaId = 'world', companyName, listId, filter, fuel } = params;
   const { includesPlanned } = scope.fleet;
-  const isArea = (companyName ?? listId ?? source) === undefined;
+  const isArea = (companyName ?? listId ?? filter) === undefined;
   return (
     <View>
       {!isArea && (
@@ -32,7 +32,7 @@ export function OutlookControls({ scope, params, onChange }: OutlookControlsProp
       )}
       <Chips>
         {isArea && <AreaPicker areaId={areaId} onChange={(id) => onChange({ areaId: id })} />}
-        {source !== 'map' && (
+        {!filter && (
           <FuelPicker fuel={fuel} onChange={(choice) => onChange({ fuel: choice.fuel })} />
         )}
       </Chips>

@@ -11,7 +11,6 @@ import { AREA_GROUPS, findArea } from '../../../domain/query/area';
 import { listCriteria } from '../../../domain/query/criteria';
 import { DEFAULT_FILTER_SPEC, type FilterSpec } from '../../../domain/query/filter';
 import { useDataset } from '../../services/dataset/useDataset';
-import { useSession } from '../../services/session';
 import { useResolvedFilter } from '../../services/useResolvedFilter';
 import type { OutlookParams } from '../shared/navigation/routes';
 
@@ -23,9 +22,8 @@ export interface OutlookScope {
 
 /** The fleet that `params` describe. Null if the dataset does not have their area. */
 export function useOutlookScope(params: OutlookParams): OutlookScope | null {
-  const { areaId = 'world', companyName, listId, source, fuel } = params;
+  const { areaId = 'world', companyName, listId, filter: mapSpec, fuel } = params;
   const dataset = useDataset();
-  const mapSpec = useSession((session) => (source === 'map' ? session.map.filter : null));
   const area = findArea(dataset, areaId)?.area;
   const includesPlanned = params.includesPlanned ?? mapSpec?.statuses.includes('planned') ?? false;
   const lifeChangeYears = LIFE_CHANGES_YEARS.find((years) => years === params.lifeChangeYears) ?? 0;
