@@ -1,5 +1,5 @@
-/** Packages that ship ES modules or JSX, which Jest has to compile. */
-const uncompiled = [
+/** Packages that ship ES modules, TypeScript, Flow or JSX, which Jest has to compile. */
+const UNCOMPILED_PACKAGES = [
   '@?expo',
   '@?react-native',
   '@react-navigation',
@@ -12,33 +12,80 @@ const uncompiled = [
   'polylabel',
   'tinyqueue',
 ];
-const transformIgnorePatterns = [`/node_modules/(?!${uncompiled.join('|')})`];
 
-const onNode = {
+const FLOW_PARSER = { syntax: 'flow', jsx: true, all: true, components: true, enums: true };
+const TYPESCRIPT_PARSER = { syntax: 'typescript', tsx: true };
+
+/** Jest reloads every module for each test file, so the code under test imports on first use. */
+const LAZY_IMPORTS = { patterns: ['.'] };
+
+/** SWC replaces the presets' Babel, which is several times slower on a cold cache. */
+function createTransformOptions(inlinedEnv = {}) {
+  function createTransform(parser, lazy) {
+    const transform = {
+      react: { runtime: 'automatic' },
+      useDefineForClassFields: false,
+      optimizer: { simplify: false, globals: { envs: inlinedEnv } },
+    };
+    const jsc = { target: 'es2022', parser, transform };
+    return ['@swc/jest', { jsc, module: { type: 'commonjs', lazy } }];
+  }
+
+  return {
+    transform: {
+      '/node_modules/@?react-native/.*\\.js$': createTransform(FLOW_PARSER, LAZY_IMPORTS),
+      '^(?!.*/node_modules/).*/(test|__tests__)/.*\\.tsx?$': createTransform(
+        TYPESCRIPT_PARSER,
+        false,
+      ),
+      '\\.(m?js|tsx?)$': createTransform(TYPESCRIPT_PARSER, LAZY_IMPORTS),
+    },
+    transformIgnorePatterns: [`/node_modules/(?!${UNCOMPILED_PACKAGES.join('|')})`],
+  };
+}
+
+/** The benchmark extracts an earlier release there. */
+const modulePathIgnorePatterns = ['<rootDir>/.cache/'];
+
+function createAppProject({ displayName, platform, otherPlatform }) {
+  return {
+    ...createTransformOptions({ EXPO_OS: JSON.stringify(platform) }),
+    modulePathIgnorePatterns,
+    displayName,
+    preset: `jest-expo/${platform}`,
+    testMatch: ['<rootDir>/src/**/*.test.ts?(x)'],
+    testPathIgnorePatterns: [`\\.${otherPlatform}\\.test\\.`],
+    // Metro uses these sources too. The CommonJS builds load every component.
+    moduleNameMapper: {
+      '^(react-native-(paper|svg|gesture-handler))$': '<rootDir>/node_modules/$1/src',
+    },
+    // A global is slow to read in Jest's sandbox, and React reads these for every element.
+    sandboxInjectedGlobals: ['Array', 'Error', 'Math', 'Object'],
+    setupFilesAfterEnv: ['<rootDir>/test/setup/seed.ts', '<rootDir>/test/setup/native.ts'],
+  };
+}
+
+const nodeOptions = {
+  ...createTransformOptions(),
+  modulePathIgnorePatterns,
   testEnvironment: 'node',
-  transform: { '\\.(ts|m?js)$': 'babel-jest' },
-  transformIgnorePatterns,
+  sandboxInjectedGlobals: ['Math'],
   setupFiles: ['<rootDir>/test/setup/seed.ts'],
 };
 
 module.exports = {
+  maxWorkers: '100%',
   testTimeout: 60_000,
   projects: [
+    createAppProject({ displayName: 'app', platform: 'ios', otherPlatform: 'android' }),
+    createAppProject({ displayName: 'android', platform: 'android', otherPlatform: 'ios' }),
     {
-      displayName: 'app',
-      preset: 'jest-expo',
-      transform: { '\\.mjs$': 'babel-jest' },
-      testMatch: ['<rootDir>/src/**/*.test.ts?(x)'],
-      transformIgnorePatterns: [...transformIgnorePatterns, '/plugin/', '/babel-preset'],
-      setupFilesAfterEnv: ['<rootDir>/test/setup/seed.ts', '<rootDir>/test/setup/native.ts'],
-    },
-    {
-      ...onNode,
+      ...nodeOptions,
       displayName: 'node',
       testMatch: ['<rootDir>/(domain|server|map-page|dev)/**/*.test.ts'],
     },
     {
-      ...onNode,
+      ...nodeOptions,
       displayName: 'data',
       globalSetup: '<rootDir>/test/data/globalSetup.ts',
       testMatch: ['<rootDir>/test/data/**/*.test.ts'],

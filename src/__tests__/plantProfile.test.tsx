@@ -1,7 +1,7 @@
 import { screen } from '@testing-library/react-native';
 import { defaultFactors, type Co2Figure } from '../../domain/model/factors';
 import type { Plant } from '../../domain/model/plant';
-import * as milestones from '../../domain/timeline/milestones';
+import { listMilestones } from '../../domain/timeline/milestones';
 import {
   CITED_SOURCES,
   MODELLED_FACTORS,
@@ -11,6 +11,11 @@ import { aPlant, createUnit, IN } from '../../test/fixtures/plants';
 import { launchApp, press } from '../../test/launchApp';
 import { standInServices } from '../../test/standIns/services';
 import { openPlantProfile } from '../../test/userActions';
+
+jest.mock('../../domain/timeline/milestones', () => {
+  const milestones = jest.requireActual('../../domain/timeline/milestones');
+  return { ...milestones, listMilestones: jest.fn(milestones.listMilestones) };
+});
 
 const getFact = (label: string) => screen.getByTestId(`fact:${label}`);
 
@@ -161,7 +166,8 @@ test.each([
 
 test('an exception in one screen is named there and leaves the others working', async () => {
   jest.spyOn(console, 'error').mockImplementation();
-  const broken = jest.spyOn(milestones, 'listMilestones').mockImplementation(() => {
+  const realListMilestones = jest.mocked(listMilestones).getMockImplementation();
+  jest.mocked(listMilestones).mockImplementation(() => {
     throw new Error('a broken rule');
   });
   await openProfile(aPlant());
@@ -169,7 +175,7 @@ test('an exception in one screen is named there and leaves the others working', 
 
   await press('Back');
   await press(/Coal · Germany/);
-  broken.mockRestore();
+  jest.mocked(listMilestones).mockImplementation(realListMilestones);
   await press('Try again');
   expect(getFact('Commissioned')).toHaveTextContent(/1990/);
 });

@@ -1,7 +1,8 @@
 // Libraries with native code, replaced by the test doubles that they ship or document.
 import 'react-native-gesture-handler/jestSetup';
 import { runInThisContext } from 'node:vm';
-import { configure } from '@testing-library/react-native';
+import { act, configure } from '@testing-library/react-native';
+import { NativeModules } from 'react-native';
 
 configure({ asyncUtilTimeout: 15_000 });
 
@@ -11,6 +12,16 @@ Error.stackTraceLimit = 10;
 // React reads the clock around each component, and the preset's `jest.fn` records every call.
 performance.now = Date.now;
 
+// The preset ends each native animation outside act(), which logs a warning.
+NativeModules.NativeAnimatedModule.startAnimatingNode = (_id, _tag, _config, onEnd) => {
+  setTimeout(() => act(() => void onEnd({ finished: true })), 16);
+};
+
+jest.mock('@react-navigation/stack', () => ({
+  ...jest.requireActual('@react-navigation/stack'),
+  createStackNavigator: jest.requireActual('../standIns/createUnanimatedStack')
+    .createUnanimatedStack,
+}));
 jest.mock('expo-crypto', () => ({ randomUUID: jest.requireActual('node:crypto').randomUUID }));
 jest.mock('react-native-worklets', () => jest.requireActual('react-native-worklets/src/mock'));
 jest.mock('react-native-reanimated', () => jest.requireActual('react-native-reanimated/mock'));
@@ -26,6 +37,12 @@ jest.mock(
   'react-native-safe-area-context',
   () => jest.requireActual('react-native-safe-area-context/jest/mock').default,
 );
+
+// The test renderer has no native views, and the preset's mock loads all of Fabric to look for them.
+jest.mock('react-native/Libraries/ReactNative/RendererProxy', () => ({
+  findNodeHandle: (instance) => (instance ? 1 : null),
+  dispatchCommand: jest.fn(),
+}));
 
 // FlashList's own jestSetup names an export that its release lacks. This is the half that works:
 // a tall window, so that a list of 50 rows renders whole.
