@@ -1,5 +1,5 @@
 import * as fc from 'fast-check';
-import { anyFilter, anyPlants } from '../../test/fixtures/anyPlants';
+import { anyPlants, pairWithFilter } from '../../test/fixtures/anyPlants';
 import { aPlant, createPlantWithUnits, datasetOf, IN } from '../../test/fixtures/plants';
 import { currentAnnualCo2T } from '../emissions/emissions';
 import type { Plant } from '../model/plant';
@@ -75,10 +75,11 @@ describe('a filter', () => {
     }
 
     fc.assert(
-      fc.property(anyPlants, anyFilter, (plants, filter) => {
-        const any = datasetOf(plants);
-        const expected = [...plants.keys()].filter((row) => passes(any.plantAt(row), filter));
-        expect(selectRows(any, filter)).toEqual(expected);
+      fc.property(pairWithFilter(anyPlants.map(datasetOf)), ({ dataset, filter }) => {
+        const rows = [...Array(dataset.count).keys()];
+        const expected = rows.filter((row) => passes(dataset.plantAt(row), filter));
+        expect(expected).not.toEqual([]);
+        expect(selectRows(dataset, filter)).toEqual(expected);
       }),
     );
   });
@@ -118,8 +119,8 @@ describe('unit selection', () => {
 describe('totals', () => {
   it('equal the sum of their rows', () => {
     fc.assert(
-      fc.property(anyPlants, anyFilter, (plants, filter) => {
-        const { dataset: projection, rows } = selectPlants(datasetOf(plants), filter);
+      fc.property(pairWithFilter(anyPlants.map(datasetOf)), ({ dataset, filter }) => {
+        const { dataset: projection, rows } = selectPlants(dataset, filter);
         const totals = computeTotals(projection, rows);
         const shownPlants = rows.map(projection.plantAt);
         expect(totals.capacityMw).toBeCloseTo(sumOf(shownPlants, (plant) => plant.capacityMw));

@@ -1,5 +1,5 @@
 import * as fc from 'fast-check';
-import { anyFilter } from '../../test/fixtures/anyPlants';
+import { pairWithFilter } from '../../test/fixtures/anyPlants';
 import {
   ACME_COMPANIES,
   ACME_PLANTS,
@@ -192,7 +192,7 @@ describe('for any owners and links', () => {
 
   test('the groups count no MW and no tonne twice', () => {
     fc.assert(
-      fc.property(anyDataset, anyFilter, (dataset, filter) => {
+      fc.property(pairWithFilter(anyDataset), ({ dataset, filter }) => {
         const selection = selectPlants(dataset, filter);
         const totals = computeTotals(selection.dataset, selection.rows);
         const groups = rankGroups(dataset, filter, 'capacityMw');

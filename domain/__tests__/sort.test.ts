@@ -1,5 +1,5 @@
 import * as fc from 'fast-check';
-import { anyFilter, anyPlants } from '../../test/fixtures/anyPlants';
+import { anyPlants, pairWithFilter } from '../../test/fixtures/anyPlants';
 import { aPlant, datasetOf } from '../../test/fixtures/plants';
 import { selectRows } from '../query/selection';
 import { sortRows, type SortKey } from '../query/sort';
@@ -49,8 +49,7 @@ describe('sorting plants', () => {
 
   it('agrees with a plain sort of any selection', () => {
     fc.assert(
-      fc.property(anyPlants, anyFilter, (plants, filter) => {
-        const any = datasetOf(plants);
+      fc.property(pairWithFilter(anyPlants.map(datasetOf)), ({ dataset: any, filter }) => {
         const rows = selectRows(any, filter);
         const { capacityMw } = any.plants;
         const nameOf = (row: number) => fold(any.plantAt(row).name);

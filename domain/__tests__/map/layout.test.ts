@@ -1,5 +1,5 @@
 import * as fc from 'fast-check';
-import { anyFilter, anyPlants } from '../../../test/fixtures/anyPlants';
+import { anyPlants, pairWithFilter } from '../../../test/fixtures/anyPlants';
 import { aPlant, datasetOf } from '../../../test/fixtures/plants';
 import {
   clustersAmong,
@@ -70,12 +70,17 @@ describe('markers', () => {
 
   it('stand for each selected plant exactly once', () => {
     assertProperty(
-      fc.property(anyDataset, anyFilter, anyZoom, anySizing, (dataset, filter, zoom, sizing) => {
-        const selection = selectPlants(dataset, filter);
-        const { markers, getClusterRows } = layOutMarkers(selection, worldViewAt(zoom), sizing);
-        const rows = markers.flatMap((marker) => marker.row ?? getClusterRows(marker.id));
-        expect(rows.sort((a, b) => a - b)).toEqual(selection.rows);
-      }),
+      fc.property(
+        pairWithFilter(anyDataset),
+        anyZoom,
+        anySizing,
+        ({ dataset, filter }, zoom, sizing) => {
+          const selection = selectPlants(dataset, filter);
+          const { markers, getClusterRows } = layOutMarkers(selection, worldViewAt(zoom), sizing);
+          const rows = markers.flatMap((marker) => marker.row ?? getClusterRows(marker.id));
+          expect(rows.sort((a, b) => a - b)).toEqual(selection.rows);
+        },
+      ),
     );
   });
 
