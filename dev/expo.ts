@@ -2,6 +2,7 @@ import { spawn, type ChildProcess } from 'node:child_process';
 import { once } from 'node:events';
 import path from 'node:path';
 import { setTimeout as sleep } from 'node:timers/promises';
+import { dependencies } from '../package.json';
 import { PROJECT_DIR } from '../server/settings';
 
 const PREVIEW_DIR = path.join(PROJECT_DIR, 'dev');
@@ -60,7 +61,12 @@ export function buildPhoneBundles(apiUrl: string): Promise<string> {
   return exportTo(path.join(PROJECT_DIR, 'dist'), args, { EXPO_PUBLIC_API_URL: apiUrl });
 }
 
-/** Serves the phone app itself to Expo Go. */
+/** Serves the phone app to a build of Expo Go for this project's SDK. */
 export function servePhoneApp(apiUrl: string): void {
+  const [sdkVersion] = dependencies.expo.split('.');
+  console.log(
+    `\nOpen the code below in Expo Go for SDK ${sdkVersion}, from https://expo.dev/go.\n` +
+      'The builds in the App Store and Google Play do not run this SDK. See docs/phone-checklist.md.\n',
+  );
   startExpo(['--lan'], PROJECT_DIR, { EXPO_PUBLIC_API_URL: apiUrl });
 }
