@@ -1,7 +1,6 @@
 import { createHash } from 'node:crypto';
-import { existsSync, readdirSync, readFileSync } from 'node:fs';
+import { existsSync, readdirSync, readFileSync, renameSync, writeFileSync } from 'node:fs';
 import path from 'node:path';
-import writeFileAtomic from 'write-file-atomic';
 import { readAtlas } from './basemap/atlas';
 import { cutTiles } from './basemap/tiles';
 import { pageTemplate } from './template';
@@ -24,7 +23,10 @@ async function buildPage(): Promise<void> {
   if (existsSync(OUTPUT) && readFileSync(OUTPUT, 'utf8').startsWith(heading)) return;
 
   const html = pageWith(cutTiles(readAtlas()));
-  await writeFileAtomic(OUTPUT, `${heading}export const mapPageHtml = ${JSON.stringify(html)};\n`);
+  // A partial file would have a valid heading, so the next run would not rebuild it.
+  const temporaryPath = `${OUTPUT}.tmp`;
+  writeFileSync(temporaryPath, `${heading}export const mapPageHtml = ${JSON.stringify(html)};\n`);
+  renameSync(temporaryPath, OUTPUT);
   console.log(`Built the map page: ${(html.length / 1e6).toFixed(1)} MB`);
 }
 
