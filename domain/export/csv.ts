@@ -6,8 +6,11 @@ import type { Cell, Table } from './table';
 /** Excel reads a file as UTF-8 only if it starts with this. Other readers take it for part of the header. */
 export const BYTE_ORDER_MARK = '\uFEFF';
 
-/** Keeps a chunk under 65,536 characters. Hermes stores a longer string outside its young heap. */
-export const ROWS_PER_CHUNK = 100;
+/**
+ * Each young collection of Hermes promotes the chunk in progress to the old heap, where it stays as
+ * garbage. An export's memory therefore grows in proportion to this number.
+ */
+export const ROWS_PER_CHUNK = 25;
 
 const NEWLINE = '\r\n';
 

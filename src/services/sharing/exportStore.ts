@@ -6,7 +6,7 @@ import { perApp } from '../Services';
 import type { CsvFile } from './Sharing';
 
 /** Few enough that a phone can write them between two taps. */
-const ROWS_PER_TASK = 3 * ROWS_PER_CHUNK;
+const ROWS_PER_TASK = 12 * ROWS_PER_CHUNK;
 
 export interface ExportState {
   /** True from the start of an export until its share sheet has closed. */
