@@ -14,6 +14,8 @@ export function createBrowserFiles(): FileStore {
       return bytes ? new TextDecoder().decode(bytes) : null;
     },
     writeText: (name, text) => set(name, new TextEncoder().encode(text), store),
+    readBytes: async (name) => (await read(name)) ?? null,
+    writeBytes: (name, bytes) => set(name, bytes, store),
     async md5(name) {
       const bytes = await read(name);
       return bytes ? md5(bytes) : null;

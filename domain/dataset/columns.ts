@@ -10,8 +10,30 @@ export function toColumns<Item, Row>(
   return table;
 }
 
+/** A table whose columns may be typed arrays. */
+export type CompactColumns<Row> = { [Field in keyof Row]: ArrayLike<Row[Field]> };
+
+/** Converts each column that holds only numbers to a typed array. No value changes. */
+export function compactColumns<Row>(table: Columns<Row>): CompactColumns<Row> {
+  const entries = Object.entries<unknown[]>(table).map(([name, column]) => [
+    name,
+    Array.isArray(column) ? compactColumn(column) : column,
+  ]);
+  return Object.fromEntries(entries) as CompactColumns<Row>;
+}
+
+function compactColumn(column: unknown[]): ArrayLike<unknown> {
+  let fitsUint16 = true;
+  for (let index = 0, count = column.length; index < count; index++) {
+    const value = column[index];
+    if (typeof value !== 'number') return column;
+    if ((value & 0xffff) !== value) fitsUint16 = false;
+  }
+  return fitsUint16 ? new Uint16Array(column as number[]) : new Float64Array(column as number[]);
+}
+
 /** The first position in an ascending column whose value is at least `value`. */
-export function lowerBound(column: readonly number[], value: number): number {
+export function lowerBound(column: ArrayLike<number>, value: number): number {
   let low = 0;
   let high = column.length;
   while (low < high) {
@@ -23,15 +45,21 @@ export function lowerBound(column: readonly number[], value: number): number {
 }
 
 /** Whether an ascending column has `value`. */
-export function holds(column: readonly number[], value: number): boolean {
+export function holds(column: ArrayLike<number>, value: number): boolean {
   return column[lowerBound(column, value)] === value;
 }
 
 /** The positions in an ascending column that hold `value`. */
-export function positionsOf(column: readonly number[], value: number): number[] {
+export function positionsOf(column: ArrayLike<number>, value: number): number[] {
   const positions: number[] = [];
   for (let at = lowerBound(column, value); column[at] === value; at++) positions.push(at);
   return positions;
+}
+
+export function sliceColumn<Value>(column: ArrayLike<Value>, start: number, end: number): Value[] {
+  const values: Value[] = [];
+  for (let index = start; index < end; index++) values.push(column[index]);
+  return values;
 }
 
 export function toDifferences(values: readonly number[]): number[] {

@@ -1,10 +1,8 @@
 import type { Plant } from '../model/plant';
 import type { CountryFacts, Source } from './content';
-import { decodeEnumerations, decodeProvenance } from './enumerations';
 import { idFinder } from './idFinder';
-import { parseDatasetFile } from './parse';
-import { openPlantColumns } from './plantColumns';
-import { createPlantReader, type DatasetTables } from './plantReader';
+import { createPlantReader } from './plantReader';
+import { decodeTables, type DatasetTables } from './tables';
 
 /**
  * An open plant file. Work on many plants loops over the columns and passes rows around;
@@ -12,8 +10,6 @@ import { createPlantReader, type DatasetTables } from './plantReader';
  * not.
  */
 export interface Dataset extends DatasetTables {
-  /** The format that the file had before migration. */
-  storedFormat: number;
   count: number;
   /** In a projection, the fraction that was kept of each binational plant, by row. */
   sideFractions?: ReadonlyMap<number, number>;
@@ -28,22 +24,16 @@ export interface Dataset extends DatasetTables {
 
 /** Opens the text of a plant file. Pass a file that is new to the caller to `validateDataset` too. */
 export function openDataset(text: string): Dataset {
-  const { file, storedFormat } = parseDatasetFile(text);
-  const { kinds, units } = decodeEnumerations(file);
-  const tables: DatasetTables = {
-    ...file,
-    kinds,
-    units,
-    plants: openPlantColumns(file.plants, kinds),
-    provenances: file.provenances.map(decodeProvenance),
-  };
-  const findRows = idFinder(file.ids);
-  const renamedIds = new Map(Object.entries(file.renamedIds));
+  return createDataset(decodeTables(text));
+}
+
+export function createDataset(tables: DatasetTables): Dataset {
+  const findRows = idFinder(tables.ids);
+  const renamedIds = new Map(Object.entries(tables.renamedIds));
   const currentId = (id: string): string => renamedIds.get(id) ?? id;
 
   return {
     ...tables,
-    storedFormat,
     count: tables.plants.kind.length,
     plantAt: createPlantReader(tables),
     currentId,

@@ -1,23 +1,13 @@
 import { CONTINENTS } from '../model/continents';
-import type { Provenance } from '../model/factors';
 import { FUELS } from '../model/fuels';
 import { retiredYearOf, type Plant, type Stake, type Unit } from '../model/plant';
 import { STATUSES } from '../model/status';
 import { decodeCo2History } from './co2History';
 import { positionsOf } from './columns';
-import { NO_YEAR, STEPS_PER_DEGREE, type DatasetFile, type PlantExtras } from './format';
+import { NO_YEAR, STEPS_PER_DEGREE, type PlantExtras } from './format';
 import { impliedUnit, impliedUrl } from './implied';
-import type { PlantColumns } from './plantColumns';
+import type { DatasetTables } from './tables';
 import { splitCells, textReader } from './textColumn';
-
-/** The decoded tables of a plant file. Fuel and status columns index `FUELS` and `STATUSES`. */
-export interface DatasetTables extends Omit<
-  DatasetFile,
-  'enumerations' | 'plants' | 'provenances'
-> {
-  plants: PlantColumns;
-  provenances: Provenance[];
-}
 
 /** Gathers a row's values from every column into a `Plant`. */
 export function createPlantReader(file: DatasetTables): (row: number) => Plant {

@@ -9,9 +9,17 @@ export interface UnitTable extends Record<keyof UnitRow, ArrayLike<number>> {
   offsets: ArrayLike<number>;
 }
 
+function countDistinctRows(ascendingRows: ArrayLike<number>): number {
+  let distinctCount = 0;
+  for (let index = 0, count = ascendingRows.length; index < count; index++) {
+    if (ascendingRows[index] !== ascendingRows[index + 1]) distinctCount++;
+  }
+  return distinctCount;
+}
+
 /** Built on first use, because the default map view needs no units. */
 export const getUnitTable = oncePer(({ count: plantCount, plants, units }: Dataset): UnitTable => {
-  const count = plantCount + units.row.length - new Set(units.row).size;
+  const count = plantCount + units.row.length - countDistinctRows(units.row);
   const offsets = new Uint32Array(plantCount + 1);
   const unitRow = new Uint32Array(count);
   const capacityMw = new Float64Array(count);

@@ -21,7 +21,7 @@ export interface CompanyTable {
   aliases: TextColumn;
   links: Columns<CompanyLinkRow>;
   /** The company index of each row of `dataset.stakes`. */
-  companyByStake: readonly number[];
+  companyByStake: ArrayLike<number>;
 }
 
 export const getCompanyTable = oncePer((dataset: Dataset): CompanyTable => {
@@ -47,7 +47,7 @@ function mergeSpellings({ companies, stakes }: Dataset): CompanyTable {
     names: packText(names),
     aliases: packText(names.map(() => '')),
     links: NO_COMPANY_LINKS,
-    companyByStake: stakes.company.map((spelling) => companyBySpelling[spelling]),
+    companyByStake: Array.from(stakes.company, (spelling) => companyBySpelling[spelling]),
   };
 }
 

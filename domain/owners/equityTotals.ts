@@ -6,8 +6,10 @@ import { OPERATING } from '../model/status';
 import type { Filter } from '../query/filter';
 import { selectPlants } from '../query/selection';
 import { createUnitSelector, EXCLUDED } from '../timeline/unitSelection';
+import { createLruCache } from '../util/lruCache';
+import { oncePer } from '../util/memo';
 import { getCompanyTable } from './companyTable';
-import { getStakeTable, getUnitOwnerships } from './stakeTable';
+import { getMaxOwnershipCount, getStakeTable, getUnitOwnerships } from './stakeTable';
 
 interface TotalColumns {
   capacityMw: Float64Array;
@@ -19,6 +21,11 @@ export interface EquityTotals extends TotalColumns {
   statedMw: Float64Array;
 }
 
+/** Enough for every company board of one area. The totals of all companies take about 0.7 MB. */
+const MAX_CACHED_TOTALS = 5;
+
+const getTotalsCache = oncePer((_: Dataset) => createLruCache<EquityTotals>(MAX_CACHED_TOTALS));
+
 /**
  * Every company's equity share of what `filter` selects, by company index. A subsidiary's MW are in
  * its own total and in its holders'. With `skipsCoveredStakes`, the totals of the companies that
@@ -29,6 +36,14 @@ export function computeEquityTotals(
   filter: Filter,
   { skipsCoveredStakes }: { skipsCoveredStakes: boolean },
 ): EquityTotals {
+  // With company links no stake is covered, so both settings share one result.
+  const skipsAnyStake = skipsCoveredStakes && !dataset.companyLinks;
+  return getTotalsCache(dataset)(JSON.stringify([filter, skipsAnyStake]), () =>
+    sumByCompany(dataset, filter, skipsAnyStake),
+  );
+}
+
+function sumByCompany(dataset: Dataset, filter: Filter, skipsCoveredStakes: boolean): EquityTotals {
   const { count: companyCount, links } = getCompanyTable(dataset);
   const { count, company, ownership, fraction, isStated, isCoveredByParent } =
     getStakeTable(dataset);
@@ -57,20 +72,19 @@ function sumByOwnership(dataset: Dataset, filter: Filter): TotalColumns {
   const { dataset: projection, rows, sideFractions } = selectPlants(dataset, filter);
   const { ownership, factors, capacityMw: plantMw, operatingMw } = projection.plants;
   const co2TPerMw = getCo2TPerMw(dataset);
-  const unitOwnerships = getUnitOwnerships(dataset);
-  const maxOwnershipCount = dataset.count + (dataset.unitOwnerships?.row.length ?? 0);
-  const { capacityMw, annualCo2T } = createColumns(maxOwnershipCount);
+  const { overridesByRow, hasOverrides } = getUnitOwnerships(dataset);
+  const { capacityMw, annualCo2T } = createColumns(getMaxOwnershipCount(dataset));
 
   for (let index = 0, count = rows.length; index < count; index++) {
     const row = rows[index];
-    if (unitOwnerships.has(row)) continue;
+    if (hasOverrides[row]) continue;
     capacityMw[ownership[row]] += plantMw[row];
     annualCo2T[ownership[row]] += operatingMw[row] * co2TPerMw[factors[row]];
   }
 
   const { offsets, capacityMw: unitMw } = getUnitTable(dataset);
   const selectUnit = createUnitSelector(dataset, filter);
-  unitOwnerships.forEach((overrides, row) => {
+  overridesByRow.forEach((overrides, row) => {
     if (!holds(rows, row)) return;
     for (let unitIndex = offsets[row]; unitIndex < offsets[row + 1]; unitIndex++) {
       const status = selectUnit(unitIndex);

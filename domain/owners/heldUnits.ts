@@ -4,7 +4,7 @@ import { getUnitTable } from '../dataset/unitTable';
 import { createLruCache } from '../util/lruCache';
 import { oncePer } from '../util/memo';
 import { findCompany, getCompanyTable } from './companyTable';
-import { getStakeTable, getUnitOwnerships } from './stakeTable';
+import { getMaxOwnershipCount, getStakeTable, getUnitOwnerships } from './stakeTable';
 
 const MAX_CACHED_COMPANIES = 8;
 
@@ -67,22 +67,24 @@ function collectUnits(
 ): HeldUnit[] {
   const { count, company, ownership, fraction, isStated, isDirect } = getStakeTable(dataset);
   const sharesByOwnership = new Map<number, Share>();
+  const isOwnershipHeld = new Uint8Array(getMaxOwnershipCount(dataset));
   for (let index = 0; index < count; index++) {
     const companyShare = sharesByCompany.get(company[index]);
     if (!companyShare) continue;
     const share = scaleShare(companyShare, fraction[index], isStated[index] === 1);
     share.isDirect &&= isDirect[index] === 1;
     addShare(sharesByOwnership, ownership[index], share);
+    isOwnershipHeld[ownership[index]] = 1;
   }
 
   const { offsets } = getUnitTable(dataset);
   const ownershipByRow = dataset.plants.ownership;
-  const unitOwnerships = getUnitOwnerships(dataset);
+  const { overridesByRow, hasOverrides } = getUnitOwnerships(dataset);
   const units: HeldUnit[] = [];
   for (let index = 0, rowCount = rows.length; index < rowCount; index++) {
     const row = rows[index];
-    const overrides = unitOwnerships.get(row);
-    if (!overrides && !sharesByOwnership.has(ownershipByRow[row])) continue;
+    if (!hasOverrides[row] && !isOwnershipHeld[ownershipByRow[row]]) continue;
+    const overrides = overridesByRow.get(row);
     for (let unitIndex = offsets[row]; unitIndex < offsets[row + 1]; unitIndex++) {
       const unitOwnership = overrides?.[unitIndex - offsets[row]] ?? ownershipByRow[row];
       const share = sharesByOwnership.get(unitOwnership);

@@ -1,3 +1,4 @@
+import { sliceColumn } from '../dataset/columns';
 import type { Dataset } from '../dataset/dataset';
 import { oncePer } from '../util/memo';
 import { getCompanyTable } from './companyTable';
@@ -18,8 +19,8 @@ export interface StakeTable {
   isCoveredByParent: Uint8Array;
 }
 
-/** The companies that the same ownership lists in the other role. */
-type OtherStakes = Partial<Record<'owners' | 'parents', number[]>>;
+const WHOLE: readonly number[] = [1];
+const NO_COMPANIES: readonly number[] = [];
 
 /** With company links, parents follow from the owners. Without them, the listed parents count. */
 export const getStakeTable = oncePer((dataset: Dataset): StakeTable => {
@@ -36,13 +37,19 @@ export const getStakeTable = oncePer((dataset: Dataset): StakeTable => {
     isCoveredByParent: new Uint8Array(length),
   };
 
-  /** A parent's share includes what it holds directly, so its stake as an owner is skipped. */
+  /**
+   * `parents` and `owners` are the companies that the same ownership lists in the other role. A
+   * parent's share includes what it holds directly, so its stake as an owner is skipped.
+   */
   function appendStakes(
     start: number,
     end: number,
-    { parents = [], owners = [] }: OtherStakes = {},
+    parents: readonly number[],
+    owners: readonly number[],
   ): void {
-    const fractions = splitShares(sharePct.slice(start, end));
+    // Most plants have one owner, whose share needs no splitting.
+    const isSoleOwner = end - start === 1 && (sharePct[start] ?? 100) === 100;
+    const fractions = isSoleOwner ? WHOLE : splitShares(sliceColumn(sharePct, start, end));
     for (let stake = start; stake < end; stake++) {
       if (parents.includes(companyByStake[stake])) continue;
       const index = table.count++;
@@ -61,22 +68,35 @@ export const getStakeTable = oncePer((dataset: Dataset): StakeTable => {
     const parentStart = end;
     while (ownership[end] === ownership[start]) end++;
     if (dataset.companyLinks || parentStart === end) {
-      appendStakes(start, parentStart);
+      appendStakes(start, parentStart, NO_COMPANIES, NO_COMPANIES);
     } else {
-      appendStakes(start, parentStart, { parents: companyByStake.slice(parentStart, end) });
-      appendStakes(parentStart, end, { owners: companyByStake.slice(start, parentStart) });
+      appendStakes(start, parentStart, sliceColumn(companyByStake, parentStart, end), NO_COMPANIES);
+      appendStakes(parentStart, end, NO_COMPANIES, sliceColumn(companyByStake, start, parentStart));
     }
   }
   return table;
 });
 
-/** For each row whose units differ in their owners, the ownership of each unit that has its own. */
-export const getUnitOwnerships = oncePer(({ unitOwnerships }: Dataset) => {
-  const ownershipsByRow = new Map<number, (number | undefined)[]>();
+interface UnitOwnerships {
+  /** For each row whose units differ in their owners, the ownership of each unit that has its own. */
+  overridesByRow: Map<number, (number | undefined)[]>;
+  /** 1 for the rows in `overridesByRow`. A pass over all plants reads this faster than the map. */
+  hasOverrides: Uint8Array;
+}
+
+export const getUnitOwnerships = oncePer(({ count, unitOwnerships }: Dataset): UnitOwnerships => {
+  const overridesByRow = new Map<number, (number | undefined)[]>();
+  const hasOverrides = new Uint8Array(count);
   unitOwnerships?.row.forEach((row, index) => {
-    const ownerships = ownershipsByRow.get(row) ?? [];
-    ownerships[unitOwnerships.unitOffset[index]] = unitOwnerships.ownership[index];
-    ownershipsByRow.set(row, ownerships);
+    const overrides = overridesByRow.get(row) ?? [];
+    overrides[unitOwnerships.unitOffset[index]] = unitOwnerships.ownership[index];
+    overridesByRow.set(row, overrides);
+    hasOverrides[row] = 1;
   });
-  return ownershipsByRow;
+  return { overridesByRow, hasOverrides };
 });
+
+/** An upper bound for the length of a column that is indexed by ownership. */
+export function getMaxOwnershipCount({ count, unitOwnerships }: Dataset): number {
+  return count + (unitOwnerships?.row.length ?? 0);
+}

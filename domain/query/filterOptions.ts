@@ -17,7 +17,9 @@ export interface Technology {
 export const listStatuses = oncePer(({ kinds, units }: Dataset): Status[] =>
   STATUSES.filter(
     (status, index) =>
-      status !== 'other' || kinds.status.includes(index) || units.status.includes(index),
+      status !== 'other' ||
+      kinds.status.includes(index) ||
+      new Uint8Array(units.status).includes(index),
   ),
 );
 

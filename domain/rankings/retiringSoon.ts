@@ -148,11 +148,12 @@ function findAnnouncedUnits(
   currentYear: number,
   query: RetirementQuery,
 ): DueUnit[] {
-  const stored = dataset.units;
-  const datedRows = new Set(
-    stored.row.filter((_, index) => stored.announcedYear[index] !== NO_YEAR),
-  );
-  const isDated = (row: number): boolean => datedRows.has(row);
+  const { row: unitRows, announcedYear: announcedYears } = dataset.units;
+  const hasAnnouncement = new Uint8Array(dataset.count);
+  for (let index = 0, count = unitRows.length; index < count; index++) {
+    if (announcedYears[index] !== NO_YEAR) hasAnnouncement[unitRows[index]] = 1;
+  }
+  const isDated = (row: number): boolean => hasAnnouncement[row] === 1;
 
   const units: DueUnit[] = [];
   forEachOperatingUnit(dataset, query, isDated, ({ row, capacityMw, announcedYear }) => {

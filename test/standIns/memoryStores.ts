@@ -16,14 +16,24 @@ export function memoryRecords(entries: Record<string, string> = {}) {
 
 export function memoryFiles() {
   const texts = new Map<string, string>();
+  const binaries = new Map<string, Uint8Array>();
   const files: FileStore = {
-    list: async () => [...texts.keys()],
+    list: async () => [...texts.keys(), ...binaries.keys()],
     readText: async (name) => texts.get(name) ?? null,
     writeText: async (name, text) => void texts.set(name, text),
-    md5: async (name) => (texts.has(name) ? md5Of(texts.get(name)!) : null),
-    remove: async (name) => void texts.delete(name),
+    readBytes: async (name) => binaries.get(name)?.slice() ?? null,
+    writeBytes: async (name, bytes) => void binaries.set(name, bytes.slice()),
+    async md5(name) {
+      const bytes = binaries.get(name);
+      const content = bytes ? Buffer.from(bytes) : texts.get(name);
+      return content === undefined ? null : md5Of(content);
+    },
+    async remove(name) {
+      texts.delete(name);
+      binaries.delete(name);
+    },
     download: () => Promise.reject(new Error('The stand-in API writes its files itself')),
     freeBytes: async () => 1e9,
   };
-  return { ...files, texts };
+  return { ...files, texts, binaries };
 }

@@ -37,8 +37,14 @@ export function SetupScreen(): ReactElement {
   );
 }
 
-function Welcome({ activity }: { activity: DatasetActivity }): ReactElement {
+function describeProgress(activity: DatasetActivity): { fraction: number; label: string } {
+  if (activity.kind === 'preparing') return { fraction: 1, label: 'Preparing the map…' };
   const fraction = activity.kind === 'downloading' ? activity.fraction : 0;
+  return { fraction, label: `Downloading plant data · ${Math.floor(fraction * 100)}%` };
+}
+
+function Welcome({ activity }: { activity: DatasetActivity }): ReactElement {
+  const { fraction, label } = describeProgress(activity);
   return (
     <View style={styles.welcome}>
       <Logo size={96} />
@@ -51,7 +57,7 @@ function Welcome({ activity }: { activity: DatasetActivity }): ReactElement {
             The world’s power plants, in one download. After that the map works offline.
           </Muted>
           <DownloadProgress fraction={fraction} />
-          <Muted style={tabular}>Downloading plant data · {Math.floor(fraction * 100)}%</Muted>
+          <Muted style={tabular}>{label}</Muted>
         </>
       )}
     </View>

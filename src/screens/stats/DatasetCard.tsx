@@ -21,6 +21,8 @@ function describeActivity(activity: DatasetActivity, checkedAt: string): string 
       return 'Checking…';
     case 'downloading':
       return 'Downloading…';
+    case 'preparing':
+      return 'Checking the new data…';
     case 'failed':
       return 'The last check failed';
     case 'checked':

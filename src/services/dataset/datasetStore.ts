@@ -6,6 +6,7 @@ import {
   loadDataset,
   removeUnusedFiles,
   savePointer,
+  type DatasetProgress,
   type LocalDataset,
 } from './localDataset';
 import { failureOf, type UpdateFailure } from './UpdateError';
@@ -15,7 +16,7 @@ const WEEK_MS = 7 * 24 * 60 * 60 * 1000;
 export type DatasetActivity =
   | { kind: 'opening' | 'checking' | 'idle' }
   | { kind: 'checked'; hasNewData: boolean }
-  | { kind: 'downloading'; fraction: number }
+  | DatasetProgress
   | { kind: 'failed'; failure: UpdateFailure };
 
 export interface DatasetState {
@@ -32,6 +33,7 @@ export function createDatasetStore(services: Services): StoreApi<DatasetState> {
   const { logError } = services.logger;
   return createStore<DatasetState>((set, get) => {
     let running: Promise<void> | null = null;
+    const reportProgress = (activity: DatasetProgress): void => set({ activity });
 
     function run(shouldCheck: () => boolean): Promise<void> {
       running ??= (async () => {
@@ -47,7 +49,7 @@ export function createDatasetStore(services: Services): StoreApi<DatasetState> {
 
     async function open(): Promise<void> {
       try {
-        set({ local: await loadDataset(services), activity: { kind: 'idle' } });
+        set({ local: await loadDataset(services, reportProgress), activity: { kind: 'idle' } });
       } catch (error) {
         logError('Opening the stored dataset', error);
         set({ wasDamaged: true });
@@ -93,11 +95,7 @@ export function createDatasetStore(services: Services): StoreApi<DatasetState> {
 
     async function switchTo(meta: DatasetMeta): Promise<LocalDataset> {
       const { local } = get();
-      if (local?.pointer.md5 !== meta.md5) {
-        return installDataset(services, meta, (fraction) =>
-          set({ activity: { kind: 'downloading', fraction } }),
-        );
-      }
+      if (local?.pointer.md5 !== meta.md5) return installDataset(services, meta, reportProgress);
       const pointer = { ...local.pointer, checkedAt: services.now().toISOString() };
       await savePointer(services, pointer);
       return { ...local, pointer };

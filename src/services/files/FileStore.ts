@@ -16,6 +16,9 @@ export interface FileStore {
   /** Null if there is no such file. */
   readText(name: string): Promise<string | null>;
   writeText(name: string, text: string): Promise<void>;
+  /** Null if there is no such file. */
+  readBytes(name: string): Promise<Uint8Array | null>;
+  writeBytes(name: string, bytes: Uint8Array): Promise<void>;
   /** In lower-case hex. Null if there is no such file. */
   md5(name: string): Promise<string | null>;
   /** Does nothing if there is no such file. */

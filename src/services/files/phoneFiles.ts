@@ -24,6 +24,8 @@ export function createPhoneFiles(): FileStore {
     list: async () => (folder.exists ? folder.list().map((entry) => entry.name) : []),
     readText: async (name) => existing(name)?.text() ?? null,
     writeText: async (name, text) => writable(name).write(text),
+    readBytes: async (name) => existing(name)?.bytes() ?? null,
+    writeBytes: async (name, bytes) => writable(name).write(bytes),
     md5: async (name) => existing(name)?.md5 ?? null,
     remove: async (name) => existing(name)?.delete(),
     async download(url, name, { signal, onBytes }) {
