@@ -1,7 +1,6 @@
 import type { Dataset } from '../dataset/dataset';
 import { FUEL_PROFILES, FUELS, type Fuel } from '../model/fuels';
 import { oncePer } from '../util/memo';
-import { sumOf } from '../util/sum';
 import { annualCo2T } from './emissions';
 
 const getRates = oncePer(({ capacityFactor, emissionFactor }: Dataset['factors']): number[] =>
@@ -39,13 +38,18 @@ export const getEmissionFactorLookup = oncePer((dataset: Dataset): EmissionFacto
     co2TPerHour[index] += plantOutputMw * emissionFactor[factorsIndex];
   }
 
+  const countryIndexes = new Map(dataset.countries.map(({ code }, index) => [code, index]));
   return (countryCode, fuels) => {
-    const countryIndex = dataset.countries.findIndex(({ code }) => code === countryCode);
-    const indexes =
-      countryIndex < 0 ? [] : fuels.map((name) => countryIndex * fuelCount + FUELS.indexOf(name));
-    const fleetOutputMw = sumOf(indexes, (index) => outputMw[index]);
-    return fleetOutputMw > 0
-      ? sumOf(indexes, (index) => co2TPerHour[index]) / fleetOutputMw
-      : FUEL_PROFILES[fuels[0]].emissionFactorTPerMwh;
+    const defaultTPerMwh = FUEL_PROFILES[fuels[0]].emissionFactorTPerMwh;
+    const countryIndex = countryIndexes.get(countryCode);
+    if (countryIndex === undefined) return defaultTPerMwh;
+    let fleetOutputMw = 0;
+    let fleetCo2TPerHour = 0;
+    for (const name of fuels) {
+      const index = countryIndex * fuelCount + FUELS.indexOf(name);
+      fleetOutputMw += outputMw[index];
+      fleetCo2TPerHour += co2TPerHour[index];
+    }
+    return fleetOutputMw > 0 ? fleetCo2TPerHour / fleetOutputMw : defaultTPerMwh;
   };
 });

@@ -2,14 +2,16 @@ import type { Dataset } from '../dataset/dataset';
 import { getUnitTable } from '../dataset/unitTable';
 import { FUEL_PROFILES, FUELS, type Fuel } from '../model/fuels';
 import { STATUSES } from '../model/status';
-import { DEFAULT_FILTER, type Filter } from '../query/filter';
-import { selectPlants, type Selection } from '../query/selection';
+import type { Filter } from '../query/filter';
+import { selectWholePlants, type Selection } from '../query/selection';
 import {
   computeServiceYears,
   getServiceYears,
   type ServiceYearColumns,
 } from '../timeline/serviceYears';
 import { createUnitSelector, EXCLUDED, hasAttributeCriteria } from '../timeline/unitSelection';
+import { createLruCache } from '../util/lruCache';
+import { oncePer } from '../util/memo';
 import type { Range } from '../util/range';
 
 export const LIFE_CHANGES_YEARS = [-15, -10, -5, 0, 5, 10, 15, 20];
@@ -37,15 +39,24 @@ export function getAssumedLifeYears(fuel: Fuel, { lifeChangeYears }: Assumptions
   return FUEL_PROFILES[fuel].typicalLifetimeYears + lifeChangeYears;
 }
 
+/** A fleet's figures are cached by its identity. The world's fleet takes about 4 MB with them. */
+const MAX_CACHED_FLEETS = 2;
+
+const getFleetCache = oncePer((_: Dataset) => createLruCache<Fleet>(MAX_CACHED_FLEETS));
+
 /** The statuses and the year of `filter` are ignored, because an outlook spans all of them. */
 export function selectFleet(
   dataset: Dataset,
   filter: Filter,
   assumptions = DEFAULT_ASSUMPTIONS,
 ): Fleet {
-  const { technologies, commissionYear, capacityMw, year } = DEFAULT_FILTER;
-  const anyUnit = { technologies, commissionYear, capacityMw, year, statuses: [] };
-  const selection = selectPlants(dataset, { ...filter, ...anyUnit });
+  return getFleetCache(dataset)(JSON.stringify([filter, assumptions]), () =>
+    createFleet(dataset, filter, assumptions),
+  );
+}
+
+function createFleet(dataset: Dataset, filter: Filter, assumptions: Assumptions): Fleet {
+  const selection = selectWholePlants(dataset, filter);
   const lifeYearsByFuel = FUELS.map((fuel) => getAssumedLifeYears(fuel, assumptions));
   return {
     ...assumptions,

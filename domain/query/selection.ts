@@ -7,7 +7,7 @@ import { createLruCache } from '../util/lruCache';
 import { oncePer } from '../util/memo';
 import type { Range } from '../util/range';
 import { applySideFractions, computeSideFractions } from './borderShares';
-import type { Area, Filter } from './filter';
+import { DEFAULT_FILTER, type Area, type Filter } from './filter';
 
 /** The result of a filter. The map, the table, totals and exports all read this. */
 export interface Selection {
@@ -26,6 +26,13 @@ export function selectPlants(dataset: Dataset, filter: Filter): Selection {
 
 export function selectRows(dataset: Dataset, filter: Filter): readonly number[] {
   return selectPlants(dataset, filter).rows;
+}
+
+/** The plants that pass the scope, areas and fuels of `filter`, whatever their units and capacity. */
+export function selectWholePlants(dataset: Dataset, filter: Filter): Selection {
+  const { technologies, commissionYear, capacityMw, year } = DEFAULT_FILTER;
+  const anyUnit = { technologies, commissionYear, capacityMw, year, statuses: [] };
+  return selectPlants(dataset, { ...filter, ...anyUnit });
 }
 
 const getSelector = oncePer((dataset: Dataset) =>

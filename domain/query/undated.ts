@@ -5,8 +5,9 @@ import { formatPower } from '../format/format';
 import type { Fuel } from '../model/fuels';
 import { STATUS_PROFILES, STATUSES } from '../model/status';
 import { createUnitSelector, EXCLUDED } from '../timeline/unitSelection';
+import { isOpenRange } from '../util/range';
 import type { Filter } from './filter';
-import { selectPlants } from './selection';
+import { selectPlants, selectWholePlants } from './selection';
 
 /** The sources list no earlier closure of an oil or gas unit. */
 export const FIRST_OIL_AND_GAS_CLOSURE_YEAR = 2020;
@@ -20,7 +21,9 @@ const IS_CLOSED = STATUSES.map((status) => STATUS_PROFILES[status].isClosed);
  */
 export function computeUndatedMw(dataset: Dataset, filter: Filter): number {
   const commissioned: Filter = { ...filter, year: null, statuses: COMMISSIONED_STATUSES };
-  const { rows, sideFractions } = selectPlants(dataset, commissioned);
+  // Only a capacity range needs the projection of every unit.
+  const select = isOpenRange(filter.capacityMw) ? selectWholePlants : selectPlants;
+  const { rows, sideFractions } = select(dataset, commissioned);
   const selectUnit = createUnitSelector(dataset, commissioned);
   const { offsets, capacityMw, status, startYear, retiredYear } = getUnitTable(dataset);
 

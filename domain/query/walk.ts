@@ -1,5 +1,6 @@
 import type { Dataset } from '../dataset/dataset';
-import { NO_YEAR, type UnitRow } from '../dataset/format';
+import type { UnitRow } from '../dataset/format';
+import { getUnitTable } from '../dataset/unitTable';
 import { DEFAULT_FILTER } from './filter';
 import { selectRows } from './selection';
 
@@ -43,30 +44,18 @@ export function forEachUnit(
   rows: readonly number[],
   visit: (unit: CountedUnit) => void,
 ): void {
-  const { plants, units } = dataset;
-  let first = 0;
+  const { offsets, capacityMw, status, startYear, retiredYear, announcedYear } =
+    getUnitTable(dataset);
   forEachSide(dataset, rows, (row, country, fraction) => {
-    while (units.row[first] < row) first++;
-    if (units.row[first] !== row) {
+    for (let index = offsets[row], end = offsets[row + 1]; index < end; index++) {
       visit({
         row,
         country,
-        capacityMw: plants.capacityMw[row] * fraction,
-        status: plants.status[row],
-        startYear: plants.commissionYear[row],
-        retiredYear: NO_YEAR,
-        announcedYear: NO_YEAR,
-      });
-    }
-    for (let at = first; units.row[at] === row; at++) {
-      visit({
-        row,
-        country,
-        capacityMw: units.capacityMw[at] * fraction,
-        status: units.status[at],
-        startYear: units.startYear[at],
-        retiredYear: units.retiredYear[at],
-        announcedYear: units.announcedYear[at],
+        capacityMw: capacityMw[index] * fraction,
+        status: status[index],
+        startYear: startYear[index],
+        retiredYear: retiredYear[index],
+        announcedYear: announcedYear[index],
       });
     }
   });

@@ -1,7 +1,8 @@
 import type { Dataset } from '../dataset/dataset';
+import { getUnitTable } from '../dataset/unitTable';
 import { FUELS, type Fuel } from '../model/fuels';
 import { OPERATING } from '../model/status';
-import { forEachUnit, operatingRows } from '../query/walk';
+import { forEachSide, operatingRows } from '../query/walk';
 import { oncePer } from '../util/memo';
 import { isWholeCountries, listAreaCountries, memoizeByArea, selectArea } from './areas';
 
@@ -16,13 +17,19 @@ export interface Vintage {
 function computeVintagesByCountry(dataset: Dataset, rows: readonly number[]): Vintage[][] {
   const { fuel } = dataset.plants;
   const countries = dataset.countries.map(() => new Map<number, Vintage>());
-  forEachUnit(dataset, rows, (unit) => {
-    if (unit.status !== OPERATING) return;
-    const { row, country, startYear, capacityMw } = unit;
-    const key = startYear * FUELS.length + fuel[row];
-    const vintage = countries[country].get(key);
-    if (vintage) vintage.capacityMw += capacityMw;
-    else countries[country].set(key, { fuel: FUELS[fuel[row]], startYear, capacityMw });
+  const { offsets, status, startYear: startYears, capacityMw: unitMw } = getUnitTable(dataset);
+  const fuelCount = FUELS.length;
+  // `forEachUnit` would allocate an object for every unit in the world.
+  forEachSide(dataset, rows, (row, country, fraction) => {
+    for (let index = offsets[row], end = offsets[row + 1]; index < end; index++) {
+      if (status[index] !== OPERATING) continue;
+      const startYear = startYears[index];
+      const capacityMw = unitMw[index] * fraction;
+      const key = startYear * fuelCount + fuel[row];
+      const vintage = countries[country].get(key);
+      if (vintage) vintage.capacityMw += capacityMw;
+      else countries[country].set(key, { fuel: FUELS[fuel[row]], startYear, capacityMw });
+    }
   });
   return countries.map((vintages) => [...vintages.values()]);
 }

@@ -1,18 +1,18 @@
 import type { Dataset } from '../dataset/dataset';
 import { getUnitTable } from '../dataset/unitTable';
 import { oncePer } from '../util/memo';
-import { getReleaseYear, getServiceYears } from './serviceYears';
+import { getReleaseYear, getServiceYears, NEVER } from './serviceYears';
 
-/** For each year, the rows that have a unit whose status can differ from that of the year before. */
-export const getChangedRowsByYear = oncePer((dataset: Dataset): Map<number, number[]> => {
+/** Indexed by year: the rows that have a unit whose status can differ from that of the year before. */
+export const getChangedRowsByYear = oncePer((dataset: Dataset): number[][] => {
   const { count, row: unitRow } = getUnitTable(dataset);
   const { openYear, closeYear } = getServiceYears(dataset);
   const releaseYear = getReleaseYear(dataset);
-  const rowsByYear = new Map<number, number[]>();
+  const rowsByYear = new Array<number[]>(NEVER + 1);
 
   function addRow(year: number, row: number): void {
-    const rows = rowsByYear.get(year);
-    if (!rows) rowsByYear.set(year, [row]);
+    const rows = rowsByYear[year];
+    if (!rows) rowsByYear[year] = [row];
     else if (rows[rows.length - 1] !== row) rows.push(row);
   }
 

@@ -4,7 +4,7 @@ import { decodeYear } from '../dataset/plantReader';
 import { getUnitTable } from '../dataset/unitTable';
 import { ESTIMATED_CO2 } from '../model/factors';
 import { retiredYearOf, type Plant, type Unit } from '../model/plant';
-import { STATUS_PROFILES, STATUSES } from '../model/status';
+import { STATUS_PROFILES, STATUSES, type Status } from '../model/status';
 import { createLruCache } from '../util/lruCache';
 import { oncePer } from '../util/memo';
 import { getChangedRowsByYear } from './changedRows';
@@ -67,12 +67,26 @@ export function projectDataset(
 
 function projectRows(
   dataset: Dataset,
-  rows: readonly number[],
+  rows: ArrayLike<number>,
   selectUnit: UnitSelector,
 ): ProjectedColumns {
   const columns = createColumns(dataset.count);
   writeRows(columns, dataset, rows, selectUnit);
   return columns;
+}
+
+/** The ascending rows that have a unit with one of `statuses`. */
+function findRowsByUnitStatus(dataset: Dataset, statuses: readonly Status[]): Uint32Array {
+  const { count, row, status } = getUnitTable(dataset);
+  const isSelected = STATUSES.map((name) => statuses.includes(name));
+  const rows = new Uint32Array(dataset.count);
+  let rowCount = 0;
+  for (let index = 0, lastRow = -1; index < count; index++) {
+    if (!isSelected[status[index]] || row[index] === lastRow) continue;
+    lastRow = row[index];
+    rows[rowCount++] = lastRow;
+  }
+  return rows.subarray(0, rowCount);
 }
 
 /** Where only the year differs from the latest call, recomputes just the plants that change. */
@@ -81,7 +95,8 @@ function projectAllRows(
   { statuses, year }: UnitCriteria,
   selectUnit: UnitSelector,
 ): ProjectedColumns {
-  if (year === null) return projectRows(dataset, getAllRows(dataset), selectUnit);
+  if (year === null)
+    return projectRows(dataset, findRowsByUnitStatus(dataset, statuses), selectUnit);
 
   const statusKey = statuses.join();
   const latest = latestYearProjections.get(dataset);

@@ -76,12 +76,12 @@ export function computeServiceYears(
   const rules = STATUSES.map((name) => SERVICE_RULES[name]);
   const openYear = new Uint16Array(count);
   const closeYear = new Uint16Array(count);
+  // One object serves every unit, because Hermes allocates slowly.
+  const unit: UnitYears = { startYear: NO_YEAR, retiredYear: NO_YEAR, announcedYear: NO_YEAR };
   for (let index = 0; index < count; index++) {
-    const unit = {
-      startYear: startYear[index],
-      retiredYear: retiredYear[index],
-      announcedYear: announcedYear[index],
-    };
+    unit.startYear = startYear[index];
+    unit.retiredYear = retiredYear[index];
+    unit.announcedYear = announcedYear[index];
     const years = rules[status[index]](unit, releaseYear, lifeYearsByFuel[fuel[row[index]]]);
     openYear[index] = years.openYear;
     closeYear[index] = years.closeYear;
