@@ -14,7 +14,7 @@ import { addSampleStatistics } from './sampleStatistics';
 
 type UnitFacts = 'fuel' | 'status' | 'capacityMw' | 'startYear' | 'retiredYear' | 'announcedYear';
 
-/** A line of plants.csv: a whole plant, told as one unit. */
+/** A line of plants.csv: a whole plant, as one unit. */
 interface SampleRow extends Pick<
   UnitRecord,
   UnitFacts | 'lat' | 'lon' | 'idPrefix' | 'regionName'
@@ -31,16 +31,31 @@ interface SampleRow extends Pick<
   siteId: string | number;
 }
 
-/** A few hundred real plants, with the ids that they have in the full dataset and default factors. */
+/** A line of units.csv. */
+type UnitRow = Pick<UnitRecord, 'name' | Exclude<UnitFacts, 'fuel'>> & { plantId: string };
+
+interface SubsidiaryRow {
+  group: string;
+  subsidiary: string;
+}
+
+/** National targets, as Global Energy Monitor lists them. */
+const COAL_PHASE_OUT_YEARS = { CZE: 2033, DEU: 2038, GBR: 2024, KOR: 2040, NLD: 2029, POL: 2049 };
+
+/** A few hundred real plants, with the ids that they have in the full dataset. */
 export function sampleContent(): DatasetContent {
   const data = readSampleTable<SampleRow>('plants.csv');
+  const units = readSampleTable<UnitRow>('units.csv');
+  const subsidiaries = readSampleTable<SubsidiaryRow>('subsidiaries.csv');
+  const createRecords = (row: SampleRow): UnitRecord[] =>
+    splitIntoUnits(addParents(createRecord(row), subsidiaries), units);
   const bySource = [...groupBy(data, (row) => row.source)];
-  const rows = new Map(bySource.map(([source, own]) => [source, own.map(createRecord)]));
+  const rows = new Map(bySource.map(([source, own]) => [source, own.flatMap(createRecords)]));
   const registries = readSampleRegistries();
   const sourceIds = [...rows.keys(), ...registries.map(({ registry }) => registry.id)];
   const { content } = composeContent(
     {
-      coalPhaseOutYears: new Map(),
+      coalPhaseOutYears: new Map(Object.entries(COAL_PHASE_OUT_YEARS)),
       statistics: new Map(),
       registries,
       countryGroups: [],
@@ -88,4 +103,21 @@ function createRecord(row: SampleRow): UnitRecord {
     wriIds: [],
     eiaIds: [],
   };
+}
+
+function addParents(record: UnitRecord, subsidiaries: SubsidiaryRow[]): UnitRecord {
+  const parents = record.owners.flatMap(({ name, sharePct }) =>
+    subsidiaries
+      .filter(({ subsidiary }) => subsidiary === name)
+      .map(({ group }) => ({ name: group, sharePct })),
+  );
+  return { ...record, parents };
+}
+
+/** Returns one record for each of the plant's rows in `units`, or `record` if it has none. */
+function splitIntoUnits(record: UnitRecord, units: UnitRow[]): UnitRecord[] {
+  const unitRecords = units.flatMap(({ plantId, ...unit }) =>
+    plantId === `${record.idPrefix}-${record.siteId}` ? { ...record, ...unit } : [],
+  );
+  return unitRecords.length > 0 ? unitRecords : [record];
 }
