@@ -1,6 +1,7 @@
 import * as fc from 'fast-check';
 import { anyPlants, pairWithFilter } from '../../test/fixtures/anyPlants';
 import { aPlant, datasetOf } from '../../test/fixtures/plants';
+import { advanceNameIndex } from '../query/nameOrder';
 import { selectRows } from '../query/selection';
 import { sortRows, type SortKey } from '../query/sort';
 import { fold } from '../util/fold';
@@ -63,4 +64,16 @@ describe('sorting plants', () => {
       { numRuns: 40 },
     );
   });
+});
+
+test('a selection of thousands is sorted by name through the partly built index', () => {
+  const names = fc.sample(fc.stringMatching(/^[a-cé][a-c ]{0,4}[A-C]$/), 3000);
+  const dataset = datasetOf(names.map((name) => aPlant({ name })));
+  const rows = names.map((_, row) => row).filter((row) => row % 10 !== 0);
+  const getFoldedName = (row: number) => fold(dataset.plantAt(row).name);
+  advanceNameIndex(dataset);
+
+  const sortedRows = sortRows(dataset, rows, { key: 'name', descending: false });
+
+  expect(sortedRows.map(getFoldedName)).toEqual(rows.map(getFoldedName).sort());
 });

@@ -13,17 +13,6 @@ export function foldedPagesOf(column: TextColumn): string[] {
   return column.map((_, page) => foldedPage(page));
 }
 
-const PAGES_PER_BATCH = 128;
-
-/** Folds and caches every page of `column`, yielding after each batch. */
-export function* foldPagesInBatches(column: TextColumn): Generator<void> {
-  const getFoldedPage = pageFolderOf(column);
-  for (let page = 0; page < column.length; page++) {
-    getFoldedPage(page);
-    if ((page + 1) % PAGES_PER_BATCH === 0) yield;
-  }
-}
-
 /** Reads the folded text of rows, quickest in ascending order. */
 export function foldedTextReader(column: TextColumn): (row: number) => string {
   const foldedPage = pageFolderOf(column);

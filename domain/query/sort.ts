@@ -1,10 +1,10 @@
 import type { Dataset } from '../dataset/dataset';
-import { foldedTextReader } from '../dataset/foldedText';
 import { NO_YEAR } from '../dataset/format';
 import { yearsInService } from '../emissions/emissions';
 import { getCo2TPerMw } from '../emissions/rates';
 import { OPERATING, STATUS_PROFILES, STATUSES } from '../model/status';
 import { getReleaseYear } from '../timeline/serviceYears';
+import { sortByName } from './nameOrder';
 
 export type SortKey = 'capacity' | 'co2' | 'age' | 'name';
 
@@ -51,13 +51,6 @@ export function sortRows(
     case 'name':
       return descending ? sortByName(dataset, rows).reverse() : sortByName(dataset, rows);
   }
-}
-
-/** Appends each row to its name, because a string sort without a comparator runs in native code. */
-function sortByName({ names }: Dataset, rows: readonly number[]): number[] {
-  const readFoldedName = foldedTextReader(names);
-  const sortKeys = rows.map((row) => `${readFoldedName(row)}\n${row}`).sort();
-  return sortKeys.map((key) => Number(key.slice(key.indexOf('\n') + 1)));
 }
 
 /** A stable counting sort. Plants share few distinct values, and only those are compared. */

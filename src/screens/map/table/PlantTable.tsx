@@ -1,4 +1,4 @@
-import { useMemo, useState, type ReactElement } from 'react';
+import { useMemo, type ReactElement } from 'react';
 import { sortRows } from '../../../../domain/query/sort';
 import { useCurrentYear } from '../../../services/clock';
 import { useSession } from '../../../services/session';
@@ -9,10 +9,7 @@ import { useSelection } from '../useFiltered';
 import { TableFooter } from './TableFooter';
 import { TableHead } from './TableHead';
 import { TableRow } from './TableRow';
-import { useNameFolding } from './useNameFolding';
-
-/** FlashList lays out every item that it is given, so it gets them as the scrolling nears them. */
-const FIRST_ROWS = 500;
+import { useNameIndexing } from './useNameIndexing';
 
 /** The filter's plants as a sortable table with totals. */
 export function PlantTable(): ReactElement {
@@ -21,17 +18,13 @@ export function PlantTable(): ReactElement {
   const sort = useSession((session) => session.map.sort);
   const changeMap = useSession((session) => session.changeMap);
   const resetFilter = useSession((session) => session.resetFilter);
-  // Sorting by name needs every name folded.
-  useNameFolding();
+  useNameIndexing();
   const { dataset, rows: filtered } = useSelection();
   const rows = useMemo(
     () => sortRows(dataset, filtered, sort, year),
     [dataset, filtered, sort, year],
   );
 
-  const [loaded, setLoaded] = useState({ rows, rowCount: FIRST_ROWS });
-  const rowCount = loaded.rows === rows ? loaded.rowCount : FIRST_ROWS;
-  const loadedRows = useMemo(() => rows.slice(0, rowCount), [rows, rowCount]);
   const listRef = useScrollReset<number>(rows);
 
   return (
@@ -40,10 +33,8 @@ export function PlantTable(): ReactElement {
       <ListScreen
         ref={listRef}
         testID="plant-table"
-        data={loadedRows}
+        data={rows}
         renderItem={({ item }) => <TableRow plant={dataset.plantAt(item)} year={year} />}
-        onEndReachedThreshold={8}
-        onEndReached={() => rowCount < rows.length && setLoaded({ rows, rowCount: 2 * rowCount })}
         ListEmptyComponent={
           <EmptyState
             icon="filter-off-outline"
