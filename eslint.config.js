@@ -3,7 +3,7 @@ const expo = require('eslint-config-expo/flat');
 const layout = require('./eslint.layout');
 
 module.exports = defineConfig([
-  globalIgnores(['**/dist', '**/.expo', '.data', 'map-page/html.js', 'test-results']),
+  globalIgnores(['**/dist', '**/.expo', '.cache', '.data', 'map-page/html.js', 'test-results']),
   expo,
   {
     rules: {
@@ -21,6 +21,20 @@ module.exports = defineConfig([
   },
   {
     files: ['src/**'],
+    rules: {
+      '@typescript-eslint/no-restricted-imports': [
+        'error',
+        {
+          name: 'react-native-paper',
+          importNames: ['Text', 'Button', 'IconButton'],
+          message: 'Import it from shared/ui, where it costs less to render.',
+        },
+      ],
+    },
+  },
+  {
+    files: ['src/**'],
+    ignores: ['**/{BelowFold.tsx,DeferredMount.tsx,useHeaderActions.ts}'],
     rules: {
       'no-restricted-syntax': [
         'error',

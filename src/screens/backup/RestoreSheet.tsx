@@ -1,4 +1,3 @@
-import { FlashList } from '@shopify/flash-list';
 import { useMemo, useState, type ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { formatCount, formatDate, formatNumber } from '../../../domain/format/format';
@@ -12,6 +11,7 @@ import { useToast } from '../shared/navigation/Toast';
 import { useGoTo } from '../shared/navigation/useGoTo';
 import { ItemSummaryRow } from '../shared/saved/ItemSummaryRow';
 import { Badge } from '../shared/ui/Badge';
+import { BatchedList } from '../shared/ui/BatchedList';
 import { Button } from '../shared/ui/Button';
 import { Figures } from '../shared/ui/Figures';
 import { Muted } from '../shared/ui/Muted';
@@ -60,10 +60,9 @@ export function RestoreSheet({ backup, onClose }: RestoreSheetProps): ReactEleme
 
   return (
     <Sheet title={`Backup of ${formatDate(backup.createdAt)}`} tall onClose={onClose}>
-      <FlashList
+      <BatchedList
         data={[...writeSteps, ...unchangedSteps]}
         keyExtractor={({ item }) => item.id}
-        maintainVisibleContentPosition={{ disabled: true }}
         ListHeaderComponent={
           <View style={styles.figures}>
             <Figures

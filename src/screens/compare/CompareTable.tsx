@@ -5,7 +5,7 @@ import { comparePlants } from '../../../domain/saved/compare';
 import type { PlantRef } from '../../../domain/saved/items';
 import { useCurrentYear } from '../../services/clock';
 import { hairline, makeStyles, radius, space } from '../../theme';
-import { Screen } from '../shared/ui/Screen';
+import { StickyHeaderScreen } from '../shared/ui/Screen';
 import { ColumnDetails, ColumnHeadings } from './ColumnHeadings';
 import { MeasureRow } from './MeasureRow';
 
@@ -34,7 +34,7 @@ export function CompareTable({ header, plants, onRemove }: CompareTableProps): R
   const rows = comparePlants(plants, useCurrentYear());
 
   return (
-    <Screen stickyHeaderIndices={STICKY_INDEXES}>
+    <StickyHeaderScreen stickyHeaderIndices={STICKY_INDEXES}>
       <View style={styles.header}>{header}</View>
       <View style={styles.backdrop}>
         {/* Only a direct child of the page can stick, so the headings mirror the body's offset. */}
@@ -64,7 +64,7 @@ export function CompareTable({ header, plants, onRemove }: CompareTableProps): R
           <MeasureRow key={row.label} row={row} plants={plants} isNarrow={isNarrow} />
         ))}
       </ScrollView>
-    </Screen>
+    </StickyHeaderScreen>
   );
 }
 

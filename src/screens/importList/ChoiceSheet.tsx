@@ -1,4 +1,3 @@
-import { FlashList } from '@shopify/flash-list';
 import { useMemo, useState, type ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { formatNumber } from '../../../domain/format/format';
@@ -13,6 +12,7 @@ import { Sheet } from '../shared/navigation/Sheet';
 import { PlantPicker } from '../shared/plant/PlantPicker';
 import { PlantRow } from '../shared/plant/PlantRow';
 import { SearchProgress } from '../shared/plant/SearchNotes';
+import { BatchedList } from '../shared/ui/BatchedList';
 import { Button } from '../shared/ui/Button';
 import { EmptyState } from '../shared/ui/EmptyState';
 import { Muted } from '../shared/ui/Muted';
@@ -59,7 +59,7 @@ export function ChoiceSheet({ match, onChoose, onClose }: ChoiceSheetProps): Rea
       <Muted numberOfLines={2} style={styles.details}>
         {details.filter(Boolean).join(' · ')}
       </Muted>
-      <FlashList
+      <BatchedList
         data={rows}
         ListEmptyComponent={
           index?.isComplete ? (

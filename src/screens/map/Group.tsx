@@ -1,7 +1,7 @@
 import type { ReactElement, ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { Text } from 'react-native-paper';
 import { space } from '../../theme';
+import { Text } from '../shared/ui/Text';
 
 /** A titled part of a sheet. */
 export function Group({ title, children }: { title: string; children: ReactNode }): ReactElement {

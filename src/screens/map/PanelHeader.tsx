@@ -1,7 +1,7 @@
 import type { ReactElement, ReactNode } from 'react';
 import { View } from 'react-native';
-import { Text } from 'react-native-paper';
 import { hairline, makeStyles, space } from '../../theme';
+import { Text } from '../shared/ui/Text';
 
 /** The title of a sheet or list, with its buttons at the right. */
 export function PanelHeader({

@@ -1,8 +1,8 @@
-import { FlashList } from '@shopify/flash-list';
 import { Fragment, useState, type ReactElement, type ReactNode } from 'react';
 import { formatNumber, formatPower } from '../../../domain/format/format';
 import { sumOf } from '../../../domain/util/sum';
 import { Sheet } from '../shared/navigation/Sheet';
+import { BatchedList } from '../shared/ui/BatchedList';
 import { RowsCard } from '../shared/ui/Card';
 import { ListRow } from '../shared/ui/ListRow';
 import { Section } from '../shared/ui/Section';
@@ -45,7 +45,7 @@ export function TopRowsSection<Item>(props: TopRowsSectionProps<Item>): ReactEle
       </RowsCard>
       {isSheetOpen && (
         <Sheet title={`More ${title.toLowerCase()}`} tall onClose={() => setIsSheetOpen(false)}>
-          <FlashList
+          <BatchedList
             data={otherItems}
             keyExtractor={getKey}
             renderItem={({ item }) => renderRow(item)}

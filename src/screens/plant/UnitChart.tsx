@@ -1,4 +1,4 @@
-import { useState, type ReactElement } from 'react';
+import type { ReactElement } from 'react';
 import { View, type ViewStyle } from 'react-native';
 import { formatMw } from '../../../domain/format/format';
 import type { Plant } from '../../../domain/model/plant';
@@ -8,6 +8,7 @@ import { makeStyles, radius, space, tabular, useAppTheme } from '../../theme';
 import { Button } from '../shared/ui/Button';
 import { Muted } from '../shared/ui/Muted';
 import { Text } from '../shared/ui/Text';
+import { usePageState } from '../shared/ui/usePageState';
 
 const INITIAL_ROW_COUNT = 6;
 const BAR_HEIGHT = 6;
@@ -32,7 +33,10 @@ export function UnitChart({
 }): ReactElement {
   const styles = useStyles();
   const { colors } = useAppTheme();
-  const [showsAll, setShowsAll] = useState(plant.units.length <= INITIAL_ROW_COUNT + 1);
+  const [showsAll, setShowsAll] = usePageState(
+    'showsAllUnits',
+    plant.units.length <= INITIAL_ROW_COUNT + 1,
+  );
   const { axis, rows } = computeUnitTimeline(plant, currentYear);
   const fuelColor = colors.fuel[plant.fuel];
   const todayPct = computeAxisPct(currentYear, axis);

@@ -4,8 +4,7 @@ import { FUEL_PROFILES, FUELS, type Fuel } from '../../../../domain/model/fuels'
 import { toggled } from '../../../../domain/util/toggled';
 import { useSession } from '../../../services/session';
 import { space } from '../../../theme';
-import { FuelIcon } from '../../shared/plant/FuelIcon';
-import { Chip } from '../../shared/ui/Chip';
+import { FuelChip } from '../../shared/plant/FuelChips';
 import { ChipRow } from './ChipRow';
 
 const MAIN_FUELS: Fuel[] = ['coal', 'gas', 'hydro', 'wind', 'solar', 'nuclear', 'oil', 'biomass'];
@@ -25,8 +24,8 @@ export const FuelBar = memo(function FuelBar(): ReactElement {
   useEffect(() => {
     if (fuels === fuelsSetByBar.current) return;
     const firstFuel = OFFERED_FUELS.find((fuel) => fuels.includes(fuel)) ?? OFFERED_FUELS[0];
-    const offset = chipOffsets.current[firstFuel] ?? 0;
-    scrollRef.current?.scrollTo({ x: Math.max(0, offset - space.xxl) });
+    const offset = chipOffsets.current[firstFuel];
+    if (offset !== undefined) scrollRef.current?.scrollTo({ x: Math.max(0, offset - space.xxl) });
   }, [fuels]);
 
   function toggleFuel(fuel: Fuel): void {
@@ -44,12 +43,11 @@ export const FuelBar = memo(function FuelBar(): ReactElement {
             key={fuel}
             onLayout={({ nativeEvent }) => (chipOffsets.current[fuel] ??= nativeEvent.layout.x)}
           >
-            <Chip
+            <FuelChip
               role="button"
-              label={label}
+              fuel={fuel}
               spokenLabel={`${isSelected ? 'Remove' : 'Add'} filter: ${label}`}
               selected={isSelected}
-              leading={<FuelIcon fuel={fuel} size={22} />}
               onPress={() => toggleFuel(fuel)}
             />
           </View>

@@ -1,6 +1,5 @@
 import { useState, type ReactElement } from 'react';
 import { View } from 'react-native';
-import { Text } from 'react-native-paper';
 import { plantTable } from '../../../../domain/export/plantTable';
 import { formatCo2, formatNumber, formatPower } from '../../../../domain/format/format';
 import { describeFilter } from '../../../../domain/query/criteria';
@@ -10,6 +9,7 @@ import { SaveToListSheet } from '../../shared/saved/SaveToListSheet';
 import { useCsvExport } from '../../shared/share/useCsvExport';
 import { Button } from '../../shared/ui/Button';
 import { Muted } from '../../shared/ui/Muted';
+import { Text } from '../../shared/ui/Text';
 import { YearSlider } from '../timeline/YearSlider';
 import { TotalsHeading } from '../TotalsHeading';
 import { useFilteredTotals, useMapFilter, useSelection } from '../useFiltered';

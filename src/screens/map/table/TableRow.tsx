@@ -1,6 +1,5 @@
 import type { ReactElement } from 'react';
 import { View } from 'react-native';
-import { Text } from 'react-native-paper';
 import { formatCo2Basis } from '../../../../domain/citation/plantBasis';
 import { currentAnnualCo2T } from '../../../../domain/emissions/emissions';
 import { placeOf } from '../../../../domain/format/plantWords';
@@ -12,6 +11,7 @@ import { FuelIcon } from '../../shared/plant/FuelIcon';
 import { StatusBadge } from '../../shared/plant/StatusBadge';
 import { Muted } from '../../shared/ui/Muted';
 import { Tappable } from '../../shared/ui/Tappable';
+import { Text } from '../../shared/ui/Text';
 import { FIGURE_COLUMNS, LAST_COLUMN_PCT, NAME_COLUMN } from './columns';
 
 /** The name has a line to itself, so that three columns of figures fit the narrowest phone. */

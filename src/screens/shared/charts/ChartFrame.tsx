@@ -1,8 +1,8 @@
 import { memo, useMemo, useState, type ComponentType, type ReactElement } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import { Gesture, GestureDetector } from 'react-native-gesture-handler';
 import Svg from 'react-native-svg';
-import { space, tabular } from '../../../theme';
+import { column, hairline, space, tabular } from '../../../theme';
 import { Text } from '../ui/Text';
 import { OutlookRange, ReferenceLine } from './Annotations';
 import { Axes } from './Axes';
@@ -16,6 +16,9 @@ import { computeTotal, type ChartProps } from './series';
 /** How far a finger moves before it is taken to be scrubbing the chart or scrolling the page. */
 const DRAG_SLOP: [number, number] = [-8, 8];
 
+/** The page's padding, and a card's border and padding. */
+const CARD_CONTENT_INSET = space.lg + hairline + space.lg;
+
 interface ChartFrameProps extends PlotKind {
   chart: ChartProps;
   Marks: ComponentType<MarksProps>;
@@ -28,7 +31,9 @@ interface ChartFrameProps extends PlotKind {
 export function ChartFrame(props: ChartFrameProps): ReactElement | null {
   const { chart, spacing, isStacked, Marks } = props;
   const { steps, series, format, onSelect } = chart;
-  const [width, setWidth] = useState(0);
+  // Most charts are in a card on a page. With that width as the estimate, they render only once.
+  const pageWidth = Math.min(useWindowDimensions().width, column.maxWidth);
+  const [width, setWidth] = useState(Math.floor(pageWidth - 2 * CARD_CONTENT_INSET));
   // Kept by label, so that it stays on its hour or year when the steps shift.
   const [touchedLabel, setTouchedLabel] = useState<string | null>(null);
   const plot = useMemo(
@@ -62,7 +67,10 @@ export function ChartFrame(props: ChartFrameProps): ReactElement | null {
   );
 
   return (
-    <View style={styles.chart} onLayout={({ nativeEvent }) => setWidth(nativeEvent.layout.width)}>
+    <View
+      style={styles.chart}
+      onLayout={({ nativeEvent }) => setWidth(Math.floor(nativeEvent.layout.width))}
+    >
       <View accessible testID="chart-readout" style={styles.readout}>
         <Text variant="labelLarge">{formatStep(chart, step)}</Text>
         {isStacked && (

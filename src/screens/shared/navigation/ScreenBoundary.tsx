@@ -4,6 +4,7 @@ import { messageOf } from '../../../../domain/util/errors';
 import { useServices } from '../../../services/Services';
 import { useSessionStorage } from '../../../services/sessionStorage';
 import { EmptyState } from '../ui/EmptyState';
+import { StackDepth } from './StackDepth';
 
 /** Keeps an exception in one screen from taking the others with it. */
 export function ScreenBoundary({ children }: { children: ReactNode }): ReactElement {
@@ -25,7 +26,11 @@ export function ScreenBoundary({ children }: { children: ReactNode }): ReactElem
 
 /** For a navigator's `screenLayout`, which is called as a function and so cannot use hooks. */
 export function renderInBoundary({ children }: { children: ReactNode }): ReactElement {
-  return <ScreenBoundary>{children}</ScreenBoundary>;
+  return (
+    <ScreenBoundary>
+      <StackDepth>{children}</StackDepth>
+    </ScreenBoundary>
+  );
 }
 
 function BrokenScreen({ error, resetErrorBoundary }: FallbackProps): ReactElement {

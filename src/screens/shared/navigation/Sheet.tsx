@@ -13,6 +13,7 @@ import {
 import { BackHandler, Keyboard } from 'react-native';
 import { Portal } from 'react-native-paper';
 import { useSharedValue } from 'react-native-reanimated';
+import { DeferredMount } from '../ui/DeferredMount';
 import { useAnnouncement } from '../ui/useAnnouncement';
 import { useMarkTransition } from './DoubleTapGuard';
 import { ScreenBoundary } from './ScreenBoundary';
@@ -86,17 +87,22 @@ export function Sheet({
   return (
     <Portal>
       <NavigationContext value={navigation}>
-        <SheetPanel
-          sheetRef={sheetRef}
-          animatedIndex={animatedIndex}
-          title={title}
-          tall={tall}
-          action={action}
-          onDismiss={dismissSheet}
-          onClosed={handleClosed}
-        >
-          <ScreenBoundary>{children}</ScreenBoundary>
-        </SheetPanel>
+        <DeferredMount>
+          <SheetPanel
+            sheetRef={sheetRef}
+            animatedIndex={animatedIndex}
+            title={title}
+            tall={tall}
+            action={action}
+            onDismiss={dismissSheet}
+            onClosed={handleClosed}
+          >
+            <ScreenBoundary>
+              {/* Any other sheet needs its content's height before it can slide in. */}
+              {tall ? <DeferredMount>{children}</DeferredMount> : children}
+            </ScreenBoundary>
+          </SheetPanel>
+        </DeferredMount>
       </NavigationContext>
     </Portal>
   );

@@ -1,8 +1,16 @@
-import type { ReactElement } from 'react';
+import { useMemo, type ComponentProps, type ReactElement } from 'react';
 import { FUEL_PROFILES, FUELS, type Fuel } from '../../../../domain/model/fuels';
 import { toggled } from '../../../../domain/util/toggled';
 import { Chip, Chips } from '../ui/Chip';
 import { FuelIcon } from './FuelIcon';
+
+type FuelChipProps = { fuel: Fuel } & Omit<ComponentProps<typeof Chip>, 'label' | 'leading'>;
+
+export function FuelChip({ fuel, ...props }: FuelChipProps): ReactElement {
+  // A new element would make the memoized chip render again.
+  const icon = useMemo(() => <FuelIcon fuel={fuel} size={22} />, [fuel]);
+  return <Chip {...props} label={FUEL_PROFILES[fuel].label} leading={icon} />;
+}
 
 interface FuelChipsProps {
   chosen: readonly Fuel[];
@@ -14,10 +22,9 @@ export function FuelChips({ chosen, onChange }: FuelChipsProps): ReactElement {
   return (
     <Chips>
       {FUELS.map((fuel) => (
-        <Chip
+        <FuelChip
           key={fuel}
-          label={FUEL_PROFILES[fuel].label}
-          leading={<FuelIcon fuel={fuel} size={22} />}
+          fuel={fuel}
           selected={chosen.includes(fuel)}
           onPress={() => onChange(toggled(chosen, fuel))}
         />

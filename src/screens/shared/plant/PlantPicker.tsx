@@ -1,4 +1,3 @@
-import { FlashList } from '@shopify/flash-list';
 import { useMemo, useState, type ReactElement, type ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
 import type { Plant } from '../../../../domain/model/plant';
@@ -11,6 +10,7 @@ import { useRecentResults } from '../../../services/recentResults';
 import { useSaved } from '../../../services/saved/useSaved';
 import { space } from '../../../theme';
 import { Sheet } from '../navigation/Sheet';
+import { BatchedList } from '../ui/BatchedList';
 import { EmptyState } from '../ui/EmptyState';
 import type { ListRowProps } from '../ui/ListRow';
 import { Muted } from '../ui/Muted';
@@ -80,12 +80,10 @@ function PlantSearch({ rowFor }: Pick<PlantPickerProps, 'rowFor'>): ReactElement
         </Muted>
       )}
       <OmittedWordNote response={response} />
-      <FlashList
+      <BatchedList
         ref={listRef}
         data={isBlank ? suggestions : response?.results}
         keyboardDismissMode="on-drag"
-        keyboardShouldPersistTaps="handled"
-        maintainVisibleContentPosition={{ disabled: true }}
         ListEmptyComponent={
           isBlank ? (
             <EmptyState

@@ -1,5 +1,5 @@
-import { useNavigation } from '@react-navigation/native';
-import { useLayoutEffect, type ComponentProps } from 'react';
+import type { ComponentProps } from 'react';
+import { useHeaderActions } from '../navigation/useHeaderActions';
 import { ExportButton } from './ExportButton';
 import { ShareRankingButton, type Ranking } from './ShareRankingButton';
 
@@ -10,19 +10,13 @@ interface HeaderExportProps extends ComponentProps<typeof ExportButton> {
 
 /** Puts export buttons in the screen's header for as long as it is rendered. */
 export function HeaderExport({ title, table, getRanking, disabled }: HeaderExportProps): null {
-  const navigation = useNavigation();
-  useLayoutEffect(() => {
-    navigation.setOptions({
-      headerRight: () => (
-        <>
-          {getRanking && (
-            <ShareRankingButton title={title} getRanking={getRanking} disabled={disabled} />
-          )}
-          <ExportButton title={title} table={table} disabled={disabled} />
-        </>
-      ),
-    });
-    return () => navigation.setOptions({ headerRight: undefined });
-  }, [navigation, title, table, getRanking, disabled]);
+  useHeaderActions(
+    <>
+      {getRanking && (
+        <ShareRankingButton title={title} getRanking={getRanking} disabled={disabled} />
+      )}
+      <ExportButton title={title} table={table} disabled={disabled} />
+    </>,
+  );
   return null;
 }

@@ -1,4 +1,4 @@
-import type { ReactElement, ReactNode } from 'react';
+import { memo, type ReactElement, type ReactNode } from 'react';
 import { Pressable, View } from 'react-native';
 import {
   makeStyles,
@@ -10,6 +10,7 @@ import {
 } from '../../../theme';
 import { Icon } from './Icon';
 import { Text } from './Text';
+import { useStableCallback } from './useStableCallback';
 
 interface ChipProps {
   label: string;
@@ -25,6 +26,11 @@ interface ChipProps {
 
 /** A small pill inside a full-size touch target, so wrapped rows of chips need no gap between them. */
 export function Chip(props: ChipProps): ReactElement {
+  return <MemoizedChip {...props} onPress={useStableCallback(props.onPress)} />;
+}
+
+/** A form has dozens of chips, and a press changes one. */
+const MemoizedChip = memo(function MemoizedChip(props: ChipProps): ReactElement {
   const { label, role = 'checkbox', selected = false, leading, trailingIcon } = props;
   const styles = useStyles();
   const { colors } = useAppTheme();
@@ -52,7 +58,7 @@ export function Chip(props: ChipProps): ReactElement {
       )}
     </Pressable>
   );
-}
+});
 
 /** Lays chips out in as many rows as they need. */
 export function Chips({ children }: { children: ReactNode }): ReactElement {
