@@ -1,4 +1,4 @@
-import { spawn } from 'node:child_process';
+import { spawn, type SpawnOptions } from 'node:child_process';
 import { createInterface } from 'node:readline';
 import { PROJECT_DIR } from '../server/settings';
 
@@ -6,10 +6,12 @@ import { PROJECT_DIR } from '../server/settings';
 export async function runWithPreview<Result>(
   flags: string[],
   callback: (url: string) => Promise<Result>,
+  options: Pick<SpawnOptions, 'cwd' | 'env'> = {},
 ): Promise<Result> {
   const args = ['--import', 'tsx', 'dev/start.ts', '--built', ...flags];
   const server = spawn(process.execPath, args, {
     cwd: PROJECT_DIR,
+    ...options,
     stdio: ['ignore', 'pipe', 'inherit'],
   });
   try {
