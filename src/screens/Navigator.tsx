@@ -40,7 +40,8 @@ const screenOptions: StackNavigationOptions = {
   headerMode: 'screen',
   header: ({ navigation, options, route }) => (
     <Header
-      title={options.title ?? route.name}
+      routeName={route.name}
+      options={options}
       onBack={navigation.goBack}
       actions={
         <>

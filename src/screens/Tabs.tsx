@@ -55,7 +55,8 @@ export function Tabs(): ReactElement {
       screenOptions={{
         header: ({ options, route }) => (
           <Header
-            title={options.title ?? route.name}
+            routeName={route.name}
+            options={options}
             actions={
               <>
                 {options.headerRight?.({ canGoBack: false })}

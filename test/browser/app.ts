@@ -33,8 +33,9 @@ export async function openTab(page: Page, name: string) {
   await page.getByRole('tab', { name, exact: true }).click();
 }
 
-/** Loads the app and waits until it has its dataset. */
+/** Loads the app without its stored view, and waits until it has its dataset. */
 export async function openApp(page: Page, address = '/') {
+  await page.addInitScript(() => window === top && localStorage.removeItem('session/view'));
   await page.goto(address);
   await expect(page.getByRole('tab', { name: 'Stats' })).toBeVisible({ timeout: 60_000 });
 }

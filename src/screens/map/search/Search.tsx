@@ -1,11 +1,14 @@
 import { useRef, useState, type ReactElement, type ReactNode } from 'react';
-import { View, type TextInput, type ViewProps } from 'react-native';
+import { useWindowDimensions, View, type TextInput, type ViewProps } from 'react-native';
 import { column, makeStyles, space } from '../../../theme';
 import { Button } from '../../shared/ui/Button';
 import { SearchField } from '../../shared/ui/SearchField';
 import { Floating } from '../Floating';
 import { useBackButton } from '../useBackButton';
 import { SearchResults, type SearchResultsHandle } from './SearchResults';
+
+/** In a narrower window, the buttons beside the field would cut the full placeholder short. */
+const FULL_PLACEHOLDER_MIN_WIDTH = 375;
 
 interface SearchProps {
   open: boolean;
@@ -22,6 +25,8 @@ interface SearchProps {
 export function Search(props: SearchProps): ReactElement {
   const { open, paddingTop, onOpenChange } = props;
   const styles = useStyles();
+  const { width, fontScale } = useWindowDimensions();
+  const isWide = width / fontScale >= FULL_PLACEHOLDER_MIN_WIDTH;
   const field = useRef<TextInput>(null);
   const results = useRef<SearchResultsHandle>(null);
   const [query, setQuery] = useState('');

@@ -1,9 +1,8 @@
 import { useNavigation } from '@react-navigation/native';
 import { useLayoutEffect, useState, type ReactElement, type ReactNode } from 'react';
-import { RefreshControl, View, type RefreshControlProps } from 'react-native';
+import { RefreshControl, type RefreshControlProps } from 'react-native';
 import type { Live } from '../../../services/grid/useGrid';
 import { useAppTheme } from '../../../theme';
-import { Badge } from '../ui/Badge';
 import { BusyIconButton } from '../ui/BusyIconButton';
 
 /**
@@ -23,9 +22,9 @@ export function useLiveControls(
 
   useLayoutEffect(() => {
     navigation.setOptions({
+      headerNotice: notice ?? undefined,
       headerRight: () => (
         <>
-          <View>{notice ? <Badge tone="caution" label={notice} /> : null}</View>
           {action}
           <BusyIconButton
             icon="refresh"

@@ -5,30 +5,44 @@ import { column, makeStyles, space } from '../../../theme';
 import { IconButton } from '../ui/Button';
 import { Text } from '../ui/Text';
 
+/** Screen options that `Header` reads in addition to React Navigation's own. */
+export interface HeaderOptions {
+  title?: string;
+  /** A caution under the title. */
+  headerNotice?: string;
+}
+
 interface HeaderProps {
-  title: string;
+  routeName: string;
+  options: HeaderOptions;
   /** Absent on a tab, whose title is set larger. */
   onBack?(): void;
   actions?: ReactNode;
 }
 
 /** One header for tabs and pages on both platforms. It grows with large text. */
-export function Header({ title, onBack, actions }: HeaderProps): ReactElement {
+export function Header({ routeName, options, onBack, actions }: HeaderProps): ReactElement {
   const styles = useStyles();
   const { top } = useSafeAreaInsets();
   return (
     <View style={[styles.header, { paddingTop: top }]}>
       <View style={styles.bar}>
         {onBack && <IconButton icon="arrow-left" label="Back" size={24} onPress={() => onBack()} />}
-        <Text
-          variant={onBack ? 'titleLarge' : 'headlineMedium'}
-          role="heading"
-          numberOfLines={1}
-          maxFontSizeMultiplier={1.4}
-          style={[styles.title, !onBack && styles.tabTitle]}
-        >
-          {title}
-        </Text>
+        <View style={[styles.title, !onBack && styles.tabTitle]}>
+          <Text
+            variant={onBack ? 'titleLarge' : 'headlineMedium'}
+            role="heading"
+            numberOfLines={1}
+            maxFontSizeMultiplier={1.4}
+          >
+            {options.title ?? routeName}
+          </Text>
+          {options.headerNotice ? (
+            <Text variant="labelMedium" maxFontSizeMultiplier={1.4} style={styles.notice}>
+              {options.headerNotice}
+            </Text>
+          ) : null}
+        </View>
         {actions}
       </View>
     </View>
@@ -45,5 +59,6 @@ const useStyles = makeStyles(({ colors }) => ({
     paddingHorizontal: space.xs,
   },
   title: { flex: 1, paddingLeft: space.xs },
+  notice: { color: colors.caution },
   tabTitle: { paddingLeft: space.md },
 }));
