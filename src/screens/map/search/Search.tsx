@@ -8,7 +8,7 @@ import { useBackButton } from '../useBackButton';
 import { SearchResults, type SearchResultsHandle } from './SearchResults';
 
 /** In a narrower window, the buttons beside the field would cut the full placeholder short. */
-const FULL_PLACEHOLDER_MIN_WIDTH = 375;
+const FULL_PLACEHOLDER_MIN_WIDTH = 360;
 
 interface SearchProps {
   open: boolean;
@@ -46,7 +46,7 @@ export function Search(props: SearchProps): ReactElement {
             <SearchField
               ref={field}
               aria-label="Search plants, owners and countries"
-              placeholder="Plant, owner or area"
+              placeholder={open || isWide ? 'Plant, owner or area' : 'Search'}
               value={query}
               onChangeText={(text) => {
                 onOpenChange(true);
