@@ -21,6 +21,7 @@ test.each<[Partial<Factors>, string]>([
   [{ isCo2Split: true }, 'Site share 2023'],
   [{ isCo2Scaled: true }, 'Reported 2023, scaled'],
   [{ co2Basis: 'estimated', co2Year: null }, 'Estimated'],
+  [{ emissionFactor: 0, co2SourceId: null }, 'No fossil fuel'],
 ])('a reported figure changed by %j is labelled "%s"', (change, expectedLabel) => {
   expect(formatCo2Basis({ ...REPORTED_FACTORS, ...change })).toBe(expectedLabel);
 });

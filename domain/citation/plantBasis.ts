@@ -58,8 +58,13 @@ export function getStatedCo2Basis({
   return isCo2Split && co2Basis === 'reported' ? 'estimated' : co2Basis;
 }
 
+function isFossilFree({ emissionFactor, co2SourceId }: Factors): boolean {
+  return emissionFactor === 0 && co2SourceId === null;
+}
+
 /** Such as "Reported 2025", "Modelled 2024, scaled", "Site share 2025" or "Estimated". */
-export function formatCo2Basis(factors: Provenance): string {
+export function formatCo2Basis(factors: Factors): string {
+  if (isFossilFree(factors)) return 'No fossil fuel';
   const { co2Basis, co2Year, isCo2Scaled } = factors;
   const name = getStatedCo2Basis(factors) === co2Basis ? CO2_BASES[co2Basis] : SITE_SHARE_LABEL;
   const year = co2Year === null ? '' : ` ${formatCo2Year(co2Year, factors)}`;
@@ -93,7 +98,7 @@ export function getCo2SourceIds(factors: Provenance): string[] {
 export function describePlantCo2(dataset: Dataset, plant: Plant): Basis {
   const { factors } = plant;
   const label = formatCo2Basis(factors);
-  if (factors.emissionFactor === 0 && factors.co2SourceId === null) {
+  if (isFossilFree(factors)) {
     const method = 'Only direct fossil CO₂ is counted, and this plant burns no fossil fuel.';
     return { label, method, sources: [sourceOf(dataset, plant)] };
   }

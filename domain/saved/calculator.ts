@@ -10,7 +10,7 @@ import {
   type FactorValues,
 } from '../emissions/emissions';
 import { computeLifetimeByUnit } from '../emissions/lifetimeByUnit';
-import { formatCo2Range } from '../format/format';
+import { formatCo2Range, formatNumber } from '../format/format';
 import { parseDecimal } from '../format/typedNumber';
 import type { Plant } from '../model/plant';
 import type { Calculation, Content } from './items';
@@ -109,7 +109,7 @@ export function describeEstimate(dataset: Dataset, plant: Plant, factors: Factor
 
 /** Such as "Capacity factor 0.5 · 1 t/MWh". */
 export function formatFactors({ capacityFactor, emissionFactor }: FactorValues): string {
-  return `Capacity factor ${capacityFactor} · ${emissionFactor}\u00a0t/MWh`;
+  return `Capacity factor ${formatNumber(capacityFactor, 3)} · ${formatNumber(emissionFactor, 3)}\u00a0t/MWh`;
 }
 
 const RESULT_FIELDS = [

@@ -51,6 +51,8 @@ canvas {
   top: calc(var(--top-inset) + 2px);
   left: 16px;
   border-bottom: 1.5px solid;
+  background: var(--land);
+  text-indent: 2px;
   font: 10px/16px JakartaText;
   white-space: nowrap;
   pointer-events: none;

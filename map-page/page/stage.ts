@@ -62,11 +62,11 @@ function createMap({ palette }: Scene): Map {
   return map;
 }
 
-function styleBody({ palette, insets }: Scene): void {
+function styleBody({ palette, insets, areas }: Scene): void {
   const { style } = document.body;
   style.color = palette.cityLabel;
   style.setProperty('--water', palette.water);
-  style.setProperty('--land', palette.land);
+  style.setProperty('--land', areas ? palette.uncovered : palette.land);
   style.setProperty('--top-inset', `${insets.top}px`);
 }
 

@@ -23,5 +23,8 @@ export const listRow = {
   paddingVertical: space.md,
 } as const;
 
+/** Without the status bar's inset. It grows with large text. */
+export const HEADER_HEIGHT = 56;
+
 /** Without the home bar's inset. */
 export const TAB_BAR_HEIGHT = 58;

@@ -118,7 +118,7 @@ test('a country shows its hour, fuels, cleanest hour, gaps and source', async ()
     /^15 Jun, 16:30–17:30Kolkata time \(UTC\+5:30\).*400 g\/kWh.*50%.*10 GW/,
   );
   expect(screen.getAllByTestId(/^output:/)).toHaveLength(3);
-  expect(screen.getByTestId('output:thermal')).toHaveTextContent(/5,000 MW · 50%/);
+  expect(screen.getByTestId('output:thermal')).toHaveTextContent(/50%5,000 MW/);
   expect(screen.getByText('Cleanest hour: 15 Jun, 13:30–14:30, at 80 g/kWh.')).toBeVisible();
   expect(screen.getByText('No complete data for 2 hours, left blank.')).toBeVisible();
   expect(screen.getByTestId('fact:Generation')).toHaveTextContent(

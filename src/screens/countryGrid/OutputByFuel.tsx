@@ -28,7 +28,8 @@ export const OutputByFuel = memo(function OutputByFuel({ snapshot, clock }: Snap
               testID={`output:${fuel}`}
               leading={<FuelIcon fuel={plantFuel} color={color} />}
               title={label}
-              value={`${formatMw(mw)} · ${formatPct(pct)}`}
+              subtitle={formatPct(pct)}
+              value={formatMw(mw)}
             >
               <ProportionBar fraction={pct / 100} color={color} />
             </ListRow>

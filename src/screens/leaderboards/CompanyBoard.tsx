@@ -36,7 +36,7 @@ const VIEWS: Record<CompanyBoardId, { label: string; title: string }> = {
 
 const BOARD_IDS = Object.keys(VIEWS) as CompanyBoardId[];
 
-const CAPTION = 'Whole groups, by their equity share of each plant';
+const CAPTION = 'Whole groups, by equity share';
 
 const MEASURES = {
   annualCo2T: {
@@ -60,6 +60,7 @@ export function CompanyBoard({ params, setParams }: BoardProps): ReactElement {
   const { areaId = 'world', companiesBy = 'co2' } = params;
   const board = COMPANY_BOARDS[companiesBy];
   const { measure, subset, fuel } = board;
+  const { title } = VIEWS[companiesBy];
   const { describeTotal, formatGroup } = MEASURES[measure];
   const dataset = useDataset();
   const goTo = useGoTo();
@@ -93,7 +94,7 @@ export function CompanyBoard({ params, setParams }: BoardProps): ReactElement {
   return (
     <>
       <HeaderExport
-        title={`${VIEWS[companiesBy].title} · ${area.name}`}
+        title={area === WORLD ? title : `${title} · ${area.name}`}
         table={() => createGroupTable(dataset, groups, area)}
         getRanking={getRanking}
         disabled={groups.length === 0}

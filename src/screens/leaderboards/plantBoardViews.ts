@@ -28,7 +28,7 @@ export const PLANT_BOARD_VIEWS: Record<PlantBoardId, PlantBoardView> = {
   },
   oldest: {
     title: 'Oldest operating',
-    caption: 'By commission year, though many have been rebuilt',
+    caption: 'By commission year; many have been rebuilt',
     measurePlant(plant, currentYear) {
       const ageYears = yearsInService(plant, currentYear) ?? 0;
       const value = String(plant.commissionYear);
@@ -38,7 +38,7 @@ export const PLANT_BOARD_VIEWS: Record<PlantBoardId, PlantBoardView> = {
   },
   emitters: {
     title: 'Most polluting plants',
-    caption: 'Direct fossil CO₂ a year, with the basis of each figure',
+    caption: 'Direct fossil CO₂ a year',
     measurePlant(plant) {
       const co2T = currentAnnualCo2T(plant) ?? 0;
       return { amount: co2T, value: formatCo2(co2T), valueCaption: formatCo2Basis(plant.factors) };

@@ -3,11 +3,11 @@ import { StyleSheet, View } from 'react-native';
 import type { Sizing } from '../../../domain/map/markers';
 import type { Filter } from '../../../domain/query/filter';
 import { useSession } from '../../services/session';
-import { radius, space } from '../../theme';
-import { useGoTo } from '../shared/navigation/useGoTo';
+import { radius, space, useAppTheme } from '../../theme';
 import { Segments } from '../shared/ui/Segments';
 import { Floating, FloatingButton } from './Floating';
 import { LegendSheet } from './LegendSheet';
+import { OutlookButton } from './OutlookButton';
 import { useMapFilter } from './useFiltered';
 
 const SIZING_OPTIONS: { value: Sizing; label: string }[] = [
@@ -16,9 +16,8 @@ const SIZING_OPTIONS: { value: Sizing; label: string }[] = [
 ];
 
 export function MapTools({ onFit }: { onFit(filter: Filter): void }): ReactElement {
-  const goTo = useGoTo();
+  const { colors } = useAppTheme();
   const filter = useMapFilter();
-  const filterSpec = useSession((session) => session.map.filter);
   const sizing = useSession((session) => session.map.sizing);
   const changeMap = useSession((session) => session.changeMap);
   const [isLegendOpen, setIsLegendOpen] = useState(false);
@@ -32,11 +31,9 @@ export function MapTools({ onFit }: { onFit(filter: Filter): void }): ReactEleme
           onChange={(value) => changeMap({ sizing: value })}
         />
       </Floating>
-      <FloatingButton
-        icon="chart-timeline-variant"
-        label="Outlook for these plants"
-        onPress={() => goTo.screen('Outlook', { filter: filterSpec })}
-      />
+      <Floating round>
+        <OutlookButton iconColor={colors.onSurface} />
+      </Floating>
       <FloatingButton
         icon="arrow-expand-all"
         label="Fit the map to these plants"

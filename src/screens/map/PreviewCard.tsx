@@ -61,7 +61,7 @@ export function PreviewCard({ selected, onClose }: PreviewCardProps): ReactEleme
           <View style={styles.figures}>
             {listFigures(plant).map(([label, value]) => (
               <View key={label}>
-                <Text variant="titleMedium">{value}</Text>
+                <Text variant="titleSmall">{value}</Text>
                 <Muted>{label}</Muted>
               </View>
             ))}
@@ -80,7 +80,7 @@ function listFigures(plant: Plant): [label: string, value: string][] {
   const startLabel = STATUS_PROFILES[plant.status].isCommissioned ? 'Opened' : 'Expected';
   if (plant.commissionYear) figures.push([startLabel, String(plant.commissionYear)]);
   if (plant.retiredYear) figures.push(['Closed', String(plant.retiredYear)]);
-  if (co2T) figures.push([`CO₂/yr · ${formatCo2Basis(plant.factors)}`, formatCo2(co2T)]);
+  if (co2T) figures.push([formatCo2Basis(plant.factors), `${formatCo2(co2T)} CO₂/yr`]);
   return figures;
 }
 
@@ -90,6 +90,6 @@ const styles = StyleSheet.create({
   titles: { flex: 1, gap: 2 },
   badges: { flexDirection: 'row', flexWrap: 'wrap', gap: space.xs },
   foot: { flexDirection: 'row', alignItems: 'center' },
-  figures: { flex: 1, flexDirection: 'row', flexWrap: 'wrap', columnGap: '7%', rowGap: space.sm },
+  figures: { flex: 1, flexDirection: 'row', flexWrap: 'wrap', columnGap: '5%', rowGap: space.sm },
   close: { position: 'absolute', top: space.xs, right: 2 },
 });

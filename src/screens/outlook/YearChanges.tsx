@@ -1,5 +1,6 @@
 import { useMemo, useState, type ReactElement } from 'react';
 import { formatCount, formatMw, formatPower } from '../../../domain/format/format';
+import { getShortName } from '../../../domain/format/shortName';
 import { CHANGE_KINDS, listChangedPlants, type ChangeKind } from '../../../domain/outlook/changes';
 import { sortByAmount, sumAmounts, type PlantAmount } from '../../../domain/query/plantAmounts';
 import { getPeriod } from '../../../domain/timeline/period';
@@ -56,14 +57,18 @@ function ChangeCard({ title, scope, plants }: ChangeCardProps): ReactElement {
     <>
       <RowsCard>
         <Fact label={title} value={formatPower(sumAmounts(plants))} onPress={openSheet} />
-        {largestPlants.map((plant) => (
-          <PlantRow
-            key={plant.row}
-            plant={scope.fleet.dataset.plantAt(plant.row)}
-            value={formatMw(plant.amount)}
-            valueCaption={describeEstimate(plant)}
-          />
-        ))}
+        {largestPlants.map((entry) => {
+          const plant = scope.fleet.dataset.plantAt(entry.row);
+          return (
+            <PlantRow
+              key={entry.row}
+              plant={plant}
+              title={getShortName(plant)}
+              value={formatMw(entry.amount)}
+              valueCaption={describeEstimate(entry)}
+            />
+          );
+        })}
         {plants.length > PREVIEW_ROW_COUNT && (
           <Button onPress={openSheet}>All {formatCount(plants.length, 'plant')}</Button>
         )}

@@ -1,6 +1,7 @@
 import type { ReactElement } from 'react';
-import { formatCo2, formatCount, formatPower } from '../../../domain/format/format';
+import { formatCo2, formatCount } from '../../../domain/format/format';
 import type { Portfolio } from '../../../domain/owners/portfolio';
+import { powerFormatFor } from '../shared/charts/scales';
 import { useGoTo } from '../shared/navigation/useGoTo';
 import { FuelMixBar } from '../shared/plant/FuelMixBar';
 import { ListRow } from '../shared/ui/ListRow';
@@ -9,6 +10,7 @@ import { TopRowsSection } from './TopRowsSection';
 export function OwnerCountries({ portfolio }: { portfolio: Portfolio }): ReactElement {
   const { name, countries } = portfolio;
   const goTo = useGoTo();
+  const formatPart = powerFormatFor(portfolio.totals.operating.capacityMw);
   return (
     <TopRowsSection
       title="Countries"
@@ -20,7 +22,7 @@ export function OwnerCountries({ portfolio }: { portfolio: Portfolio }): ReactEl
           testID="owner-country"
           title={country.name}
           subtitle={formatCount(totals.plantCount, 'plant')}
-          value={formatPower(totals.capacityMw)}
+          value={formatPart(totals.capacityMw)}
           valueCaption={`${formatCo2(totals.annualCo2T)} CO₂`}
           onPress={() => goTo.screen('Holdings', { name, areaId: `country:${country.code}` })}
         >

@@ -14,8 +14,8 @@ export function OwnerFuelMix({ portfolio }: { portfolio: Portfolio }): ReactElem
   if (totals.operating.capacityMw === 0) return null;
   return (
     <ChartSection
-      title="Fuel mix"
-      caption="Operating capacity, by equity share"
+      title="Capacity by fuel"
+      caption="In operation, by equity share"
       subject={name}
       getSources={() =>
         describeEquityTotal(dataset, describeTotalCapacity(dataset, operatingRows)).sources

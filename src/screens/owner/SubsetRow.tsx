@@ -1,7 +1,8 @@
 import type { ReactElement } from 'react';
-import { formatCount, formatPower } from '../../../domain/format/format';
+import { formatCount } from '../../../domain/format/format';
 import type { Portfolio } from '../../../domain/owners/portfolio';
 import { SUBSETS, type SubsetId } from '../../../domain/owners/subsets';
+import { powerFormatFor } from '../shared/charts/scales';
 import { useGoTo } from '../shared/navigation/useGoTo';
 import { FuelMixBar } from '../shared/plant/FuelMixBar';
 import { RowsCard } from '../shared/ui/Card';
@@ -19,12 +20,13 @@ export function SubsetRow({ portfolio, subset, showsFuelMix }: SubsetRowProps): 
   const goTo = useGoTo();
   const { label, note } = SUBSETS[subset];
   const { plantCount, capacityMw, mwByFuel } = portfolio.totals[subset];
+  const formatPart = powerFormatFor(Math.max(portfolio.totals.operating.capacityMw, capacityMw));
   return (
     <ListRow
       testID={`subset:${subset}`}
       title={label}
       subtitle={[formatCount(plantCount, 'plant'), note].filter(Boolean).join(' · ')}
-      value={formatPower(capacityMw)}
+      value={formatPart(capacityMw)}
       onPress={() => goTo.screen('Holdings', { name: portfolio.name, subset })}
     >
       {showsFuelMix && <FuelMixBar mwByFuel={mwByFuel} height={6} />}

@@ -1,6 +1,7 @@
 import type { ReactElement } from 'react';
 import { formatPct, formatPower } from '../../../domain/format/format';
 import type { Portfolio, Subsidiary } from '../../../domain/owners/portfolio';
+import { powerFormatFor } from '../shared/charts/scales';
 import { useGoTo } from '../shared/navigation/useGoTo';
 import { ProportionBar } from '../shared/ui/Bars';
 import { ListRow } from '../shared/ui/ListRow';
@@ -10,6 +11,7 @@ import { TopRowsSection } from './TopRowsSection';
 export function Subsidiaries({ portfolio }: { portfolio: Portfolio }): ReactElement {
   const { subsidiaries, totals } = portfolio;
   const goTo = useGoTo();
+  const formatPart = powerFormatFor(totals.operating.capacityMw);
   return (
     <TopRowsSection
       title="Subsidiaries"
@@ -22,7 +24,7 @@ export function Subsidiaries({ portfolio }: { portfolio: Portfolio }): ReactElem
           testID="subsidiary"
           title={subsidiary.name}
           subtitle={formatStake(subsidiary)}
-          value={formatPower(subsidiary.capacityMw)}
+          value={formatPart(subsidiary.capacityMw)}
           onPress={() => goTo.owner(subsidiary.name)}
         >
           <ProportionBar fraction={subsidiary.capacityMw / subsidiaries[0].capacityMw} />

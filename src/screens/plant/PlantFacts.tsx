@@ -49,7 +49,7 @@ export function PlantFacts({ plant }: { plant: Plant }): ReactElement {
           <Fact label="Region" value={region.name} onPress={() => goTo.region(region.id)} />
         )}
         {owners.length > 0 ? stakeFacts('Owner', owners) : <Fact label="Owner" value="Unknown" />}
-        {stakeFacts('Parent', parents)}
+        {stakeFacts('Group', parents)}
         <Fact
           label={STATUS_PROFILES[plant.status].isCommissioned ? 'Commissioned' : 'Expected start'}
           value={String(plant.commissionYear ?? 'Unknown')}

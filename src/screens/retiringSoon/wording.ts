@@ -30,8 +30,8 @@ export interface GroupWording {
 }
 
 const ESTIMATED_GROUPS: Record<RetirementGroup, GroupWording> = {
-  upcoming: { title: 'Upcoming', note: 'Plants whose first unit is still to come due' },
-  past: { title: 'Past typical life', note: 'Plants whose first unit is already due' },
+  upcoming: { title: 'Upcoming', note: 'Their first unit is not yet due' },
+  past: { title: 'Past typical life', note: 'Their first unit is already due' },
   longPast: {
     title: 'Younger units at older plants',
     note: `Their first unit is over ${MAX_YEARS_PAST} years past typical life`,

@@ -1,31 +1,69 @@
 import type { ReactElement } from 'react';
 import { useWindowDimensions, View } from 'react-native';
-import { hairline, makeStyles, radius, space } from '../../theme';
-import { useGoTo } from '../shared/navigation/useGoTo';
+import { hairline, makeStyles, radius, space, type IconName } from '../../theme';
+import { useGoTo, type GoTo } from '../shared/navigation/useGoTo';
 import { IconTile } from '../shared/ui/IconTile';
 import { Muted } from '../shared/ui/Muted';
 import { Tappable } from '../shared/ui/Tappable';
 import { Text } from '../shared/ui/Text';
 
-const TOOLS = [
+interface Tool {
+  title: string;
+  text: string;
+  icon: IconName;
+  open(goTo: GoTo): void;
+}
+
+const TOOLS: Tool[] = [
   {
-    route: 'Transition',
     title: 'Transition',
-    text: 'Score, pace and coal',
+    text: 'Score and pace',
     icon: 'sprout-outline',
+    open: (goTo) => goTo.screen('Transition'),
   },
-  { route: 'CompareAreas', title: 'Countries', text: 'Compare up to four', icon: 'chart-multiple' },
-  { route: 'Outlook', title: 'Outlook', text: 'The fleet to 2050', icon: 'chart-timeline-variant' },
-  { route: 'BeingBuilt', title: 'Being built', text: 'What opens next', icon: 'crane' },
-  { route: 'RetiringSoon', title: 'Retiring Soon', text: 'What closes next', icon: 'timer-sand' },
   {
-    route: 'Calculator',
+    title: 'Coal',
+    text: 'The phase-out',
+    icon: 'factory',
+    open: (goTo) => goTo.screen('Transition', { view: 'coal' }),
+  },
+  {
+    title: 'Being built',
+    text: 'What opens next',
+    icon: 'crane',
+    open: (goTo) => goTo.screen('BeingBuilt'),
+  },
+  {
+    title: 'Retiring Soon',
+    text: 'What closes next',
+    icon: 'timer-sand',
+    open: (goTo) => goTo.screen('RetiringSoon'),
+  },
+  {
+    title: 'Outlook',
+    text: 'The fleet to 2050',
+    icon: 'chart-timeline-variant',
+    open: (goTo) => goTo.screen('Outlook'),
+  },
+  {
     title: 'Calculator',
     text: 'A plant’s CO₂',
     icon: 'calculator-variant-outline',
+    open: (goTo) => goTo.screen('Calculator'),
   },
-  { route: 'Compare', title: 'Compare', text: 'Up to four plants', icon: 'compare-horizontal' },
-] as const;
+  {
+    title: 'Compare',
+    text: 'Up to four plants',
+    icon: 'scale-balance',
+    open: (goTo) => goTo.screen('Compare'),
+  },
+  {
+    title: 'Countries',
+    text: 'Side by side',
+    icon: 'compare-horizontal',
+    open: (goTo) => goTo.screen('CompareAreas'),
+  },
+];
 
 /** Two to a row, or one when the text is large. */
 export function ToolTiles(): ReactElement {
@@ -34,13 +72,13 @@ export function ToolTiles(): ReactElement {
   const { fontScale } = useWindowDimensions();
   return (
     <View style={styles.tiles}>
-      {TOOLS.map(({ route, title, text, icon }) => (
+      {TOOLS.map(({ title, text, icon, open }) => (
         <Tappable
-          key={route}
+          key={title}
           aria-label={title}
           accessibilityHint={text}
           style={[styles.tile, { minWidth: 130 * fontScale }]}
-          onPress={() => goTo.screen(route)}
+          onPress={() => open(goTo)}
         >
           <IconTile icon={icon} tone="accent" />
           <View>

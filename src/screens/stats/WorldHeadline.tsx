@@ -34,11 +34,12 @@ export function WorldHeadline(): ReactElement {
     ],
   ];
   const figures = generationYear === null ? pairs.map(([figure]) => figure) : pairs.flat();
+  const columnStyles = [styles.listedCell, styles.wholeWorldCell];
 
   return (
     <Card style={styles.grid}>
-      {figures.map((figure) => (
-        <View key={figure.label} style={isLargeText ? styles.fullCell : styles.halfCell}>
+      {figures.map((figure, index) => (
+        <View key={figure.label} style={isLargeText ? styles.fullCell : columnStyles[index % 2]}>
           <CitedFigures subject={WORLD.name} figures={[figure]} />
         </View>
       ))}
@@ -48,6 +49,7 @@ export function WorldHeadline(): ReactElement {
 
 const styles = StyleSheet.create({
   grid: { flexDirection: 'row', flexWrap: 'wrap', columnGap: 0, rowGap: space.lg },
-  halfCell: { width: '50%' },
+  listedCell: { width: '44%' },
+  wholeWorldCell: { width: '56%' },
   fullCell: { width: '100%' },
 });

@@ -97,8 +97,8 @@ const styles = StyleSheet.create({
     paddingVertical: space.xs,
     pointerEvents: 'box-none',
   },
-  // The padding keeps Undo off the Close button of a full-height sheet.
-  aboveSheet: { flexDirection: 'column-reverse', paddingRight: TOUCH_TARGET },
+  // One toast fits above a full-height sheet. The padding keeps a second one off its Close button.
+  aboveSheet: { flexDirection: 'column-reverse', paddingTop: 0, paddingRight: TOUCH_TARGET },
   wrapper: { position: 'relative', paddingBottom: 0 },
   toast: { marginVertical: space.xs, borderRadius: radius.md },
 });

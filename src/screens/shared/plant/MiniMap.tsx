@@ -42,7 +42,7 @@ export function MiniMap({ plant, onPress }: { plant: Plant; onPress(): void }): 
       </View>
       <View style={styles.buttons}>
         <Button compact onPress={() => onPress()}>
-          Show on the map
+          Show on map
         </Button>
         <Button compact icon="open-in-new" onPress={() => openLink(createMapsUrl(plant))}>
           Open in Maps

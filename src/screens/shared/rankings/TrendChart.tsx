@@ -54,7 +54,7 @@ export function TrendChart({ area, period }: TrendChartProps): ReactElement {
   return (
     <ChartSection
       title={`Renewables by ${period}`}
-      caption={`Listed capacity that still operates, by commission ${period}`}
+      caption={`Operating plants, by commission ${period}`}
       subject={area.name}
       getSources={() =>
         findPlantSources(dataset, { ...area.area, fuels: fuels.map(({ fuel }) => fuel) })

@@ -34,7 +34,7 @@ export const RANKING_VIEWS: Record<RankingId, RankingView> = {
   },
   cleanest: {
     title: 'Cleanest countries',
-    caption: 'CO₂ per kWh of a whole year’s generation',
+    caption: 'CO₂ per kWh over a whole year',
     formatValue: formatIntensity,
     formatSubtitle: (country) =>
       `${formatMeasure(MEASURES.renewables, country.generation)} renewable in ${formatGenerationYear(country)}`,
@@ -42,10 +42,10 @@ export const RANKING_VIEWS: Record<RankingId, RankingView> = {
   },
   transition: {
     title: 'Transition score',
-    caption: 'Out of 100, from shares of all capacity',
+    caption: 'Out of 100, based on capacity',
     formatValue: formatScore,
     formatSubtitle: ({ renewableSharePct, totalMw }) =>
-      `${formatPct(renewableSharePct)} of ${formatPower(totalMw)} is renewable`,
+      `${formatPct(renewableSharePct)} renewable · ${formatPower(totalMw)}`,
     describeBasis: describeCapacity,
   },
   pace: {
