@@ -1,4 +1,4 @@
-import { act, fireEvent, screen } from '@testing-library/react-native';
+import { act, fireEvent, screen, waitForElementToBeRemoved } from '@testing-library/react-native';
 import { aPlant, IN } from '../../../test/fixtures/plants';
 import { launchApp, press } from '../../../test/launchApp';
 import { ListMapView } from '../../../test/standIns/ListMapView';
@@ -108,5 +108,29 @@ describe('recent results', () => {
     await press('Clear recent results');
     await relaunchAndOpenSearch();
     expect(screen.getByText('Search the whole world')).toBeOnTheScreen();
+  });
+});
+
+describe('Enter while the index is being built', () => {
+  beforeEach(async () => {
+    const owners = [{ name: 'Acme', sharePct: 100 }];
+    const plants = Array.from({ length: 2000 }, (_, index) =>
+      aPlant({ name: `P${index}`, owners }),
+    );
+    screen.unmount();
+    await launchApp(standInServices([...plants, aPlant({ name: 'Acme Ridge' })]));
+    fireEvent.changeText(screen.getByRole('searchbox'), 'acme');
+    expect(screen.getByText('Searching…')).toBeOnTheScreen();
+    fireEvent(screen.getByRole('searchbox'), 'submitEditing');
+  });
+
+  test('opens the first result of the complete index', async () => {
+    expect(await screen.findByTestId('owner')).toHaveTextContent(/^Acme/);
+  });
+
+  test('is cancelled by more typing', async () => {
+    fireEvent.changeText(screen.getByRole('searchbox'), 'acme ridge');
+    await waitForElementToBeRemoved(() => screen.queryByText('Searching…'));
+    expect(getTitles('plant-row')).toEqual(['Acme Ridge']);
   });
 });

@@ -6,6 +6,7 @@ import { useSearchIndex } from '../../../services/dataset/useSearchIndex';
 import { useRecentResults } from '../../../services/recentResults';
 import { space } from '../../../theme';
 import { MAX_SEARCH_RESULTS, OmittedWordNote, SearchFooter } from '../../shared/plant/SearchNotes';
+import { useSubmitWhenIndexed } from '../../shared/plant/useSubmitWhenIndexed';
 import { Button } from '../../shared/ui/Button';
 import { EmptyState } from '../../shared/ui/EmptyState';
 import { Muted } from '../../shared/ui/Muted';
@@ -39,11 +40,10 @@ export function SearchResults({ query, ref, onChoosePlant }: SearchResultsProps)
     () => (index && isBlank ? resolveRefs(index, refs) : []),
     [index, isBlank, refs],
   );
-  useImperativeHandle(ref, () => ({
-    openFirstResult() {
-      if (response?.results[0]) openResult(response.results[0]);
-    },
-  }));
+  const openFirstResult = useSubmitWhenIndexed(index, query, () => {
+    if (response?.results[0]) openResult(response.results[0]);
+  });
+  useImperativeHandle(ref, () => ({ openFirstResult }));
 
   const hasRecent = index ? recentResults.length > 0 : refs.length > 0;
   return (
