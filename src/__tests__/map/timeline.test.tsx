@@ -57,10 +57,18 @@ test('a plant’s card has its capacity in the year', async () => {
   expect(screen.getByTestId('preview-card')).toHaveTextContent(/End of 2010400 MW/);
 });
 
+test('the native slider has a label and a value for screen readers', async () => {
+  await slideToYear(2012);
+  expect(screen.UNSAFE_getByType(Slider).props).toMatchObject({
+    accessibilityLabel: 'Year',
+    accessibilityValue: { text: '2012' },
+  });
+});
+
 test('the table’s slider gives each row its capacity and age in the year', async () => {
   await press('Table');
   await slideToYear(2000);
-  expect(screen.getByTestId('table-row')).toHaveTextContent(/Old Coal.*1,000 MW.*30 yr$/);
+  expect(screen.getByTestId('table-row')).toHaveTextContent(/Old Coal.*1,000 MW.*30 yrEstimated$/);
 });
 
 describe('playback', () => {

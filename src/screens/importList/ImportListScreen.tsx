@@ -17,7 +17,12 @@ export function ImportListScreen(): ReactElement {
 
   if (isReading) {
     return (
-      <ActivityIndicator aria-label="Reading the file" color={colors.primary} style={styles.fill} />
+      <ActivityIndicator
+        accessible
+        accessibilityLabel="Reading the file"
+        color={colors.primary}
+        style={styles.fill}
+      />
     );
   }
   if (document) {

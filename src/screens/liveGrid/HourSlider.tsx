@@ -1,10 +1,9 @@
-import Slider from '@react-native-community/slider';
 import type { ReactElement } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { View } from 'react-native';
 import { listRecentHourStartsMs } from '../../../domain/grid/history';
 import { createDeviceClock } from '../../../domain/grid/wallClock';
-import { space, tabular, TOUCH_TARGET, useAppTheme } from '../../theme';
-import { Muted } from '../shared/ui/Muted';
+import { tabular } from '../../theme';
+import { StepSlider } from '../shared/ui/StepSlider';
 import { Text } from '../shared/ui/Text';
 
 interface HourSliderProps {
@@ -15,7 +14,6 @@ interface HourSliderProps {
 }
 
 export function HourSlider({ hourStartMs, nowMs, onChange }: HourSliderProps): ReactElement {
-  const { colors } = useAppTheme();
   const clock = createDeviceClock(nowMs);
   const startsMs = listRecentHourStartsMs(nowMs);
   const latestIndex = startsMs.length;
@@ -35,36 +33,16 @@ export function HourSlider({ hourStartMs, nowMs, onChange }: HourSliderProps): R
       >
         {label}
       </Text>
-      <View style={styles.row}>
-        <Muted aria-hidden variant="labelSmall" allowFontScaling={false}>
-          24 h ago
-        </Muted>
-        <Slider
-          aria-label="Hour"
-          aria-valuemin={0}
-          aria-valuemax={latestIndex}
-          aria-valuenow={index}
-          aria-valuetext={label}
-          minimumValue={0}
-          maximumValue={latestIndex}
-          step={1}
-          value={index}
-          tapToSeek
-          thumbTintColor={colors.primary}
-          minimumTrackTintColor={colors.primary}
-          maximumTrackTintColor={colors.outline}
-          style={styles.slider}
-          onValueChange={(value) => onChange(startsMs[value] ?? null)}
-        />
-        <Muted aria-hidden variant="labelSmall" allowFontScaling={false}>
-          Latest
-        </Muted>
-      </View>
+      <StepSlider
+        label="Hour"
+        valueText={label}
+        min={0}
+        max={latestIndex}
+        value={index}
+        minLabel="24 h ago"
+        maxLabel="Latest"
+        onChange={(value) => onChange(startsMs[value] ?? null)}
+      />
     </View>
   );
 }
-
-const styles = StyleSheet.create({
-  row: { flexDirection: 'row', alignItems: 'center' },
-  slider: { flex: 1, height: TOUCH_TARGET, marginHorizontal: space.sm },
-});

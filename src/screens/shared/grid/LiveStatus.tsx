@@ -27,7 +27,12 @@ export function NoLiveData({ live }: { live: Live<unknown> }): ReactElement {
   if (live.isLoading) {
     return (
       <View style={styles.loading}>
-        <ActivityIndicator size="large" color={colors.primary} aria-label="Loading live data" />
+        <ActivityIndicator
+          size="large"
+          color={colors.primary}
+          accessible
+          accessibilityLabel="Loading live data"
+        />
         <Muted variant="bodyMedium" aria-hidden>
           Loading live data
         </Muted>

@@ -64,7 +64,14 @@ function MapPage({ target, lastCameras, ...props }: MapPageProps): ReactElement 
 export function MapSpinner(): ReactElement {
   const styles = useStyles();
   const { selection: color } = useMapPalette();
-  return <ActivityIndicator aria-label="Drawing the map" color={color} style={styles.spinner} />;
+  return (
+    <ActivityIndicator
+      accessible
+      accessibilityLabel="Drawing the map"
+      color={color}
+      style={styles.spinner}
+    />
+  );
 }
 
 const useStyles = makeStyles(({ colors }) => ({

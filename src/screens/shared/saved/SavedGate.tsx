@@ -12,7 +12,9 @@ export function SavedGate({ children }: { children: ReactNode }): ReactNode {
 
   if (status === 'open') return children;
   if (status === 'opening') {
-    return <ActivityIndicator aria-label="Opening saved items" style={styles.fill} />;
+    return (
+      <ActivityIndicator accessible accessibilityLabel="Opening saved items" style={styles.fill} />
+    );
   }
   return (
     <Screen>
