@@ -90,6 +90,31 @@ describe('a company page', () => {
     expect(screen.getByTestId('map-summary')).toHaveTextContent(/^3 plants1,500 MW/);
   });
 
+  test('saves its own plants if the dataset changes while the sheet is open', async () => {
+    const ownedPlant = aPlant({ name: 'Owned', owners: createStakes({ 'Acme SA': 100 }) });
+    const services = await openAcme([ownedPlant]);
+    await press('Save as list');
+    // A plant in the north-west takes the first row.
+    const plants = [ownedPlant, aPlant({ name: 'Unrelated', lat: 70, lon: -150 })];
+    services.api.publish(contentOf(plants, { companies: ACME_COMPANIES, notice: 'Updated' }));
+    services.now.mockReturnValue(new Date('2027-07-15T12:00:00Z'));
+    await returnToForeground();
+    await screen.findByText('Updated', { includeHiddenElements: true });
+
+    await press('Create list');
+    await press('Open');
+
+    expect(screen.getByTestId('plant-row')).toHaveTextContent(/Owned/);
+  });
+
+  test('leads back to the same leaderboard after a visit to the map', async () => {
+    await openAcme();
+    await press('Show on map');
+    await press('Back to the previous view');
+    await press(/^Back$/);
+    expect(screen.getByRole('radio', { name: 'Companies' })).toBeChecked();
+  });
+
   test('says when a new dataset lacks the company', async () => {
     const services = await openAcme();
     services.api.publish(contentOf([aPlant()]));

@@ -14,7 +14,7 @@ export function OwnerActions({ portfolio }: { portfolio: Portfolio }): ReactElem
   const dataset = useDataset();
   const goTo = useGoTo();
   const { exportCsv, isExporting } = useCsvExport();
-  const [rowsToSave, setRowsToSave] = useState<number[] | null>(null);
+  const [isSaving, setIsSaving] = useState(false);
   return (
     <ActionTiles>
       <ActionTile
@@ -22,24 +22,18 @@ export function OwnerActions({ portfolio }: { portfolio: Portfolio }): ReactElem
         label="Show on map"
         onPress={() => goTo.filterOnMap(createCompanyFilter(portfolio))}
       />
-      <ActionTile
-        icon="bookmark-outline"
-        label="Save as list"
-        onPress={() =>
-          setRowsToSave(selectAllHoldings(dataset, name).holdings.map(({ row }) => row))
-        }
-      />
+      <ActionTile icon="bookmark-outline" label="Save as list" onPress={() => setIsSaving(true)} />
       <ActionTile
         icon="tray-arrow-down"
         label={isExporting ? 'Exporting…' : 'Export CSV'}
         active={isExporting}
         onPress={() => exportCsv(name, createHoldingsTable(selectAllHoldings(dataset, name)))}
       />
-      {rowsToSave && (
+      {isSaving && (
         <SaveToListSheet
-          rows={rowsToSave}
+          rows={selectAllHoldings(dataset, name).holdings.map(({ row }) => row)}
           suggestedName={name}
-          onClose={() => setRowsToSave(null)}
+          onClose={() => setIsSaving(false)}
         />
       )}
     </ActionTiles>

@@ -21,7 +21,8 @@ export function useReturnFromMap(): (() => void) | null {
 
   return () => {
     restoreMap();
-    navigation.dispatch(StackActions.popTo('Tabs', { screen: origin.tabName }));
+    // Without `merge`, navigating to a tab clears its params.
+    navigation.dispatch(StackActions.popTo('Tabs', { screen: origin.tabName, merge: true }));
     for (const { name, params } of origin.routes) {
       navigation.dispatch(StackActions.push(name, params));
     }
