@@ -30,6 +30,15 @@ describe('Retiring Soon', () => {
     expectText('plants-total', '1 plant · 300 MW');
   });
 
+  test('shares its chart with the title, basis and source', async () => {
+    await openScreen('Stats', 'Retiring Soon', 'Share chart: Estimated retirements by year');
+
+    expectText(
+      'summary-card',
+      /^Estimated retirements by year.*estimated from age.*Test Publisher/,
+    );
+  });
+
   test('shows an empty state when no plant matches', async () => {
     await openScreen('Stats', 'Retiring Soon', 'All fuels', 'Nuclear', 'Done');
 

@@ -15,6 +15,7 @@ import { yearsBetween } from '../../../domain/rankings/trend';
 import { useDataset } from '../../services/dataset/useDataset';
 import { space, useAppTheme } from '../../theme';
 import { createFuelSeries } from '../shared/charts/fuelSeries';
+import { BatteryCoverageNote } from '../shared/plant/BatteryCoverageNote';
 import { PlantsFact } from '../shared/plant/PlantsFact';
 import { YearBarsCard } from '../shared/rankings/YearBarsCard';
 import { CitedFigures } from '../shared/share/CitedFigures';
@@ -58,6 +59,7 @@ export const RetirementSummary = memo(function RetirementSummary({
           ]}
         />
       </View>
+      {fuels.includes('storage') && <BatteryCoverageNote />}
       {retiringMw > 0 && (
         <YearBarsCard
           key={years.join()}
@@ -67,6 +69,7 @@ export const RetirementSummary = memo(function RetirementSummary({
           showsAnnouncements={basis === 'estimated'}
           initialStep={years.indexOf(currentYear)}
           series={createFuelSeries(sumDueMwByFuel(dataset, retirements), colors)}
+          getSources={() => sources}
           getPlants={(step) => listDuePlants(retirements, years[step], years[step])}
         >
           {firstYear < currentYear && (

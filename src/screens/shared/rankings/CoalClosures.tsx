@@ -1,4 +1,5 @@
 import type { ReactElement } from 'react';
+import { findPlantSources } from '../../../../domain/citation/totalBasis';
 import {
   getCoalPhaseOut,
   listRetiredCoalPlants,
@@ -28,6 +29,7 @@ export function CoalClosures({ coal }: { coal?: CountryCoal }): ReactElement | n
       steps={closureYears.map((year) => yearStep(year, `Retired in ${year}`))}
       initialStep={latestStep}
       series={[{ key: 'coal', label: 'Coal retired', color: colors.fuel.coal, values: retiredMw }]}
+      getSources={() => findPlantSources(dataset, { fuels: ['coal'], statuses: ['retired'] })}
       getPlants={(step) => listRetiredCoalPlants(dataset, closureYears[step], coal?.country.code)}
     />
   );
