@@ -1,5 +1,6 @@
 import type { Dataset } from '../dataset/dataset';
 import { textReader } from '../dataset/textColumn';
+import { STATUSES, type Status } from '../model/status';
 import { computeTotals, type Totals } from '../query/totals';
 import type { PlantRef } from './items';
 
@@ -111,4 +112,9 @@ export function totalsOfLocated(dataset: Dataset, { rows }: Located): Totals {
     dataset,
     rows.filter((row) => dataset.plants.operatingMw[row] > 0),
   );
+}
+
+/** The statuses that a filter needs to show every located plant. */
+export function listLocatedStatuses({ plants }: Dataset, { rows }: Located): Status[] {
+  return STATUSES.filter((_, index) => rows.some((row) => plants.status[row] === index));
 }

@@ -3,9 +3,15 @@ import type { Filter, FilterSpec, Scope } from '../../domain/query/filter';
 import type { PlantList } from '../../domain/saved/items';
 import { oncePer } from '../../domain/util/memo';
 import { useDataset } from './dataset/useDataset';
-import { useSavedItem } from './saved/useSaved';
+import type { SavedState } from './saved/savedStore';
+import { useSaved, useSavedItem } from './saved/useSaved';
 
-const DELETED_LIST_SCOPE: Scope = { label: 'Deleted list', plantIds: [] };
+/** For a list that is not among the saved items, by the status of their store. */
+const MISSING_LIST_SCOPES: Record<SavedState['status'], Scope> = {
+  opening: { label: 'Saved list', plantIds: [] },
+  open: { label: 'Deleted list', plantIds: [] },
+  failed: { label: 'List could not be read', plantIds: [] },
+};
 
 const getListScope = oncePer(({ name, plants }: PlantList): Scope => ({
   label: name,
@@ -16,10 +22,11 @@ function useScope(spec: FilterSpec): Scope | null {
   const ref = spec.scope;
   const dataset = useDataset();
   const list = useSavedItem('list', ref?.kind === 'list' ? ref.id : undefined);
+  const storeStatus = useSaved(({ status }) => (ref?.kind === 'list' ? status : 'open'));
   if (ref === null) return null;
   switch (ref.kind) {
     case 'list':
-      return list ? getListScope(list) : DELETED_LIST_SCOPE;
+      return list ? getListScope(list) : MISSING_LIST_SCOPES[storeStatus];
     case 'company':
       return getCompanyScope(dataset, ref.name, spec);
   }

@@ -1,4 +1,5 @@
 import { screen } from '@testing-library/react-native';
+import { createPlantFromUnits } from '../../../test/fixtures/fleets';
 import { aPlant, IN } from '../../../test/fixtures/plants';
 import { launchApp, press } from '../../../test/launchApp';
 import { standInServices } from '../../../test/standIns/services';
@@ -11,7 +12,19 @@ const OWNED = aPlant({
   owners: [{ name: 'Energia SA', sharePct: 100 }],
 });
 
-beforeEach(() => launchApp(standInServices([...SCATTERED_PLANTS, OWNED])));
+const PARTLY_RETIRED = createPlantFromUnits(
+  [{ capacityMw: 700 }, { capacityMw: 300, status: 'retired' }],
+  { name: 'Partly Retired' },
+);
+
+beforeEach(() => launchApp(standInServices([...SCATTERED_PLANTS, OWNED, PARTLY_RETIRED])));
+
+test('a list of operating plants has the same total on the map', async () => {
+  await createList('Watch');
+  await addPlants('Partly Retired');
+  await press('Show on map');
+  expect(screen.getByTestId('map-summary')).toHaveTextContent('1 plant700 MW operating');
+});
 
 describe('Back after "Show on map"', () => {
   beforeEach(async () => {
@@ -46,7 +59,7 @@ describe('a list on the map', () => {
     await addPlants('Prairie Gas');
     await press(/^Back$/);
     await press('Map');
-    expect(screen.getByTestId('map-summary')).toHaveTextContent('2 plants4,500 MW');
+    expect(screen.getByTestId('map-summary')).toHaveTextContent('2 plants4,500 MW operating');
   });
 
   test('has no plants once it is deleted', async () => {

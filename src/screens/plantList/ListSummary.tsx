@@ -6,7 +6,12 @@ import { FUEL_PROFILES, FUELS } from '../../../domain/model/fuels';
 import { createListTable } from '../../../domain/saved/exportTables';
 import type { PlantList } from '../../../domain/saved/items';
 import { describeListCo2 } from '../../../domain/saved/listBasis';
-import { totalsOfLocated, type Located } from '../../../domain/saved/plantRefs';
+import {
+  listLocatedStatuses,
+  totalsOfLocated,
+  type Located,
+} from '../../../domain/saved/plantRefs';
+import { sharePct } from '../../../domain/util/sum';
 import { useDataset } from '../../services/dataset/useDataset';
 import { space } from '../../theme';
 import { useGoTo } from '../shared/navigation/useGoTo';
@@ -34,7 +39,8 @@ export function ListSummary({ list, located, onAdd }: ListSummaryProps): ReactEl
   const count = located.rows.length + located.missing.length;
 
   function showOnMap(): void {
-    goTo.filterOnMap({ scope: { kind: 'list', id: list.id }, statuses: [] });
+    const statuses = listLocatedStatuses(dataset, located);
+    goTo.filterOnMap({ scope: { kind: 'list', id: list.id }, statuses });
   }
 
   return (
@@ -98,7 +104,7 @@ function TotalsCard({ name, located, count }: TotalsCardProps): ReactElement {
                 <Muted>
                   {FUEL_PROFILES[fuel].label}{' '}
                   <Text variant="labelMedium">
-                    {formatPct((100 * mwByFuel[fuel]) / capacityMw)}
+                    {formatPct(sharePct(mwByFuel[fuel], capacityMw))}
                   </Text>
                 </Muted>
               </View>
