@@ -26,7 +26,7 @@ function canRank(headline: GridHeadline, nowMs: number): boolean {
 }
 
 /** Ranked grids, then excluded ones, then those without data. Ties keep the order of `entries`. */
-export function sortGrids(
+function sortGrids(
   entries: readonly GridListEntry[],
   order: GridOrder,
   nowMs: number,

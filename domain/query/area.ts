@@ -28,14 +28,6 @@ export function getAreaName(dataset: Dataset, group: keyof Area, key: string): s
   return NAME_FINDERS[group](dataset, key) ?? key;
 }
 
-/** Such as "World", "Texas" or "Germany, Poland". */
-export function describeArea(dataset: Dataset, area: Area): string {
-  const names = AREA_GROUPS.flatMap((group) =>
-    area[group].map((key) => getAreaName(dataset, group, key)),
-  );
-  return names.join(', ') || 'World';
-}
-
 function createNamedArea(
   id: AreaId,
   name: string,

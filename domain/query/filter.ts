@@ -51,3 +51,8 @@ export const DEFAULT_FILTER: Filter = {
 };
 
 export const DEFAULT_FILTER_SPEC: FilterSpec = { ...DEFAULT_FILTER, scope: null };
+
+/** Whether `filter` asks for batteries, which only some countries list in full. */
+export function selectsBatteries({ fuels, technologies }: Filter): boolean {
+  return fuels.includes('storage') || technologies.includes('Battery');
+}

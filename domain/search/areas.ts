@@ -1,6 +1,6 @@
 import type { Dataset } from '../dataset/dataset';
 import { NO_REGION } from '../dataset/format';
-import { listAreas, type NamedArea } from '../query/area';
+import { listAreas, type AreaId, type NamedArea } from '../query/area';
 import { oncePer } from '../util/memo';
 import { listEverydayNames } from './countries';
 import type { NamedItem } from './matchNames';
@@ -16,7 +16,7 @@ const computeCountryWeight = (operatingMw: number): number => 1000 * (1000 + ope
 /** A continent or group of countries ranks like a large country. */
 const MULTINATIONAL_WEIGHT = computeCountryWeight(100_000);
 
-function computeWeights({ count, plants, countries, regions }: Dataset): Map<string, number> {
+function computeWeights({ count, plants, countries, regions }: Dataset): Map<AreaId, number> {
   const { country, region, operatingMw } = plants;
   const mwByCountry = new Float64Array(countries.length);
   const mwByRegion = new Float64Array(regions.length);
@@ -25,7 +25,7 @@ function computeWeights({ count, plants, countries, regions }: Dataset): Map<str
     if (region[row] !== NO_REGION) mwByRegion[region[row]] += operatingMw[row];
   }
 
-  const weights = new Map<string, number>();
+  const weights = new Map<AreaId, number>();
   countries.forEach(({ code }, index) =>
     weights.set(`country:${code}`, computeCountryWeight(mwByCountry[index])),
   );
@@ -33,9 +33,21 @@ function computeWeights({ count, plants, countries, regions }: Dataset): Map<str
   return weights;
 }
 
+/** The `weightMw` of each country and region. */
+export const getAreaWeights = oncePer(computeWeights);
+
+/** The dataset's countries, with the weights that rank them in `matchCountries`. */
+export const listSearchCountries = oncePer((dataset: Dataset) =>
+  dataset.countries.map(({ code, name }) => ({
+    code,
+    name,
+    weightMw: getAreaWeights(dataset).get(`country:${code}`),
+  })),
+);
+
 /** `listAreas`, with the aliases and weights that rank them. */
 export const listSearchAreas = oncePer((dataset: Dataset): SearchArea[] => {
-  const weights = computeWeights(dataset);
+  const weights = getAreaWeights(dataset);
   const regionNames = new Set(dataset.regions.map(({ name }) => name));
   return listAreas(dataset).map(({ id, name, caption, area }) => {
     const everydayNames = area.countryCodes

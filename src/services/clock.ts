@@ -1,8 +1,7 @@
 import { useSyncExternalStore } from 'react';
 import { AppState } from 'react-native';
+import { MINUTE_MS } from '../../domain/grid/time';
 import { useServices } from './Services';
-
-const MINUTE_MS = 60_000;
 
 /** Calls the listener whenever the app returns to the foreground, until the result is called. */
 export function onForeground(listener: () => void): () => void {

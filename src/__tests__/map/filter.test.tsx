@@ -70,6 +70,12 @@ describe('the filter sheet', () => {
     expect(screen.getByText('No plants match')).toBeOnTheScreen();
   });
 
+  test('reads a year in the digits of any script', async () => {
+    await typeText('From year', '٢٠١٠');
+
+    expect(screen.getByText('Show 1 plant')).toBeOnTheScreen();
+  });
+
   test('clears valid and invalid text on Reset', async () => {
     await typeText('Minimum MW', 'lots');
     await typeText('From year', '2000');
@@ -85,7 +91,7 @@ describe('with regions, groups, technologies and batteries in the dataset', () =
   beforeEach(async () => {
     const region = { id: 'tx', name: 'Texas', countryCode: 'USA' };
     const plants = [
-      aPlant({ name: 'Texan', ...IN.usa, region, fuel: 'storage' }),
+      aPlant({ name: 'Texan', ...IN.usa, region, fuel: 'storage', technologies: ['Battery'] }),
       aPlant({ name: 'At sea', ...IN.china, fuel: 'wind', technologies: ['Offshore wind'] }),
       aPlant({ name: 'German' }),
       aPlant({ name: 'Unusual', ...IN.india, status: 'other' }),
@@ -104,8 +110,11 @@ describe('with regions, groups, technologies and batteries in the dataset', () =
     expect(getMarkerNames()).toEqual([expectedName]);
   });
 
-  test('the storage total names the countries that it covers', async () => {
-    await press('Add filter: Storage');
+  test.each([
+    [['Add filter: Storage']],
+    [['Filters', 'Choose technologies', /Battery/, 'Done', 'Show 1 plant']],
+  ])('after %p, the total names the countries that it covers', async (controlNames) => {
+    for (const name of controlNames) await press(name);
     expect(screen.getByText(/batteries in full only for: United States/)).toBeOnTheScreen();
   });
 });

@@ -5,7 +5,9 @@ import { standInServices } from '../../../test/standIns/services';
 import { createList, typeText } from '../../../test/userActions';
 
 const PLANTS = [
-  aPlant({ name: 'Belchatow', ...IN.poland }),
+  aPlant({ name: 'Belchatow', ...IN.poland, technologies: ['Lignite'] }),
+  aPlant({ name: 'Small', countryCode: 'GBR', countryName: 'United Kingdom', capacityMw: 100 }),
+  aPlant({ name: 'Large', ...IN.usa, capacityMw: 9000 }),
   ...Array.from({ length: 51 }, (_, index) => aPlant({ name: `Ash ${index}` })),
 ];
 
@@ -39,4 +41,18 @@ test('Enter in the country picker chooses the first country', async () => {
   await submitText('Search countries', 'polnad');
   await press('Done');
   expect(screen.getByText('Show 1 plant')).toBeOnTheScreen();
+});
+
+test('the country picker ranks the larger of two matches first', async () => {
+  await press(/^Filter/);
+  await press('Choose countries');
+  await typeText('Search countries', 'united');
+  expect(screen.getAllByRole('checkbox')[0]).toHaveTextContent(/United States/);
+});
+
+test('the technology picker knows the synonyms of the search', async () => {
+  await press(/^Filter/);
+  await press('Choose technologies');
+  await typeText('Search technologies', 'brown coal');
+  expect(screen.getByRole('checkbox')).toHaveTextContent(/Lignite/);
 });

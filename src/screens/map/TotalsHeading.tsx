@@ -1,4 +1,5 @@
 import type { ReactElement } from 'react';
+import { selectsBatteries } from '../../../domain/query/filter';
 import { space } from '../../theme';
 import { BatteryCoverageNote } from '../shared/plant/BatteryCoverageNote';
 import { YearHeading } from './timeline/YearHeading';
@@ -6,11 +7,11 @@ import { useMapFilter } from './useFiltered';
 
 /** What a reader of the filter's totals must know: their year, and what they leave out. */
 export function TotalsHeading(): ReactElement {
-  const { year, fuels } = useMapFilter();
+  const filter = useMapFilter();
   return (
     <>
-      {year !== null && <YearHeading year={year} />}
-      {fuels.includes('storage') && <BatteryCoverageNote style={{ marginBottom: space.xs }} />}
+      {filter.year !== null && <YearHeading year={filter.year} />}
+      {selectsBatteries(filter) && <BatteryCoverageNote style={{ marginBottom: space.xs }} />}
     </>
   );
 }

@@ -4,11 +4,12 @@ import { findCountry } from '../../../domain/dataset/dataset';
 import { formatCount } from '../../../domain/format/format';
 import { FUEL_PROFILES } from '../../../domain/model/fuels';
 import { HORIZONS_YEARS, type RetirementQuery } from '../../../domain/rankings/retiringSoon';
+import { listSearchCountries } from '../../../domain/search/areas';
 import { useDataset } from '../../services/dataset/useDataset';
 import { space } from '../../theme';
 import { Sheet } from '../shared/navigation/Sheet';
-import { CountryPicker } from '../shared/plant/CountryPicker';
 import { FuelChips } from '../shared/plant/FuelChips';
+import { MultiPicker } from '../shared/plant/MultiPicker';
 import { Button } from '../shared/ui/Button';
 import { Chip, Chips } from '../shared/ui/Chip';
 import { Segments } from '../shared/ui/Segments';
@@ -87,8 +88,9 @@ export function RetirementControls({
         </Sheet>
       )}
       {sheet === 'countries' && (
-        <CountryPicker
-          countries={dataset.countries}
+        <MultiPicker
+          title="Countries"
+          options={listSearchCountries(dataset)}
           chosen={query.countryCodes}
           onChange={(countryCodes) => change({ countryCodes })}
           onClose={close}

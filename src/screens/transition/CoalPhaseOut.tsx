@@ -8,6 +8,7 @@ import {
   type CountryCoal,
 } from '../../../domain/rankings/coal';
 import { createCoalTable } from '../../../domain/rankings/tables';
+import { listSearchCountries } from '../../../domain/search/areas';
 import { matchCountries } from '../../../domain/search/countries';
 import { toggled } from '../../../domain/util/toggled';
 import { useCurrentYear } from '../../services/clock';
@@ -54,16 +55,16 @@ export function CoalPhaseOut(): ReactElement {
   const caption = CAPTIONS[sort](currentYear + COAL_HORIZON_YEARS);
 
   const isSearching = query.trim() !== '';
-  const matches = matchCountries(dataset.countries, query);
+  const matches = matchCountries(listSearchCountries(dataset), query);
   const applySearch = (entries: CountryCoal[]): CountryCoal[] =>
     isSearching
-      ? matches.flatMap((match) => entries.filter(({ country }) => country === match))
+      ? matches.flatMap(({ code }) => entries.filter(({ country }) => country.code === code))
       : entries;
   const rows = applySearch(ranking);
   const exits = applySearch(phaseOut.countries.filter(({ exitYear }) => exitYear !== null));
 
   function openFirstMatch(): void {
-    const [firstMatch] = applySearch(phaseOut.countries);
+    const firstMatch = rows[0] ?? exits[0];
     if (isSearching && firstMatch) goTo.country(firstMatch.country.code);
   }
 

@@ -3,6 +3,8 @@ import type { Dataset } from '../../../../domain/dataset/dataset';
 import { FUEL_PROFILES } from '../../../../domain/model/fuels';
 import type { Filter, FilterSpec } from '../../../../domain/query/filter';
 import { listRegions, listTechnologies } from '../../../../domain/query/filterOptions';
+import { getAreaWeights, listSearchCountries } from '../../../../domain/search/areas';
+import { TECHNOLOGY_PHRASES } from '../../../../domain/search/synonyms';
 import { useDataset } from '../../../services/dataset/useDataset';
 import { MultiPicker } from '../../shared/plant/MultiPicker';
 import type { PickerOption } from '../../shared/plant/OptionList';
@@ -16,7 +18,7 @@ interface PickerConfig {
 }
 
 export const PICKER_CONFIGS: Record<PickedGroup, PickerConfig> = {
-  countryCodes: { title: 'Countries', listOptions: ({ countries }) => countries },
+  countryCodes: { title: 'Countries', listOptions: listSearchCountries },
   regionIds: {
     title: 'Regions',
     listOptions: (dataset, filter) =>
@@ -24,6 +26,7 @@ export const PICKER_CONFIGS: Record<PickedGroup, PickerConfig> = {
         code: id,
         name,
         caption: countryName,
+        weightMw: getAreaWeights(dataset).get(`region:${id}`),
       })),
   },
   technologies: {
@@ -37,6 +40,7 @@ export const PICKER_CONFIGS: Record<PickedGroup, PickerConfig> = {
         .map(({ name, fuels }) => ({
           code: name,
           name,
+          aliases: TECHNOLOGY_PHRASES[name],
           caption: fuels.map((fuel) => FUEL_PROFILES[fuel].label).join(', '),
         })),
   },

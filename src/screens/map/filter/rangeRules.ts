@@ -1,4 +1,4 @@
-import { parseAmount } from '../../../../domain/format/typedNumber';
+import { parseAmount, parseDecimal } from '../../../../domain/format/typedNumber';
 import type { Range } from '../../../../domain/util/range';
 
 /** How the two ends of a range are typed and read. */
@@ -28,8 +28,11 @@ export const CAPACITY_RULE: RangeRule = {
 export const YEAR_RULE: RangeRule = {
   labels: { min: 'From year', max: 'To year' },
   inputMode: 'numeric',
-  read: (text) => (/^[12]\d{3}$/.test(text.trim()) ? Number(text) : null),
-  unfinished: /^\d{1,3}$/,
+  read(text) {
+    const year = parseDecimal(text);
+    return /^[12]\d{3}$/.test(String(year)) ? year : null;
+  },
+  unfinished: /^\p{Nd}{1,3}$/u,
   unreadable: 'Enter a year, such as 1990',
   reversed: 'This is before the first year',
 };

@@ -1,9 +1,11 @@
 import { useEffect, useState, type ReactElement } from 'react';
 import { formatCount, formatPower } from '../../../../domain/format/format';
 import { describeFilter } from '../../../../domain/query/criteria';
+import { selectsBatteries } from '../../../../domain/query/filter';
 import { computeTotals, type Totals } from '../../../../domain/query/totals';
 import { selectSet, type SetFilter } from '../../../../domain/search/plantSet';
 import { useDataset } from '../../../services/dataset/useDataset';
+import { BatteryCoverageNote } from '../../shared/plant/BatteryCoverageNote';
 import { IconTile } from '../../shared/ui/IconTile';
 import { ListRow } from '../../shared/ui/ListRow';
 
@@ -31,7 +33,9 @@ export function SetRow({ filter, hasTotals, onPress }: SetRowProps): ReactElemen
           : 'Show on the map'
       }
       onPress={onPress}
-    />
+    >
+      {totals && selectsBatteries(filter) && <BatteryCoverageNote />}
+    </ListRow>
   );
 }
 

@@ -2,6 +2,7 @@ import { useState, type ReactElement } from 'react';
 import type { Dataset } from '../../../../domain/dataset/dataset';
 import { FUEL_PROFILES, FUELS, type Fuel } from '../../../../domain/model/fuels';
 import { listTechnologies } from '../../../../domain/query/filterOptions';
+import { FUEL_PHRASES, TECHNOLOGY_PHRASES } from '../../../../domain/search/synonyms';
 import { oncePer } from '../../../../domain/util/memo';
 import { useDataset } from '../../../services/dataset/useDataset';
 import { Sheet } from '../navigation/Sheet';
@@ -28,7 +29,12 @@ const ALL_FUELS = 'All fuels';
 
 const FUEL_OPTIONS: FuelOption[] = [
   { code: '', name: ALL_FUELS },
-  ...FUELS.map((fuel) => ({ code: '', name: FUEL_PROFILES[fuel].label, fuel })),
+  ...FUELS.map((fuel) => ({
+    code: '',
+    name: FUEL_PROFILES[fuel].label,
+    aliases: FUEL_PHRASES[fuel],
+    fuel,
+  })),
 ];
 
 const listTechnologyOptions = oncePer((dataset: Dataset): FuelOption[] =>
@@ -36,7 +42,13 @@ const listTechnologyOptions = oncePer((dataset: Dataset): FuelOption[] =>
     option,
     ...listTechnologies(dataset)
       .filter(({ fuels }) => option.fuel && fuels.includes(option.fuel))
-      .map(({ name }) => ({ ...option, name, caption: option.name, technology: name })),
+      .map(({ name }) => ({
+        ...option,
+        name,
+        aliases: TECHNOLOGY_PHRASES[name],
+        caption: option.name,
+        technology: name,
+      })),
   ]),
 );
 
