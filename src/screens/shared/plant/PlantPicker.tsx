@@ -18,6 +18,7 @@ import { SearchField } from '../ui/SearchField';
 import { useScrollReset } from '../ui/useScrollReset';
 import { PlantRow } from './PlantRow';
 import { MAX_SEARCH_RESULTS, OmittedWordNote, OtherName, SearchFooter } from './SearchNotes';
+import { useSubmitWhenIndexed } from './useSubmitWhenIndexed';
 
 const MAX_SAVED_SUGGESTIONS = 8;
 
@@ -60,9 +61,9 @@ function PlantSearch({ rowFor }: Pick<PlantPickerProps, 'rowFor'>): ReactElement
     rowFor(plant).onPress?.();
   }
 
-  function chooseFirstResult(): void {
+  const chooseFirstResult = useSubmitWhenIndexed(index, query, () => {
     if (response?.results[0]) choosePlant(dataset.plantAt(response.results[0].row));
-  }
+  });
 
   return (
     <>
