@@ -53,8 +53,9 @@ function Totals(): ReactElement {
       <View>
         <Text variant="titleSmall">{formatCount(plantCount, 'plant')}</Text>
         <Muted>
-          {formatPower(capacityMw)}
-          {showsCo2 ? ` · ${formatCo2(annualCo2T)} CO₂/yr` : status.toLowerCase()}
+          {showsCo2
+            ? `${formatCo2(annualCo2T)} CO₂ a year`
+            : `${formatPower(capacityMw)}${status.toLowerCase()}`}
         </Muted>
       </View>
       <FuelMixBar mwByFuel={mwByFuel} height={6} />

@@ -4,12 +4,13 @@ import { plantTable } from '../../../../domain/export/plantTable';
 import { formatCo2, formatNumber, formatPower } from '../../../../domain/format/format';
 import { describeFilter } from '../../../../domain/query/criteria';
 import { useSession } from '../../../services/session';
-import { column, hairline, makeStyles, space, useMaxFontScale } from '../../../theme';
+import { column, hairline, makeStyles, space, useAppTheme, useMaxFontScale } from '../../../theme';
 import { SaveToListSheet } from '../../shared/saved/SaveToListSheet';
 import { useCsvExport } from '../../shared/share/useCsvExport';
 import { Button } from '../../shared/ui/Button';
 import { Muted } from '../../shared/ui/Muted';
 import { Text } from '../../shared/ui/Text';
+import { OutlookButton } from '../OutlookButton';
 import { YearSlider } from '../timeline/YearSlider';
 import { TotalsHeading } from '../TotalsHeading';
 import { useFilteredTotals, useMapFilter, useSelection } from '../useFiltered';
@@ -22,6 +23,7 @@ interface TableFooterProps {
 /** The table's totals, and what can be done with it. */
 export function TableFooter({ rows }: TableFooterProps): ReactElement {
   const styles = useStyles();
+  const { colors } = useAppTheme();
   const maxFontScale = useMaxFontScale();
   const { dataset } = useSelection();
   const filter = useMapFilter();
@@ -43,15 +45,18 @@ export function TableFooter({ rows }: TableFooterProps): ReactElement {
     <View style={styles.footer}>
       <View style={styles.content}>
         <TotalsHeading />
-        <View accessible aria-live="polite" testID="table-totals" style={styles.line}>
-          {totals.map(([value, label]) => (
-            <View key={label}>
-              <Text variant="titleSmall" maxFontSizeMultiplier={maxFontScale}>
-                {value}
-              </Text>
-              <Muted maxFontSizeMultiplier={maxFontScale}>{label}</Muted>
-            </View>
-          ))}
+        <View style={styles.summary}>
+          <View accessible aria-live="polite" testID="table-totals" style={styles.line}>
+            {totals.map(([value, label]) => (
+              <View key={label}>
+                <Text variant="titleSmall" maxFontSizeMultiplier={maxFontScale}>
+                  {value}
+                </Text>
+                <Muted maxFontSizeMultiplier={maxFontScale}>{label}</Muted>
+              </View>
+            ))}
+          </View>
+          <OutlookButton iconColor={colors.primary} />
         </View>
         <YearSlider />
         <View style={styles.actions}>
@@ -106,5 +111,12 @@ const useStyles = makeStyles(({ colors }) => ({
   // The first button's label lines up with the totals above it.
   actions: { flexDirection: 'row', flexWrap: 'wrap', marginLeft: -space.sm },
   last: { marginLeft: 'auto' },
-  line: { flexDirection: 'row', flexWrap: 'wrap', justifyContent: 'space-between', gap: space.sm },
+  summary: { flexDirection: 'row', alignItems: 'center', gap: space.md },
+  line: {
+    flex: 1,
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    justifyContent: 'space-between',
+    gap: space.sm,
+  },
 }));

@@ -7,6 +7,9 @@ import type { Series } from './series';
 
 const MIN_COLUMN_WIDTH = 150;
 
+/** A short legend keeps to one column, where a long name does not wrap. */
+const MAX_SINGLE_COLUMN_ENTRIES = 4;
+
 interface LegendProps {
   entries: readonly (Omit<Series, 'values'> & { value: string })[];
   width: number;
@@ -16,7 +19,7 @@ interface LegendProps {
 export function Legend({ entries, width }: LegendProps): ReactElement {
   const { fontScale } = useWindowDimensions();
   const fitting = Math.floor((width + space.lg) / (MIN_COLUMN_WIDTH * fontScale + space.lg));
-  const columns = Math.max(1, fitting);
+  const columns = entries.length > MAX_SINGLE_COLUMN_ENTRIES ? Math.max(1, fitting) : 1;
   return (
     <View style={styles.legend}>
       {entries.map(({ key, label, color, isDashed, value }) => (

@@ -3,6 +3,8 @@ import { computeExtent, computeSpans, type ChartProps, type Series, type Step } 
 
 function formatGw(mw: number): string {
   if (Math.round(Math.abs(mw)) < 1000) return formatMw(mw);
+  // Rounded as in `power`, so that a headline and its chart show the same figure.
+  if (Math.abs(mw) >= 1_000_000) return `${formatNumber(mw / 1000)} GW`;
   const [whole, tenths = '0'] = formatNumber(mw / 1000, 1).split('.');
   return `${whole}.${tenths} GW`;
 }

@@ -1,7 +1,7 @@
 import type { ReactElement, ReactNode } from 'react';
 import { View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
-import { column, makeStyles, space } from '../../../theme';
+import { column, HEADER_HEIGHT, makeStyles, space } from '../../../theme';
 import { IconButton } from '../ui/Button';
 import { Text } from '../ui/Text';
 
@@ -55,7 +55,7 @@ const useStyles = makeStyles(({ colors }) => ({
     ...column,
     flexDirection: 'row',
     alignItems: 'center',
-    minHeight: 56,
+    minHeight: HEADER_HEIGHT,
     paddingHorizontal: space.xs,
   },
   title: { flex: 1, paddingLeft: space.xs },

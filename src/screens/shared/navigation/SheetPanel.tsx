@@ -10,7 +10,7 @@ import {
 import { Pressable, StyleSheet, View } from 'react-native';
 import Animated, { Easing, useAnimatedStyle, type SharedValue } from 'react-native-reanimated';
 import { useSafeAreaFrame, useSafeAreaInsets } from 'react-native-safe-area-context';
-import { column, makeStyles, radius, space, TOUCH_TARGET } from '../../../theme';
+import { column, HEADER_HEIGHT, makeStyles, radius, space, TOUCH_TARGET } from '../../../theme';
 import { IconButton } from '../ui/Button';
 import { useKeyboardHeight } from '../ui/FormScrollView';
 import { Text } from '../ui/Text';
@@ -51,7 +51,8 @@ export function SheetPanel(props: SheetPanelProps): ReactElement {
   const { isCovered } = useSheetLayer();
   const insets = useSafeAreaInsets();
   const [headerHeight, setHeaderHeight] = useState(MIN_HEADER_HEIGHT);
-  const topInset = insets.top + space.xl;
+  // The gap leaves room for a toast.
+  const topInset = insets.top + HEADER_HEIGHT;
   const maxHeight = useSafeAreaFrame().height - topInset - headerHeight;
   // The library reacts only to the keyboard of its own text input, so this padding is the only offset.
   const paddingBottom = Math.max(useKeyboardHeight(), insets.bottom);
