@@ -24,6 +24,8 @@ import { selectPlants } from '../query/selection';
 import { computeTotals } from '../query/totals';
 import { sumOf } from '../util/sum';
 
+const YEAR = 2027;
+
 const ACME_DATASET = datasetOf(ACME_PLANTS, { companies: ACME_COMPANIES });
 
 const sumMw = (items: { capacityMw: number }[]) => sumOf(items, ({ capacityMw }) => capacityMw);
@@ -44,7 +46,7 @@ test.each([
 
 describe('a portfolio', () => {
   test('adds its share of subsidiaries and joint ventures to its own plants', () => {
-    expect(computePortfolio(ACME_DATASET, 'Acme SA')).toMatchObject({
+    expect(computePortfolio(ACME_DATASET, 'Acme SA', YEAR)).toMatchObject({
       totals: {
         operating: { plantCount: 3, capacityMw: 900, annualCo2T: 3_504_000 },
         direct: { capacityMw: 300 },
@@ -58,31 +60,44 @@ describe('a portfolio', () => {
   });
 
   test('separates announced closures from estimated ones', () => {
-    expect(computePortfolio(ACME_DATASET, 'Acme SA')?.totals).toMatchObject({
+    expect(computePortfolio(ACME_DATASET, 'Acme SA', YEAR)?.totals).toMatchObject({
       announced: { capacityMw: 300 },
       aging: { capacityMw: 500 },
     });
   });
 
+  test.each([
+    [2030, 300, 0],
+    [2031, 0, 300],
+  ])(
+    'in %i, a closure of 2030 is %i MW announced and %i MW overdue',
+    (year, announcedMw, overdueMw) => {
+      expect(computePortfolio(ACME_DATASET, 'Acme SA', year)?.totals).toMatchObject({
+        announced: { capacityMw: announcedMw },
+        overdue: { capacityMw: overdueMw },
+      });
+    },
+  );
+
   test.each(['ASA', 'acme s.a.'])('is found as %s', (name) => {
-    expect(computePortfolio(ACME_DATASET, name)?.name).toBe('Acme SA');
+    expect(computePortfolio(ACME_DATASET, name, YEAR)?.name).toBe('Acme SA');
   });
 
   test.each(['Acme', ''])('is not found by the partial name %j', (name) => {
-    expect(computePortfolio(ACME_DATASET, name)).toBeNull();
+    expect(computePortfolio(ACME_DATASET, name, YEAR)).toBeNull();
   });
 
   test.each([
     ['Brisa Ltda', 'Acme SA'],
     ['Venture', null],
   ])('of %s has the group %s', (name, expected) => {
-    expect(computePortfolio(ACME_DATASET, name)?.groupName).toBe(expected);
+    expect(computePortfolio(ACME_DATASET, name, YEAR)?.groupName).toBe(expected);
   });
 
   test('splits a binational dam between its countries', () => {
     const sharedWith = { countryCode: 'PRY', capacityMw: 400 };
     const dam = aPlant({ ...IN.brazil, sharedWith, owners: createStakes({ Acme: 50 }) });
-    expect(computePortfolio(datasetOf([dam]), 'Acme')?.countries).toMatchObject([
+    expect(computePortfolio(datasetOf([dam]), 'Acme', YEAR)?.countries).toMatchObject([
       { country: { code: 'BRA' }, totals: { capacityMw: 300 } },
       { country: { code: 'PRY' }, totals: { capacityMw: 200 } },
     ]);
@@ -120,14 +135,14 @@ describe('in a file without company links', () => {
   });
 
   test('an owner below a parent has its own portfolio', () => {
-    expect(computePortfolio(dataset, 'Sub')?.totals.operating.capacityMw).toBe(500);
+    expect(computePortfolio(dataset, 'Sub', YEAR)?.totals.operating.capacityMw).toBe(500);
   });
 
   test('every company of a format 1 file has a portfolio', () => {
     const released = openDataset(JSON.stringify(FORMAT_1_FILE));
     const names = unpackText(released.companies);
     expect(names).not.toEqual([]);
-    expect(names.map((name) => computePortfolio(released, name)?.name)).toEqual(names);
+    expect(names.map((name) => computePortfolio(released, name, YEAR)?.name)).toEqual(names);
   });
 });
 
@@ -209,7 +224,7 @@ describe('for any owners and links', () => {
         for (const area of listAreas(dataset)) {
           const criteria = { subset: SUBSETS[board.subset], fuel: board.fuel, area: area.area };
           for (const group of rankGroups(dataset, createBoardFilter(board, area), board.measure)) {
-            const { holdings } = selectHoldings(dataset, group.name, criteria);
+            const { holdings } = selectHoldings(dataset, group.name, criteria, YEAR);
             expect(sumHoldings(dataset, holdings)[board.measure]).toBeCloseTo(
               group[board.measure],
               1,
@@ -224,7 +239,9 @@ describe('for any owners and links', () => {
   test('subsidiaries and countries each add up to the headline', () => {
     fc.assert(
       fc.property(anyLinkedDataset, (dataset) => {
-        for (const portfolio of NAMES.flatMap((name) => computePortfolio(dataset, name) ?? [])) {
+        for (const portfolio of NAMES.flatMap(
+          (name) => computePortfolio(dataset, name, YEAR) ?? [],
+        )) {
           const { totals, subsidiaries, countries } = portfolio;
           expect(sumMw([...subsidiaries, totals.direct])).toBeCloseTo(totals.operating.capacityMw);
           expect(sumMw(countries.map((country) => country.totals))).toBeCloseTo(

@@ -6,7 +6,7 @@ import type { UnitCriteria } from '../timeline/unitSelection';
 import { createLruCache } from '../util/lruCache';
 import { oncePer } from '../util/memo';
 import type { Portfolio } from './portfolio';
-import { ALL_PLANTS, listSubsetUnits } from './subsets';
+import { listStatusUnits } from './subsets';
 
 const MAX_CACHED_SCOPES = 8;
 
@@ -17,7 +17,7 @@ export function getCompanyScope(dataset: Dataset, name: string, criteria: UnitCr
   // With a year, statuses are those of that year and not the listed ones.
   const statuses = criteria.year === null ? criteria.statuses : [...STATUSES];
   return getCache(dataset)(JSON.stringify([name, statuses]), () => {
-    const rows = listSubsetUnits(dataset, name, { ...ALL_PLANTS, statuses }).map(({ row }) => row);
+    const rows = listStatusUnits(dataset, name, { statuses }).map(({ row }) => row);
     return { label: name, plantIds: [...new Set(rows)].map(textReader(dataset.ids)) };
   });
 }

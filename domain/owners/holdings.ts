@@ -8,7 +8,7 @@ import { DEFAULT_FILTER, type Area, type Filter } from '../query/filter';
 import { selectPlants } from '../query/selection';
 import { sumOf } from '../util/sum';
 import { listHeldUnits } from './heldUnits';
-import { ALL_PLANTS, listSubsetUnits, type Subset } from './subsets';
+import { listStatusUnits, listSubsetUnits, type Subset, type SubsetUnit } from './subsets';
 
 /** A company's equity share of some units of the plant in `row`. */
 export interface Holding {
@@ -53,12 +53,21 @@ export function createHoldingFilter({ subset, fuel, area }: HoldingCriteria): Fi
 }
 
 /** One holding for each plant, in row order. */
-export function listHoldings(dataset: Dataset, name: string, subset: Subset): Holding[] {
+export function listHoldings(
+  dataset: Dataset,
+  name: string,
+  subset: Subset,
+  currentYear: number,
+): Holding[] {
+  return sumUnitsByPlant(dataset, listSubsetUnits(dataset, name, subset, currentYear));
+}
+
+function sumUnitsByPlant(dataset: Dataset, heldUnits: readonly SubsetUnit[]): Holding[] {
   const units = getUnitTable(dataset);
   const co2TPerMw = getCo2TPerMw(dataset);
   const holdingsByRow = new Map<number, Holding>();
-  for (const unit of listSubsetUnits(dataset, name, subset)) {
-    const { row, unitIndex, fraction, statedFraction } = unit;
+  for (const unit of heldUnits) {
+    const { row, unitIndex, fraction, statedFraction, closingYear } = unit;
     const holding = holdingsByRow.get(row) ?? createEmptyHolding(row);
     const unitMw = units.capacityMw[unitIndex];
     holding.capacityMw += unitMw * fraction;
@@ -67,8 +76,7 @@ export function listHoldings(dataset: Dataset, name: string, subset: Subset): Ho
       holding.annualCo2T += unitMw * fraction * co2TPerMw[dataset.plants.factors[row]];
     }
     if (unit.isDirect) holding.role = 'owner';
-    const year = subset.getClosingYear?.(dataset, unit);
-    if (year) holding.closingYear = Math.min(holding.closingYear ?? year, year);
+    if (closingYear) holding.closingYear = Math.min(holding.closingYear ?? Infinity, closingYear);
     holdingsByRow.set(row, holding);
   }
   return [...holdingsByRow.values()];
@@ -79,9 +87,10 @@ export function selectHoldings(
   dataset: Dataset,
   name: string,
   criteria: HoldingCriteria,
+  currentYear: number,
 ): HoldingSelection {
   const selection = selectPlants(dataset, createHoldingFilter(criteria));
-  const holdings = listHoldings(dataset, name, criteria.subset)
+  const holdings = listHoldings(dataset, name, criteria.subset, currentYear)
     .filter(({ row }) => holds(selection.rows, row))
     .map((holding) => scaleHolding(holding, selection.sideFractions.get(holding.row) ?? 1))
     .sort((a, b) => b.capacityMw - a.capacityMw);
@@ -97,7 +106,7 @@ export function selectAllHoldings(dataset: Dataset, name: string): HoldingSelect
   const holdingsByRow = new Map<number, Holding>();
   for (const { row } of listHeldUnits(dataset, name))
     holdingsByRow.set(row, createEmptyHolding(row));
-  for (const holding of listHoldings(dataset, name, ALL_PLANTS))
+  for (const holding of sumUnitsByPlant(dataset, listStatusUnits(dataset, name, { statuses: [] })))
     holdingsByRow.set(holding.row, holding);
   const holdings = [...holdingsByRow.values()].sort(
     (a, b) => status[a.row] - status[b.row] || b.capacityMw - a.capacityMw,

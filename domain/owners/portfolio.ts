@@ -41,14 +41,18 @@ export interface Portfolio {
 }
 
 /** Null if `dataset` has no company with this name or alias. */
-export function computePortfolio(dataset: Dataset, nameOrAlias: string): Portfolio | null {
+export function computePortfolio(
+  dataset: Dataset,
+  nameOrAlias: string,
+  currentYear: number,
+): Portfolio | null {
   const company = findCompany(dataset, nameOrAlias);
   if (company === undefined) return null;
   const name = textReader(getCompanyTable(dataset).names)(company);
-  const operating = listHoldings(dataset, name, SUBSETS.operating);
+  const operating = listHoldings(dataset, name, SUBSETS.operating, currentYear);
   const totals = Object.entries(SUBSETS).map(([id, subset]) => [
     id,
-    sumHoldings(dataset, listHoldings(dataset, name, subset)),
+    sumHoldings(dataset, listHoldings(dataset, name, subset, currentYear)),
   ]);
   return {
     name,

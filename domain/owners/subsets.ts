@@ -1,19 +1,18 @@
 import type { Dataset } from '../dataset/dataset';
 import { NO_YEAR } from '../dataset/format';
-import { decodeYear } from '../dataset/plantReader';
 import { getUnitTable } from '../dataset/unitTable';
 import { FUELS } from '../model/fuels';
 import { STATUS_PROFILES, type Status } from '../model/status';
 import { DEFAULT_FILTER } from '../query/filter';
 import { retirementYearOf } from '../timeline/retirement';
-import { getReleaseYear } from '../timeline/serviceYears';
 import { createUnitSelector, EXCLUDED } from '../timeline/unitSelection';
 import { listDirectUnits, listHeldUnits, type HeldUnit } from './heldUnits';
 
 const AGING_HORIZON_YEARS = 10;
 
 /** A part of what a company holds. Each total on its page is one subset, and opens its plants. */
-export type SubsetId = Exclude<Status, 'other'> | 'direct' | 'assumed' | 'announced' | 'aging';
+export type SubsetId =
+  Exclude<Status, 'other'> | 'direct' | 'assumed' | 'announced' | 'overdue' | 'aging';
 
 export interface Subset {
   label: string;
@@ -23,7 +22,7 @@ export interface Subset {
   statuses: Status[];
   listUnits?: typeof listHeldUnits;
   /** Null leaves the unit out. */
-  getClosingYear?(dataset: Dataset, unit: HeldUnit): number | null;
+  getClosingYear?(dataset: Dataset, unit: HeldUnit, currentYear: number): number | null;
 }
 
 function createStatusSubset(status: Status): Subset {
@@ -46,7 +45,13 @@ export const SUBSETS: Record<SubsetId, Subset> = {
   announced: {
     label: 'Announced to close',
     statuses: ['operating'],
-    getClosingYear: getAnnouncedYear,
+    getClosingYear: getUpcomingYear,
+  },
+  overdue: {
+    label: 'Announced date passed',
+    note: 'not listed as closed',
+    statuses: ['operating'],
+    getClosingYear: getPassedYear,
   },
   aging: {
     label: 'At the end of typical life',
@@ -56,14 +61,33 @@ export const SUBSETS: Record<SubsetId, Subset> = {
   },
 };
 
-export const ALL_PLANTS: Subset = { label: 'All plants', statuses: [] };
+export interface SubsetUnit extends HeldUnit {
+  /** Set in a subset of closures. */
+  closingYear?: number;
+}
 
-export function listSubsetUnits(dataset: Dataset, name: string, subset: Subset): HeldUnit[] {
-  const { statuses, listUnits = listHeldUnits, getClosingYear } = subset;
+export function listStatusUnits(
+  dataset: Dataset,
+  name: string,
+  { statuses, listUnits = listHeldUnits }: Pick<Subset, 'statuses' | 'listUnits'>,
+): HeldUnit[] {
   const selectUnit = createUnitSelector(dataset, { ...DEFAULT_FILTER, statuses });
-  return listUnits(dataset, name).filter(
-    (unit) => selectUnit(unit.unitIndex) !== EXCLUDED && getClosingYear?.(dataset, unit) !== null,
-  );
+  return listUnits(dataset, name).filter(({ unitIndex }) => selectUnit(unitIndex) !== EXCLUDED);
+}
+
+export function listSubsetUnits(
+  dataset: Dataset,
+  name: string,
+  subset: Subset,
+  currentYear: number,
+): SubsetUnit[] {
+  const { getClosingYear } = subset;
+  const units = listStatusUnits(dataset, name, subset);
+  if (!getClosingYear) return units;
+  return units.flatMap((unit) => {
+    const closingYear = getClosingYear(dataset, unit, currentYear);
+    return closingYear === null ? [] : { ...unit, closingYear };
+  });
 }
 
 /** Keeps only the part of each share that comes from an equal split. */
@@ -73,14 +97,24 @@ function listAssumedUnits(dataset: Dataset, name: string): HeldUnit[] {
     .map((unit) => ({ ...unit, fraction: unit.fraction - unit.statedFraction, statedFraction: 0 }));
 }
 
-function getAnnouncedYear(dataset: Dataset, { unitIndex }: HeldUnit): number | null {
-  return decodeYear(getUnitTable(dataset).announcedYear[unitIndex]);
+function getUpcomingYear(dataset: Dataset, unit: HeldUnit, currentYear: number): number | null {
+  const year = getUnitTable(dataset).announcedYear[unit.unitIndex];
+  return year >= currentYear ? year : null;
+}
+
+function getPassedYear(dataset: Dataset, unit: HeldUnit, currentYear: number): number | null {
+  const year = getUnitTable(dataset).announcedYear[unit.unitIndex];
+  return year !== NO_YEAR && year < currentYear ? year : null;
 }
 
 /** The end of the unit's typical life, if that is within the horizon and no date is announced. */
-function getAgingYear(dataset: Dataset, { row, unitIndex }: HeldUnit): number | null {
+function getAgingYear(
+  dataset: Dataset,
+  { row, unitIndex }: HeldUnit,
+  currentYear: number,
+): number | null {
   const { startYear, announcedYear } = getUnitTable(dataset);
   if (announcedYear[unitIndex] !== NO_YEAR || startYear[unitIndex] === NO_YEAR) return null;
   const year = retirementYearOf(FUELS[dataset.plants.fuel[row]], startYear[unitIndex]);
-  return year <= getReleaseYear(dataset) + AGING_HORIZON_YEARS ? year : null;
+  return year <= currentYear + AGING_HORIZON_YEARS ? year : null;
 }

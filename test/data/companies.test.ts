@@ -17,7 +17,7 @@ beforeAll(async () => {
   dataset = await openRealDataset();
 });
 
-const getPortfolio = (name: string) => computePortfolio(dataset, name)!;
+const getPortfolio = (name: string) => computePortfolio(dataset, name, 2027)!;
 
 test.each([
   ['Eskom', 'Eskom Holdings SOC Ltd', 52],
@@ -82,7 +82,7 @@ test('no two companies differ only in case, accents or punctuation', () => {
 test('no name or alias is labelled as a private person', () => {
   const aliases = unpackText(dataset.companyAliases!).flatMap(splitCells);
   const isPerson = (name: string) =>
-    /^private (owner|investor|individual)|natural person/i.test(name);
+    /^private (owner|investor|individual)|natural person|revocable trust/i.test(name);
   expect([...unpackText(dataset.companies), ...aliases].filter(isPerson)).toEqual([]);
 });
 

@@ -5,6 +5,7 @@ import { selectHoldings, sumHoldings, type HoldingTotals } from '../../../domain
 import { createHoldingsTable } from '../../../domain/owners/holdingsTable';
 import { SUBSETS } from '../../../domain/owners/subsets';
 import { findArea, WORLD } from '../../../domain/query/area';
+import { useCurrentYear } from '../../services/clock';
 import { useDataset } from '../../services/dataset/useDataset';
 import type { ScreenProps } from '../shared/navigation/routes';
 import { useGoTo } from '../shared/navigation/useGoTo';
@@ -21,11 +22,12 @@ export function HoldingsScreen({ route }: ScreenProps<'Holdings'>): ReactElement
   const { name, fuel, areaId = 'world' } = route.params;
   const subset = SUBSETS[route.params.subset ?? 'operating'];
   const dataset = useDataset();
+  const currentYear = useCurrentYear();
   const goTo = useGoTo();
   const area = findArea(dataset, areaId) ?? WORLD;
   const selection = useMemo(
-    () => selectHoldings(dataset, name, { subset, fuel, area: area.area }),
-    [dataset, name, subset, fuel, area],
+    () => selectHoldings(dataset, name, { subset, fuel, area: area.area }, currentYear),
+    [dataset, name, subset, fuel, area, currentYear],
   );
   const fuelLabel = fuel === 'renewable' ? 'Renewables' : fuel && FUEL_PROFILES[fuel].label;
   const criteria = [subset.label, fuelLabel, area !== WORLD && area.name]

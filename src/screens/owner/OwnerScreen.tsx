@@ -1,5 +1,6 @@
 import { useMemo, type ReactElement } from 'react';
 import { computePortfolio } from '../../../domain/owners/portfolio';
+import { useCurrentYear } from '../../services/clock';
 import { useDataset } from '../../services/dataset/useDataset';
 import type { ScreenProps } from '../shared/navigation/routes';
 import { useGoTo } from '../shared/navigation/useGoTo';
@@ -19,8 +20,12 @@ import { Subsidiaries } from './Subsidiaries';
 export function OwnerScreen({ route }: ScreenProps<'Owner'>): ReactElement {
   const { name } = route.params;
   const dataset = useDataset();
+  const currentYear = useCurrentYear();
   const goTo = useGoTo();
-  const portfolio = useMemo(() => computePortfolio(dataset, name), [dataset, name]);
+  const portfolio = useMemo(
+    () => computePortfolio(dataset, name, currentYear),
+    [dataset, name, currentYear],
+  );
 
   if (!portfolio) {
     return (
@@ -48,7 +53,7 @@ export function OwnerScreen({ route }: ScreenProps<'Owner'>): ReactElement {
         <SubsetSection
           title="Closures"
           portfolio={portfolio}
-          subsets={['announced', 'aging', 'mothballed', 'retired']}
+          subsets={['announced', 'overdue', 'aging', 'mothballed', 'retired']}
         />
         <RowsCard>
           <OutlookRow companyName={portfolio.name} />
