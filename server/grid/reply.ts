@@ -41,8 +41,8 @@ export function checkedJson<Value>(text: string, schema: z.ZodType<Value>): Valu
   let data: unknown;
   try {
     data = JSON.parse(text);
-  } catch {
-    throw unexpected('it is not JSON');
+  } catch (error) {
+    throw unexpected('it is not JSON', error);
   }
   return checked(data, schema);
 }

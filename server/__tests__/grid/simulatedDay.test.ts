@@ -129,7 +129,7 @@ it('goes on with the stalest countries after a restart', async () => {
 it('backs off from a failing feed, up to half an hour', async () => {
   expect(await requestsWithin(100, landsnet, garbage)).toMatchObject({
     minutes: [0, 2, 6, 14, 30, 60, 90],
-    error: 'Unexpected reply: it is not JSON',
+    error: expect.stringContaining('Unexpected reply: it is not JSON: '),
   });
 });
 

@@ -141,7 +141,7 @@ it('joins Argentina’s two replies on their stamps, and counts renewables once'
   expect(requests[1].url).toContain('?desde=01-06-2025&hasta=01-06-2025');
 });
 
-it('reads Peru’s half-hour ends and broken accents, and drops a tail that collapses', async () => {
+it('reads Peru’s half-hour ends and broken accents, and drops an unreported tail', async () => {
   const day = (date: string, Name: string, values: number[]) => {
     const Data = values.map((Valor, index) => ({
       Nombre: `${date} ${['00:30', '01:00', '01:30'][index]}:00`,
@@ -159,6 +159,16 @@ it('reads Peru’s half-hour ends and broken accents, and drops a tail that coll
   expect(requests[0].body).toBe(
     'fechaInicial=31%2F05%2F2025&fechaFinal=01%2F06%2F2025&indicador=0',
   );
+});
+
+it('keeps a fall in Peru’s output in which hydro and gas still run', async () => {
+  const Series = ['HÍDRICO', 'GAS'].map((Name) => ({
+    Name,
+    Data: [3000, 3000, 300].map((Valor, hour) => ({ Nombre: `2025/06/01 0${hour}:30:00`, Valor })),
+  }));
+  const day = { GraficoTipoCombustible: { Series } };
+  const { mixes } = await readReplies(coes, NOW, day, day);
+  expect(mixes['2025-06-01T07']).toEqual({ hydro: 300, gas: 300 });
 });
 
 it('takes Bolivia’s -1 as missing', async () => {

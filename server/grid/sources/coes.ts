@@ -1,6 +1,8 @@
 import { z } from 'zod';
 import { GRID_COUNTRIES } from '../../../domain/grid/coverage';
 import { MINUTE_MS } from '../../../domain/grid/time';
+import { sumOf } from '../../../domain/util/sum';
+import { groupBy } from '../../dataset/util/collections';
 import { computeUpperMedian } from '../ingest/median';
 import type { Sample } from '../ingest/readings';
 import { sunHeight } from '../ingest/sun';
@@ -19,12 +21,21 @@ const replySchema = z.object({
   GraficoTipoCombustible: z.object({ Series: z.array(seriesSchema) }),
 });
 
-/** Peru's generation never falls to half its median, so a tail that low is still being reported. */
-function dropCollapsedTail(samples: Sample[]): Sample[] {
-  const totals = new Map<number, number>();
-  for (const { timeMs, mw } of samples) totals.set(timeMs, (totals.get(timeMs) ?? 0) + (mw || 0));
-  const floorMw = computeUpperMedian([...totals.values()]) / 2;
-  const lastMs = Math.max(...[...totals].flatMap(([timeMs, mw]) => (mw >= floorMw ? timeMs : [])));
+/** Hydro and gas, which together make about 90% of Peru's power. */
+const MAIN_SERIES = ['HDRICO', 'GAS'];
+
+/**
+ * Removes the last periods while they are still being reported: under half of the median total, and
+ * with no output in one of `MAIN_SERIES`. Other low periods can be a blackout, so validation decides.
+ */
+function dropUnreportedTail(samples: Sample[]): Sample[] {
+  const periods = [...groupBy(samples, ({ timeMs }) => timeMs).values()];
+  const sumMw = (period: Sample[]): number => sumOf(period, ({ mw }) => mw || 0);
+  const minMw = computeUpperMedian(periods.map(sumMw)) / 2;
+  const isReported = (period: Sample[]): boolean =>
+    sumMw(period) >= minMw ||
+    MAIN_SERIES.every((name) => period.some(({ series, mw }) => series === name && mw));
+  const lastMs = Math.max(...periods.filter(isReported).map(([{ timeMs }]) => timeMs));
   return samples.filter(({ timeMs }) => timeMs <= lastMs);
 }
 
@@ -93,6 +104,6 @@ export const coes: GridSource = {
         ),
       );
     });
-    return dropCollapsedTail(samples);
+    return dropUnreportedTail(samples);
   },
 };

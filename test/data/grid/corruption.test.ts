@@ -62,9 +62,6 @@ describe.each(EDITABLE_DAYS)('$gridId', ({ gridId, url, lastHour, edit, ...patte
     expect(drops[0]).toMatchObject({ reason: 'unreadable', count: 1, latestAt: previousHour });
   });
 
-  // COES pads an unfinished day with low values, so its parser drops a low tail.
-  if (gridId === 'PER') return;
-
   it('serves a blackout that has lasted four hours', async () => {
     const normal = await poll(({ mw }) => mw);
     const { snapshot } = await poll(({ timeMs, mw }) =>
