@@ -53,6 +53,13 @@ describe('the basis of a total', () => {
     );
   });
 
+  test('does not call a share of a site’s report reported', () => {
+    const plant = aPlant({ factors: { ...REPORTED_FACTORS, isCo2Split: true } });
+    expect(describeTotalCo2(datasetOf([plant], { sources: CITED_SOURCES }), [0]).method).toContain(
+      'It rests on our estimates (100%).',
+    );
+  });
+
   test('credits only the sources of its rows', () => {
     const rows = [dataset.rowOf('estimated')!];
     expect(getPublishers(describeTotalCo2(dataset, rows))).toEqual(['Ember', 'Test Publisher']);

@@ -7,7 +7,7 @@ import { selectRows } from '../query/selection';
 import { oncePer } from '../util/memo';
 import { sharePct, sumOf } from '../util/sum';
 import { findSources, type Basis } from './basis';
-import { getCo2SourceIds } from './plantBasis';
+import { getCo2SourceIds, getStatedCo2Basis } from './plantBasis';
 
 type DescribeTotal = (dataset: Dataset, rows: readonly number[]) => Basis;
 
@@ -44,7 +44,9 @@ export const describeTotalCo2 = memoizeBySelection((dataset, rows) => {
     .sort((a, b) => b.co2T - a.co2T);
   const totalT = sumOf(parts, ({ co2T }) => co2T);
   const shares = Object.entries(CO2_BASIS_PHRASES).flatMap(([basis, phrase]) => {
-    const basisT = sumOf(parts, (part) => (part.provenance.co2Basis === basis ? part.co2T : 0));
+    const basisT = sumOf(parts, ({ provenance, co2T }) =>
+      getStatedCo2Basis(provenance) === basis ? co2T : 0,
+    );
     return basisT > 0 ? `${phrase} (${formatPct(sharePct(basisT, totalT))})` : [];
   });
 

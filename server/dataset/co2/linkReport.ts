@@ -65,7 +65,7 @@ function formatCoverage({ countryGroups }: DatasetContent, fossilPlants: Plant[]
     ({ fuel, countryCode }) => fuel === 'coal' && countryCodes.includes(countryCode),
   );
   return [
-    `Fossil MW with a reported or modelled figure: ${formatShare(fossilPlants, (factors) => factors.co2SourceId !== null)}`,
+    `Fossil MW with a reported or modelled figure: ${formatShare(fossilPlants, (factors) => getStatedCo2Basis(factors) !== 'estimated')}`,
     `EU, UK and Australian coal MW reported: ${formatShare(coalPlants, (factors) => getStatedCo2Basis(factors) === 'reported')}, ` +
       `or ${formatShare(coalPlants, (factors) => factors.co2Basis === 'reported')} with shares of a site's report`,
   ];
