@@ -41,8 +41,11 @@ test('the shares of Tarong and Tarong North add up to their one report', () => {
   expect(shares[0] + shares[1]).toBeCloseTo(9_434_003, -1);
 });
 
-test('the Sarroch plant does not take the report of the whole Sarlux refinery', () => {
-  expect(getPlant('oilgas-408790').factors.co2Basis).toBe('modelled');
+test.each([
+  ['Sarroch', 'oilgas-408790'],
+  ['Płock', 'oilgas-406377'],
+])('%s does not take a report of its refinery', (_, id) => {
+  expect(getPlant(id).factors.co2Basis).toBe('modelled');
 });
 
 test('every figure that is not scaled equals its year of the history, to the tonne', () => {

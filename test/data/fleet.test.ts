@@ -36,6 +36,7 @@ test.each([
   ['Hinkley Point nuclear', [{ status: 'construction', capacityMw: 3440 }]],
   ['Grand Coulee hydro', [{ capacityMw: 6495, region: { id: 'USA-washington' } }]],
   ['Monte Alegre power', [{ capacityMw: 19.2 }, { capacityMw: 16 }]],
+  ['Shoaiba power', [{ region: { name: 'Makkah' } }]],
   ['Zaporizhzhia nuclear', [{ status: 'mothballed' }]],
 ])('%s is listed as %j', (namePrefix, expectedPlants) => {
   expect(published.findByName(namePrefix)).toMatchObject(expectedPlants);
@@ -90,5 +91,7 @@ test('no name has a timepoint or a double-encoded letter', () => {
     [plant, ...plant.units, ...plant.owners].map(({ name }) => name ?? ''),
   );
 
-  expect(names.filter((name) => /[Tt]imepoint|[a-z]Â|Ã[¡-¿]|\ufffd/.test(name))).toEqual([]);
+  expect(
+    names.filter((name) => /[Tt]imepoint|[a-z]Â|Ã[¡-¿]|√|[a-z]\?[a-z]|\ufffd/.test(name)),
+  ).toEqual([]);
 });

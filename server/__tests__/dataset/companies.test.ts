@@ -18,7 +18,11 @@ function createOwnedUnit(siteNumber: number, owners: string, cells: Cells = {}) 
 /** The coal MW of each group, by name. */
 async function buildGroups(entities: object[], gem: Cells[], filter: Partial<Filter> = {}) {
   const { dataset } = await buildFromTables({ gem, 'gem-owners': entities });
-  const groups = rankGroups(dataset, { ...DEFAULT_FILTER, fuels: ['coal'], ...filter }, 'capacityMw');
+  const groups = rankGroups(
+    dataset,
+    { ...DEFAULT_FILTER, fuels: ['coal'], ...filter },
+    'capacityMw',
+  );
   return Object.fromEntries(groups.map(({ name, capacityMw }) => [name, capacityMw]));
 }
 
@@ -114,14 +118,17 @@ describe('a private person', () => {
     expect(text).not.toContain('Mustermann');
   });
 
-  test.each(['Private Owner - Jane Doe', 'Mr. J. Doe', 'Doe Family', 'Zhang Xiaosan'])(
-    'is not read as an owner: %s',
-    (name) => {
-      expect(parseStakes(`${name} [40%]; Sadia SA [60%]`)).toEqual([
-        { name: 'Sadia SA', sharePct: 60 },
-      ]);
-    },
-  );
+  test.each([
+    'Private Owner - Jane Doe',
+    'Mr. J. Doe',
+    'Doe Family',
+    'Jane Doe Revocable Trust',
+    'Zhang Xiaosan',
+  ])('is not read as an owner: %s', (name) => {
+    expect(parseStakes(`${name} [40%]; Sadia SA [60%]`)).toEqual([
+      { name: 'Sadia SA', sharePct: 60 },
+    ]);
+  });
 
   test('does not pass their share to an owner without one', () => {
     expect(parseStakes('Mr. J. Doe [40%]; Acme AG')).toEqual([{ name: 'Acme AG', sharePct: 60 }]);

@@ -121,6 +121,7 @@ export const COMPANY_CORRECTIONS: readonly CompanyCorrection[] = [
       'Huadian Xinjiang Power Generation Co Ltd',
       'Xinjiang Huadian Tianshan Power Generation Co Ltd',
       'Fujian Branch of China Huadian Group Co Ltd',
+      'Guizhou Qianyuan Power Co Ltd',
     ],
     reason:
       'It controls and consolidates these listed and provincial companies. Shenyang Jinshan is now Huadian Liaoning.',
@@ -277,8 +278,9 @@ export const COMPANY_CORRECTIONS: readonly CompanyCorrection[] = [
       'China Resources Power New Energy Investment Co Ltd',
       'China Resources Power New Energy Investment Limited',
       'China Resources New Energy Investment Co Ltd',
+      'China Resources Power (East)',
     ],
-    reason: 'Its renewables holding companies.',
+    reason: 'Its renewables and regional holding companies.',
   },
   {
     name: 'State Development and Investment Corp',
@@ -348,6 +350,11 @@ export const COMPANY_CORRECTIONS: readonly CompanyCorrection[] = [
     name: 'China National Petroleum Corp',
     subsidiaries: ['PetroChina Co Ltd'],
     reason: 'It holds over 80% of PetroChina.',
+  },
+  {
+    name: 'Ping An Life Insurance Co Ltd',
+    aliases: ["China Ping'an Life Insurance Shareholding Co Ltd"],
+    reason: "The hydropower tracker's translation.",
   },
 
   // China's provincial groups
@@ -583,6 +590,20 @@ export const COMPANY_CORRECTIONS: readonly CompanyCorrection[] = [
     name: 'EDP Renováveis',
     aliases: ['EDP Renewables', 'EDPR Renewable Energy Sources of Greece 1 Sole Proprietorship'],
     reason: 'The wind tracker files its farms worldwide under the name of a Greek project company.',
+  },
+  {
+    name: 'EDP Renováveis',
+    subsidiaries: [
+      'EDP Renovables España',
+      'EDPR Renewable Energy Sources of Greece 2 Sole Proprietorship',
+    ],
+    reason: 'Its Spanish company, and a second Greek one.',
+  },
+  { name: 'BP PLC', subsidiaries: ['Lightsource BP'], reason: 'Wholly owned since 2024.' },
+  {
+    name: 'Bulgarian Energy Holding EAD',
+    subsidiaries: ['Natsionalna Elektricheska Kompania (NEK)'],
+    reason: 'Wholly owned.',
   },
   {
     name: 'Naturgy Energy Group SA',

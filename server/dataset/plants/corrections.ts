@@ -69,6 +69,30 @@ const moved = (
   reason: 'a slip in its coordinates puts it far outside its country',
 });
 
+/** For an approximate position. The listed region is dropped, since it goes with that position. */
+function relocatePlant(
+  idPrefix: IdPrefix,
+  plantName: string,
+  listedLat: number,
+  position: Point,
+): Correction {
+  return {
+    idPrefix,
+    where: { plantName, lat: listedLat },
+    set: { ...position, regionName: null },
+    reason: 'an emissions source locates it over 90 km from its approximate position',
+  };
+}
+
+function renamePlant(idPrefix: IdPrefix, listedName: string, plantName: string): Correction {
+  return {
+    idPrefix,
+    where: { plantName: listedName },
+    set: { plantName },
+    reason: 'its publisher decoded the name with a wrong encoding',
+  };
+}
+
 const STAND_IN = 'what a database writes for no date';
 const FORMER_STATION = 'the year of a coal station that once stood there';
 
@@ -101,6 +125,37 @@ export const CORRECTIONS: Correction[] = [
 
   moved('wri', 'GARONA VERDA', { lat: 0.7046 }, { lat: 42.8025, lon: 0.7046 }),
   moved('wri', 'Zawgyi (2)', { lon: 86.897 }, { lon: 96.897 }),
+
+  relocatePlant('oilgas', 'Shoaiba power plant', 24.1833, { lat: 20.628, lon: 39.556 }),
+  relocatePlant('oilgas', 'Shuqaiq Steam Power Plant', 16.91293, { lat: 17.639, lon: 42.108 }),
+  relocatePlant('coal', 'Patnow power station', 51.62506, { lat: 52.302, lon: 18.237 }),
+
+  renamePlant('wind', 'Awel Y M‚àö¬•r offshore wind farm', 'Awel y Môr offshore wind farm'),
+  renamePlant('wind', 'Gwynt Y M‚àö¬•r Offshore wind farm', 'Gwynt y Môr Offshore wind farm'),
+  renamePlant(
+    'wind',
+    'Dounreay Tr‚àö¬® Floating Wind Demonstration',
+    'Dounreay Trì Floating Wind Demonstration',
+  ),
+  renamePlant('wind', 'Orkney‚àö√Øs Community Hoy wind farm', 'Orkney’s Community Hoy wind farm'),
+  renamePlant('solar', 'Bishop√≠s Waltham solar farm', 'Bishop’s Waltham solar farm'),
+  renamePlant(
+    'solar',
+    'Bywaters√≠ Materials Recovery Facility Solar Array',
+    'Bywaters’ Materials Recovery Facility Solar Array',
+  ),
+  renamePlant(
+    'solar',
+    'Christ√≠s Hospital School solar farm',
+    'Christ’s Hospital School solar farm',
+  ),
+  renamePlant('solar', 'House O√≠Hill solar farm', 'House O’Hill solar farm'),
+  renamePlant(
+    'solar',
+    'London√≠s Queen Elizabeth 2 Reservoir solar farm',
+    'London’s Queen Elizabeth 2 Reservoir solar farm',
+  ),
+  renamePlant('eia', 'Blackwell?s Corner Storage Facility', 'Blackwell’s Corner Storage Facility'),
 
   {
     idPrefix: 'nuclear',

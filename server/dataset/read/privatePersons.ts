@@ -2,9 +2,9 @@ import { createHash } from 'node:crypto';
 
 // The plant lists name some private people as owners, and do not mark most of them.
 
-/** Such as "Private Owner - …", "Mr …" or "… Family". */
+/** Such as "Private Owner - …", "Mr …", "… Family" or "… Revocable Trust". */
 const LABELLED_PERSON =
-  /^(Private (Owners?|Investors?|Individuals?)|Individuals?|Mrs?\.?|Miss) |^Ms\.? \S+ \S+$| [Ff]amily$/;
+  /^(Private (Owners?|Investors?|Individuals?)|Individuals?|Mrs?\.?|Miss) |^Ms\.? \S+ \S+$| [Ff]amily$| ((Ir)?[Rr]evocable|Living|Family|QTIP) Trust$/;
 
 const PINYIN_SYLLABLE =
   '(?:[zcs]h|[bcdfghjklmnpqrstwxyz])(?:i(?:ao|ang?|ong|ng?|[aeu])?|u(?:ai|ang?|[aeino])?|[ae](?:ng?|i)?|ao|o(?:ng|u)?)';
