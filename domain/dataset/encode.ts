@@ -116,7 +116,7 @@ function encodeUnits(
   technologySets: Dictionary<string[]>,
 ): Pick<DatasetFile, 'units' | 'unitNames'> {
   const units = plants.flatMap((plant, row) =>
-    hasOnlyImpliedUnit(plant) ? [] : plant.units.map((unit) => ({ ...unit, row })),
+    hasOnlyImpliedUnit(plant) ? [] : plant.units.map((unit) => ({ row, ...unit })),
   );
   return {
     units: toColumns(units, {
@@ -133,11 +133,14 @@ function encodeUnits(
 }
 
 function hasOnlyImpliedUnit(plant: Plant): boolean {
+  if (plant.units.length > 1) return false;
+  const [unit] = plant.units;
   const implied = impliedUnit(plant);
-  const fields = Object.keys(implied) as (keyof Unit)[];
-  const isImplied = (field: keyof Unit): boolean =>
-    JSON.stringify(plant.units[0][field]) === JSON.stringify(implied[field]);
-  return plant.units.length === 1 && fields.every(isImplied);
+  return (Object.keys(implied) as (keyof Unit)[]).every(
+    (field) =>
+      unit[field] === implied[field] ||
+      JSON.stringify(unit[field]) === JSON.stringify(implied[field]),
+  );
 }
 
 function encodeUnitOwnerships(
@@ -160,8 +163,8 @@ function encodeStakes(
 ): Pick<DatasetFile, 'stakes' | 'companies' | 'companyLinks' | 'companyAliases'> {
   const names = new Dictionary<string>();
   const stakes = ownerships.flatMap(([owners, parents], ownership) => [
-    ...owners.map((stake) => ({ ...stake, ownership, isParent: 0 as const })),
-    ...parents.map((stake) => ({ ...stake, ownership, isParent: 1 as const })),
+    ...owners.map((stake) => ({ ownership, isParent: 0 as const, ...stake })),
+    ...parents.map((stake) => ({ ownership, isParent: 1 as const, ...stake })),
   ]);
   return {
     stakes: toColumns(stakes, {

@@ -50,6 +50,10 @@ function getNameKey(name: string): string {
   return fold(name).replace(ADMINISTRATIVE_WORDS, '');
 }
 
+function includesRegion(regions: readonly Region[], { id }: Region): boolean {
+  return regions.some((region) => region.id === id);
+}
+
 function createCountryFinder(areas: RegionArea[]): (site: Site) => Region | undefined {
   const polygonIndex = whichPolygon<Region>({
     type: 'FeatureCollection',
@@ -64,22 +68,32 @@ function createCountryFinder(areas: RegionArea[]): (site: Site) => Region | unde
     ({ alias }) => getNameKey(alias),
   );
 
+  // Thousands of sites share each spelling.
+  const regionsBySpelling = new Map<string, Region[]>();
+
+  function findNamedRegions(spelling: string): Region[] {
+    const regions =
+      regionsBySpelling.get(spelling) ??
+      (entriesByKey.get(getNameKey(spelling)) ?? []).map(({ region }) => region);
+    regionsBySpelling.set(spelling, regions);
+    return regions;
+  }
+
   return ({ lat, lon, regionName, isLocationApproximate }) => {
-    const entries = regionName === null ? [] : (entriesByKey.get(getNameKey(regionName)) ?? []);
-    const named = entries.map(({ region }) => region);
+    const named = regionName === null ? [] : findNamedRegions(regionName);
     const isUnambiguous = named.length > 0 && named.every(({ id }) => id === named[0].id);
     if (isUnambiguous && isLocationApproximate) return named[0];
 
-    const isNamed = ({ id }: Region): boolean => named.some((region) => region.id === id);
     const containing = polygonIndex([lon, lat]);
-    if (containing && (named.length === 0 || isNamed(containing))) return containing;
+    if (containing && (named.length === 0 || includesRegion(named, containing))) return containing;
 
     const nearestFirst = SEARCH_RADII_DEGREES.flatMap((radius) =>
       polygonIndex.bbox([lon - radius, lat - radius, lon + radius, lat + radius]),
     );
     const trustsPosition = containing && !isLocationApproximate;
     return (
-      nearestFirst.find(isNamed) ?? (trustsPosition ? containing : (named[0] ?? nearestFirst[0]))
+      nearestFirst.find((region) => includesRegion(named, region)) ??
+      (trustsPosition ? containing : (named[0] ?? nearestFirst[0]))
     );
   };
 }

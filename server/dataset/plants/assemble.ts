@@ -48,7 +48,7 @@ function createDraft(
   const capacityMw = roundTo(capacityMwOf(counted), 2);
   const partnerMw = sumOf(counted, (unit) => unit.capacityMw * (unit.partner?.share ?? 0));
   const partner = counted.find((unit) => unit.partner)?.partner;
-  const owners = stakesOf(counted, 'owners');
+  const owners = computePlantStakes(counted, 'owners');
   const units = records.map((record) => toUnit(record, owners));
   const plant: Plant = {
     id,
@@ -73,7 +73,7 @@ function createDraft(
     commissionYear: counted[0].startYear,
     retiredYear: retiredYearOf(units),
     owners,
-    parents: stakesOf(counted, 'parents'),
+    parents: computePlantStakes(counted, 'parents'),
     units,
     factors: defaultFactors(main.fuel),
     co2History: [],
@@ -110,18 +110,20 @@ function sumStorageMwh(units: UnitRecord[]): number | null {
 
 /** The units' technologies, the one with the most MW first. */
 function listTechnologies(units: UnitRecord[]): string[] {
-  const getCapacityMw = (technology: string): number =>
-    capacityMwOf(units.filter((unit) => unit.technologies.includes(technology)));
   return [...new Set(units.flatMap((unit) => unit.technologies))].sort(
-    (a, b) => getCapacityMw(b) - getCapacityMw(a),
+    (a, b) => sumTechnologyMw(units, b) - sumTechnologyMw(units, a),
   );
 }
 
+function sumTechnologyMw(units: UnitRecord[], technology: string): number {
+  return capacityMwOf(units.filter((unit) => unit.technologies.includes(technology)));
+}
+
 /** A company's share of the plant is its share of each unit, weighted by the unit's capacity. */
-function stakesOf(units: UnitRecord[], role: 'owners' | 'parents'): Stake[] {
+function computePlantStakes(units: UnitRecord[], role: 'owners' | 'parents'): Stake[] {
   const plantMw = capacityMwOf(units);
   const holdings = units.flatMap((unit) =>
-    unit[role].map((stake) => ({ ...stake, weight: unit.capacityMw / plantMw })),
+    unit[role].map(({ name, sharePct }) => ({ name, sharePct, weight: unit.capacityMw / plantMw })),
   );
   return [...groupBy(holdings, (holding) => holding.name)]
     .map(([name, held]) => {

@@ -28,9 +28,15 @@ const NOT_A_COMPANY = new Set([
   'produção independente de energia elétrica (pie)',
 ]);
 
+/** Each name recurs on many rows, and `isPrivatePerson` hashes it. */
+const isCompanyByName = new Map<string, boolean>();
+
 /** False for a placeholder such as "unknown", and for a private person. */
 export function isCompanyName(name: string): boolean {
-  return !NOT_A_COMPANY.has(name.toLowerCase()) && !isPrivatePerson(name);
+  const isCompany =
+    isCompanyByName.get(name) ?? (!NOT_A_COMPANY.has(name.toLowerCase()) && !isPrivatePerson(name));
+  isCompanyByName.set(name, isCompany);
+  return isCompany;
 }
 
 /** Reads "A [57%]; B [35%]; unknown [8%]". Shares are optional. */

@@ -34,6 +34,10 @@ export function decodeText(bytes: Buffer, encoding = 'utf-8'): string {
   }
 }
 
+/**
+ * read-excel-file recurses once for every 7 ms of parsing, so a slow machine needs a deep stack.
+ * The scripts in package.json set `--stack-size` for that.
+ */
 async function parseWorkbook(bytes: Buffer, { file, sheets }: FileFormat): Promise<Sheet[]> {
   const workbook = await readWorkbook(bytes);
   const missing = sheets?.find((name) => !workbook.some(({ sheet }) => sheet === name));
