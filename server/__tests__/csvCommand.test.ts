@@ -70,3 +70,10 @@ test('says how to build a dataset if there is none', async () => {
     errors: expect.stringContaining('npm run data:build'),
   });
 });
+
+test('names an unknown option and lists the valid ones', async () => {
+  expect(await spawnCsvCommand(dataDir, '--country').exitResult).toEqual({
+    code: 1,
+    errors: expect.stringMatching(/'--country'[^]*--countries/),
+  });
+});

@@ -9,24 +9,36 @@ import { createAllGroupsTable } from '../../domain/owners/companyBoards';
 import { sortRows } from '../../domain/query/sort';
 import { createAllCountriesTable } from '../../domain/rankings/countryTable';
 import { createSearchTable } from '../../domain/search/searchTable';
+import { messageOf } from '../../domain/util/errors';
 import { runCommand } from '../command';
 import { readSettings } from '../settings';
 import { readPublishedDataset } from './store';
 
-/** Each option selects one table. Without any, the command prints every plant. */
+const USAGE = `Usage: npm run -s data:csv -- [option]
+Prints the dataset in DATA_DIR as CSV. docs/export.md describes the columns.
+  (no option)      every plant, the largest first
+  --search <text>  the plants that match, the best first
+  --countries      every country, the most polluting first
+  --companies      every group of companies, by equity share`;
+
 const OPTIONS = {
   companies: { type: 'boolean' },
   countries: { type: 'boolean' },
   search: { type: 'string' },
+  help: { type: 'boolean' },
 } as const;
 
 type Options = ReturnType<typeof parseArgs<{ options: typeof OPTIONS }>>['values'];
 
 function parseOptions(): Options {
-  const { values } = parseArgs({ options: OPTIONS });
-  const flags = Object.keys(values).map((name) => `--${name}`);
-  if (flags.length > 1) throw new Error(`Pass only one of ${flags.join(' and ')}`);
-  return values;
+  try {
+    const { values } = parseArgs({ options: OPTIONS });
+    const flags = Object.keys(values).map((name) => `--${name}`);
+    if (flags.length > 1) throw new Error(`Pass only one of ${flags.join(' and ')}`);
+    return values;
+  } catch (cause) {
+    throw new Error(`${messageOf(cause)}\n${USAGE}`, { cause });
+  }
 }
 
 function createTable(dataset: Dataset, options: Options): Table {
@@ -41,6 +53,7 @@ function createTable(dataset: Dataset, options: Options): Table {
 
 runCommand(async () => {
   const options = parseOptions();
+  if (options.help) return console.log(USAGE);
   const { text } = await readPublishedDataset(readSettings(process.env).dataDir);
   const table = createTable(openDataset(text), options);
   try {
