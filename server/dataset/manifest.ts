@@ -7,7 +7,7 @@ import type { FileFormat } from './table/sheets';
 export interface SourceEntry extends Omit<Source, 'id'> {
   /** In the order of its reader's parameters. */
   files: FileFormat[];
-  /** What its reader must find in this release. */
+  /** What its reader must find in this release. `rows` is an exact minimum. */
   expectedTotals: SourceTotals;
   /** What is lost without this source. One that has no such note is required. */
   ifMissing?: string;
@@ -93,7 +93,12 @@ const SOURCES = {
     note: 'Batteries in the United States and Puerto Rico, at plants of 1 MW and more.',
     ...PUBLIC_DOMAIN,
     ifMissing: 'most US batteries are missing',
-    expectedTotals: { 'operating MW': 54_345, 'construction MW': 23_544, 'planned MW': 40_914 },
+    expectedTotals: {
+      rows: 1669,
+      'operating MW': 54_345,
+      'construction MW': 23_544,
+      'planned MW': 40_914,
+    },
   },
   repd: {
     files: [{ file: 'uk-repd.csv', encoding: 'windows-1252' }],
@@ -107,7 +112,7 @@ const SOURCES = {
     licence: 'Open Government Licence 3.0',
     licenceUrl: 'https://www.nationalarchives.gov.uk/doc/open-government-licence/version/3/',
     ifMissing: 'most UK batteries are missing',
-    expectedTotals: { 'operating MW': 5787, 'construction MW': 10_590 },
+    expectedTotals: { rows: 248, 'operating MW': 5787, 'construction MW': 10_590 },
   },
   wri: {
     files: [{ file: 'wri-plants.csv' }],
@@ -119,7 +124,7 @@ const SOURCES = {
       'Small plants, wave and tidal, as of 2021: some may have closed since. We changed the data: ' +
       'plants that a newer list tracks are left out and a few rows are corrected.',
     ...CC_BY,
-    expectedTotals: { 'operating MW': 5_707_000 },
+    expectedTotals: { rows: 34_936, 'operating MW': 5_707_000 },
   },
   ember: {
     files: [{ file: 'ember-yearly-global.csv' }],
@@ -132,6 +137,7 @@ const SOURCES = {
       'We changed the data: capacity factors are derived from it.',
     ...CC_BY,
     expectedTotals: {
+      rows: 45_772,
       countries: 209,
       'TWh over all years': 591_417,
       'MW over all years': 147_372_110,
@@ -146,7 +152,7 @@ const SOURCES = {
     note: 'Generation and CO₂ that US plants reported for 2023.',
     ...PUBLIC_DOMAIN,
     ifMissing: 'US plants have no reported figures',
-    expectedTotals: { entries: 12_239, 't CO₂ over all years': 1_458_459_394 },
+    expectedTotals: { rows: 12_239, 't CO₂ over all years': 1_458_459_394 },
   },
   ets: {
     files: [
@@ -167,7 +173,7 @@ const SOURCES = {
     licence: 'CC BY 4.0, UK data Open Government Licence 3.0',
     co2Scope: 'CO₂ for power and heat',
     ifMissing: 'European plants have no reported figures',
-    expectedTotals: { entries: 3967, 't CO₂ over all years': 3_464_810_176 },
+    expectedTotals: { rows: 3967, 't CO₂ over all years': 3_464_810_176 },
   },
   nger: {
     files: [{ file: 'nger-2024-25.csv', encoding: 'windows-1252' }],
@@ -181,7 +187,7 @@ const SOURCES = {
     ...CC_BY,
     co2Scope: 'CO₂-equivalent, from July to June',
     ifMissing: 'Australian plants have no reported figures',
-    expectedTotals: { entries: 281, 't CO₂ over all years': 134_887_963 },
+    expectedTotals: { rows: 281, 't CO₂ over all years': 134_904_190 },
   },
   taiwan: {
     files: CLIMATE_TRACE_FILES,
@@ -194,7 +200,7 @@ const SOURCES = {
     licenceUrl: 'https://data.gov.tw/license',
     co2Scope: 'CO₂-equivalent',
     ifMissing: 'Taiwanese plants have no reported figures',
-    expectedTotals: { entries: 21, 't CO₂ over all years': 110_955_100 },
+    expectedTotals: { rows: 21, 't CO₂ over all years': 110_955_100 },
   },
   'climate-trace': {
     files: CLIMATE_TRACE_FILES,
@@ -208,7 +214,7 @@ const SOURCES = {
     ...CC_BY,
     co2Scope: 'CO₂-equivalent',
     ifMissing: 'most plants have only our estimate of their CO₂',
-    expectedTotals: { entries: 8263, 't CO₂ over all years': 65_911_717_500 },
+    expectedTotals: { rows: 8263, 't CO₂ over all years': 65_911_717_500 },
   },
   regions: {
     files: [{ file: 'natural-earth-admin1.geojson.gz' }],

@@ -82,7 +82,7 @@ function createRegistryReader(registry: Registry): Reader<RegistryData> {
   return async (...files) => {
     const facilities = await registry.readFacilities(...files);
     const co2T = sumOf(facilities, ({ figures }) => sumOf(figures, (figure) => figure.co2T));
-    const totals = { entries: facilities.length, 't CO₂ over all years': co2T };
+    const totals = { rows: facilities.length, 't CO₂ over all years': co2T };
     return { registry, facilities, totals };
   };
 }

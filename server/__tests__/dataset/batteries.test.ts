@@ -64,6 +64,16 @@ describe('UK batteries', () => {
     expect(findByName('Cell')).toMatchObject([{ id: 'repd-1', status: 'construction' }]);
   });
 
+  test('stop the build when a misspelt technology loses one of 250 rows', async () => {
+    const repd = Array.from({ length: 250 }, (_, index) =>
+      createRepdRow(index, 'Cell', { 'Technology Type': index === 0 ? 'Batery' : 'Battery' }),
+    );
+    const sources = await createSmallSources({ repd });
+    sources.manifest.sources.repd.expectedTotals = { rows: 250 };
+
+    await expect(sources.build()).rejects.toThrow('repd, rows: read 249, the manifest expects 250');
+  });
+
   test('name companies, and no private person', async () => {
     const operators = ['Ørn (formerly Elm)& Oak & Son', 'Mr and Mrs Example', 'Private Developer'];
     const { findByName } = await buildFromTables({

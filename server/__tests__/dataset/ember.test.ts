@@ -26,7 +26,7 @@ test('a country has generation and capacity by year from 2000', async () => {
 test('aggregates, imports and negative figures are not generation', async () => {
   const statistics = await buildStatistics(
     createEmberRow('DEU', 'Coal', 1, 4),
-    createEmberRow('DEU', 'Fossil', 1, 4),
+    { ...createEmberRow('DEU', 'Fossil', 1, 4), 'Is aggregated source': 'True' },
     createEmberRow(null, 'Coal', 9, 40),
     createEmberRow('DEU', 'Net imports', null, 2),
     createEmberRow('DEU', 'Other fossil', 1, -0.5),
@@ -43,4 +43,10 @@ test('a year with the capacity of only some fuels is not the capacity year', asy
   );
 
   expect(statistics).toMatchObject({ capacityYear: 2024, capacityMw: { coal: 1000 } });
+});
+
+test('a misspelt fuel stops the build', async () => {
+  await expect(buildStatistics(createEmberRow('DEU', 'Caol', 1, 4))).rejects.toThrow(
+    'row 2: unknown fuel "Caol"',
+  );
 });

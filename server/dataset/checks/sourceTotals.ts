@@ -12,7 +12,9 @@ export function compareSourceTotals(
 ): string[] {
   return Object.entries(expectedTotals).flatMap(([name, expected]) => {
     const actual = totals[name] ?? 0;
-    return Math.abs(actual - expected) <= TOLERANCE * expected
+    // A reader skips a row whose technology or status is misspelt, which hardly changes a sum.
+    const hasLostRows = name === 'rows' && actual < expected;
+    return !hasLostRows && Math.abs(actual - expected) <= TOLERANCE * expected
       ? []
       : `${sourceId}, ${name}: read ${formatNumber(actual)}, the manifest expects ${formatNumber(expected)}`;
   });

@@ -68,7 +68,8 @@ export async function readEiaBatteries(file: SourceFile): Promise<PlantList> {
     (row) => `${row.requiredNumber('plantId')} ${row.requiredText('generatorId')}`,
   );
   const results = rows.map(readGenerator);
-  return { results, totals: sumCapacityByGroup(results, (unit) => unit.status) };
+  const capacities = sumCapacityByGroup(results, (unit) => unit.status);
+  return { results, totals: { rows: rows.length, ...capacities } };
 }
 
 function readGenerator(row: Row<Column>): RowResult {

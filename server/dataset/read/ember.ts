@@ -14,6 +14,7 @@ const COLUMNS = {
     country: ['ISO 3 code'],
     year: ['Year'],
     source: ['Electricity source'],
+    isAggregate: ['Is aggregated source'],
     generationTwh: ['Generation (TWh)'],
     capacityGw: ['Capacity (GW)'],
   },
@@ -44,6 +45,7 @@ export async function readEmber(
   return {
     statistics: new Map([...byCountry].map(([code, own]) => [code, computeStatistics(own)])),
     totals: {
+      rows: figures.length,
       countries: byCountry.size,
       'TWh over all years': sumOf(figures, (figure) => figure.generationTwh ?? 0),
       'MW over all years': sumOf(figures, (figure) => figure.capacityMw ?? 0),
@@ -53,10 +55,14 @@ export async function readEmber(
 
 /** Null for an aggregate such as "Fossil", for net imports and for a year before `FIRST_YEAR`. */
 function readFigure(row: RowOf<typeof COLUMNS>): Figure | null {
-  const source = row.requiredText('source').toLowerCase().replace(' ', '_');
-  const fuel = GENERATION_FUELS.find((name) => name === source);
+  const source = row.requiredText('source');
+  const sourceKey = source.toLowerCase().replace(' ', '_');
+  const isAggregate = row.text('isAggregate')?.toLowerCase() === 'true';
   const year = row.requiredNumber('year');
-  if (!fuel || year < FIRST_YEAR) return null;
+  if (isAggregate || sourceKey === 'net_imports' || year < FIRST_YEAR) return null;
+
+  const fuel =
+    GENERATION_FUELS.find((name) => name === sourceKey) ?? row.fail(`unknown fuel "${source}"`);
   const generationTwh = row.number('generationTwh');
   const capacityGw = row.number('capacityGw', 0);
   return {

@@ -6,7 +6,13 @@ import { assertUniqueIds, type RowOf } from '../table/table';
 import { roundTo } from '../util/collections';
 import { repairName } from './names';
 import { parseStakes } from './owners';
-import { capacityMwIn, sumCapacityByGroup, type PlantList, type RowResult } from './record';
+import {
+  capacityMwIn,
+  sumCapacityByGroup,
+  unitsIn,
+  type PlantList,
+  type RowResult,
+} from './record';
 
 export const REPD_COUNTRY_CODE = 'GBR';
 
@@ -49,7 +55,8 @@ export async function readRepdBatteries(file: SourceFile): Promise<PlantList> {
   );
   assertUniqueIds(rows, (row) => row.requiredText('id'));
   const results = rows.map(readProject);
-  return { results, totals: sumCapacityByGroup(results, (unit) => unit.status) };
+  const capacities = sumCapacityByGroup(results, (unit) => unit.status);
+  return { results, totals: { rows: unitsIn(results).length, ...capacities } };
 }
 
 function readProject(row: RowOf<typeof COLUMNS>): RowResult {

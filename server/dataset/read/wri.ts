@@ -45,7 +45,8 @@ export async function readWri(file: SourceFile): Promise<PlantList> {
     const siteId = row.requiredText('id').toUpperCase();
     const fuelName = row.requiredText('fuel');
     return {
-      ...point,
+      lat: point.lat,
+      lon: point.lon,
       idPrefix: 'wri',
       siteId,
       wriIds: [siteId],
@@ -68,5 +69,6 @@ export async function readWri(file: SourceFile): Promise<PlantList> {
       announcedYear: null,
     };
   });
-  return { results, totals: sumCapacityByGroup(results, (unit) => unit.status) };
+  const capacities = sumCapacityByGroup(results, (unit) => unit.status);
+  return { results, totals: { rows: rows.length, ...capacities } };
 }

@@ -14,8 +14,8 @@ const emissionsSchema = z
     years: z.array(z.int()),
     rows: z.array(
       z.tuple([
-        z.string().describe('registry'),
-        z.string().describe('installation id'),
+        z.string().regex(/^[A-Z]{2}$/, 'a registry code must be two capital letters'),
+        z.string().regex(/^\d+$/, 'an installation id must be digits'),
         z.string().describe('name'),
         z.int().describe('activity group'),
         z.array(z.number().nonnegative().nullable()).describe('tonnes by year'),
