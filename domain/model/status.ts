@@ -10,8 +10,10 @@ export const STATUSES = [
 
 export type Status = (typeof STATUSES)[number];
 
-/** The value of `operating` in a status column of an open dataset, which indexes `STATUSES`. */
+// Values of a status column in an open dataset, which index `STATUSES`.
 export const OPERATING = STATUSES.indexOf('operating');
+export const MOTHBALLED = STATUSES.indexOf('mothballed');
+export const RETIRED = STATUSES.indexOf('retired');
 
 export interface StatusProfile {
   label: string;

@@ -2,7 +2,7 @@ import type { CountryFacts } from '../dataset/content';
 import type { Dataset } from '../dataset/dataset';
 import { NO_YEAR } from '../dataset/format';
 import { oncePerDataset } from '../dataset/once';
-import { STATUSES, type Status } from '../model/status';
+import { RETIRED, STATUS_PROFILES, STATUSES, type Status } from '../model/status';
 import { DEFAULT_FILTER, type Filter } from '../query/filter';
 import { addPlantAmount, type PlantAmount } from '../query/plantAmounts';
 import { selectRows } from '../query/selection';
@@ -13,7 +13,6 @@ import { FIRST_CHART_YEAR, yearsBetween } from './trend';
 export const COAL_HORIZON_YEARS = 5;
 
 const ALL_COAL: Filter = { ...DEFAULT_FILTER, fuels: ['coal'], statuses: [] };
-const RETIRED = STATUSES.indexOf('retired');
 
 /** Coal units added up one by one. The estimated and the announced figures overlap. */
 const EMPTY_TOTALS = {
@@ -72,7 +71,7 @@ const ANNOUNCED_MEASURES = {
 /** The measures that `unit` counts in. Totals and their lists of plants both use it. */
 function listMeasures(unit: CountedUnit, currentYear: number): readonly CoalMeasure[] {
   const status = STATUSES[unit.status];
-  if (status !== 'operating') return STATUS_MEASURES[status];
+  if (!STATUS_PROFILES[status].isOperating) return STATUS_MEASURES[status];
 
   const measures = STATUS_MEASURES[status].concat();
   if (unit.announcedYear !== NO_YEAR) {

@@ -1,4 +1,5 @@
 import { formatMw } from '../format/format';
+import { formatYearRange } from '../format/yearRange';
 import { FUEL_PROFILES } from '../model/fuels';
 import type { Plant } from '../model/plant';
 import { canRetire, STATUS_PROFILES, type Status } from '../model/status';
@@ -33,9 +34,8 @@ export function findSiteOpeningYear(plant: Plant, siblings: readonly Plant[]): n
   return openingYear < (plant.commissionYear ?? Infinity) ? openingYear : null;
 }
 
-function formatYearRange(years: number[]): string {
-  const [first, last] = [Math.min(...years), Math.max(...years)];
-  return first === last ? String(first) : `${first} to ${last}`;
+function formatYears(years: number[]): string {
+  return formatYearRange(Math.min(...years), Math.max(...years));
 }
 
 function describeAddition(plant: Plant, status: Status): Milestone | null {
@@ -47,7 +47,7 @@ function describeAddition(plant: Plant, status: Status): Milestone | null {
     label: STATUS_PROFILES[status].label,
     value: formatMw(sumOf(units, (unit) => unit.capacityMw)),
     detail:
-      years.length > 0 ? `Expected ${formatYearRange(years)}${undatedSuffix}` : 'No start date yet',
+      years.length > 0 ? `Expected ${formatYears(years)}${undatedSuffix}` : 'No start date yet',
   };
 }
 
@@ -63,7 +63,7 @@ function describeAnnouncements(
   const capacity = formatMw(sumOf(closures, ({ capacityMw }) => capacityMw));
   return {
     label: hasPassed ? 'Announced date passed' : 'Announced closure',
-    value: formatYearRange(closures.map(({ year }) => year)),
+    value: formatYears(closures.map(({ year }) => year)),
     detail: hasPassed ? `${capacity}, not listed as closed` : capacity,
   };
 }

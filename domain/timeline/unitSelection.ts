@@ -1,7 +1,7 @@
 import type { Dataset } from '../dataset/dataset';
 import { NO_YEAR } from '../dataset/format';
 import { getUnitTable } from '../dataset/unitTable';
-import { OPERATING, STATUSES, type Status } from '../model/status';
+import { MOTHBALLED, OPERATING, RETIRED, STATUSES, type Status } from '../model/status';
 import { isOpenRange, type Range } from '../util/range';
 import { getReleaseYear, getServiceYears } from './serviceYears';
 
@@ -23,8 +23,6 @@ export interface UnitCriteria {
 export const EXCLUDED = 255;
 
 const PLANNED = STATUSES.indexOf('planned');
-const MOTHBALLED = STATUSES.indexOf('mothballed');
-const RETIRED = STATUSES.indexOf('retired');
 
 /** Takes an index of the dataset's `UnitTable`, and returns the unit's status index or `EXCLUDED`. */
 export type UnitSelector = (unitIndex: number) => number;
