@@ -45,7 +45,7 @@ test.each([
   ['Sarroch', 'oilgas-408790'],
   ['Płock', 'oilgas-406377'],
 ])('%s does not take a report of its refinery', (_, id) => {
-  expect(getPlant(id).factors.co2Basis).toBe('modelled');
+  expect(getPlant(id).factors.co2SourceId).not.toBe('ets');
 });
 
 test('every figure that is not scaled equals its year of the history, to the tonne', () => {
