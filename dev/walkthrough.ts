@@ -130,6 +130,10 @@ export function createWalkthrough(page: Page): WalkthroughStep[] {
     createStep('announced-closures', find('radio', 'Announced')),
     back,
     createStep('sources', findButton(/^Sources and method/), find('heading', 'Method')),
+    createStep('privacy', findButton(/^Privacy policy/), find('dialog', 'Privacy policy')),
+    close,
+    createStep('licences', findButton(/^Open-source licences/), findButton(/^@babel/)),
+    close,
     back,
     // Last, so that the Undo toast appears in no other step.
     { target: find('tab', 'Saved') },

@@ -2,7 +2,7 @@ import { readdirSync, readFileSync } from 'node:fs';
 import path from 'node:path';
 import { z } from 'zod';
 import { PROJECT_DIR } from '../../server/settings';
-import type { PackageLicence } from '../../src/screens/licences/loadLicences';
+import type { PackageLicence } from '../../src/screens/sources/about/loadLicences';
 import { listShippedPackages } from './shippedPackages';
 
 export const LICENCES_PATH = path.join(PROJECT_DIR, 'assets', 'licences.json');

@@ -1,6 +1,5 @@
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { Text } from 'react-native-paper';
 import type { Source } from '../../../domain/dataset/content';
 import { FUEL_PROFILES, FUELS } from '../../../domain/model/fuels';
 import { useDataset } from '../../services/dataset/useDataset';
@@ -15,9 +14,10 @@ import { Muted } from '../shared/ui/Muted';
 import { Note } from '../shared/ui/Note';
 import { Screen } from '../shared/ui/Screen';
 import { Section } from '../shared/ui/Section';
+import { TopicsCard } from '../shared/ui/TopicsCard';
+import { AboutSection } from './about/AboutSection';
 import { BASEMAP_SOURCES } from './basemapSources';
 import { METHOD } from './method';
-import { ShareLogRow } from './ShareLogRow';
 
 export function SourcesScreen(): ReactElement {
   const dataset = useDataset();
@@ -35,14 +35,7 @@ export function SourcesScreen(): ReactElement {
         </Note>
       ))}
       <Section title="Method">
-        <RowsCard>
-          {METHOD.map(({ title, text }) => (
-            <View key={title} style={styles.topic}>
-              <Text variant="titleSmall">{title}</Text>
-              <Muted variant="bodyMedium">{text}</Muted>
-            </View>
-          ))}
-        </RowsCard>
+        <TopicsCard topics={METHOD} />
       </Section>
       <Section title="Sources">
         {sources.map((source) => (
@@ -66,11 +59,7 @@ export function SourcesScreen(): ReactElement {
           })}
         </RowsCard>
       </Section>
-      <Section title="Something wrong?">
-        <RowsCard>
-          <ShareLogRow />
-        </RowsCard>
-      </Section>
+      <AboutSection />
     </Screen>
   );
 }
@@ -94,6 +83,5 @@ function SourceCard({ source }: { source: Source }): ReactElement {
 }
 
 const styles = StyleSheet.create({
-  topic: { gap: space.xs, padding: space.lg },
   note: { paddingHorizontal: space.lg, paddingBottom: space.md },
 });

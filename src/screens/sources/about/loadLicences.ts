@@ -7,5 +7,5 @@ export interface PackageLicence {
 
 /** `npm run licences` writes the file. The inline `require` defers its evaluation to the first call. */
 export function loadLicences(): PackageLicence[] {
-  return require('../../../assets/licences.json');
+  return require('../../../../assets/licences.json');
 }
