@@ -1,5 +1,5 @@
-import { act, fireEvent, screen } from '@testing-library/react-native';
-import { AccessibilityInfo } from 'react-native';
+import { act, fireEvent, screen, within } from '@testing-library/react-native';
+import { AccessibilityInfo, Platform } from 'react-native';
 import { aPlant, contentOf } from '../../../test/fixtures/plants';
 import { createListItem } from '../../../test/fixtures/savedItems';
 import { launchApp, press } from '../../../test/launchApp';
@@ -111,11 +111,19 @@ describe('after a deletion', () => {
     expect(screen.getAllByTestId('saved-list')).toHaveLength(2);
   });
 
-  test('the toast is announced to the screen reader', () => {
-    expect(AccessibilityInfo.announceForAccessibility).toHaveBeenLastCalledWith(
-      'Deleted “Coal EU”, Undo available',
-    );
-  });
+  if (Platform.OS === 'ios') {
+    test('VoiceOver announces the toast', () => {
+      expect(AccessibilityInfo.announceForAccessibility).toHaveBeenLastCalledWith(
+        'Deleted “Coal EU”, Undo available',
+      );
+    });
+  } else {
+    test('TalkBack reads the toast from a live region', () => {
+      const liveRegion = screen.UNSAFE_getAllByProps({ accessibilityLiveRegion: 'polite' }).at(-1);
+
+      expect(within(liveRegion).getByText('Deleted “Coal EU”')).toBeOnTheScreen();
+    });
+  }
 
   test('the item can be recovered from Recently deleted', async () => {
     await press(/Recently deleted/);
