@@ -27,6 +27,8 @@ export function browserTests(
     expect: { timeout: 20_000 },
     use: {
       baseURL: url,
+      // Without this, a missing control waits for the whole test's timeout.
+      actionTimeout: 30_000,
       viewport: { width: 390, height: 844 },
       // The time zone decides which part of the world the map opens on.
       timezoneId: 'UTC',

@@ -22,8 +22,15 @@ async function auditScreens(page: Page, findProblems: (page: Page) => Promise<st
   return problems;
 }
 
-async function findSeriousViolations(page: Page) {
-  const { violations } = await new AxeBuilder({ page }).analyze();
+/** Legacy mode opens no extra tab per run, but cannot enter the map's frame, which has its own test. */
+function createScreenAudit(page: Page) {
+  return new AxeBuilder({ page })
+    .setLegacyMode()
+    .options({ iframes: false, resultTypes: ['violations'] });
+}
+
+async function findSeriousViolations(audit: AxeBuilder) {
+  const { violations } = await audit.analyze();
   return violations
     .filter(({ impact }) => impact === 'serious' || impact === 'critical')
     .map(({ id, nodes }) => `${id} at ${nodes[0].html}`);
@@ -48,7 +55,18 @@ for (const colorScheme of ['light', 'dark'] as const) {
   test(`axe finds no serious violation on any ${colorScheme} screen`, async ({ page }) => {
     await page.emulateMedia({ colorScheme });
 
-    expect(await auditScreens(page, findSeriousViolations)).toEqual([]);
+    const violations = await auditScreens(page, () =>
+      findSeriousViolations(createScreenAudit(page)),
+    );
+
+    expect(violations).toEqual([]);
+  });
+
+  test(`axe finds no serious violation in the ${colorScheme} map page`, async ({ page }) => {
+    await page.emulateMedia({ colorScheme });
+    await openMap(page, '/?tablet');
+
+    expect(await findSeriousViolations(new AxeBuilder({ page }))).toEqual([]);
   });
 }
 
