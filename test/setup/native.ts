@@ -4,7 +4,7 @@ import { runInThisContext } from 'node:vm';
 import { act, configure } from '@testing-library/react-native';
 import { NativeModules } from 'react-native';
 
-configure({ asyncUtilTimeout: 15_000 });
+configure({ asyncUtilTimeout: 10_000 });
 
 // React's development build captures a stack trace per element, and Jest sets this limit to 100.
 Error.stackTraceLimit = 10;
@@ -12,7 +12,11 @@ Error.stackTraceLimit = 10;
 // React reads the clock around each component, and the preset's `jest.fn` records every call.
 performance.now = Date.now;
 
-// The preset ends each native animation outside act(), which logs a warning.
+// The default mocks run frames and end animations outside act(), which logs warnings.
+// The worklets mock loads first, because it replaces `requestAnimationFrame` too.
+jest.requireMock('react-native-worklets');
+globalThis.requestAnimationFrame = (callback) =>
+  setTimeout(() => act(() => void callback(Date.now())));
 NativeModules.NativeAnimatedModule.startAnimatingNode = (_id, _tag, _config, onEnd) => {
   setTimeout(() => act(() => void onEnd({ finished: true })), 16);
 };
