@@ -101,7 +101,10 @@ describe('allocation', () => {
   test('biomass takes no part of a site’s report', async () => {
     const gem = [createUnit(), createBioenergyRow(1, 'Ashfield power station')];
 
-    expect(await buildFigures({ gem, ets })).toEqual(['No fossil fuel: 0', 'Reported 2025: 400000']);
+    expect(await buildFigures({ gem, ets })).toEqual([
+      'No fossil fuel: 0',
+      'Reported 2025: 400000',
+    ]);
   });
 
   test('the shares of a row that spans several sites add up to it', async () => {
