@@ -2,17 +2,14 @@ const TYPED_ARRAYS = { Uint8Array, Uint16Array, Uint32Array, Int32Array, Float64
 
 type TypedArrayName = keyof typeof TYPED_ARRAYS;
 
-/** A shorter string parses faster than its entry in the `Tree` would. */
-const MIN_EXTRACTED_LENGTH = 256;
-
-/** Hermes stores such text in one byte a character, and no file encoding can change it. */
-const PLAIN_ASCII = /^[\t\n -~]*$/;
+/** Such text is read without UTF-8 decoding. A shorter run is faster to parse than to slice. */
+const LONG_ASCII_RUN = /([\t\n -~]{64,})/;
 
 /** A value of JSON data and typed arrays, split so that Hermes has to parse little of it. */
 export interface Snapshot {
   /** Every typed array, each aligned to its element size. */
   bytes: Uint8Array;
-  /** Every long ASCII string, concatenated. */
+  /** Every long run of ASCII in a string, concatenated. */
   text: string;
   /** The `Tree`. */
   json: string;
@@ -24,7 +21,8 @@ interface Tree {
   /** The value, with null for each part that is in `bytes` or `text`. */
   root: unknown;
   arrays: { path: Path; type: TypedArrayName; byteOffset: number; length: number }[];
-  strings: { path: Path; start: number; end: number }[];
+  /** A piece is literal text, or the length of the next run in `text`. */
+  strings: [path: Path, pieces: (string | number)[]][];
   byteLength: number;
   textLength: number;
 }
@@ -32,7 +30,7 @@ interface Tree {
 export function encodeSnapshot(value: object): Snapshot {
   const tree: Tree = { root: null, arrays: [], strings: [], byteLength: 0, textLength: 0 };
   const arrayBytes: Uint8Array[] = [];
-  const strings: string[] = [];
+  const asciiRuns: string[] = [];
 
   function extractArray(view: ArrayBufferView, path: Path): null {
     const type = view.constructor.name as TypedArrayName;
@@ -45,17 +43,23 @@ export function encodeSnapshot(value: object): Snapshot {
     return null;
   }
 
-  function extractString(text: string, path: Path): null {
-    tree.strings.push({ path, start: tree.textLength, end: tree.textLength + text.length });
-    tree.textLength += text.length;
-    strings.push(text);
+  function extractRun(run: string): number {
+    asciiRuns.push(run);
+    tree.textLength += run.length;
+    return run.length;
+  }
+
+  function extractString(text: string, path: Path): string | null {
+    // `split` puts the captured runs at the odd indexes.
+    const parts = text.split(LONG_ASCII_RUN);
+    if (parts.length === 1) return text;
+    const pieces = parts.map((part, index) => (index % 2 === 1 ? extractRun(part) : part));
+    tree.strings.push([path, pieces.filter((piece) => piece !== '')]);
     return null;
   }
 
   function extractParts(node: unknown, path: Path): unknown {
-    if (typeof node === 'string' && node.length >= MIN_EXTRACTED_LENGTH && PLAIN_ASCII.test(node)) {
-      return extractString(node, path);
-    }
+    if (typeof node === 'string') return extractString(node, path);
     if (typeof node !== 'object' || node === null) return node;
     if (ArrayBuffer.isView(node)) return extractArray(node, path);
     const extractChild = (child: unknown, key: string | number): unknown =>
@@ -70,7 +74,7 @@ export function encodeSnapshot(value: object): Snapshot {
   tree.root = extractParts(value, []);
   const bytes = new Uint8Array(tree.byteLength);
   tree.arrays.forEach(({ byteOffset }, index) => bytes.set(arrayBytes[index], byteOffset));
-  return { bytes, text: strings.join(''), json: JSON.stringify(tree) };
+  return { bytes, text: asciiRuns.join(''), json: JSON.stringify(tree) };
 }
 
 /** The result's typed arrays are views of `bytes`. Throws if any part is truncated. */
@@ -86,7 +90,17 @@ export function decodeSnapshot({ bytes, text, json }: Snapshot): unknown {
   arrays.forEach(({ path, type, byteOffset, length }) =>
     setValue(root, path, new TYPED_ARRAYS[type](buffer, bytes.byteOffset + byteOffset, length)),
   );
-  strings.forEach(({ path, start, end }) => setValue(root, path, text.slice(start, end)));
+  let textOffset = 0;
+  function readPiece(piece: string | number): string {
+    if (typeof piece === 'string') return piece;
+    textOffset += piece;
+    return text.slice(textOffset - piece, textOffset);
+  }
+  strings.forEach(([path, pieces]) => {
+    // `join` would copy a single piece again.
+    const value = pieces.length === 1 ? readPiece(pieces[0]) : pieces.map(readPiece).join('');
+    setValue(root, path, value);
+  });
   return root;
 }
 

@@ -43,7 +43,7 @@ describe('a snapshot', () => {
   });
 
   test('keeps only ASCII in its text', () => {
-    const { text } = encodeSnapshot(['a'.repeat(300), 'ł'.repeat(300)]);
+    const { text } = encodeSnapshot(['a'.repeat(300) + 'ł'.repeat(300)]);
     expect(text).toBe('a'.repeat(300));
   });
 
