@@ -64,5 +64,13 @@ jest.mock('@shopify/flash-list/dist/recyclerview/utils/measureLayout', () => {
 const { warn } = console;
 console.warn = (...parts) => String(parts[0]).startsWith('InteractionManager') || warn(...parts);
 
+// The tab navigator sets its own state from a timer, which no test can wrap in act().
+const { error } = console;
+console.error = (message, ...values) => {
+  const isTabTimer =
+    String(message).includes('not wrapped in act') && values[0] === 'BottomTabView';
+  if (!isTabTimer) error(message, ...values);
+};
+
 // Expo's fetch is native code. Node's own lets a test reach a loopback server.
 Object.assign(globalThis, runInThisContext('({ fetch, Response, TransformStream })'));

@@ -1,3 +1,5 @@
+import { Blob as NodeBlob, resolveObjectURL } from 'node:buffer';
+import { URL as NodeURL } from 'node:url';
 import { act, render, screen } from '@testing-library/react-native';
 import { createIframeMap } from '../../../dev/preview/IframeMapView';
 import { decodeScene } from '../../../map-page/protocol';
@@ -39,6 +41,9 @@ window.removeEventListener = browser.removeEventListener.bind(browser);
 const postToBrowser = (data, source) =>
   browser.dispatchEvent(Object.assign(new Event('message'), { data, source }));
 
+// Expo's object URLs need a native module, and Node's do not.
+Object.assign(globalThis, { Blob: NodeBlob, URL: NodeURL });
+
 const phone = {
   name: 'phone',
   MapView: createWebViewMap(HTML),
@@ -48,7 +53,7 @@ const phone = {
 const preview = {
   name: 'preview',
   MapView: createIframeMap(HTML),
-  getHtml: () => screen.UNSAFE_getByType('iframe').props.srcDoc,
+  getHtml: () => resolveObjectURL(screen.UNSAFE_getByType('iframe').props.src).text(),
   deliverMessage: (data) => postToBrowser(data, frameWindow),
 };
 
@@ -97,12 +102,12 @@ describe.each([phone, preview])('the $name’s MapView', (host) => {
     ]);
   });
 
-  test('passes a hostile name as data, and never writes it into the page', () => {
+  test('passes a hostile name as data, and never writes it into the page', async () => {
     const { updateProps, emitPageEvent } = renderMapView(host);
     emitPageEvent('listening');
     updateProps({ markers: [plant], selection: plant });
     expect(getReceivedScenes()[1]).toEqual({ markers: [plant], selection: plant });
-    expect(host.getHtml()).toBe(HTML);
+    expect(await host.getHtml()).toBe(HTML);
   });
 
   test('forwards each of the page’s events', () => {

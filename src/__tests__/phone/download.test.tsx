@@ -79,3 +79,16 @@ test('a disk that fills during the download is reported as full', async () => {
 
   expect(await screen.findByText('Not enough storage')).toBeVisible();
 });
+
+test('a phone restored from a device backup, which has no files, reports no damage', async () => {
+  await phone.launchApp();
+  screen.unmount();
+  const files = createPhoneFiles();
+  for (const name of await files.list()) await files.remove(name);
+  phone.routes.clear();
+
+  phone.startApp();
+
+  await screen.findByText('Connect once to download plant data');
+  expect(screen.queryByText(/was damaged/)).toBeNull();
+});

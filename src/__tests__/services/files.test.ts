@@ -48,6 +48,11 @@ describe.each([
     expect(await files.list()).toEqual([]);
   });
 
+  test('keep bytes that are not valid UTF-8', async () => {
+    await files.writeBytes('a', new Uint8Array([0, 0x80, 0xff]));
+    expect([...(await files.readBytes('a'))]).toEqual([0, 0x80, 0xff]);
+  });
+
   test('may be missing without that being an error', async () => {
     await files.remove('none');
     expect([await files.readText('none'), await files.md5('none')]).toEqual([null, null]);
