@@ -34,7 +34,8 @@ module.exports = defineConfig([
   },
   {
     files: ['src/**'],
-    ignores: ['**/{BelowFold.tsx,DeferredMount.tsx,useHeaderActions.ts}'],
+    // The transitions in these files render no mounted list.
+    ignores: ['**/{BelowFold.tsx,DeferredMount.tsx,PlantMap.tsx,useHeaderActions.ts}'],
     rules: {
       'no-restricted-syntax': [
         'error',

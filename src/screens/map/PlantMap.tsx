@@ -1,4 +1,4 @@
-import { useMemo, useState, type ReactElement } from 'react';
+import { useDeferredValue, useMemo, useState, type ReactElement } from 'react';
 import { View } from 'react-native';
 import { layOutMarkers, type MarkerLayout } from '../../../domain/map/layout';
 import type { Viewport } from '../../../domain/map/markers';
@@ -10,6 +10,7 @@ import { useSession } from '../../services/session';
 import { makeStyles } from '../../theme';
 import { MapSpinner } from '../shared/plant/EmbeddedMap';
 import { EmptyState } from '../shared/ui/EmptyState';
+import { useCacheWarmUp } from './useCacheWarmUp';
 import { useSelection } from './useFiltered';
 import type { MapFocus } from './useMapFocus';
 
@@ -27,7 +28,8 @@ export function PlantMap({ focus, insets, isHidden }: PlantMapProps): ReactEleme
   const styles = useStyles();
   const { MapView } = useServices();
   const palette = useMapPalette();
-  const selection = useSelection();
+  // The control that changed the filter responds first, and a drag skips the years that it outruns.
+  const selection = useDeferredValue(useSelection());
   const sizing = useSession((session) => session.map.sizing);
   const changeMap = useSession((session) => session.changeMap);
   const { phase, onReady, onError, retry } = useMapPhase();
@@ -36,6 +38,7 @@ export function PlantMap({ focus, insets, isHidden }: PlantMapProps): ReactEleme
     () => (viewport ? layOutMarkers(selection, viewport, sizing) : EMPTY_LAYOUT),
     [selection, viewport, sizing],
   );
+  useCacheWarmUp(viewport !== null);
 
   function changeViewport(next: Viewport): void {
     setViewport(next);
