@@ -30,6 +30,8 @@ import { Header } from './shared/navigation/Header';
 import { ignoreRepeatedPush } from './shared/navigation/ignoreRepeatedPush';
 import type { Routes } from './shared/navigation/routes';
 import { renderInBoundary } from './shared/navigation/ScreenBoundary';
+import { isDeepInStack } from './shared/navigation/StackDepth';
+import { DeferredMount } from './shared/ui/DeferredMount';
 import { SourcesScreen } from './sources/SourcesScreen';
 import { Tabs } from './Tabs';
 import { TransitionScreen } from './transition/TransitionScreen';
@@ -51,11 +53,15 @@ const screenOptions: StackNavigationOptions = {
       }
     />
   ),
-  freezeOnBlur: true,
 };
 
 // Freezing hides a screen with `display: 'none'`, which on iOS would destroy the map's WebView.
 const tabsOptions: StackNavigationOptions = { headerShown: false, freezeOnBlur: false };
+
+/** Lets a new screen's header appear before the screen computes its figures. */
+function renderDeferred({ children }: { children: ReactNode }): ReactElement {
+  return renderInBoundary({ children: <DeferredMount>{children}</DeferredMount> });
+}
 
 /** What an entry point can add to the navigator. */
 export interface NavigatorOverrides {
@@ -96,14 +102,27 @@ export function Navigator({ launch, overrides }: NavigatorProps): ReactElement {
     >
       <Stack.Navigator
         UNSTABLE_router={ignoreRepeatedPush}
-        screenLayout={renderInBoundary}
-        screenOptions={{ ...screenOptions, ...overrides?.screenOptions }}
+        screenLayout={renderDeferred}
+        screenOptions={({ navigation, route }) => ({
+          ...screenOptions,
+          // A frozen screen could not unmount its content.
+          freezeOnBlur: !isDeepInStack(navigation.getState(), route.key),
+          ...overrides?.screenOptions,
+        })}
       >
-        <Stack.Screen name="Tabs" component={Tabs} options={tabsOptions} />
+        {/* Not deferred: the tabs are the first screen, and the others set their own titles. */}
+        <Stack.Group screenLayout={renderInBoundary}>
+          <Stack.Screen name="Tabs" component={Tabs} options={tabsOptions} />
+          <Stack.Screen name="Country" component={CountryScreen} />
+          <Stack.Screen name="Region" component={RegionScreen} />
+          <Stack.Screen name="Area" component={AreaScreen} />
+          <Stack.Screen
+            name="CountryGrid"
+            component={CountryGridScreen}
+            options={{ title: 'Country Grid' }}
+          />
+        </Stack.Group>
         <Stack.Screen name="Plant" component={PlantScreen} options={{ title: 'Plant Profile' }} />
-        <Stack.Screen name="Country" component={CountryScreen} />
-        <Stack.Screen name="Region" component={RegionScreen} />
-        <Stack.Screen name="Area" component={AreaScreen} />
         <Stack.Screen
           name="CompareAreas"
           component={CompareAreasScreen}
@@ -111,11 +130,6 @@ export function Navigator({ launch, overrides }: NavigatorProps): ReactElement {
         />
         <Stack.Screen name="Owner" component={OwnerScreen} />
         <Stack.Screen name="Holdings" component={HoldingsScreen} />
-        <Stack.Screen
-          name="CountryGrid"
-          component={CountryGridScreen}
-          options={{ title: 'Country Grid' }}
-        />
         <Stack.Screen name="Transition" component={TransitionScreen} />
         <Stack.Screen
           name="RetiringSoon"
