@@ -6,7 +6,8 @@ export function createUnanimatedStack() {
   const Stack = jest.requireActual('@react-navigation/stack').createStackNavigator();
 
   function Navigator({ screenOptions, ...props }) {
-    return <Stack.Navigator {...props} screenOptions={{ ...screenOptions, animation: 'none' }} />;
+    const getOptions = (screen) => ({ ...screenOptions(screen), animation: 'none' });
+    return <Stack.Navigator {...props} screenOptions={getOptions} />;
   }
 
   return { ...Stack, Navigator };
