@@ -22,7 +22,7 @@ export function compactColumns<Row>(table: Columns<Row>): CompactColumns<Row> {
   return Object.fromEntries(entries) as CompactColumns<Row>;
 }
 
-function compactColumn(column: unknown[]): ArrayLike<unknown> {
+export function compactColumn<Value>(column: Value[]): ArrayLike<Value | number> {
   let fitsUint16 = true;
   for (let index = 0, count = column.length; index < count; index++) {
     const value = column[index];

@@ -1,4 +1,5 @@
 import { OPERATING } from '../model/status';
+import { compactColumn } from './columns';
 import type { DatasetFile, KindRow, PlantRow } from './format';
 
 /** A number for each plant, by row. Coordinates are absolute, and each kind is written out. */
@@ -12,15 +13,15 @@ export function openPlantColumns(
   plants: DatasetFile['plants'],
   kinds: DatasetFile['kinds'],
 ): PlantColumns {
-  const kind = new Uint32Array(plants.kind);
+  const kind = compactColumn(plants.kind);
   const capacityMw = new Float64Array(plants.capacityMw);
   return {
     latSteps: accumulate(plants.latSteps),
     lonSteps: accumulate(plants.lonSteps),
     capacityMw,
     commissionYear: new Uint16Array(plants.commissionYear),
-    ownership: new Uint32Array(plants.ownership),
-    factors: new Uint32Array(plants.factors),
+    ownership: compactColumn(plants.ownership),
+    factors: compactColumn(plants.factors),
     region: new Int32Array(plants.region),
     technologySet: new Uint16Array(plants.technologySet),
     isLocationApproximate: new Uint8Array(plants.isLocationApproximate),
@@ -41,7 +42,7 @@ function accumulate(differences: readonly number[]): Int32Array {
 /** Copies the fields of each row's kind into columns indexed by row. */
 function expandKinds(
   kinds: DatasetFile['kinds'],
-  kindByRow: Uint32Array,
+  kindByRow: ArrayLike<number>,
   capacityMw: Float64Array,
 ): Omit<PlantColumns, keyof PlantRow> {
   const rowCount = kindByRow.length;

@@ -8,7 +8,13 @@ import { FUELS } from '../model/fuels';
 import { STATUSES } from '../model/status';
 import { compactColumns, type CompactColumns } from './columns';
 import { decodeEnumerations, decodeProvenance } from './enumerations';
-import { DATASET_FORMAT, type DatasetFile, type StakeRow, type UnitRow } from './format';
+import {
+  DATASET_FORMAT,
+  type DatasetFile,
+  type FactorsRow,
+  type StakeRow,
+  type UnitRow,
+} from './format';
 import { parseDatasetFile } from './parse';
 import { openPlantColumns, type PlantColumns } from './plantColumns';
 
@@ -18,11 +24,12 @@ import { openPlantColumns, type PlantColumns } from './plantColumns';
  */
 export interface DatasetTables extends Omit<
   DatasetFile,
-  'enumerations' | 'plants' | 'units' | 'stakes' | 'provenances'
+  'enumerations' | 'plants' | 'factors' | 'units' | 'stakes' | 'provenances'
 > {
   /** The format that the file had before migration. */
   storedFormat: number;
   plants: PlantColumns;
+  factors: CompactColumns<FactorsRow>;
   units: CompactColumns<UnitRow>;
   stakes: CompactColumns<StakeRow>;
   provenances: Provenance[];
@@ -37,6 +44,7 @@ export function decodeTables(text: string): DatasetTables {
     storedFormat,
     kinds,
     plants: openPlantColumns(file.plants, kinds),
+    factors: compactColumns(file.factors),
     units: compactColumns(units),
     stakes: compactColumns(file.stakes),
     provenances: file.provenances.map(decodeProvenance),

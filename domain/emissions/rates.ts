@@ -4,7 +4,7 @@ import { oncePer } from '../util/memo';
 import { annualCo2T } from './emissions';
 
 const getRates = oncePer(({ capacityFactor, emissionFactor }: Dataset['factors']): number[] =>
-  capacityFactor.map((value, index) =>
+  Array.from(capacityFactor, (value, index) =>
     annualCo2T(1, { capacityFactor: value, emissionFactor: emissionFactor[index] }),
   ),
 );

@@ -9,7 +9,7 @@ const LONG_ASCII_RUN = /([\t\n -~]{64,})/;
 export interface Snapshot {
   /** Every typed array, each aligned to its element size. */
   bytes: Uint8Array;
-  /** Every long run of ASCII in a string, concatenated. */
+  /** Every long run of ASCII in an array of strings, concatenated. */
   text: string;
   /** The `Tree`. */
   json: string;
@@ -17,18 +17,20 @@ export interface Snapshot {
 
 type Path = (string | number)[];
 
+/** Literal text, or the length of the next run in the snapshot's `text`. */
+type Piece = string | number;
+
 interface Tree {
   /** The value, with null for each part that is in `bytes` or `text`. */
   root: unknown;
   arrays: { path: Path; type: TypedArrayName; byteOffset: number; length: number }[];
-  /** A piece is literal text, or the length of the next run in `text`. */
-  strings: [path: Path, pieces: (string | number)[]][];
+  stringArrays: { path: Path; items: (Piece | Piece[])[] }[];
   byteLength: number;
   textLength: number;
 }
 
 export function encodeSnapshot(value: object): Snapshot {
-  const tree: Tree = { root: null, arrays: [], strings: [], byteLength: 0, textLength: 0 };
+  const tree: Tree = { root: null, arrays: [], stringArrays: [], byteLength: 0, textLength: 0 };
   const arrayBytes: Uint8Array[] = [];
   const asciiRuns: string[] = [];
 
@@ -49,17 +51,22 @@ export function encodeSnapshot(value: object): Snapshot {
     return run.length;
   }
 
-  function extractString(text: string, path: Path): string | null {
+  function extractPieces(text: string): Piece | Piece[] {
     // `split` puts the captured runs at the odd indexes.
-    const parts = text.split(LONG_ASCII_RUN);
-    if (parts.length === 1) return text;
-    const pieces = parts.map((part, index) => (index % 2 === 1 ? extractRun(part) : part));
-    tree.strings.push([path, pieces.filter((piece) => piece !== '')]);
+    const pieces = text
+      .split(LONG_ASCII_RUN)
+      .map((part, index) => (index % 2 === 1 ? extractRun(part) : part))
+      .filter((piece) => piece !== '');
+    return pieces.length === 1 ? pieces[0] : pieces;
+  }
+
+  function extractStringArray(texts: string[], path: Path): null {
+    tree.stringArrays.push({ path, items: texts.map(extractPieces) });
     return null;
   }
 
   function extractParts(node: unknown, path: Path): unknown {
-    if (typeof node === 'string') return extractString(node, path);
+    if (isLongStringArray(node)) return extractStringArray(node, path);
     if (typeof node !== 'object' || node === null) return node;
     if (ArrayBuffer.isView(node)) return extractArray(node, path);
     const extractChild = (child: unknown, key: string | number): unknown =>
@@ -77,9 +84,17 @@ export function encodeSnapshot(value: object): Snapshot {
   return { bytes, text: asciiRuns.join(''), json: JSON.stringify(tree) };
 }
 
+function isLongStringArray(node: unknown): node is string[] {
+  return (
+    Array.isArray(node) &&
+    node.every((item) => typeof item === 'string') &&
+    node.some((text) => LONG_ASCII_RUN.test(text))
+  );
+}
+
 /** The result's typed arrays are views of `bytes`. Throws if any part is truncated. */
 export function decodeSnapshot({ bytes, text, json }: Snapshot): unknown {
-  const { root, arrays, strings, byteLength, textLength } = JSON.parse(json) as Tree;
+  const { root, arrays, stringArrays, byteLength, textLength } = JSON.parse(json) as Tree;
   if (bytes.length !== byteLength || text.length !== textLength) {
     throw new Error(
       `The snapshot has ${bytes.length} bytes and ${text.length} characters, ` +
@@ -91,16 +106,14 @@ export function decodeSnapshot({ bytes, text, json }: Snapshot): unknown {
     setValue(root, path, new TYPED_ARRAYS[type](buffer, bytes.byteOffset + byteOffset, length)),
   );
   let textOffset = 0;
-  function readPiece(piece: string | number): string {
+  function readPiece(piece: Piece): string {
     if (typeof piece === 'string') return piece;
     textOffset += piece;
     return text.slice(textOffset - piece, textOffset);
   }
-  strings.forEach(([path, pieces]) => {
-    // `join` would copy a single piece again.
-    const value = pieces.length === 1 ? readPiece(pieces[0]) : pieces.map(readPiece).join('');
-    setValue(root, path, value);
-  });
+  const readString = (item: Piece | Piece[]): string =>
+    Array.isArray(item) ? item.map(readPiece).join('') : readPiece(item);
+  stringArrays.forEach(({ path, items }) => setValue(root, path, items.map(readString)));
   return root;
 }
 

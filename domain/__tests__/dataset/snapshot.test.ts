@@ -54,7 +54,7 @@ describe('a snapshot', () => {
   });
 
   test.each(['bytes', 'text', 'json'] as const)('is rejected with truncated %s', (part) => {
-    const snapshot = encodeSnapshot([new Uint8Array(4), 'a'.repeat(300)]);
+    const snapshot = encodeSnapshot([new Uint8Array(4), ['a'.repeat(300)]]);
     expect(() => decodeSnapshot({ ...snapshot, [part]: snapshot[part].slice(0, -1) })).toThrow();
   });
 
