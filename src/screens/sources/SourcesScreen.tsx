@@ -7,6 +7,7 @@ import { space } from '../../theme';
 import { useOpenLink } from '../shared/navigation/useOpenLink';
 import { FuelIcon } from '../shared/plant/FuelIcon';
 import { SourceRow } from '../shared/share/SourceRow';
+import { BelowFold } from '../shared/ui/BelowFold';
 import { RowsCard } from '../shared/ui/Card';
 import { Fact } from '../shared/ui/Fact';
 import { ListRow } from '../shared/ui/ListRow';
@@ -14,10 +15,10 @@ import { Muted } from '../shared/ui/Muted';
 import { Note } from '../shared/ui/Note';
 import { Screen } from '../shared/ui/Screen';
 import { Section } from '../shared/ui/Section';
-import { TopicsCard } from '../shared/ui/TopicsCard';
 import { AboutSection } from './about/AboutSection';
 import { BASEMAP_SOURCES } from './basemapSources';
 import { METHOD } from './method';
+import { MethodTopic } from './MethodTopic';
 
 export function SourcesScreen(): ReactElement {
   const dataset = useDataset();
@@ -35,31 +36,37 @@ export function SourcesScreen(): ReactElement {
         </Note>
       ))}
       <Section title="Method">
-        <TopicsCard topics={METHOD} />
-      </Section>
-      <Section title="Sources">
-        {sources.map((source) => (
-          <SourceCard key={source.id} source={source} />
-        ))}
-      </Section>
-      <Section title="Defaults by fuel" caption="Used where nothing better is known">
         <RowsCard>
-          {FUELS.map((fuel) => {
-            const profile = FUEL_PROFILES[fuel];
-            return (
-              <ListRow
-                key={fuel}
-                leading={<FuelIcon fuel={fuel} />}
-                title={profile.label}
-                subtitle={`Capacity factor ${profile.defaultCapacityFactor}`}
-                value={`${profile.emissionFactorTPerMwh} t/MWh`}
-                valueCaption={`${profile.typicalLifetimeYears}-year life`}
-              />
-            );
-          })}
+          {METHOD.map((topic) => (
+            <MethodTopic key={topic.title} {...topic} />
+          ))}
         </RowsCard>
       </Section>
-      <AboutSection />
+      <BelowFold>
+        <Section title="Sources">
+          {sources.map((source) => (
+            <SourceCard key={source.id} source={source} />
+          ))}
+        </Section>
+        <Section title="Defaults by fuel" caption="Used where nothing better is known">
+          <RowsCard>
+            {FUELS.map((fuel) => {
+              const profile = FUEL_PROFILES[fuel];
+              return (
+                <ListRow
+                  key={fuel}
+                  leading={<FuelIcon fuel={fuel} />}
+                  title={profile.label}
+                  subtitle={`Capacity factor ${profile.defaultCapacityFactor}`}
+                  value={`${profile.emissionFactorTPerMwh} t/MWh`}
+                  valueCaption={`${profile.typicalLifetimeYears}-year life`}
+                />
+              );
+            })}
+          </RowsCard>
+        </Section>
+        <AboutSection />
+      </BelowFold>
     </Screen>
   );
 }
@@ -70,7 +77,7 @@ function SourceCard({ source }: { source: Source }): ReactElement {
   return (
     <RowsCard>
       <View>
-        <SourceRow source={source} />
+        <SourceRow source={source} showsLicence={false} />
         <Muted style={styles.note}>{source.note}</Muted>
       </View>
       <Fact

@@ -6,8 +6,13 @@ import { Badge } from '../ui/Badge';
 import { Icon } from '../ui/Icon';
 import { ListRow } from '../ui/ListRow';
 
+interface SourceRowProps {
+  source: CitedSource;
+  showsLicence?: boolean;
+}
+
 /** Credits a source by name, release and licence, and opens its page if it has one. */
-export function SourceRow({ source }: { source: CitedSource }): ReactElement {
+export function SourceRow({ source, showsLicence = true }: SourceRowProps): ReactElement {
   const { title, publisher, release, licence, url } = source;
   const openLink = useOpenLink();
   const { colors } = useAppTheme();
@@ -18,7 +23,7 @@ export function SourceRow({ source }: { source: CitedSource }): ReactElement {
       subtitle={`${publisher}, ${release}`}
       onPress={url === undefined ? undefined : () => openLink(url)}
     >
-      <Badge label={licence} />
+      {showsLicence && <Badge label={licence} />}
     </ListRow>
   );
 }
