@@ -4,6 +4,6 @@ import { findCountry, type Dataset } from '../dataset/dataset';
 export function describeBatteryCoverage(dataset: Dataset): string {
   const names = dataset.batteryCountryCodes.map((code) => findCountry(dataset, code)?.name ?? code);
   return names.length > 0
-    ? `Storage covers batteries in full only for: ${names.join(', ')}.`
-    : 'Storage covers no country’s batteries in full.';
+    ? `Battery lists cover only: ${names.join(', ')}.`
+    : 'No country’s batteries are listed in full.';
 }

@@ -38,6 +38,7 @@ describe('the Companies leaderboard', () => {
 
   test('ranks coal being built, and opens the units behind a figure', async () => {
     await openCompanyBoard();
+    await press('Rank by: CO₂');
     await press('Coal being built');
     expect(screen.getByTestId('company-row')).toHaveTextContent('1Rival700 MW');
     await press(/Rival/);
@@ -51,7 +52,7 @@ describe('a company page', () => {
     expect(screen.getByTestId('figure:Operating capacity')).toHaveTextContent(
       /^900 MW.*By equity share/,
     );
-    expect(screen.getByTestId('figure:Annual CO₂')).toHaveTextContent(/^3.5 Mt/);
+    expect(screen.getByTestId('figure:CO₂ a year')).toHaveTextContent(/^3.5 Mt/);
   });
 
   test('opens the plants behind a total, and marks an assumed share', async () => {

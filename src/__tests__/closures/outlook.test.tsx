@@ -64,6 +64,12 @@ describe('the outlook', () => {
     expectText('figure:Operating', /^99 MW/);
   });
 
+  test('opens from the map’s table', async () => {
+    await openScreen(/^Gas$/, 'Table', 'Outlook for these plants');
+
+    expectText('figure:Operating', /^99 MW/);
+  });
+
   test('covers a saved list', async () => {
     await openScreen();
     await createList('Projects');

@@ -115,7 +115,7 @@ describe('with regions, groups, technologies and batteries in the dataset', () =
     [['Filters', 'Choose technologies', /Battery/, 'Done', 'Show 1 plant']],
   ])('after %p, the total names the countries that it covers', async (controlNames) => {
     for (const name of controlNames) await press(name);
-    expect(screen.getByText(/batteries in full only for: United States/)).toBeOnTheScreen();
+    expect(screen.getByText(/Battery lists cover only: United States/)).toBeOnTheScreen();
   });
 });
 

@@ -3,7 +3,7 @@ import { exportRows } from '../../../test/userActions';
 import { expectTexts, openScreen } from './helpers';
 
 const openCountry = (...path: (string | RegExp)[]) =>
-  openScreen('Leaderboards', 'Most polluting', ...path);
+  openScreen('Leaderboards', 'Polluting countries', ...path);
 
 const openTexas = (...path: (string | RegExp)[]) => openCountry(/United States/, /^Texas/, ...path);
 
@@ -20,7 +20,7 @@ describe('Stats', () => {
     await openScreen('Stats');
 
     expectTexts('fact:Operating plants', /6 of 7$/);
-    expectTexts('fact:Countries and areas', /s3$/);
+    expectTexts('fact:Countries and areas', /s3With an operating plant$/);
     expectTexts('fact:Fuel types', /s5$/);
   });
 

@@ -30,7 +30,7 @@ describe('a board of plants', () => {
 
 describe('Cleanest', () => {
   test('exports whole-country figures for the countries with statistics', async () => {
-    const services = await openScreen('Leaderboards', 'Cleanest');
+    const services = await openScreen('Leaderboards', 'Cleanest countries');
 
     expect(await exportRows(services)).toMatchObject([
       { rank: '1', countryCode: 'USA', co2TPerMwh: '0.3' },
@@ -39,7 +39,7 @@ describe('Cleanest', () => {
   });
 
   test('shades a map by intensity', async () => {
-    await openScreen('Leaderboards', 'Cleanest', 'Show as map');
+    await openScreen('Leaderboards', 'Cleanest countries', 'Show as map');
 
     expectTexts('area:USA', /#EFC05A/);
     expectTexts('area:DEU', /#70342A/);

@@ -82,7 +82,7 @@ export function HoldingsScreen({ route }: ScreenProps<'Holdings'>): ReactElement
 function listFigures({ plantCount, capacityMw, annualCo2T }: HoldingTotals): Figure[] {
   return [
     { label: 'Capacity', ...power(capacityMw) },
-    ...(annualCo2T > 0 ? [{ label: 'Annual CO₂', ...co2(annualCo2T) }] : []),
+    ...(annualCo2T > 0 ? [{ label: 'CO₂ a year', ...co2(annualCo2T) }] : []),
     { label: plantCount === 1 ? 'Plant' : 'Plants', value: formatNumber(plantCount) },
   ];
 }

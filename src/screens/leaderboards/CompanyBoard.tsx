@@ -5,7 +5,6 @@ import {
   COMPANY_BOARDS,
   createBoardFilter,
   createGroupTable,
-  type CompanyBoardId,
 } from '../../../domain/owners/companyBoards';
 import { describeEquityTotal } from '../../../domain/owners/equityBasis';
 import { rankGroups, type RankedGroup } from '../../../domain/owners/ranking';
@@ -19,22 +18,12 @@ import { ListHeading } from '../shared/rankings/ListIntro';
 import { HeaderExport } from '../shared/share/HeaderExport';
 import type { Ranking } from '../shared/share/ShareRankingButton';
 import { ProportionBar } from '../shared/ui/Bars';
-import { Chip, Chips } from '../shared/ui/Chip';
+import { Chips } from '../shared/ui/Chip';
 import { EmptyState } from '../shared/ui/EmptyState';
 import { ListRow } from '../shared/ui/ListRow';
 import { ListScreen } from '../shared/ui/Screen';
 import type { BoardProps } from './BoardProps';
-
-/** In display order. */
-const VIEWS: Record<CompanyBoardId, { label: string; title: string }> = {
-  co2: { label: 'CO₂', title: 'Companies by annual CO₂' },
-  capacity: { label: 'Capacity', title: 'Companies by capacity' },
-  coal: { label: 'Coal', title: 'Companies by coal capacity' },
-  renewables: { label: 'Renewables', title: 'Companies by renewable capacity' },
-  coalConstruction: { label: 'Coal being built', title: 'Companies by coal being built' },
-};
-
-const BOARD_IDS = Object.keys(VIEWS) as CompanyBoardId[];
+import { COMPANY_BOARD_VIEWS, CompanyMeasurePicker } from './CompanyMeasurePicker';
 
 const CAPTION = 'Whole groups, by equity share';
 
@@ -60,7 +49,7 @@ export function CompanyBoard({ params, setParams }: BoardProps): ReactElement {
   const { areaId = 'world', companiesBy = 'co2' } = params;
   const board = COMPANY_BOARDS[companiesBy];
   const { measure, subset, fuel } = board;
-  const { title } = VIEWS[companiesBy];
+  const { title } = COMPANY_BOARD_VIEWS[companiesBy];
   const { describeTotal, formatGroup } = MEASURES[measure];
   const dataset = useDataset();
   const goTo = useGoTo();
@@ -105,16 +94,11 @@ export function CompanyBoard({ params, setParams }: BoardProps): ReactElement {
         ListHeaderComponent={
           <ListHeading title="Largest companies" caption={CAPTION}>
             <Chips>
-              {BOARD_IDS.map((id) => (
-                <Chip
-                  key={id}
-                  role="radio"
-                  label={VIEWS[id].label}
-                  selected={id === companiesBy}
-                  onPress={() => setParams({ companiesBy: id })}
-                />
-              ))}
               <AreaPicker areaId={area.id} onChange={(id) => setParams({ areaId: id })} />
+              <CompanyMeasurePicker
+                boardId={companiesBy}
+                onChange={(id) => setParams({ companiesBy: id })}
+              />
             </Chips>
           </ListHeading>
         }

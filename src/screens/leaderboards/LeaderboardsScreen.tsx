@@ -18,11 +18,11 @@ const BOARDS: Record<BoardId, { label: string; render(props: BoardProps): ReactE
     render: (props) => <PlantBoard boardId="emitters" {...props} />,
   },
   polluting: {
-    label: 'Most polluting',
+    label: 'Polluting countries',
     render: () => <CountryRanking rankingId="polluting" limit={BOARD_SIZE} />,
   },
   cleanest: {
-    label: 'Cleanest',
+    label: 'Cleanest countries',
     render: ({ params, setParams }) => (
       <CountryRanking
         rankingId="cleanest"

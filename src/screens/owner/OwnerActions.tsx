@@ -19,13 +19,25 @@ export function OwnerActions({ portfolio }: { portfolio: Portfolio }): ReactElem
     <ActionTiles>
       <ActionTile
         icon="map-outline"
-        label="Show on map"
+        label="Map"
+        spokenLabel="Show on map"
         onPress={() => goTo.filterOnMap(createCompanyFilter(portfolio))}
       />
-      <ActionTile icon="bookmark-outline" label="Save as list" onPress={() => setIsSaving(true)} />
+      <ActionTile
+        icon="chart-timeline-variant"
+        label="Outlook"
+        onPress={() => goTo.screen('Outlook', { companyName: name })}
+      />
+      <ActionTile
+        icon="bookmark-plus-outline"
+        label="Save"
+        spokenLabel="Save as list"
+        onPress={() => setIsSaving(true)}
+      />
       <ActionTile
         icon="tray-arrow-down"
-        label={isExporting ? 'Exporting…' : 'Export CSV'}
+        label="CSV"
+        spokenLabel="Export CSV"
         active={isExporting}
         onPress={() => exportCsv(name, createHoldingsTable(selectAllHoldings(dataset, name)))}
       />

@@ -30,7 +30,7 @@ export function OwnerHeadline({ portfolio }: { portfolio: Portfolio }): ReactEle
       basis: describeEquityTotal(dataset, describeTotalCapacity(dataset, operatingRows)),
     },
     {
-      label: 'Annual CO₂',
+      label: 'CO₂ a year',
       ...co2(totals.operating.annualCo2T),
       basis: describeEquityTotal(dataset, describeTotalCo2(dataset, operatingRows)),
     },

@@ -4,9 +4,7 @@ import { useCurrentYear } from '../../services/clock';
 import { useDataset } from '../../services/dataset/useDataset';
 import type { ScreenProps } from '../shared/navigation/routes';
 import { useGoTo } from '../shared/navigation/useGoTo';
-import { OutlookRow } from '../shared/rankings/OutlookRow';
 import { BelowFold } from '../shared/ui/BelowFold';
-import { RowsCard } from '../shared/ui/Card';
 import { EmptyState } from '../shared/ui/EmptyState';
 import { Muted } from '../shared/ui/Muted';
 import { Screen } from '../shared/ui/Screen';
@@ -55,9 +53,6 @@ export function OwnerScreen({ route }: ScreenProps<'Owner'>): ReactElement {
           portfolio={portfolio}
           subsets={['announced', 'overdue', 'aging', 'mothballed', 'retired']}
         />
-        <RowsCard>
-          <OutlookRow companyName={portfolio.name} />
-        </RowsCard>
         <Muted>
           Many wind, solar and hydro plants name only a project company whose parent is unknown, so
           a group may hold more.

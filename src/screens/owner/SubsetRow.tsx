@@ -2,6 +2,7 @@ import type { ReactElement } from 'react';
 import { formatCount } from '../../../domain/format/format';
 import type { Portfolio } from '../../../domain/owners/portfolio';
 import { SUBSETS, type SubsetId } from '../../../domain/owners/subsets';
+import { useAppTheme } from '../../theme';
 import { powerFormatFor } from '../shared/charts/scales';
 import { useGoTo } from '../shared/navigation/useGoTo';
 import { FuelMixBar } from '../shared/plant/FuelMixBar';
@@ -18,6 +19,7 @@ interface SubsetRowProps {
 /** One total of a company, which opens the plants that add up to it. */
 export function SubsetRow({ portfolio, subset, showsFuelMix }: SubsetRowProps): ReactElement {
   const goTo = useGoTo();
+  const { colors } = useAppTheme();
   const { label, note } = SUBSETS[subset];
   const { plantCount, capacityMw, mwByFuel } = portfolio.totals[subset];
   const formatPart = powerFormatFor(Math.max(portfolio.totals.operating.capacityMw, capacityMw));
@@ -27,6 +29,7 @@ export function SubsetRow({ portfolio, subset, showsFuelMix }: SubsetRowProps): 
       title={label}
       subtitle={[formatCount(plantCount, 'plant'), note].filter(Boolean).join(' · ')}
       value={formatPart(capacityMw)}
+      valueColor={colors.primary}
       onPress={() => goTo.screen('Holdings', { name: portfolio.name, subset })}
     >
       {showsFuelMix && <FuelMixBar mwByFuel={mwByFuel} height={6} />}

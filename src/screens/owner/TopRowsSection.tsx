@@ -1,6 +1,7 @@
 import { Fragment, useState, type ReactElement, type ReactNode } from 'react';
 import { formatNumber, formatPower } from '../../../domain/format/format';
 import { sumOf } from '../../../domain/util/sum';
+import { useAppTheme } from '../../theme';
 import { Sheet } from '../shared/navigation/Sheet';
 import { BatchedList } from '../shared/ui/BatchedList';
 import { RowsCard } from '../shared/ui/Card';
@@ -24,6 +25,7 @@ interface TopRowsSectionProps<Item> {
 /** The first rows of a long list, and one row for the sum of the rest, which opens them. */
 export function TopRowsSection<Item>(props: TopRowsSectionProps<Item>): ReactElement | null {
   const { title, caption, items, getKey, getCapacityMw, renderRow, children } = props;
+  const { colors } = useAppTheme();
   const [isSheetOpen, setIsSheetOpen] = useState(false);
   if (items.length === 0) return null;
   const topCount = items.length > MAX_ROW_COUNT ? MAX_ROW_COUNT - 1 : MAX_ROW_COUNT;
@@ -38,6 +40,7 @@ export function TopRowsSection<Item>(props: TopRowsSectionProps<Item>): ReactEle
           <ListRow
             title={`${formatNumber(otherItems.length)} more`}
             value={formatPower(sumOf(otherItems, getCapacityMw))}
+            valueColor={colors.primary}
             onPress={() => setIsSheetOpen(true)}
           />
         )}

@@ -48,8 +48,8 @@ export function ListSummary({ list, located, onAdd }: ListSummaryProps): ReactEl
       <ItemHeading item={list} />
       <TotalsCard name={list.name} located={located} count={count} />
       <ActionTiles>
-        <ActionTile icon="plus" label="Add plants" onPress={onAdd} />
-        <ActionTile icon="map-outline" label="Show on map" onPress={showOnMap} />
+        <ActionTile icon="plus" label="Add" spokenLabel="Add plants" onPress={onAdd} />
+        <ActionTile icon="map-outline" label="Map" spokenLabel="Show on map" onPress={showOnMap} />
         <ActionTile
           icon="chart-timeline-variant"
           label="Outlook"
@@ -57,7 +57,8 @@ export function ListSummary({ list, located, onAdd }: ListSummaryProps): ReactEl
         />
         <ActionTile
           icon="tray-arrow-down"
-          label="Export CSV"
+          label="CSV"
+          spokenLabel="Export CSV"
           onPress={() => exportCsv(list.name, createListTable(dataset, located))}
         />
       </ActionTiles>

@@ -37,12 +37,12 @@ export function RetirementControls({
   const change = (part: Partial<RetirementQuery>): void => onChange({ ...query, ...part });
   const close = (): void => setSheet(null);
 
-  const chipFor = (kind: 'fuels' | 'countries', names: string[]): ReactElement => (
+  const renderChip = (kind: 'fuels' | 'countries', names: string[]): ReactElement => (
     <Chip
       role="button"
       label={names.length === 1 ? names[0] : `${names.length || 'All'} ${kind}`}
       selected={names.length > 0}
-      trailingIcon="chevron-down"
+      trailingIcon="menu-down"
       onPress={() => setSheet(kind)}
     />
   );
@@ -62,16 +62,16 @@ export function RetirementControls({
         onChange={(horizonYears) => change({ horizonYears })}
       />
       <Chips>
-        {chipFor(
-          'fuels',
-          query.fuels.map((fuel) => FUEL_PROFILES[fuel].label),
-        )}
-        {chipFor(
+        {renderChip(
           'countries',
           query.countryCodes.map((code) => findCountry(dataset, code)?.name ?? code),
         )}
+        {renderChip(
+          'fuels',
+          query.fuels.map((fuel) => FUEL_PROFILES[fuel].label),
+        )}
       </Chips>
-      {children}
+      <View style={styles.summary}>{children}</View>
       {sheet === 'fuels' && (
         <Sheet title="Fuels" onClose={close}>
           <ScrollView contentContainerStyle={styles.fuels}>
@@ -102,6 +102,7 @@ export function RetirementControls({
 
 const styles = StyleSheet.create({
   controls: { gap: space.sm },
+  summary: { paddingVertical: space.sm },
   fuels: { paddingHorizontal: space.lg },
   buttons: { flexDirection: 'row', gap: space.md, padding: space.lg },
   done: { flex: 1 },

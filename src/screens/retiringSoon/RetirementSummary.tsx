@@ -43,6 +43,9 @@ export const RetirementSummary = memo(function RetirementSummary({
   const { sources } = describeTotalCapacity(dataset, rows);
   const years = yearsBetween(firstYear, lastYear);
   const upcomingPlants = listDuePlants(retirements, currentYear, lastYear);
+  const nextDueYear = years.find(
+    (year) => year >= currentYear && listDuePlants(retirements, year, year).length > 0,
+  );
 
   return (
     <View style={styles.summary}>
@@ -67,7 +70,7 @@ export const RetirementSummary = memo(function RetirementSummary({
           subject={listSubject}
           steps={years.map((year) => ({ label: `Due in ${year}`, tick: String(year) }))}
           showsAnnouncements={basis === 'estimated'}
-          initialStep={years.indexOf(currentYear)}
+          initialStep={years.indexOf(nextDueYear ?? currentYear)}
           series={createFuelSeries(sumDueMwByFuel(dataset, retirements), colors)}
           getSources={() => sources}
           getPlants={(step) => listDuePlants(retirements, years[step], years[step])}

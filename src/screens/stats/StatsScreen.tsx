@@ -60,7 +60,11 @@ function ListedPlants(): ReactElement {
             value={`${formatNumber(world.operatingCount)} of ${formatNumber(dataset.count)}`}
             onPress={() => goTo.filterOnMap({}, { mode: 'table' })}
           />
-          <Fact label="Countries and areas" value={formatNumber(world.countryCount)} />
+          <Fact
+            label="Countries and areas"
+            value={formatNumber(world.countryCount)}
+            basis="With an operating plant"
+          />
           <Fact label="Fuel types" value={formatNumber(world.fuelCount)} />
           <Fact label="Continents" value={formatNumber(world.continents.length)} />
         </RowsCard>

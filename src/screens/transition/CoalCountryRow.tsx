@@ -5,21 +5,16 @@ import {
   type CoalFleet,
   type CountryCoal,
 } from '../../../domain/rankings/coal';
-import { radius, space, tabular, TOUCH_TARGET, useAppTheme } from '../../theme';
+import { space, useAppTheme } from '../../theme';
 import { useGoTo } from '../shared/navigation/useGoTo';
 import { CoalClosures } from '../shared/rankings/CoalClosures';
 import { CoalFacts } from '../shared/rankings/CoalFacts';
 import { ProportionBar } from '../shared/ui/Bars';
-import { Icon } from '../shared/ui/Icon';
+import { IconButton } from '../shared/ui/Button';
 import { ListRow } from '../shared/ui/ListRow';
 import { Muted } from '../shared/ui/Muted';
-import { Tappable } from '../shared/ui/Tappable';
-import { Text } from '../shared/ui/Text';
 
 export type CoalSort = 'operatingMw' | 'announcedMw' | 'constructionMw';
-
-/** Gives every row's bar the same scale. */
-const FIGURE_WIDTH = 84;
 
 const SPOKEN_LABELS: Record<CoalSort, string> = {
   operatingMw: 'Operating coal',
@@ -44,7 +39,10 @@ function listDetails(fleet: CoalFleet, { sort, format }: CoalCountryRowProps): s
   const planned = `${format(fleet.plannedMw)} planned`;
   if (sort === 'constructionMw') return [planned, operating];
   if (fleet.operatingMw > 0) {
-    const announced = `${format(fleet.announcedMw)} announced to close`;
+    const announced =
+      fleet.announcedMw > 0
+        ? `${format(fleet.announcedMw)} announced to close`
+        : `None announced in ${COAL_HORIZON_YEARS} years`;
     const estimated = `Est. ${format(fleet.retiringMw)} retiring in ${COAL_HORIZON_YEARS} years`;
     return [sort === 'announcedMw' ? operating : announced, estimated];
   }
@@ -52,7 +50,7 @@ function listDetails(fleet: CoalFleet, { sort, format }: CoalCountryRowProps): s
   return [fleet.constructionMw > 0 ? `${format(fleet.constructionMw)} being built` : planned];
 }
 
-/** The country's name leads to its page, and its figure expands into all its coal figures. */
+/** The row leads to the country's page, and its button expands into all its coal figures. */
 export function CoalCountryRow(props: CoalCountryRowProps): ReactElement {
   const { coal, rank, sort, largestMw, format, isOpen, onToggle } = props;
   const { country, fleet } = coal;
@@ -60,17 +58,12 @@ export function CoalCountryRow(props: CoalCountryRowProps): ReactElement {
   const goTo = useGoTo();
   const figure = format(fleet[sort]);
   const toggle = (
-    <Tappable
-      aria-label={`${SPOKEN_LABELS[sort]} of ${country.name}: ${figure}`}
+    <IconButton
+      icon={isOpen ? 'chevron-up' : 'chevron-down'}
+      label={`${SPOKEN_LABELS[sort]} of ${country.name}: ${figure}`}
       aria-expanded={isOpen}
-      style={styles.toggle}
       onPress={onToggle}
-    >
-      <Text variant="titleSmall" style={[styles.figure, { color: colors.primary }]}>
-        {figure}
-      </Text>
-      <Icon name={isOpen ? 'chevron-up' : 'chevron-down'} color={colors.primary} />
-    </Tappable>
+    />
   );
 
   return (
@@ -78,6 +71,7 @@ export function CoalCountryRow(props: CoalCountryRowProps): ReactElement {
       <ListRow
         rank={rank}
         title={country.name}
+        value={figure}
         trailing={toggle}
         onPress={() => goTo.country(country.code)}
       >
@@ -95,17 +89,6 @@ export function CoalCountryRow(props: CoalCountryRowProps): ReactElement {
 }
 
 const styles = StyleSheet.create({
-  toggle: {
-    flexDirection: 'row',
-    alignItems: 'center',
-    alignSelf: 'stretch',
-    gap: space.xs,
-    minHeight: TOUCH_TARGET,
-    paddingLeft: space.sm,
-    paddingRight: space.md,
-    borderRadius: radius.md,
-  },
-  figure: { ...tabular, minWidth: FIGURE_WIDTH, textAlign: 'right' },
   lines: { marginTop: -space.sm },
   details: { gap: space.md, paddingHorizontal: space.lg, paddingBottom: space.md },
 });

@@ -10,10 +10,10 @@ import { Segments } from '../shared/ui/Segments';
 import { CoalPhaseOut } from './CoalPhaseOut';
 import { ScoreRanking } from './ScoreRanking';
 
-const VIEWS: { value: TransitionView; label: string }[] = [
+const VIEWS: { value: TransitionView; label: string; spokenLabel?: string }[] = [
   { value: 'ranking', label: 'Score' },
   { value: 'pace', label: 'Pace' },
-  { value: 'coal', label: 'Coal phase-out' },
+  { value: 'coal', label: 'Coal', spokenLabel: 'Coal phase-out' },
   { value: 'renewables', label: 'Renewables' },
 ];
 

@@ -26,7 +26,7 @@ test.beforeEach(async ({ page }) => {
 });
 
 test('what is in Texas?', async ({ page }) => {
-  await page.getByRole('radio', { name: 'Most polluting' }).click();
+  await page.getByRole('radio', { name: 'Polluting countries' }).click();
   await press(page, /United States/);
   await press(page, /^Texas/);
   await expect(page.getByRole('heading', { name: 'Texas' })).toBeVisible();

@@ -30,7 +30,7 @@ export function SetRow({ filter, hasTotals, onPress }: SetRowProps): ReactElemen
       subtitle={
         totals
           ? `${formatCount(totals.plantCount, 'plant')} · ${formatPower(totals.capacityMw)}`
-          : 'Show on the map'
+          : 'Show on map'
       }
       onPress={onPress}
     >

@@ -17,7 +17,7 @@ export interface FuelChoice {
 }
 
 interface FuelPickerProps extends FuelChoice {
-  /** Lists each fuel's technologies after it. */
+  /** Lists the technologies after the fuels. */
   offersTechnologies?: boolean;
   /** `choice` has both keys, so that merging it into route params clears the earlier choice. */
   onChange(choice: FuelChoice): void;
@@ -37,10 +37,10 @@ const FUEL_OPTIONS: FuelOption[] = [
   })),
 ];
 
-const listTechnologyOptions = oncePer((dataset: Dataset): FuelOption[] =>
-  FUEL_OPTIONS.flatMap((option) => [
-    option,
-    ...listTechnologies(dataset)
+const listTechnologyOptions = oncePer((dataset: Dataset): FuelOption[] => [
+  ...FUEL_OPTIONS,
+  ...FUEL_OPTIONS.flatMap((option) =>
+    listTechnologies(dataset)
       .filter(({ fuels }) => option.fuel && fuels.includes(option.fuel))
       .map(({ name }) => ({
         ...option,
@@ -49,8 +49,8 @@ const listTechnologyOptions = oncePer((dataset: Dataset): FuelOption[] =>
         caption: option.name,
         technology: name,
       })),
-  ]),
-);
+  ),
+]);
 
 export function formatFuelChoice({ fuel, technology }: FuelChoice): string {
   return technology ?? (fuel ? FUEL_PROFILES[fuel].label : ALL_FUELS);

@@ -11,6 +11,7 @@ export interface ListRowProps {
   /** The figure at the right, and what it measures. */
   value?: string;
   valueCaption?: string;
+  valueColor?: string;
   rank?: number;
   leading?: ReactNode;
   /** A control with an action of its own, such as a remove button. */
@@ -22,7 +23,8 @@ export interface ListRowProps {
 }
 
 export function ListRow(props: ListRowProps): ReactElement {
-  const { title, subtitle, value, valueCaption, rank, leading, trailing, children } = props;
+  const { title, subtitle, value, valueCaption, valueColor, rank, leading, trailing, children } =
+    props;
   const isLargeText = useIsLargeText();
   const valueAlignment = !isLargeText && styles.alignRight;
   const row = (
@@ -47,7 +49,10 @@ export function ListRow(props: ListRowProps): ReactElement {
           </View>
           {value !== undefined && (
             <View style={isLargeText ? styles.valuesBelow : styles.values}>
-              <Text variant="titleSmall" style={[tabular, valueAlignment]}>
+              <Text
+                variant="titleSmall"
+                style={[tabular, valueAlignment, valueColor !== undefined && { color: valueColor }]}
+              >
                 {value}
               </Text>
               {valueCaption ? <Muted style={valueAlignment}>{valueCaption}</Muted> : null}
@@ -76,7 +81,7 @@ const styles = StyleSheet.create({
   line: { flexDirection: 'row', gap: space.md },
   titles: { flex: 1 },
   alignRight: { textAlign: 'right' },
-  values: { maxWidth: '45%' },
+  values: { maxWidth: '50%' },
   valuesBelow: {
     flexDirection: 'row',
     flexWrap: 'wrap',

@@ -8,7 +8,8 @@ const MAX_OPTIONS_PER_ROW = 4;
 interface SegmentsProps<Value> {
   /** What is being chosen, for screen readers. */
   label: string;
-  options: readonly { value: Value; label: string }[];
+  /** A screen reader says `spokenLabel` in place of a shortened `label`. */
+  options: readonly { value: Value; label: string; spokenLabel?: string }[];
   value: Value;
   onChange(value: Value): void;
 }
@@ -22,6 +23,8 @@ export function Segments<Value>({
 }: SegmentsProps<Value>): ReactElement {
   const styles = useStyles();
   const isLargeText = useIsLargeText();
+  const rows = splitIntoRows(options);
+  const hasEqualColumns = rows.length > 1 && !isLargeText;
 
   function renderOption(option: (typeof options)[number]): ReactElement {
     const checked = option.value === value;
@@ -30,10 +33,12 @@ export function Segments<Value>({
       <Pressable
         key={option.label}
         role="radio"
+        aria-label={option.spokenLabel}
         aria-checked={checked}
         style={({ pressed }) => [
           styles.segment,
           canWrapLabel && styles.shrinkable,
+          hasEqualColumns && styles.column,
           checked && styles.checked,
           pressed && styles.pressed,
         ]}
@@ -48,7 +53,7 @@ export function Segments<Value>({
 
   return (
     <View role="radiogroup" aria-label={label} style={styles.track}>
-      {splitIntoRows(options).map((rowOptions, index) => (
+      {rows.map((rowOptions, index) => (
         <View key={index} style={[styles.row, isLargeText && styles.wrappingRow]}>
           {rowOptions.map(renderOption)}
         </View>
@@ -68,6 +73,7 @@ const useStyles = makeStyles(({ colors }) => ({
   row: { flexDirection: 'row' },
   wrappingRow: { flexWrap: 'wrap' },
   shrinkable: { flexShrink: 1 },
+  column: { flexBasis: 0 },
   segment: {
     flexGrow: 1,
     justifyContent: 'center',
