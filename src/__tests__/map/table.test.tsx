@@ -45,6 +45,12 @@ test('the totals follow the filter and add up its rows', async () => {
   expect(screen.getByTestId('table-totals')).toHaveTextContent(/^4Plants7,300 MWCapacity27.6 Mt/);
 });
 
+test('a total opens its method and source, for the filter', async () => {
+  await press('Add filter: Coal');
+  await press(/^27.6 Mt/);
+  expect(screen.getByTestId('basis-sheet')).toHaveTextContent(/^27.6 MtCoal · .*Test Publisher/);
+});
+
 test('the export has the table’s plants in the table’s order', async () => {
   await press('Add filter: Coal');
   await press('Sort by name');

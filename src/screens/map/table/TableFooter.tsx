@@ -1,19 +1,17 @@
 import { useState, type ReactElement } from 'react';
 import { View } from 'react-native';
 import { plantTable } from '../../../../domain/export/plantTable';
-import { formatCo2, formatNumber, formatPower } from '../../../../domain/format/format';
 import { describeFilter } from '../../../../domain/query/criteria';
 import { useSession } from '../../../services/session';
 import { column, hairline, makeStyles, space, useAppTheme, useMaxFontScale } from '../../../theme';
 import { SaveToListSheet } from '../../shared/saved/SaveToListSheet';
 import { useCsvExport } from '../../shared/share/useCsvExport';
 import { Button } from '../../shared/ui/Button';
-import { Muted } from '../../shared/ui/Muted';
-import { Text } from '../../shared/ui/Text';
 import { OutlookButton } from '../OutlookButton';
 import { YearSlider } from '../timeline/YearSlider';
 import { TotalsHeading } from '../TotalsHeading';
-import { useFilteredTotals, useMapFilter, useSelection } from '../useFiltered';
+import { useMapFilter, useSelection } from '../useFiltered';
+import { TableTotals } from './TableTotals';
 
 interface TableFooterProps {
   /** In the table's order. */
@@ -31,31 +29,13 @@ export function TableFooter({ rows }: TableFooterProps): ReactElement {
   const { exportCsv, isExporting } = useCsvExport();
   const changeMap = useSession((session) => session.changeMap);
   const [saving, setSaving] = useState(false);
-  const { capacityMw, annualCo2T, operatingCount } = useFilteredTotals();
-  const totals = [
-    [formatNumber(rows.length), rows.length === 1 ? 'Plant' : 'Plants'],
-    [formatPower(capacityMw), 'Capacity'],
-    [
-      operatingCount > 0 ? formatCo2(annualCo2T) : '–',
-      filter.year === null ? 'CO₂/yr' : 'CO₂/yr at today’s rates',
-    ],
-  ];
 
   return (
     <View style={styles.footer}>
       <View style={styles.content}>
         <TotalsHeading />
         <View style={styles.summary}>
-          <View accessible aria-live="polite" testID="table-totals" style={styles.line}>
-            {totals.map(([value, label]) => (
-              <View key={label}>
-                <Text variant="titleSmall" maxFontSizeMultiplier={maxFontScale}>
-                  {value}
-                </Text>
-                <Muted maxFontSizeMultiplier={maxFontScale}>{label}</Muted>
-              </View>
-            ))}
-          </View>
+          <TableTotals />
           <OutlookButton iconColor={colors.primary} />
         </View>
         <YearSlider />
@@ -112,11 +92,4 @@ const useStyles = makeStyles(({ colors }) => ({
   actions: { flexDirection: 'row', flexWrap: 'wrap', marginLeft: -space.sm },
   last: { marginLeft: 'auto' },
   summary: { flexDirection: 'row', alignItems: 'center', gap: space.md },
-  line: {
-    flex: 1,
-    flexDirection: 'row',
-    flexWrap: 'wrap',
-    justifyContent: 'space-between',
-    gap: space.sm,
-  },
 }));
