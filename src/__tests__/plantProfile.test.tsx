@@ -86,6 +86,14 @@ test('the timeline puts announced dates before the estimate from age', async () 
   );
 });
 
+test('the image of the timeline has every unit', async () => {
+  await openProfile(aPlant({ units: [...'ABCDEFGH'].map((name) => createUnit({ name })) }));
+
+  await press('Share chart: Timeline of units');
+
+  expect(screen.getByTestId('summary-card')).toHaveTextContent(/A · 500 MW.*H · 500 MW/);
+});
+
 test('an unbuilt plant has an expected start, and no CO₂, age or retirement', async () => {
   const units = [
     createUnit({ status: 'retired', startYear: 1965, retiredYear: 2000 }),

@@ -23,20 +23,19 @@ function computeBarPosition(span: YearSpan, axis: YearSpan): ViewStyle {
   return { left: `${startPct}%`, width: `${endPct - startPct}%` };
 }
 
-/** A bar for each unit on one axis of years: solid up to today, and pale for what is announced. */
-export function UnitChart({
-  plant,
-  currentYear,
-}: {
+interface UnitChartProps {
   plant: Plant;
   currentYear: number;
-}): ReactElement {
+  /** An image shows every unit, because it cannot have the button that expands the rows. */
+  isImage?: boolean;
+}
+
+/** A bar for each unit on one axis of years: solid up to today, and pale for what is announced. */
+export function UnitChart({ plant, currentYear, isImage = false }: UnitChartProps): ReactElement {
   const styles = useStyles();
   const { colors } = useAppTheme();
-  const [showsAll, setShowsAll] = usePageState(
-    'showsAllUnits',
-    plant.units.length <= INITIAL_ROW_COUNT + 1,
-  );
+  const [isExpanded, setIsExpanded] = usePageState('showsAllUnits', false);
+  const showsAll = isImage || isExpanded || plant.units.length <= INITIAL_ROW_COUNT + 1;
   const { axis, rows } = computeUnitTimeline(plant, currentYear);
   const fuelColor = colors.fuel[plant.fuel];
   const todayPct = computeAxisPct(currentYear, axis);
@@ -85,7 +84,9 @@ export function UnitChart({
         <Muted>{axis[0]}</Muted>
         <Muted>{axis[1]}</Muted>
       </View>
-      {!showsAll && <Button onPress={() => setShowsAll(true)}>Show all {rows.length} units</Button>}
+      {!showsAll && (
+        <Button onPress={() => setIsExpanded(true)}>Show all {rows.length} units</Button>
+      )}
     </View>
   );
 }
