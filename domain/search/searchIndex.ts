@@ -60,14 +60,16 @@ const COMPANY_PENALTY = 1;
 /** There is one builder for each dataset, so that any screen can continue another's work. */
 export const getIndexBuilder = oncePer((dataset: Dataset): IndexBuilder => {
   let index: SearchIndex | null = null;
-  const steps = buildIndex(dataset, (snapshot) => (index = snapshot));
+  let steps: Steps<void> | null = buildIndex(dataset, (snapshot) => (index = snapshot));
   return {
     getIndex: () => index,
     advance() {
-      for (let work = 0; work < WORK_PER_TASK && !index?.isComplete;) {
+      for (let work = 0; steps && work < WORK_PER_TASK;) {
         const step = steps.next();
         if (step.done) throw new Error('The search index failed to build in an earlier task');
         work += step.value;
+        // On Hermes the suspended generator keeps the build's temporary tables alive.
+        if (index?.isComplete) steps = null;
       }
     },
   };
