@@ -20,7 +20,7 @@ export const listComparableAreas = oncePer((dataset: Dataset): NamedArea[] =>
 
 /** For a route param, such as "country:POL,group:eu". */
 export function serializeAreaIds(areaIds: readonly string[]): string {
-  return areaIds.join(SEPARATOR);
+  return [...new Set(areaIds)].join(SEPARATOR);
 }
 
 /** Skips repeated ids and areas that cannot be compared. Without `text`, returns the largest emitters. */

@@ -1,6 +1,6 @@
 import { act, screen } from '@testing-library/react-native';
 import { press } from '../../../test/launchApp';
-import { addPlants, createList } from '../../../test/userActions';
+import { addPlants, createList, typeText } from '../../../test/userActions';
 import { getMarkerNames } from '../map/helpers';
 import { createServices, launchWithUrl, receiveUrl, sendLink, startWithUrl } from './helpers';
 
@@ -76,6 +76,25 @@ describe('while the app runs', () => {
 
     await press('Back to the previous view');
     expect(getMarkerNames()).toEqual(['Prairie Gas']);
+  });
+
+  test('a link to a tab asks about an unsaved edit deep in the stack', async () => {
+    await receiveUrl('wattglobe://calculator/rhine-coal');
+    for (const name of ['Save', 'Save calculation', 'View', /^Rhine Coal/]) await press(name);
+    await typeText('Capacity factor', '0.9');
+    for (const path of ['backup', 'deleted', 'import']) await receiveUrl(`wattglobe://${path}`);
+    // react-native-screens freezes a covered screen from a timer.
+    await act(() => new Promise((resolve) => setTimeout(resolve, 50)));
+
+    await receiveUrl('wattglobe://stats');
+
+    expect(screen.getByText('Discard your changes?')).toBeOnTheScreen();
+  });
+
+  test('the coal ranking is sent with its sort', async () => {
+    await receiveUrl('wattglobe://transition/coal');
+    await press('Closing', 'radio');
+    expect(await sendLink(services)).toBe('wattglobe://transition/coal?sort=closing');
   });
 
   test('a link to an unknown plant names it', async () => {

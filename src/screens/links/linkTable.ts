@@ -133,6 +133,7 @@ export const LINK_TABLE: { [Name in LinkName]: LinkDefinition<ObjectParams<LinkP
     fields: {
       view: defineField('view', defineEnum(['ranking', 'pace', 'coal', 'renewables'])),
       mode: MODE_FIELD,
+      coalSort: defineField('sort', defineEnum(['capacity', 'closing', 'construction'])),
     },
     canSend: true,
   },

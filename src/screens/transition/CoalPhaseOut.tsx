@@ -1,3 +1,4 @@
+import { useNavigation, useRoute } from '@react-navigation/native';
 import { useMemo, useState, type ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { findPlantSources } from '../../../domain/citation/totalBasis';
@@ -15,6 +16,7 @@ import { useCurrentYear } from '../../services/clock';
 import { useDataset } from '../../services/dataset/useDataset';
 import { column, space, useAppTheme } from '../../theme';
 import { powerFormatFor } from '../shared/charts/scales';
+import type { ScreenProps, TransitionParams } from '../shared/navigation/routes';
 import { useGoTo } from '../shared/navigation/useGoTo';
 import { ListHeading } from '../shared/rankings/ListIntro';
 import { HeaderExport } from '../shared/share/HeaderExport';
@@ -28,10 +30,18 @@ import { CoalCountryRow, type CoalSort } from './CoalCountryRow';
 import { CoalExits } from './CoalExits';
 import { WorldCoal } from './WorldCoal';
 
-const SORTS: { value: CoalSort; label: string }[] = [
-  { value: 'operatingMw', label: 'Capacity' },
-  { value: 'announcedMw', label: 'Closing' },
-  { value: 'constructionMw', label: 'Being built' },
+type SortId = NonNullable<TransitionParams['coalSort']>;
+
+const SORT_MEASURES: Record<SortId, CoalSort> = {
+  capacity: 'operatingMw',
+  closing: 'announcedMw',
+  construction: 'constructionMw',
+};
+
+const SORTS: { value: SortId; label: string }[] = [
+  { value: 'capacity', label: 'Capacity' },
+  { value: 'closing', label: 'Closing' },
+  { value: 'construction', label: 'Being built' },
 ];
 
 const CAPTIONS: Record<CoalSort, (lastYear: number) => string> = {
@@ -46,7 +56,9 @@ export function CoalPhaseOut(): ReactElement {
   const dataset = useDataset();
   const currentYear = useCurrentYear();
   const [query, setQuery] = useState('');
-  const [sort, setSort] = useState<CoalSort>('operatingMw');
+  const navigation = useNavigation<ScreenProps<'Transition'>['navigation']>();
+  const { coalSort = 'capacity' } = useRoute<ScreenProps<'Transition'>['route']>().params ?? {};
+  const sort = SORT_MEASURES[coalSort];
   const [openCodes, setOpenCodes] = useState<string[]>([]);
   const listRef = useScrollReset<CountryCoal>(query);
   const phaseOut = getCoalPhaseOut(dataset, currentYear);
@@ -84,7 +96,12 @@ export function CoalPhaseOut(): ReactElement {
       {!isSearching && <WorldCoal />}
       {rows.length > 0 && (
         <ListHeading title="Coal by country" caption={caption}>
-          <Segments label="Sort by" options={SORTS} value={sort} onChange={setSort} />
+          <Segments
+            label="Sort by"
+            options={SORTS}
+            value={coalSort}
+            onChange={(value) => navigation.setParams({ coalSort: value })}
+          />
         </ListHeading>
       )}
       {rows.length + exits.length === 0 && (

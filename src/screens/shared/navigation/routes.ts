@@ -25,6 +25,12 @@ export interface LeaderboardParams {
 
 export type TransitionView = 'ranking' | 'pace' | 'coal' | 'renewables';
 
+export interface TransitionParams {
+  view?: TransitionView;
+  mode?: RankingMode;
+  coalSort?: 'capacity' | 'closing' | 'construction';
+}
+
 export interface RetiringSoonParams {
   basis?: 'estimated' | 'announced';
   horizonYears?: number;
@@ -98,7 +104,7 @@ export type Routes = {
   /** The plants behind one total of a company. The default `subset` is `operating`. */
   Holdings: { name: string; subset?: SubsetId; fuel?: FuelGroup; areaId?: AreaId };
   CountryGrid: CountryGridParams;
-  Transition: { view?: TransitionView; mode?: RankingMode } | undefined;
+  Transition: TransitionParams | undefined;
   RetiringSoon: RetiringSoonParams | undefined;
   Outlook: OutlookParams | undefined;
   BeingBuilt: BeingBuiltParams | undefined;

@@ -1,5 +1,5 @@
 import { useNavigation, usePreventRemove, type NavigationAction } from '@react-navigation/native';
-import { useState, type ReactElement } from 'react';
+import { useEffect, useState, type ReactElement } from 'react';
 import { ConfirmSheet } from './ConfirmSheet';
 
 /** While it is mounted, leaving the screen needs confirmation. `text` says what would be lost. */
@@ -7,6 +7,8 @@ export function UnsavedChangesGuard({ text }: { text: string }): ReactElement | 
   const navigation = useNavigation();
   const [blockedAction, setBlockedAction] = useState<NavigationAction | null>(null);
   usePreventRemove(true, ({ data }) => setBlockedAction(data.action));
+  // A screen further up the stack can remove this one, and a frozen screen could not ask.
+  useEffect(() => navigation.setOptions({ freezeOnBlur: false }), [navigation]);
 
   return (
     blockedAction && (
