@@ -1,5 +1,5 @@
 import type { Source } from '../dataset/content';
-import { citationOf, type Dataset } from '../dataset/dataset';
+import { formatSourceName, type Dataset } from '../dataset/dataset';
 import { formatDate } from '../format/format';
 
 /** The id of the source of every country's generation and capacity. */
@@ -42,7 +42,7 @@ export function findSources(dataset: Dataset, sourceIds: readonly string[]): Sou
 
 /** Such as "Ember, Yearly Electricity Data, 2026 (CC BY 4.0)", with "; " between sources. */
 export function formatSources(sources: readonly CitedSource[]): string {
-  return sources.map((source) => `${citationOf(source)} (${source.licence})`).join('; ');
+  return sources.map((source) => `${formatSourceName(source)} (${source.licence})`).join('; ');
 }
 
 /** As `formatSources`, but names each publisher and licence once, to fit on an image. */

@@ -58,6 +58,6 @@ export function sourceOf(dataset: Dataset, plant: Plant): Source {
 }
 
 /** Such as "Global Energy Monitor, Global Coal Plant Tracker, January 2026". */
-export function citationOf(source: Pick<Source, 'publisher' | 'title' | 'release'>): string {
+export function formatSourceName(source: Pick<Source, 'publisher' | 'title' | 'release'>): string {
   return `${source.publisher}, ${source.title}, ${source.release}`;
 }

@@ -1,5 +1,5 @@
 import { findSources } from '../citation/basis';
-import { citationOf, type Dataset } from '../dataset/dataset';
+import { formatSourceName, type Dataset } from '../dataset/dataset';
 import type { Plant } from '../model/plant';
 import { tableOf, type Table } from './table';
 
@@ -15,7 +15,7 @@ export function createCo2HistoryTable(dataset: Dataset, plant: Plant): Table {
     co2T: ({ co2T }) => co2T,
     co2Basis: ({ basis }) => basis,
     co2Scope: ({ source }) => source.co2Scope ?? null,
-    source: ({ source }) => citationOf(source),
+    source: ({ source }) => formatSourceName(source),
     licence: ({ source }) => source.licence,
     datasetVersion: () => dataset.version,
   });

@@ -1,5 +1,5 @@
 import type { CitedSource } from '../citation/basis';
-import { citationOf, type Dataset } from '../dataset/dataset';
+import { formatSourceName, type Dataset } from '../dataset/dataset';
 import type { ExportColumns } from './table';
 
 /** The last columns of a table computed from `sources`. `licence` follows the order of `source`. */
@@ -7,7 +7,7 @@ export function createCreditColumns(
   dataset: Dataset,
   sources: readonly CitedSource[] = dataset.sources,
 ): ExportColumns<unknown> {
-  const citations = sources.map(citationOf).join('; ');
+  const citations = sources.map(formatSourceName).join('; ');
   const licences = sources.map(({ licence }) => licence).join('; ');
   return {
     source: () => citations,

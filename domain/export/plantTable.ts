@@ -1,6 +1,6 @@
 import { findSources, formatSources } from '../citation/basis';
 import { getCo2SourceIds, getStatedCo2Basis } from '../citation/plantBasis';
-import { citationOf, sourceOf, type Dataset } from '../dataset/dataset';
+import { formatSourceName, sourceOf, type Dataset } from '../dataset/dataset';
 import { currentAnnualCo2T, likelyAnnualCo2T } from '../emissions/emissions';
 import { formatTechnologies } from '../format/plantWords';
 import { CAPACITY_FACTOR_BASES, EMISSION_FACTOR_BASES, type Factors } from '../model/factors';
@@ -56,7 +56,7 @@ export function plantTable(
     emissionFactorBasis: ({ factors }) => EMISSION_FACTOR_BASES[factors.emissionFactorBasis],
     secondCountryCode: (plant) => plant.sharedWith?.countryCode ?? null,
     secondCountryMw: (plant) => plant.sharedWith?.capacityMw ?? null,
-    source: (plant) => citationOf(sourceOf(dataset, plant)),
+    source: (plant) => formatSourceName(sourceOf(dataset, plant)),
     licence: (plant) => sourceOf(dataset, plant).licence,
     ...after,
     // New columns go here, so that each earlier one keeps its position in every export.

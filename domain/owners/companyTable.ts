@@ -1,6 +1,5 @@
 import { NO_COMPANY_LINKS } from '../dataset/companyLinks';
 import type { Dataset } from '../dataset/dataset';
-import { foldedPagesOf, forLinesHolding } from '../dataset/foldedText';
 import type { Columns, CompanyLinkRow } from '../dataset/format';
 import {
   findText,
@@ -10,7 +9,7 @@ import {
   unpackText,
   type TextColumn,
 } from '../dataset/textColumn';
-import { companyKey } from '../util/fold';
+import { companyKey, foldLines } from '../util/fold';
 import { oncePer } from '../util/memo';
 
 /** Each company once. Its index is valid for one dataset, so routes and state keep its name. */
@@ -33,8 +32,7 @@ export const getCompanyTable = oncePer((dataset: Dataset): CompanyTable => {
 
 /** A file without links has the sources' spellings, which can differ in case and punctuation. */
 function mergeSpellings({ companies, stakes }: Dataset): CompanyTable {
-  // A folded page begins and ends with a line break.
-  const keys = getKeyPages(companies).flatMap((page) => page.split('\n').slice(1, -1));
+  const keys = unpackText(getKeyColumn(companies));
   const names: string[] = [];
   const indexByKey = new Map<string, number>();
   const companyBySpelling = unpackText(companies).map((spelling, index) => {
@@ -51,24 +49,16 @@ function mergeSpellings({ companies, stakes }: Dataset): CompanyTable {
   };
 }
 
-/** The `companyKey` of every name, a page at a time. */
-const getKeyPages = oncePer((names: TextColumn) =>
-  foldedPagesOf(names).map((page) => page.split(' ').join('')),
+/** The `companyKey` of every name. `foldLines` adds a line break at each end of a page. */
+const getKeyColumn = oncePer((names: TextColumn): TextColumn =>
+  names.map((page) => foldLines(page).split(' ').join('').slice(1, -1)),
 );
 
 /** The index of the company with this name in any spelling, or of the only one with this alias. */
 export function findCompany(dataset: Dataset, name: string): number | undefined {
   const { names, aliases } = getCompanyTable(dataset);
   const key = companyKey(name);
-  return findText(names, name) ?? findByKey(names, key) ?? findByAlias(aliases, key);
-}
-
-function findByKey(names: TextColumn, key: string): number | undefined {
-  const matches: number[] = [];
-  getKeyPages(names).forEach((keys, page) =>
-    forLinesHolding(keys, [`\n${key}\n`], (line) => matches.push(page * ROWS_PER_PAGE + line)),
-  );
-  return matches[0];
+  return findText(names, name) ?? findText(getKeyColumn(names), key) ?? findByAlias(aliases, key);
 }
 
 function findByAlias(aliases: TextColumn, key: string): number | undefined {

@@ -4,10 +4,10 @@ import { computeGridProfile, DEFAULT_PROFILE } from '../../../grid/profile/profi
 import { computeFigures } from '../../../grid/snapshot/figures';
 import { createReport, buildTestSnapshot, type Row } from './reports';
 
-const figuresOf = (mw: Row[1]) => buildTestSnapshot(1, createReport([[0, mw]]));
+const computeHourFigures = (mw: Row[1]) => buildTestSnapshot(1, createReport([[0, mw]]));
 
 it('weights each fuel’s factor by its MW', () => {
-  expect(figuresOf({ coal: 100, gas: 200, nuclear: 300, wind: 400 })).toMatchObject({
+  expect(computeHourFigures({ coal: 100, gas: 200, nuclear: 300, wind: 400 })).toMatchObject({
     carbonIntensityGPerKwh: 190,
     renewablePct: 40,
     unknownPct: 0,
@@ -17,18 +17,20 @@ it('weights each fuel’s factor by its MW', () => {
 
 it('lets neither pumping nor storage output change a figure', () => {
   const mix = { coal: 100, wind: 300 };
-  expect(figuresOf({ ...mix, pumping: -250, discharge: 80 })).toEqual(figuresOf(mix));
+  expect(computeHourFigures({ ...mix, pumping: -250, discharge: 80 })).toEqual(
+    computeHourFigures(mix),
+  );
 });
 
 it.each(['peat', 'oil_shale'])('counts %s as fossil, not renewable', (fuel) => {
-  expect(figuresOf({ [fuel]: 100, biomass: 100 })).toMatchObject({
+  expect(computeHourFigures({ [fuel]: 100, biomass: 100 })).toMatchObject({
     carbonIntensityGPerKwh: 500,
     renewablePct: 50,
   });
 });
 
 it('states the share of unknown fuel', () => {
-  expect(figuresOf({ other: 400, solar: 600 })).toMatchObject({
+  expect(computeHourFigures({ other: 400, solar: 600 })).toMatchObject({
     carbonIntensityGPerKwh: 230,
     unknownPct: 40,
   });
@@ -39,7 +41,10 @@ it('gives no NaN for all-zero generation', () => {
 });
 
 it('sends the factor of each reported fuel with the snapshot', () => {
-  expect(figuresOf({ gas: 1, wind: 1 }).emissionFactorsGPerKwh).toEqual({ gas: 450, wind: 0 });
+  expect(computeHourFigures({ gas: 1, wind: 1 }).emissionFactorsGPerKwh).toEqual({
+    gas: 450,
+    wind: 0,
+  });
 });
 
 it.each([
@@ -63,7 +68,7 @@ it.each([
 
 describe('thermal with no split', () => {
   it('stays its own series, with the factor that it was given', () => {
-    expect(figuresOf({ thermal: 100, hydro: 300 })).toMatchObject({
+    expect(computeHourFigures({ thermal: 100, hydro: 300 })).toMatchObject({
       mwByFuel: { thermal: 100, hydro: 300 },
       carbonIntensityGPerKwh: 150,
       thermalGPerKwh: 600,

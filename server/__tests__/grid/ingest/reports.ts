@@ -19,7 +19,7 @@ const FUELS: SeriesFuels = {
 /** The hours after midnight, which can be fractions, and the MW of each series then. */
 export type Row = [hour: number, mw: Record<string, number | null>];
 
-export const instantAt = (hour: number) => toInstant(MIDNIGHT + hour * HOUR_MS);
+export const formatHourInstant = (hour: number) => toInstant(MIDNIGHT + hour * HOUR_MS);
 
 /** One row for each hour from `first` to `last`. Values differ by a rounding error, so none is frozen. */
 export function createRows(first: number, last: number, mwBySeries: Row[1]): Row[] {

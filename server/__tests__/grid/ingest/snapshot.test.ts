@@ -2,17 +2,23 @@ import * as fc from 'fast-check';
 import { GRID_FUELS } from '../../../../domain/grid/fuels';
 import { staleReasonOnDevice } from '../../../../domain/grid/headline';
 import { gridSnapshotSchema } from '../../../../domain/grid/wire';
-import { instantAt, createReport, buildTestSnapshot, createRows, type Row } from './reports';
+import {
+  formatHourInstant,
+  createReport,
+  buildTestSnapshot,
+  createRows,
+  type Row,
+} from './reports';
 
 const MIX = { coal: 300, gas: 200, wind: 500 };
 
-const headlineOf = (...rows: Row[]) => buildTestSnapshot(99, createReport(rows)).headlineHour;
+const findHeadlineHour = (...rows: Row[]) => buildTestSnapshot(99, createReport(rows)).headlineHour;
 
 describe('the headline hour', () => {
   it('has ended', () => {
     const report = createReport(createRows(0, 12, MIX));
-    expect(buildTestSnapshot(12.99, report).headlineHour).toBe(instantAt(11));
-    expect(buildTestSnapshot(13, report).headlineHour).toBe(instantAt(12));
+    expect(buildTestSnapshot(12.99, report).headlineHour).toBe(formatHourInstant(11));
+    expect(buildTestSnapshot(13, report).headlineHour).toBe(formatHourInstant(12));
   });
 
   it('is the hour before when the last has only some fuels', () => {
@@ -21,12 +27,12 @@ describe('the headline hour', () => {
       createReport([...createRows(0, 11, MIX), [12, { wind: 500 }]]),
     );
     expect(snapshot).toMatchObject({
-      headlineHour: instantAt(11),
+      headlineHour: formatHourInstant(11),
       carbonIntensityGPerKwh: 390,
       renewablePct: 50,
       mwByFuel: MIX,
     });
-    expect(snapshot.points.at(-1)!.period).toBe(instantAt(11));
+    expect(snapshot.points.at(-1)!.period).toBe(formatHourInstant(11));
   });
 
   it('does not wait for a fuel that is null all day', () => {
@@ -36,25 +42,27 @@ describe('the headline hour', () => {
   });
 
   it('waits only for missing series that made over 5% of generation', () => {
-    const withOil = (oil: number) => headlineOf([0, { coal: 950, oil }], [1, { coal: 950 }]);
-    expect(withOil(49)).toBe(instantAt(1));
-    expect(withOil(51)).toBe(instantAt(0));
+    const withOil = (oil: number) => findHeadlineHour([0, { coal: 950, oil }], [1, { coal: 950 }]);
+    expect(withOil(49)).toBe(formatHourInstant(1));
+    expect(withOil(51)).toBe(formatHourInstant(0));
   });
 
   it('waits for onshore wind when only offshore wind is in', () => {
     const last: Row = [12, { ...MIX, wind: null, offshore: 20 }];
-    expect(headlineOf(...createRows(0, 11, { ...MIX, offshore: 20 }), last)).toBe(instantAt(11));
+    expect(findHeadlineHour(...createRows(0, 11, { ...MIX, offshore: 20 }), last)).toBe(
+      formatHourInstant(11),
+    );
   });
 
   it('waits for a fuel whose series are major only together', () => {
     const day = createRows(0, 11, { coal: 920, wind: 40, offshore: 40 });
-    expect(headlineOf(...day, [12, { coal: 920 }])).toBe(instantAt(11));
+    expect(findHeadlineHour(...day, [12, { coal: 920 }])).toBe(formatHourInstant(11));
   });
 
   it('does without solar at night, but not on a summer evening', () => {
     const day = createRows(6, 15, { ...MIX, solar: 800 });
-    expect(headlineOf(...day, [17, MIX])).toBe(instantAt(15));
-    expect(headlineOf(...day, [20, MIX])).toBe(instantAt(20));
+    expect(findHeadlineHour(...day, [17, MIX])).toBe(formatHourInstant(15));
+    expect(findHeadlineHour(...day, [20, MIX])).toBe(formatHourInstant(20));
   });
 
   it('is never an hour of all-zero generation', () => {
@@ -69,7 +77,7 @@ describe('the headline hour', () => {
         [3, zero],
       ]),
     );
-    expect(hours.map(({ period }) => period)).toEqual([instantAt(0), instantAt(2)]);
+    expect(hours.map(({ period }) => period)).toEqual([formatHourInstant(0), formatHourInstant(2)]);
   });
 });
 
@@ -81,7 +89,7 @@ describe('the points', () => {
       [0.75, { wind: 600 }],
     ];
     expect(buildTestSnapshot(1, createReport(rows)).points).toEqual([
-      { period: instantAt(0), fuel: 'wind', mw: 330 },
+      { period: formatHourInstant(0), fuel: 'wind', mw: 330 },
     ]);
   });
 
@@ -91,7 +99,10 @@ describe('the points', () => {
       createReport([...createRows(0, 20, { coal: 1 }), ...createRows(23, 39, { coal: 1 })]),
     );
     expect(points).toHaveLength(22);
-    expect([points[0].period, points[21].period]).toEqual([instantAt(16), instantAt(39)]);
+    expect([points[0].period, points[21].period]).toEqual([
+      formatHourInstant(16),
+      formatHourInstant(39),
+    ]);
   });
 });
 
@@ -122,12 +133,12 @@ describe('a country of regions', () => {
   it('adds them only for the hours that all report', () => {
     const snapshot = buildTestSnapshot(21, east, westUntil(14));
     expect(snapshot).toMatchObject({
-      headlineHour: instantAt(14),
+      headlineHour: formatHourInstant(14),
       renewablePct: 75,
       regionsLeftOut: [],
       source: 'A and B',
     });
-    expect(snapshot.points.map(({ period }) => period)).not.toContain(instantAt(4));
+    expect(snapshot.points.map(({ period }) => period)).not.toContain(formatHourInstant(4));
   });
 
   it.each([
@@ -136,7 +147,7 @@ describe('a country of regions', () => {
   ])('leaves out of the whole chart, and names, one that %s', (_, lastHour) => {
     const snapshot = buildTestSnapshot(21, east, westUntil(lastHour));
     expect(snapshot).toMatchObject({
-      headlineHour: instantAt(20),
+      headlineHour: formatHourInstant(20),
       regionsLeftOut: ['West'],
       source: 'A',
     });
@@ -157,7 +168,7 @@ describe('staleness', () => {
     const reasonAt = (hour: number, failed: boolean) =>
       staleReasonOnDevice(
         buildTestSnapshot(10, createReport([[9, MIX]])),
-        Date.parse(instantAt(hour)),
+        Date.parse(formatHourInstant(hour)),
         failed,
       );
     expect([reasonAt(10, false), reasonAt(10, true), reasonAt(14, false)]).toEqual([
