@@ -5,7 +5,7 @@ import type { LaunchOptions } from '@playwright/test';
 const NAMES = ['chromium', 'chromium-browser', 'google-chrome'];
 
 /** How to start the system's Chromium, with WebGL drawn in software so that it needs no GPU. */
-export function chromiumOptions(): LaunchOptions {
+export function chromiumOptions(extraArgs: string[] = []): LaunchOptions {
   const folders = (process.env.PATH ?? '').split(path.delimiter);
   const candidates = folders.flatMap((folder: string) =>
     NAMES.map((name) => path.join(folder, name)),
@@ -20,6 +20,7 @@ export function chromiumOptions(): LaunchOptions {
       '--enable-unsafe-swiftshader',
       '--font-render-hinting=none',
       '--host-resolver-rules=MAP * ~NOTFOUND, EXCLUDE localhost, EXCLUDE 127.0.0.1',
+      ...extraArgs,
     ],
   };
 }

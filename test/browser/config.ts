@@ -3,6 +3,13 @@ import type { PlaywrightTestConfig } from '@playwright/test';
 import { chromiumOptions } from '../../dev/chromium';
 import { PROJECT_DIR } from '../../server/settings';
 
+/** Leaves only WebGL on the emulated GPU, which saves about a third of a test's CPU time. */
+const CPU_RENDERING_ARGS = [
+  '--disable-gpu-compositing',
+  '--disable-gpu-rasterization',
+  '--disable-accelerated-2d-canvas',
+];
+
 /**
  * Runs browser tests on a phone-sized page served by `command`, with `dataDir` as its DATA_DIR.
  * Set PREVIEW_URL to use a preview that is already running.
@@ -33,7 +40,7 @@ export function browserTests(
       // The time zone decides which part of the world the map opens on.
       timezoneId: 'UTC',
       screenshot: 'only-on-failure',
-      launchOptions: chromiumOptions(),
+      launchOptions: chromiumOptions(CPU_RENDERING_ARGS),
     },
     webServer: process.env.PREVIEW_URL
       ? undefined
