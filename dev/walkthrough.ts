@@ -59,7 +59,7 @@ export function createWalkthrough(page: Page): WalkthroughStep[] {
     close,
     createStep('calculator', findButton('Calculator'), page.getByTestId('annual')),
     back,
-    createStep('owner', findButton(/^Owner/), find('heading', 'Owner')),
+    createStep('owner', findButton(/^Owner/), find('heading', 'Company')),
     back,
     createStep('country', findButton(/^Country/), find('heading', 'Capacity by fuel')),
     back,

@@ -128,7 +128,7 @@ export function Navigator({ launch, overrides }: NavigatorProps): ReactElement {
           component={CompareAreasScreen}
           options={{ title: 'Compare countries' }}
         />
-        <Stack.Screen name="Owner" component={OwnerScreen} />
+        <Stack.Screen name="Owner" component={OwnerScreen} options={{ title: 'Company' }} />
         <Stack.Screen name="Holdings" component={HoldingsScreen} />
         <Stack.Screen name="Transition" component={TransitionScreen} />
         <Stack.Screen

@@ -24,6 +24,7 @@ interface HeaderProps {
 export function Header({ routeName, options, onBack, actions }: HeaderProps): ReactElement {
   const styles = useStyles();
   const { top } = useSafeAreaInsets();
+  const title = options.title ?? routeName;
   return (
     <View style={[styles.header, { paddingTop: top }]}>
       <View style={styles.bar}>
@@ -32,10 +33,11 @@ export function Header({ routeName, options, onBack, actions }: HeaderProps): Re
           <Text
             variant={onBack ? 'titleLarge' : 'headlineMedium'}
             role="heading"
-            numberOfLines={1}
+            // A single word is truncated, because wrapping would split it.
+            numberOfLines={title.includes(' ') ? 2 : 1}
             maxFontSizeMultiplier={1.4}
           >
-            {options.title ?? routeName}
+            {title}
           </Text>
           {options.headerNotice ? (
             <Text variant="labelMedium" maxFontSizeMultiplier={1.4} style={styles.notice}>

@@ -24,7 +24,7 @@ export function CoalClosures({ coal }: { coal?: CountryCoal }): ReactElement | n
   return (
     <YearBarsCard
       key={closureYears.length}
-      label="Coal capacity retired each year"
+      label="Coal retired by year"
       subject={`${coal?.country.name ?? 'World'}, coal`}
       steps={closureYears.map((year) => yearStep(year, `Retired in ${year}`))}
       initialStep={latestStep}
