@@ -25,10 +25,10 @@ export function Segments<Value>({
   const isLargeText = useIsLargeText();
   const rows = splitIntoRows(options);
   const hasEqualColumns = rows.length > 1 && !isLargeText;
+  const shouldWrapRows = isLargeText || !options.some(canWrapLabel);
 
   function renderOption(option: (typeof options)[number]): ReactElement {
     const checked = option.value === value;
-    const canWrapLabel = option.label.includes(' ');
     return (
       <Pressable
         key={option.label}
@@ -37,7 +37,7 @@ export function Segments<Value>({
         aria-checked={checked}
         style={({ pressed }) => [
           styles.segment,
-          canWrapLabel && styles.shrinkable,
+          canWrapLabel(option) && styles.shrinkable,
           hasEqualColumns && styles.column,
           checked && styles.checked,
           pressed && styles.pressed,
@@ -54,12 +54,16 @@ export function Segments<Value>({
   return (
     <View role="radiogroup" aria-label={label} style={styles.track}>
       {rows.map((rowOptions, index) => (
-        <View key={index} style={[styles.row, isLargeText && styles.wrappingRow]}>
+        <View key={index} style={[styles.row, shouldWrapRows && styles.wrappingRow]}>
           {rowOptions.map(renderOption)}
         </View>
       ))}
     </View>
   );
+}
+
+function canWrapLabel({ label }: { label: string }): boolean {
+  return label.includes(' ');
 }
 
 function splitIntoRows<Option>(options: readonly Option[]): (readonly Option[])[] {
