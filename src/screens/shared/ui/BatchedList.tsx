@@ -1,6 +1,7 @@
 import { FlashList, type FlashListProps, type FlashListRef } from '@shopify/flash-list';
 import { useEffect, useMemo, useState, type ReactElement, type RefAttributes } from 'react';
 import { DeferredMount } from './DeferredMount';
+import { ListCell } from './ListCell';
 
 const ROWS_PER_BATCH = 5;
 /** About as many rows as stay mounted on a phone, so later rows add little to a render. */
@@ -30,6 +31,7 @@ export function BatchedList<Item>({ data, ...props }: BatchedListProps<Item>): R
         // A new order or filter must not scroll to wherever the top row went.
         maintainVisibleContentPosition={{ disabled: true }}
         drawDistance={DRAW_DISTANCE}
+        CellRendererComponent={ListCell}
         {...props}
         data={rows}
         ListEmptyComponent={isComplete ? props.ListEmptyComponent : null}
