@@ -5,7 +5,7 @@ import { DATASET_FORMAT } from '../domain/dataset/format';
 import { buildDataset, SourceUnavailableError } from '../server/dataset/build';
 import { packDataset } from '../server/dataset/pack';
 import { toServed, watchDataset, type DatasetHolder } from '../server/dataset/served';
-import { metaPathOf, readPublishedDataset } from '../server/dataset/store';
+import { getMetaPath, readPublishedDataset } from '../server/dataset/store';
 import type { Settings } from '../server/settings';
 import { sampleContent } from './sample/sampleContent';
 
@@ -26,7 +26,7 @@ export async function bestDataset(
   log: FastifyBaseLogger,
 ): Promise<DatasetHolder> {
   const { dataDir } = settings;
-  const published = existsSync(metaPathOf(dataDir)) ? await readPublishedDataset(dataDir) : null;
+  const published = existsSync(getMetaPath(dataDir)) ? await readPublishedDataset(dataDir) : null;
   try {
     if (published?.meta.format !== DATASET_FORMAT) await buildDataset(settings, console.log);
   } catch (error) {

@@ -1,5 +1,5 @@
 import type { Coordinates } from '../../domain/grid/coverage';
-import { fuelsOf, totalMwOf, type GridFuel, type GridMix } from '../../domain/grid/fuels';
+import { listMixFuels, totalMwOf, type GridFuel, type GridMix } from '../../domain/grid/fuels';
 import { HOUR_MS } from '../../domain/grid/time';
 import { sumOf } from '../../domain/util/sum';
 import { sunHeight } from '../../server/grid/ingest/sun';
@@ -23,7 +23,7 @@ export function simulateMix(location: Coordinates, meanMix: GridMix, timeMs: num
     mix.wind *= 1 + 0.5 * wave(61, location.lon + location.lat) + 0.15 * wave(13, location.lat);
 
   const demandMw = totalMwOf(meanMix) * (1 + 0.13 * wave(24, 15) + 0.06 * wave(12, 8));
-  const flexible = fuelsOf(mix).filter(({ fuel }) => FLEXIBLE_FUELS.includes(fuel));
+  const flexible = listMixFuels(mix).filter(({ fuel }) => FLEXIBLE_FUELS.includes(fuel));
   const load = 1 + (demandMw - totalMwOf(mix)) / sumOf(flexible, ({ mw }) => mw);
   for (const { fuel, mw } of flexible) mix[fuel] = mw * Math.max(FLEXIBLE_FLOOR, load);
   return mix;

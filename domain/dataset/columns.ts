@@ -45,12 +45,12 @@ export function lowerBound(column: ArrayLike<number>, value: number): number {
 }
 
 /** Whether an ascending column has `value`. */
-export function holds(column: ArrayLike<number>, value: number): boolean {
+export function containsSortedValue(column: ArrayLike<number>, value: number): boolean {
   return column[lowerBound(column, value)] === value;
 }
 
 /** The positions in an ascending column that hold `value`. */
-export function positionsOf(column: ArrayLike<number>, value: number): number[] {
+export function findSortedIndexes(column: ArrayLike<number>, value: number): number[] {
   const positions: number[] = [];
   for (let at = lowerBound(column, value); column[at] === value; at++) positions.push(at);
   return positions;

@@ -1,9 +1,9 @@
 import { CONTINENTS } from '../model/continents';
 import { FUELS } from '../model/fuels';
-import { retiredYearOf, type Plant, type Stake, type Unit } from '../model/plant';
+import { getRetiredYear, type Plant, type Stake, type Unit } from '../model/plant';
 import { STATUSES } from '../model/status';
 import { decodeCo2History } from './co2History';
-import { positionsOf } from './columns';
+import { findSortedIndexes } from './columns';
 import { NO_YEAR, STEPS_PER_DEGREE, type PlantExtras } from './format';
 import { impliedUnit, impliedUrl } from './implied';
 import type { DatasetTables } from './tables';
@@ -21,7 +21,7 @@ export function createPlantReader(file: DatasetTables): (row: number) => Plant {
   const readCompany = textReader(file.companies);
 
   const readUnits = (row: number): Unit[] =>
-    positionsOf(units.row, row).map((index) => ({
+    findSortedIndexes(units.row, row).map((index) => ({
       name: readUnitName(index) || null,
       capacityMw: units.capacityMw[index],
       status: STATUSES[units.status[index]],
@@ -45,7 +45,7 @@ export function createPlantReader(file: DatasetTables): (row: number) => Plant {
     const country = countries[plants.country[row]];
     const share = shares.get(row);
     const source = kinds.source[plants.kind[row]];
-    const stakeIndexes = positionsOf(stakes.ownership, plants.ownership[row]);
+    const stakeIndexes = findSortedIndexes(stakes.ownership, plants.ownership[row]);
     const capacityMw = plants.capacityMw[row];
     const status = STATUSES[plants.status[row]];
     const commissionYear = decodeYear(plants.commissionYear[row]);
@@ -77,7 +77,7 @@ export function createPlantReader(file: DatasetTables): (row: number) => Plant {
       technologies,
       status,
       commissionYear,
-      retiredYear: retiredYearOf(plantUnits),
+      retiredYear: getRetiredYear(plantUnits),
       owners: readStakes(stakeIndexes, 0),
       parents: readStakes(stakeIndexes, 1),
       units: plantUnits,

@@ -1,4 +1,4 @@
-import { positionsOf } from '../dataset/columns';
+import { findSortedIndexes } from '../dataset/columns';
 import type { Dataset } from '../dataset/dataset';
 import { STATUSES, type Status } from '../model/status';
 import { removeFloatNoise, sumOf } from '../util/sum';
@@ -10,7 +10,7 @@ import { removeFloatNoise, sumOf } from '../util/sum';
 export function computeListedMw(dataset: Dataset, row: number, status: Status): number {
   const { plants, kinds, units, sideFractions } = dataset;
   const statusIndex = STATUSES.indexOf(status);
-  const unitIndexes = positionsOf(units.row, row);
+  const unitIndexes = findSortedIndexes(units.row, row);
   if (unitIndexes.length === 0) {
     return kinds.status[plants.kind[row]] === statusIndex ? plants.capacityMw[row] : 0;
   }

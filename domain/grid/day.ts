@@ -15,7 +15,7 @@ export interface GridDay {
 }
 
 /** An incomplete hour is a gap for every fuel, since a part of it would pass for a fall in output. */
-export function dayOf(snapshot: GridSnapshot): GridDay {
+export function buildGridDay(snapshot: GridSnapshot): GridDay {
   const firstMs = Date.parse(snapshot.headlineHour) - (HOURS_PER_DAY - 1) * HOUR_MS;
   const startsMs = Array.from({ length: HOURS_PER_DAY }, (_, hour) => firstMs + hour * HOUR_MS);
   const complete = byStartMs(snapshot.hours);

@@ -58,7 +58,7 @@ export const GRID_FUEL_PROFILES: Record<GridFuel, GridFuelProfile> = {
 };
 
 /** The reported fuels of a mix, in legend order. */
-export function fuelsOf(mix: GridMix): { fuel: GridFuel; mw: number }[] {
+export function listMixFuels(mix: GridMix): { fuel: GridFuel; mw: number }[] {
   const parts: { fuel: GridFuel; mw: number }[] = [];
   for (const fuel of GRID_FUELS) {
     const mw = mix[fuel];
@@ -68,5 +68,5 @@ export function fuelsOf(mix: GridMix): { fuel: GridFuel; mw: number }[] {
 }
 
 export function totalMwOf(mix: GridMix): number {
-  return fuelsOf(mix).reduce((total, { mw }) => total + mw, 0);
+  return listMixFuels(mix).reduce((total, { mw }) => total + mw, 0);
 }

@@ -1,6 +1,6 @@
 import { formatCount, formatDate, formatPct } from '../format/format';
 import { narrowArea } from './area';
-import { fuelsOf, totalMwOf, type GridFuel } from './fuels';
+import { listMixFuels, totalMwOf, type GridFuel } from './fuels';
 import { getMeasuredUntilMs, isLate, type StaleReason } from './staleness';
 import { DAY_MS, HOUR_MS, MINUTE_MS, toInstant } from './time';
 import type { GridHeadline } from './wire';
@@ -67,7 +67,7 @@ export function sharesOf({
   mwByFuel,
 }: GridHeadline): { fuel: GridFuel; mw: number; pct: number }[] {
   const totalMw = totalMwOf(mwByFuel);
-  return fuelsOf(mwByFuel)
+  return listMixFuels(mwByFuel)
     .filter(({ mw }) => mw > 0)
     .map(({ fuel, mw }) => ({ fuel, mw, pct: (100 * mw) / totalMw }))
     .sort((a, b) => b.mw - a.mw);

@@ -19,7 +19,7 @@ export function listRecentHourStartsMs(nowMs: number): number[] {
   return Array.from({ length: HOURS_PER_DAY }, (_, index) => firstMs + index * HOUR_MS);
 }
 
-/** A week in the layout of `dayOf`, so that one chart can draw either. */
+/** A week in the layout of `buildGridDay`, so that one chart can draw either. */
 export function layOutWeek(week: GridWeek): GridDay {
   const firstMs = Date.parse(week.firstHour);
   const hours = week.carbonIntensityGPerKwh.map((_, index) => {

@@ -84,7 +84,7 @@ export function ownerOf(plant: Pick<Plant, 'owners'>): string | null {
 }
 
 /** When a plant with these units closed: the last year in which one did, if none is left. */
-export function retiredYearOf(units: readonly Unit[]): number | null {
+export function getRetiredYear(units: readonly Unit[]): number | null {
   if (units.some((unit) => !STATUS_PROFILES[unit.status].isClosed)) return null;
   return Math.max(...units.map((unit) => unit.retiredYear ?? 0)) || null;
 }

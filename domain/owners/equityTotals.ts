@@ -1,4 +1,4 @@
-import { holds } from '../dataset/columns';
+import { containsSortedValue } from '../dataset/columns';
 import type { Dataset } from '../dataset/dataset';
 import { getUnitTable } from '../dataset/unitTable';
 import { getCo2TPerMw } from '../emissions/rates';
@@ -85,7 +85,7 @@ function sumByOwnership(dataset: Dataset, filter: Filter): TotalColumns {
   const { offsets, capacityMw: unitMw } = getUnitTable(dataset);
   const selectUnit = createUnitSelector(dataset, filter);
   overridesByRow.forEach((overrides, row) => {
-    if (!holds(rows, row)) return;
+    if (!containsSortedValue(rows, row)) return;
     for (let unitIndex = offsets[row]; unitIndex < offsets[row + 1]; unitIndex++) {
       const status = selectUnit(unitIndex);
       if (status === EXCLUDED) continue;

@@ -1,4 +1,4 @@
-import { holds } from '../dataset/columns';
+import { containsSortedValue } from '../dataset/columns';
 import type { Dataset } from '../dataset/dataset';
 import { getUnitTable } from '../dataset/unitTable';
 import { getCo2TPerMw } from '../emissions/rates';
@@ -91,7 +91,7 @@ export function selectHoldings(
 ): HoldingSelection {
   const selection = selectPlants(dataset, createHoldingFilter(criteria));
   const holdings = listHoldings(dataset, name, criteria.subset, currentYear)
-    .filter(({ row }) => holds(selection.rows, row))
+    .filter(({ row }) => containsSortedValue(selection.rows, row))
     .map((holding) => scaleHolding(holding, selection.sideFractions.get(holding.row) ?? 1))
     .sort((a, b) => b.capacityMw - a.capacityMw);
   return { dataset: selection.dataset, holdings };

@@ -1,4 +1,4 @@
-import { positionsOf } from '../dataset/columns';
+import { findSortedIndexes } from '../dataset/columns';
 import type { Dataset } from '../dataset/dataset';
 import { textReader } from '../dataset/textColumn';
 import { CONTINENTS } from '../model/continents';
@@ -53,7 +53,7 @@ function hasUnit(
 ): boolean {
   return (
     isMatch(plants[column][row]) ||
-    positionsOf(units.row, row).some((index) => isMatch(units[column][index]))
+    findSortedIndexes(units.row, row).some((index) => isMatch(units[column][index]))
   );
 }
 
@@ -73,5 +73,6 @@ export function createUnitLabelTest(
   const readUnitName = textReader(unitNames);
   const boundary = /\d/.test(label) ? '\\D' : '[^a-z]';
   const pattern = new RegExp(`(^|${boundary})${label}($|${boundary})`, 'i');
-  return (row) => positionsOf(units.row, row).some((index) => pattern.test(readUnitName(index)));
+  return (row) =>
+    findSortedIndexes(units.row, row).some((index) => pattern.test(readUnitName(index)));
 }

@@ -1,4 +1,4 @@
-import { holds } from '../dataset/columns';
+import { containsSortedValue } from '../dataset/columns';
 import type { Dataset } from '../dataset/dataset';
 import { splitCells, textReader, type TextColumn } from '../dataset/textColumn';
 import { getCompanyList } from '../owners/companyList';
@@ -101,7 +101,11 @@ function rankCorrections(
   for (const correction of listCorrections(index, texts)) {
     const set = rankQuery(ranking, index, correction.texts, correction.penalty);
     const bestRow = ranking.listMatches().find(({ kind }) => kind === 'plant')?.item;
-    if (bestRow !== undefined && set?.isMember(bestRow) && holds(set.candidateRows, bestRow)) {
+    if (
+      bestRow !== undefined &&
+      set?.isMember(bestRow) &&
+      containsSortedValue(set.candidateRows, bestRow)
+    ) {
       setMatch = createSetMatch(set, correction.texts);
     }
   }

@@ -4,7 +4,7 @@ import { FUEL_PROFILES } from '../model/fuels';
 import type { Plant } from '../model/plant';
 import { canRetire, STATUS_PROFILES, type Status } from '../model/status';
 import { sumOf } from '../util/sum';
-import { announcedClosuresOf, estimatedRetirementOf, formatYearsRemaining } from './retirement';
+import { listAnnouncedClosures, estimateRetirement, formatYearsRemaining } from './retirement';
 
 /** A line that sums up a plant's units. */
 export interface Milestone {
@@ -56,7 +56,7 @@ function describeAnnouncements(
   currentYear: number,
   hasPassed: boolean,
 ): Milestone | null {
-  const closures = announcedClosuresOf(plant, currentYear).filter(
+  const closures = listAnnouncedClosures(plant, currentYear).filter(
     (closure) => closure.hasPassed === hasPassed,
   );
   if (closures.length === 0) return null;
@@ -75,7 +75,7 @@ function describeRetirement(plant: Plant, currentYear: number): Milestone | null
   if (!canRetire(plant.status)) return null;
 
   const label = 'Retirement estimate';
-  const estimate = estimatedRetirementOf(plant, currentYear);
+  const estimate = estimateRetirement(plant, currentYear);
   if (!estimate) return { label, value: 'Unavailable', detail: 'The commission year is not known' };
 
   const { year, yearsRemaining } = estimate;

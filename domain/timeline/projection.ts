@@ -3,7 +3,7 @@ import type { Dataset } from '../dataset/dataset';
 import { decodeYear } from '../dataset/plantReader';
 import { getUnitTable } from '../dataset/unitTable';
 import { ESTIMATED_CO2 } from '../model/factors';
-import { retiredYearOf, type Plant, type Unit } from '../model/plant';
+import { getRetiredYear, type Plant, type Unit } from '../model/plant';
 import { STATUS_PROFILES, STATUSES, type Status } from '../model/status';
 import { createLruCache } from '../util/lruCache';
 import { oncePer } from '../util/memo';
@@ -157,7 +157,7 @@ function createProjection(
       status: STATUSES[columns.status[row]],
       technologies: [...new Set(units.flatMap((unit) => unit.technologies))],
       commissionYear: decodeYear(columns.commissionYear[row]),
-      retiredYear: retiredYearOf(units),
+      retiredYear: getRetiredYear(units),
       units,
       factors: keepsCo2Basis ? plant.factors : { ...plant.factors, ...ESTIMATED_CO2 },
     };

@@ -41,17 +41,14 @@ export function estimateTiming(yearsRemaining: number, horizonYears: number): Ti
 }
 
 /** Null for a plant that has no commission year or cannot retire. */
-export function estimatedRetirementOf(
-  plant: Plant,
-  currentYear: number,
-): RetirementEstimate | null {
+export function estimateRetirement(plant: Plant, currentYear: number): RetirementEstimate | null {
   if (plant.commissionYear === null || !canRetire(plant.status)) return null;
   const year = retirementYearOf(plant.fuel, plant.commissionYear);
   return { year, yearsRemaining: year - currentYear };
 }
 
 /** Earliest first. */
-export function announcedClosuresOf(plant: Plant, currentYear: number): AnnouncedClosure[] {
+export function listAnnouncedClosures(plant: Plant, currentYear: number): AnnouncedClosure[] {
   const standing = plant.units.filter((unit) => canRetire(unit.status));
   const years = new Set(standing.flatMap((unit) => unit.announcedYear ?? []));
   return [...years]

@@ -1,5 +1,5 @@
 import * as fc from 'fast-check';
-import { markerAt, shapesOf } from '../page/shapes';
+import { markerAt, createShapes } from '../page/shapes';
 import { shortCount } from '../page/wording';
 
 const createPlantMarker = (row, radius, lon) => ({
@@ -16,7 +16,7 @@ const [tiny, huge] = [createPlantMarker(1, 4, 5), createPlantMarker(2, 13, 0)];
 
 /** On a map where a degree is a point. */
 const findTappedMarker = (x, y, markers, selection = null) =>
-  markerAt({ x, y }, shapesOf(markers, selection), ({ marker, lift }) => ({
+  markerAt({ x, y }, createShapes(markers, selection), ({ marker, lift }) => ({
     x: marker.lon,
     y: -lift,
   }));
@@ -35,7 +35,7 @@ test('a small dot on top of a large one can be tapped, and so can the large one'
 });
 
 test('the selection is drawn once, as a pin that leaves what is under it in reach', () => {
-  expect(shapesOf([tiny, huge], tiny).map(({ role }) => role)).toEqual(['plant', 'selection']);
+  expect(createShapes([tiny, huge], tiny).map(({ role }) => role)).toEqual(['plant', 'selection']);
   expect([0, -26].map((y) => findTappedMarker(5, y, [tiny, huge], tiny))).toEqual([huge, tiny]);
 });
 

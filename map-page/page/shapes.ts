@@ -14,7 +14,7 @@ export type Shape = { radius: number; /** How far above its place it is drawn. *
 );
 
 /** In drawing order: large under small, so that none is hidden, and the selection's pin on top. */
-export function shapesOf(markers: readonly Marker[], selection: PlantMarker | null): Shape[] {
+export function createShapes(markers: readonly Marker[], selection: PlantMarker | null): Shape[] {
   const shapes = markers
     .filter((marker) => marker.kind === 'cluster' || marker.row !== selection?.row)
     .map((marker): Shape => ({ role: marker.kind, marker, radius: marker.radius, lift: 0 }))

@@ -16,7 +16,7 @@ import { tellApp, tellError } from './host';
 import { placeButtons } from './markerButtons';
 import { addSprites, createFeatures, removeSpritesExcept } from './markerLayer';
 import { installPolyfills } from './polyfills';
-import { markerAt, shapesOf, type Point, type Shape } from './shapes';
+import { markerAt, createShapes, type Point, type Shape } from './shapes';
 import { createStyle, MARKER_SOURCE, TILE_PROTOCOL } from './style';
 
 /** How often a moving map asks for markers. */
@@ -105,7 +105,7 @@ export function openStage(first: Scene): (change: Partial<Scene>) => void {
     }
     if (areas && (isRestyled || change.areas)) shadeAreas(map, areas);
     if (isRestyled || change.markers || isReselected) {
-      shapes = shapesOf(markers, selection);
+      shapes = createShapes(markers, selection);
       addSprites(map, shapes, palette);
       map.getSource<GeoJSONSource>(MARKER_SOURCE)?.setData(createFeatures(shapes, markers));
     }

@@ -1,7 +1,7 @@
 import { spawn } from 'node:child_process';
 import { once } from 'node:events';
 import { text } from 'node:stream/consumers';
-import { aPlant, contentOf } from '../../test/fixtures/plants';
+import { aPlant, createDatasetContent } from '../../test/fixtures/plants';
 import { readCsv } from '../../test/readCsv';
 import { tempFolder } from '../../test/tempFolder';
 import { packDataset } from '../dataset/pack';
@@ -21,7 +21,7 @@ beforeAll(() => {
       owners: [{ name: 'Acme SA', sharePct: 50 }],
     }),
   );
-  return publishDataset(dataDir, packDataset(contentOf(plants)));
+  return publishDataset(dataDir, packDataset(createDatasetContent(plants)));
 });
 
 function spawnCsvCommand(DATA_DIR: string, ...flags: string[]) {

@@ -4,15 +4,17 @@ import { writeFile } from 'node:fs/promises';
 import path from 'node:path';
 import { setTimeout as sleep } from 'node:timers/promises';
 import { gzipSync } from 'node:zlib';
-import { aPlant, contentOf } from '../../test/fixtures/plants';
+import { aPlant, createDatasetContent } from '../../test/fixtures/plants';
 import { tempFolder } from '../../test/tempFolder';
 import { md5Of, packDataset } from '../dataset/pack';
-import { metaPathOf, publishDataset } from '../dataset/store';
+import { getMetaPath, publishDataset } from '../dataset/store';
 import { PROJECT_DIR } from '../settings';
 
-const FIRST = packDataset(contentOf([aPlant({ name: 'Bełchatów' })]));
-const SECOND = packDataset(contentOf([aPlant({ name: 'One' }), aPlant({ name: 'Two' })]));
-const THIRD = packDataset(contentOf([aPlant({ name: 'Three' })]));
+const FIRST = packDataset(createDatasetContent([aPlant({ name: 'Bełchatów' })]));
+const SECOND = packDataset(
+  createDatasetContent([aPlant({ name: 'One' }), aPlant({ name: 'Two' })]),
+);
+const THIRD = packDataset(createDatasetContent([aPlant({ name: 'Three' })]));
 
 async function waitUntil<Value>(probe: () => Value | Promise<Value>) {
   for (let tries = 0; tries < 1000; tries++) {
@@ -108,7 +110,7 @@ describe('a running server', () => {
   });
 
   test('keeps its dataset when the one on disk breaks, and picks up the next build', async () => {
-    await writeFile(metaPathOf(dataDir), '{');
+    await writeFile(getMetaPath(dataDir), '{');
     await waitUntil(() => server.stdout.includes('Keeping the current dataset'));
     expect(await meta()).toEqual(FIRST.meta);
 
@@ -119,7 +121,7 @@ describe('a running server', () => {
 
   test('reports a meta.json without its plant file, and loads the file when it arrives', async () => {
     const getHealthStatus = async () => (await (await get('/health')).json()).status;
-    await writeFile(metaPathOf(dataDir), JSON.stringify(THIRD.meta));
+    await writeFile(getMetaPath(dataDir), JSON.stringify(THIRD.meta));
     await waitUntil(async () => (await getHealthStatus()) === 'dataset_unreadable');
 
     const plantPath = path.join(dataDir, 'dataset', `plants-${THIRD.meta.version}.json.gz`);

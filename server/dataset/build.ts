@@ -19,7 +19,7 @@ import { selectRows } from './plants/select';
 import type { SourceData } from './read/sourceData';
 import { formatReport } from './report';
 import { readSources } from './sources';
-import { metaPathOf, publishDataset, readPublishedDataset } from './store';
+import { getMetaPath, publishDataset, readPublishedDataset } from './store';
 
 export { SourceUnavailableError } from './download';
 
@@ -103,7 +103,7 @@ async function buildContent(
 
 /** Null before the first build. */
 async function openServedDataset(dataDir: string): Promise<Dataset | null> {
-  if (!existsSync(metaPathOf(dataDir))) return null;
+  if (!existsSync(getMetaPath(dataDir))) return null;
   const dataset = openDataset((await readPublishedDataset(dataDir)).text);
   validateDataset(dataset);
   return dataset;

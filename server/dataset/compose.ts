@@ -20,7 +20,7 @@ export function composeContent(
   const drafts = assemblePlants(selection.rows, data.findRegion);
   const { links } = assignCo2(drafts, data);
   const plants = drafts.map(({ plant }) => plant);
-  const countries = countriesOf(plants, data);
+  const countries = listCountryFacts(plants, data);
   const listedCodes = new Set(countries.map(({ code }) => code));
   const filterListed = (codes: string[]): string[] => codes.filter((code) => listedCodes.has(code));
   const content: DatasetContent = {
@@ -53,7 +53,7 @@ function releaseDateOf({ id, release }: Source): string {
 }
 
 /** The facts of every country that has a plant, or a side of one. */
-function countriesOf(
+function listCountryFacts(
   plants: readonly Plant[],
   { statistics, coalPhaseOutYears }: Pick<SourceData, 'statistics' | 'coalPhaseOutYears'>,
 ): CountryFacts[] {

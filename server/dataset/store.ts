@@ -24,7 +24,7 @@ const getPreviousMetaPath = (dataDir: string): string =>
   path.join(getDatasetDirectory(dataDir), 'previous.json');
 
 /** The file that names the current version. It is replaced last, in one step. */
-export function metaPathOf(dataDir: string): string {
+export function getMetaPath(dataDir: string): string {
   return path.join(getDatasetDirectory(dataDir), 'meta.json');
 }
 
@@ -43,11 +43,11 @@ export async function publishDataset(
   await writeFileAtomically(path.join(directory, getPlantFileName(meta)), gzipped);
   const stored = await readPlantFile(dataDir, meta);
 
-  const replaced = await readMeta(metaPathOf(dataDir));
+  const replaced = await readMeta(getMetaPath(dataDir));
   if (replaced && replaced.version !== meta.version) {
     await writeFileAtomically(getPreviousMetaPath(dataDir), JSON.stringify(replaced));
   }
-  await writeFileAtomically(metaPathOf(dataDir), JSON.stringify(meta));
+  await writeFileAtomically(getMetaPath(dataDir), JSON.stringify(meta));
 
   const previous = await readMeta(getPreviousMetaPath(dataDir));
   const keptNames = [meta, previous ?? meta].map(getPlantFileName);
@@ -60,11 +60,11 @@ export async function publishDataset(
 
 /** Reads and verifies the published dataset. */
 export async function readPublishedDataset(dataDir: string): Promise<StoredDataset> {
-  if (!existsSync(metaPathOf(dataDir))) {
+  if (!existsSync(getMetaPath(dataDir))) {
     throw new Error(`DATA_DIR (${dataDir}) holds no dataset. Run "npm run data:build" first.`);
   }
   try {
-    return await readVersion(dataDir, metaPathOf(dataDir));
+    return await readVersion(dataDir, getMetaPath(dataDir));
   } catch (cause) {
     throw new Error(
       `The dataset in ${dataDir} cannot be read: ${messageOf(cause)}. ` +

@@ -4,7 +4,7 @@ import { parseArgs } from 'node:util';
 import { DateTime } from 'luxon';
 import { openDataset, type Dataset } from '../../domain/dataset/dataset';
 import { runCommand } from '../command';
-import { metaPathOf, readPublishedDataset } from '../dataset/store';
+import { getMetaPath, readPublishedDataset } from '../dataset/store';
 import { readSettings } from '../settings';
 import { checkSources } from './check';
 import { readSnapshotFromFiles } from './checkFiles';
@@ -22,7 +22,7 @@ function parseNowMs(text: string): number {
 }
 
 async function loadDataset(dataDir: string): Promise<Dataset | null> {
-  if (existsSync(metaPathOf(dataDir)))
+  if (existsSync(getMetaPath(dataDir)))
     return openDataset((await readPublishedDataset(dataDir)).text);
   console.error('No dataset is built: using default emission factors and no national statistics.');
   return null;

@@ -1,6 +1,6 @@
 import { screen, waitFor } from '@testing-library/react-native';
 import * as fc from 'fast-check';
-import { aPlant, contentOf } from '../../test/fixtures/plants';
+import { aPlant, createDatasetContent } from '../../test/fixtures/plants';
 import { launchApp, press, returnToForeground, startApp } from '../../test/launchApp';
 import { standInServices, TEST_NOW } from '../../test/standIns/services';
 import { StandInApi } from '../../test/standIns/StandInApi';
@@ -9,7 +9,7 @@ import { createDatasetStore } from '../services/dataset/datasetStore';
 type Phone = ReturnType<typeof standInServices>;
 
 const FIRST = [aPlant({ name: 'Old' })];
-const SECOND = contentOf([...FIRST, aPlant({ name: 'New' })]);
+const SECOND = createDatasetContent([...FIRST, aPlant({ name: 'New' })]);
 
 const daysLater = (days: number) => new Date(Date.parse(TEST_NOW) + days * 86_400_000);
 const plantFiles = (phone: Phone) =>
@@ -54,7 +54,7 @@ const FAULTS: [fault: string, arrange: (phone: Phone) => void, message: RegExp][
     /failed its check/,
   ],
   ['a truncated body', ({ api }) => (api.failure = 'truncated'), /connection broke/],
-  ['a file with no plants', ({ api }) => api.publish(contentOf([])), /failed its check/],
+  ['a file with no plants', ({ api }) => api.publish(createDatasetContent([])), /failed its check/],
   ['a newer format', ({ api }) => api.packed.meta.format++, /needs a newer version of the app/],
   [
     'too little room',
@@ -113,7 +113,7 @@ describe('the weekly check', () => {
 
   test('downloads nothing when the version is the same, and then rests for another week', async () => {
     const phone = await phoneWithUpdateWaiting();
-    phone.api.publish(contentOf(FIRST));
+    phone.api.publish(createDatasetContent(FIRST));
     const [getMeta, getPlants] = [
       jest.spyOn(phone.api, 'getMeta'),
       jest.spyOn(phone.api, 'getPlants'),
@@ -173,7 +173,7 @@ describe('an update', () => {
   test('takes a version that was published between the meta call and the download', async () => {
     const phone = await phoneWithUpdateWaiting();
     jest.spyOn(phone.api, 'getMeta').mockResolvedValueOnce(phone.api.packed.meta);
-    phone.api.publish(contentOf([...SECOND.plants, aPlant({ name: 'Newest' })]));
+    phone.api.publish(createDatasetContent([...SECOND.plants, aPlant({ name: 'Newest' })]));
     await openStats(phone);
     await expectPlantsListed(3);
   });

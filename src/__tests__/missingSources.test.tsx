@@ -1,10 +1,10 @@
 import { screen } from '@testing-library/react-native';
-import { aPlant, contentOf } from '../../test/fixtures/plants';
+import { aPlant, createDatasetContent } from '../../test/fixtures/plants';
 import { launchApp, press } from '../../test/launchApp';
 import { standInServices } from '../../test/standIns/services';
 
 test('Sources and method names a source that the dataset lacks, and what is lost', async () => {
-  const [source] = contentOf([aPlant()]).sources;
+  const [source] = createDatasetContent([aPlant()]).sources;
   const missingSource = {
     ...source,
     title: 'Battery list',

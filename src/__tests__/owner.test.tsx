@@ -6,14 +6,14 @@ import {
   createCompany,
   createStakes,
 } from '../../test/fixtures/companies';
-import { aPlant, contentOf } from '../../test/fixtures/plants';
+import { aPlant, createDatasetContent } from '../../test/fixtures/plants';
 import { launchApp, press, returnToForeground } from '../../test/launchApp';
 import { readCsv } from '../../test/readCsv';
 import { standInServices } from '../../test/standIns/services';
 
 async function openCompanyBoard(plants: Plant[] = ACME_PLANTS, companies = ACME_COMPANIES) {
   const services = standInServices(plants);
-  services.api.publish(contentOf(plants, { companies }));
+  services.api.publish(createDatasetContent(plants, { companies }));
   await launchApp(services);
   await press(/Leaderboards/);
   await press('Companies');
@@ -97,7 +97,9 @@ describe('a company page', () => {
     await press('Save as list');
     // A plant in the north-west takes the first row.
     const plants = [ownedPlant, aPlant({ name: 'Unrelated', lat: 70, lon: -150 })];
-    services.api.publish(contentOf(plants, { companies: ACME_COMPANIES, notice: 'Updated' }));
+    services.api.publish(
+      createDatasetContent(plants, { companies: ACME_COMPANIES, notice: 'Updated' }),
+    );
     services.now.mockReturnValue(new Date('2027-07-15T12:00:00Z'));
     await returnToForeground();
     await screen.findByText('Updated', { includeHiddenElements: true });
@@ -118,7 +120,7 @@ describe('a company page', () => {
 
   test('says when a new dataset lacks the company', async () => {
     const services = await openAcme();
-    services.api.publish(contentOf([aPlant()]));
+    services.api.publish(createDatasetContent([aPlant()]));
     services.now.mockReturnValue(new Date('2027-07-15T12:00:00Z'));
     await returnToForeground();
     expect(await screen.findByText('Company not in dataset')).toBeVisible();

@@ -2,7 +2,7 @@ import { readFile } from 'node:fs/promises';
 import { test as base, expect, type Page } from '@playwright/test';
 import type { Plant } from '../../domain/model/plant';
 import { packDataset } from '../../server/dataset/pack';
-import { contentOf } from '../fixtures/plants';
+import { createDatasetContent } from '../fixtures/plants';
 
 /** The software renderer remarks on screenshots, and react-native-web on Paper's animations. */
 const NOT_OURS = /GL Driver Message|`useNativeDriver` is not supported/;
@@ -46,7 +46,7 @@ export async function press(page: Page, name: string | RegExp) {
 
 /** Makes the server's dataset routes answer with `plants`. A later call replaces them. */
 export async function routeDataset(page: Page, plants: Plant[]) {
-  const { meta, text } = packDataset(contentOf(plants, { notice: 'Test data' }));
+  const { meta, text } = packDataset(createDatasetContent(plants, { notice: 'Test data' }));
   await page.route(/\/dataset\/meta/, (route) => route.fulfill({ json: meta }));
   await page.route(/\/dataset\/plants/, (route) => route.fulfill({ body: text }));
 }

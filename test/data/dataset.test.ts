@@ -9,7 +9,7 @@ import { getCountryRanking } from '../../domain/rankings/countryRankings';
 import { rankPlants } from '../../domain/rankings/leaderboards';
 import { getWorldTotals } from '../../domain/rankings/world';
 import { searchPlants } from '../../domain/search/search';
-import { announcedClosuresOf } from '../../domain/timeline/retirement';
+import { listAnnouncedClosures } from '../../domain/timeline/retirement';
 import { sumOf } from '../../domain/util/sum';
 import { openPublished } from '../fixtures/sourceFiles';
 import { REAL_DATA_DIR } from './realDataset';
@@ -123,7 +123,7 @@ describe('plants', () => {
   test('Eraring is announced to close in 2029', () => {
     const [eraring] = published.findByName('Eraring power');
 
-    expect(announcedClosuresOf(eraring, YEAR)).toMatchObject([{ year: 2029 }]);
+    expect(listAnnouncedClosures(eraring, YEAR)).toMatchObject([{ year: 2029 }]);
   });
 
   test('every year is an integer', () => {

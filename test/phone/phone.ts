@@ -5,7 +5,7 @@ import AsyncStorage from '@react-native-async-storage/async-storage';
 import type { Plant } from '../../domain/model/plant';
 import { packDataset } from '../../server/dataset/pack';
 import { createPhoneServices } from '../../src/services/phoneServices';
-import { contentOf } from '../fixtures/plants';
+import { createDatasetContent } from '../fixtures/plants';
 import { launchApp, startApp } from '../launchApp';
 import { serveOnLoopback } from '../loopback';
 import { TEST_NOW } from '../standIns/services';
@@ -19,7 +19,7 @@ export function createJsonRoute(body: unknown): Route {
 
 /** Gives each test a new phone with the real services, and a loopback server that has `plants`. */
 export function setUpPhone(plants: Plant[]) {
-  const { meta, text } = packDataset(contentOf(plants));
+  const { meta, text } = packDataset(createDatasetContent(plants));
   const gzippedPlants = gzipSync(text);
   const routes = new Map<string, Route>();
   let server: Awaited<ReturnType<typeof serveOnLoopback>>;

@@ -2,7 +2,7 @@ import type { DatasetContent } from '../../domain/dataset/content';
 import type { Plant } from '../../domain/model/plant';
 import { createLogger } from '../../src/services/log/logger';
 import type { Services } from '../../src/services/Services';
-import { contentOf } from '../fixtures/plants';
+import { createDatasetContent } from '../fixtures/plants';
 import { ListMapView } from './ListMapView';
 import { memoryFiles, memoryRecords } from './memoryStores';
 import { createMockSharing } from './mockSharing';
@@ -15,7 +15,7 @@ export function standInServices(plants: Plant[], content: Partial<DatasetContent
   const files = memoryFiles();
   const now = jest.fn(() => new Date(TEST_NOW));
   return {
-    api: new StandInApi(files, contentOf(plants, content)),
+    api: new StandInApi(files, createDatasetContent(plants, content)),
     files,
     records: memoryRecords(),
     sharing: createMockSharing(),

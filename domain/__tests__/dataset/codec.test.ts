@@ -1,7 +1,7 @@
 import * as fc from 'fast-check';
 import { packDataset } from '../../../server/dataset/pack';
 import { anyPlants } from '../../../test/fixtures/anyPlants';
-import { aPlant, contentOf, datasetOf } from '../../../test/fixtures/plants';
+import { aPlant, createDatasetContent, datasetOf } from '../../../test/fixtures/plants';
 import { findPlant, openDataset } from '../../dataset/dataset';
 
 describe('the plant file', () => {
@@ -20,7 +20,9 @@ describe('the plant file', () => {
     fc.assert(
       fc.property(anyPlants, (plants) => {
         const reversed = [...plants].reverse();
-        expect(packDataset(contentOf(reversed)).text).toBe(packDataset(contentOf(plants)).text);
+        expect(packDataset(createDatasetContent(reversed)).text).toBe(
+          packDataset(createDatasetContent(plants)).text,
+        );
       }),
       { numRuns: 20 },
     );

@@ -2,7 +2,7 @@ import * as fc from 'fast-check';
 import { packDataset } from '../../../server/dataset/pack';
 import { anyPlants } from '../../../test/fixtures/anyPlants';
 import FORMAT_1_FILE from '../../../test/fixtures/plantFileFormat1.json';
-import { contentOf } from '../../../test/fixtures/plants';
+import { createDatasetContent } from '../../../test/fixtures/plants';
 import { compactColumns } from '../../dataset/columns';
 import { decodeTables, describeTableLayout } from '../../dataset/tables';
 import { decodeSnapshot, encodeSnapshot } from '../../util/snapshot';
@@ -13,7 +13,7 @@ describe('a snapshot', () => {
   test('restores the tables of any plant file', () => {
     fc.assert(
       fc.property(anyPlants, (plants) => {
-        const tables = decodeTables(packDataset(contentOf(plants)).text);
+        const tables = decodeTables(packDataset(createDatasetContent(plants)).text);
         expect(roundTrip(tables)).toEqual(tables);
       }),
       { numRuns: 20 },

@@ -1,7 +1,11 @@
 import * as fc from 'fast-check';
 import { packDataset } from '../../../server/dataset/pack';
 import { anyPlants } from '../../../test/fixtures/anyPlants';
-import { contentOf, createPlantWithUnits, datasetOf } from '../../../test/fixtures/plants';
+import {
+  createDatasetContent,
+  createPlantWithUnits,
+  datasetOf,
+} from '../../../test/fixtures/plants';
 import { openDataset } from '../../dataset/dataset';
 import { validateDataset } from '../../dataset/validate';
 import { DEFAULT_FILTER } from '../../query/filter';
@@ -10,7 +14,7 @@ import { selectRows } from '../../query/selection';
 const PLANT = createPlantWithUnits([{ name: 'A' }, { name: 'B' }], {
   owners: [{ name: 'Ash AG', sharePct: null }],
 });
-const { text } = packDataset(contentOf([PLANT]));
+const { text } = packDataset(createDatasetContent([PLANT]));
 
 function openEditedFile(edit) {
   const file = JSON.parse(text);

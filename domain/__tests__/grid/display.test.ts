@@ -1,18 +1,20 @@
 import * as fc from 'fast-check';
 import { createSnapshot } from '../../../test/fixtures/grid';
 import { GRID_COUNTRY_CODES } from '../../grid/coverage';
-import { dayOf } from '../../grid/day';
+import { buildGridDay } from '../../grid/day';
 import { describeArea, formatAge, sharesOf } from '../../grid/headline';
 import { HOUR_MS, toInstant } from '../../grid/time';
 import { createGridClock } from '../../grid/wallClock';
 import type { GridSnapshot } from '../../grid/wire';
 
 const getHourLabels = (snapshot: GridSnapshot) =>
-  dayOf(snapshot).hours.map(({ startMs }) => createGridClock(snapshot).formatPeriod(startMs));
+  buildGridDay(snapshot).hours.map(({ startMs }) =>
+    createGridClock(snapshot).formatPeriod(startMs),
+  );
 
 describe('a day', () => {
   test('has gaps, never zeros, for missing hours and missing fuels', () => {
-    const { hours, series } = dayOf(
+    const { hours, series } = buildGridDay(
       createSnapshot('DEU', [{ gas: 5, solar: 1 }, null, { gas: 7 }]),
     );
     expect(hours).toHaveLength(24);
@@ -24,15 +26,15 @@ describe('a day', () => {
 
   test('neither draws an incomplete hour nor calls it the cleanest', () => {
     const snapshot = createSnapshot('DEU', [{ wind: 5 }, { wind: 5, coal: 5 }]);
-    const { series, cleanest } = dayOf({ ...snapshot, hours: snapshot.hours.slice(1) });
+    const { series, cleanest } = buildGridDay({ ...snapshot, hours: snapshot.hours.slice(1) });
     expect(series.map(({ mw }) => mw.at(-2))).toEqual([null, null]);
     expect(cleanest?.carbonIntensityGPerKwh).toBe(500);
   });
 
   test('names the latest of equally clean hours, and leaves out a fuel that made nothing', () => {
     const snapshot = createSnapshot('ISL', [{ hydro: 5 }, { hydro: 6, oil: 0 }]);
-    expect(dayOf(snapshot).cleanest?.period).toBe(snapshot.headlineHour);
-    expect(dayOf(snapshot).series.map(({ fuel }) => fuel)).toEqual(['hydro']);
+    expect(buildGridDay(snapshot).cleanest?.period).toBe(snapshot.headlineHour);
+    expect(buildGridDay(snapshot).series.map(({ fuel }) => fuel)).toEqual(['hydro']);
     expect(sharesOf(snapshot)).toEqual([{ fuel: 'hydro', mw: 6, pct: 100 }]);
   });
 });

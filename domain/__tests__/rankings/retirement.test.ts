@@ -9,7 +9,7 @@ import {
   findRetirements,
   type RetirementQuery,
 } from '../../rankings/retiringSoon';
-import { announcedClosuresOf, estimatedRetirementOf } from '../../timeline/retirement';
+import { listAnnouncedClosures, estimateRetirement } from '../../timeline/retirement';
 import { sumOf } from '../../util/sum';
 
 const YEAR = 2027;
@@ -53,7 +53,7 @@ describe('the estimate', () => {
       { status: 'mothballed' },
     ]);
     expect(queryRetirements(plants)).toMatchObject({ plantCount: 0, retiringMw: 0 });
-    expect(plants.map((plant) => estimatedRetirementOf(plant, YEAR))).toEqual([
+    expect(plants.map((plant) => estimateRetirement(plant, YEAR))).toEqual([
       null,
       null,
       { year: 2030, yearsRemaining: 3 },
@@ -134,7 +134,7 @@ describe('announced closures', () => {
   });
 
   test('have passed only once their year is over', () => {
-    const closures = announcedClosuresOf(plant, YEAR);
+    const closures = listAnnouncedClosures(plant, YEAR);
     expect(
       closures.map(({ year, capacityMw, hasPassed }) => [year, capacityMw, hasPassed]),
     ).toEqual([

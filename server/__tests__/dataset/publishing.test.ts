@@ -1,12 +1,12 @@
 import { readdir, rm, writeFile } from 'node:fs/promises';
-import { contentOf } from '../../../test/fixtures/plants';
+import { createDatasetContent } from '../../../test/fixtures/plants';
 import { createEmberRow, createWindRow, type Cells } from '../../../test/fixtures/sourceRows';
 import { runWithBuildLock } from '../../dataset/lock';
 import type { SourceId } from '../../dataset/manifest';
 import { packDataset } from '../../dataset/pack';
 import {
   getDatasetDirectory,
-  metaPathOf,
+  getMetaPath,
   publishDataset,
   readPublishedDataset,
   rollBackDataset,
@@ -88,7 +88,7 @@ test('accepted changes are published and printed', async () => {
 
 test('an unreadable served dataset is replaced only when changes are accepted', async () => {
   const sources = await publishFarms();
-  await writeFile(metaPathOf(sources.dataDir), '{');
+  await writeFile(getMetaPath(sources.dataDir), '{');
 
   await expect(sources.build()).rejects.toThrow('served ids cannot be mapped');
   expect((await sources.build({ acceptChanges: true })).meta).toEqual(sources.meta);
@@ -97,9 +97,9 @@ test('an unreadable served dataset is replaced only when changes are accepted', 
 test('a dataset without plants is not published', async () => {
   const sources = await publishFarms();
 
-  await expect(publishDataset(sources.dataDir, packDataset(contentOf([])))).rejects.toThrow(
-    'it has no plants',
-  );
+  await expect(
+    publishDataset(sources.dataDir, packDataset(createDatasetContent([]))),
+  ).rejects.toThrow('it has no plants');
   expect(await sources.readServedMeta()).toEqual(sources.meta);
 });
 

@@ -1,5 +1,5 @@
 import { defaultFactors } from '../../../domain/model/factors';
-import { retiredYearOf, type Plant, type Stake, type Unit } from '../../../domain/model/plant';
+import { getRetiredYear, type Plant, type Stake, type Unit } from '../../../domain/model/plant';
 import { STATUS_PROFILES } from '../../../domain/model/status';
 import { sumOf } from '../../../domain/util/sum';
 import { continentAt, countryNameOf } from '../geo/countries';
@@ -71,7 +71,7 @@ function createDraft(
     technologies: listTechnologies(counted),
     status: main.status,
     commissionYear: counted[0].startYear,
-    retiredYear: retiredYearOf(units),
+    retiredYear: getRetiredYear(units),
     owners,
     parents: computePlantStakes(counted, 'parents'),
     units,

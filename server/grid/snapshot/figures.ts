@@ -1,5 +1,5 @@
 import {
-  fuelsOf,
+  listMixFuels,
   GRID_FUEL_PROFILES,
   type GridFuel,
   type GridMix,
@@ -24,7 +24,7 @@ const isRenewable = (fuel: GridFuel): boolean =>
 
 /** Each figure is 0 where nothing is generated. */
 export function computeFigures(mix: GridMix, factors: EmissionFactors): Figures {
-  const parts = fuelsOf(mix);
+  const parts = listMixFuels(mix);
   const totalMw = sumOf(parts, ({ mw }) => mw);
   const computeMean = (getValue: (fuel: GridFuel) => number): number =>
     totalMw > 0 ? roundFigure(sumOf(parts, ({ fuel, mw }) => (mw / totalMw) * getValue(fuel))) : 0;

@@ -1,4 +1,4 @@
-import { fuelsOf } from '../../../domain/grid/fuels';
+import { listMixFuels } from '../../../domain/grid/fuels';
 import { HOUR_MS } from '../../../domain/grid/time';
 import { groupBy } from '../../dataset/util/collections';
 import { toMix, type GridHour } from '../ingest/hours';
@@ -22,7 +22,7 @@ export function addRegions(regions: readonly { hours: GridHour[] }[]): GridHour[
     if (parts.length < regions.length) return [];
     return {
       startMs,
-      mix: toMix(parts.flatMap(({ mix }) => fuelsOf(mix))),
+      mix: toMix(parts.flatMap(({ mix }) => listMixFuels(mix))),
       measuredUntilMs: Math.min(...parts.map(({ measuredUntilMs }) => measuredUntilMs)),
     };
   });

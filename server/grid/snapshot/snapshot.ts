@@ -1,5 +1,5 @@
 import { narrowArea } from '../../../domain/grid/area';
-import { fuelsOf, type GridFuel, type GridMix } from '../../../domain/grid/fuels';
+import { listMixFuels, type GridFuel, type GridMix } from '../../../domain/grid/fuels';
 import { describeGrid, type GridId } from '../../../domain/grid/grids';
 import { isLate } from '../../../domain/grid/staleness';
 import { HOUR_MS, HOURS_PER_DAY, HOURS_PER_WEEK, toInstant } from '../../../domain/grid/time';
@@ -16,7 +16,7 @@ import { findUsualCleanestHours } from './usualHours';
 import { encodeWeek, sliceLastDay } from './week';
 
 const listRoundedFuels = (mix: GridMix): { fuel: GridFuel; mw: number }[] =>
-  fuelsOf(mix).map(({ fuel, mw }) => ({ fuel, mw: roundFigure(mw) }));
+  listMixFuels(mix).map(({ fuel, mw }) => ({ fuel, mw: roundFigure(mw) }));
 
 /** Those of `hours` within the span of `hourCount` hours that ends with the last. */
 function takeLastHours<Hour extends GridHour>(hours: Hour[], hourCount: number): Hour[] {

@@ -59,7 +59,7 @@ function callbackFor(day: DateTime): string {
 }
 
 /** The pivot table keys each cell by its positions in the lists of fuels, days and hours. */
-function samplesOf(reply: Reply, timeZone: string): Sample[] {
+function parseSamples(reply: Reply, timeZone: string): Sample[] {
   const literal = extract(textOf(reply), /'result':('.*')\}\)\s*$/s, 'result');
   const result = parseJavaScriptLiteral(literal, z.string());
   const { EncodeMaps, Slices } = checkedJson(result, resultSchema).pivotDashboardItem1.ItemData
@@ -114,7 +114,7 @@ export const ut: GridSource = {
           ['__CALLBACKPARAM', callbackFor(day)],
         ]),
       });
-      return finishedHours(samplesOf(reply, context.timeZone), context.nowMs);
+      return finishedHours(parseSamples(reply, context.timeZone), context.nowMs);
     });
   },
 };

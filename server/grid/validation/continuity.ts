@@ -1,4 +1,4 @@
-import { fuelsOf, totalMwOf, type GridFuel } from '../../../domain/grid/fuels';
+import { listMixFuels, totalMwOf, type GridFuel } from '../../../domain/grid/fuels';
 import { sumOf } from '../../../domain/util/sum';
 import type { Violation } from '../ingest/drops';
 import { listSeriesMw, type FeedHour } from '../ingest/hours';
@@ -35,7 +35,7 @@ function findCollapsedFuels(
   previous: FeedHour,
   factors: EmissionFactors,
 ): GridFuel[] {
-  const running = fuelsOf(previous.mix).filter(({ fuel }) => fuel !== 'solar');
+  const running = listMixFuels(previous.mix).filter(({ fuel }) => fuel !== 'solar');
   const collapsed = running.filter(
     ({ fuel, mw }) => (hour.mix[fuel] ?? mw) < COLLAPSE_FRACTION * mw,
   );

@@ -1,6 +1,6 @@
 import { act, fireEvent, screen, within } from '@testing-library/react-native';
 import { AccessibilityInfo, Platform } from 'react-native';
-import { aPlant, contentOf } from '../../../test/fixtures/plants';
+import { aPlant, createDatasetContent } from '../../../test/fixtures/plants';
 import { createListItem } from '../../../test/fixtures/savedItems';
 import { launchApp, press } from '../../../test/launchApp';
 import { readCsv } from '../../../test/readCsv';
@@ -14,7 +14,7 @@ const PLANTS = [
   aPlant({ name: 'Neurath', capacityMw: 2000 }),
   aPlant({ name: 'Boxberg', fuel: 'gas', capacityMw: 1000 }),
 ];
-const WITHOUT_NEURATH = contentOf([PLANTS[0], PLANTS[2]]);
+const WITHOUT_NEURATH = createDatasetContent([PLANTS[0], PLANTS[2]]);
 const LIST = createListItem({ plants: PLANTS.map(({ id, name }) => ({ id, name })) });
 const OTHER_LIST = createListItem({
   id: '5d2e9b44-71c0-4f6b-8e12-a9c3d4f5b602',

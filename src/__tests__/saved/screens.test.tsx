@@ -1,5 +1,5 @@
 import { screen } from '@testing-library/react-native';
-import { aPlant, contentOf, IN } from '../../../test/fixtures/plants';
+import { aPlant, createDatasetContent, IN } from '../../../test/fixtures/plants';
 import { launchApp, press } from '../../../test/launchApp';
 import { standInServices } from '../../../test/standIns/services';
 import { addPlants, createList, openCalculator, typeText } from '../../../test/userActions';
@@ -44,7 +44,7 @@ describe('a list', () => {
   });
 
   test('shows a plant that the dataset dropped under its saved name', async () => {
-    await updateDataset(services, contentOf([COAL_PLANT]));
+    await updateDataset(services, createDatasetContent([COAL_PLANT]));
     await press('Watch list');
 
     expect(screen.getByTestId('missing-plant')).toHaveTextContent(
@@ -53,7 +53,7 @@ describe('a list', () => {
   });
 
   test('lets the user remove a plant that the dataset dropped', async () => {
-    await updateDataset(services, contentOf([COAL_PLANT]));
+    await updateDataset(services, createDatasetContent([COAL_PLANT]));
     await press('Watch list');
 
     await press('Remove Bravo');
@@ -63,7 +63,10 @@ describe('a list', () => {
 
   test('follows a plant whose id the dataset changed', async () => {
     const plants = [COAL_PLANT, { ...WIND_PLANT, id: 'wind-2' }];
-    await updateDataset(services, contentOf(plants, { renamedIds: { [WIND_PLANT.id]: 'wind-2' } }));
+    await updateDataset(
+      services,
+      createDatasetContent(plants, { renamedIds: { [WIND_PLANT.id]: 'wind-2' } }),
+    );
 
     expect(screen.getByTestId('saved-list')).toHaveTextContent(/2 plants · 1,250 MW operating$/);
   });
@@ -81,14 +84,14 @@ describe('a calculation', () => {
     ['changes its plant', [{ ...COAL_PLANT, capacityMw: 2000 }]],
     ['drops its plant', [WIND_PLANT]],
   ])('keeps its figures when the dataset %s', async (_change, plants) => {
-    await updateDataset(services, contentOf(plants));
+    await updateDataset(services, createDatasetContent(plants));
     await press('Alpha');
 
     expect(screen.getByTestId('annual')).toHaveTextContent(/2,190,000 t/);
   });
 
   test('can be recalculated with the new dataset', async () => {
-    await updateDataset(services, contentOf([{ ...COAL_PLANT, capacityMw: 2000 }]));
+    await updateDataset(services, createDatasetContent([{ ...COAL_PLANT, capacityMw: 2000 }]));
     await press('Alpha');
 
     await press('Recalculate');

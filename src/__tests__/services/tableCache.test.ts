@@ -1,5 +1,5 @@
 import FORMAT_1_FILE from '../../../test/fixtures/plantFileFormat1.json';
-import { aPlant, contentOf } from '../../../test/fixtures/plants';
+import { aPlant, createDatasetContent } from '../../../test/fixtures/plants';
 import { storeFormat1Data } from '../../../test/standIns/format1Device';
 import { standInServices } from '../../../test/standIns/services';
 import { createDatasetStore } from '../../services/dataset/datasetStore';
@@ -30,7 +30,7 @@ async function createInstalledDevice() {
 
 async function installUpdate(device: Device) {
   const store = await launch(device);
-  device.api.publish(contentOf([PLANT, aPlant()]));
+  device.api.publish(createDatasetContent([PLANT, aPlant()]));
   await store.getState().checkNow();
   return store.getState();
 }

@@ -3,7 +3,7 @@ import { StyleSheet, View } from 'react-native';
 import { formatIntensity } from '../../../domain/format/energy';
 import { formatCount } from '../../../domain/format/format';
 import { describeFeed, formatGridSubject } from '../../../domain/grid/basis';
-import { dayOf } from '../../../domain/grid/day';
+import { buildGridDay } from '../../../domain/grid/day';
 import { layOutWeek } from '../../../domain/grid/history';
 import { HOUR_MS } from '../../../domain/grid/time';
 import { space, useAppTheme } from '../../theme';
@@ -38,7 +38,7 @@ export const HistorySection = memo(function HistorySection(props: HistorySection
   const { colors } = useAppTheme();
   const week = props.range === 'week' ? snapshot.week : null;
   const range = week ? RANGES.week : RANGES.day;
-  const { hours, series, cleanest } = week ? layOutWeek(week) : dayOf(snapshot);
+  const { hours, series, cleanest } = week ? layOutWeek(week) : buildGridDay(snapshot);
   const steps = createTimeSteps(hours, HOUR_MS, clock);
   const intensities = hours.map(({ figures }) => figures?.carbonIntensityGPerKwh ?? null);
   const gapCount = intensities.filter((gPerKwh) => gPerKwh === null).length;

@@ -1,5 +1,5 @@
 import { useMemo, useState } from 'react';
-import { holds } from '../../../domain/dataset/columns';
+import { containsSortedValue } from '../../../domain/dataset/columns';
 import type { PlantMarker } from '../../../domain/map/markers';
 import { createPlantMarker, PIN_RADIUS } from '../../../domain/map/plantMarker';
 import type { Plant } from '../../../domain/model/plant';
@@ -27,7 +27,7 @@ export function useSelectedPlant(): [SelectedPlant | null, (row: number | null) 
   const selected = useMemo(() => {
     const row = choice ? dataset.rowOf(choice.plantId) : undefined;
     if (row === undefined) return null;
-    const isInFilter = holds(selection.rows, row);
+    const isInFilter = containsSortedValue(selection.rows, row);
     const source = isInFilter ? selection.dataset : dataset;
     const marker = createPlantMarker(source, row, PIN_RADIUS);
     return { plant: source.plantAt(row), marker, isInFilter };
