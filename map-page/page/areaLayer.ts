@@ -67,13 +67,13 @@ export function addHatchImage(map: Map, colors: MapColors): void {
   const size = HATCH_SIZE * pixelRatio;
   const canvas = Object.assign(document.createElement('canvas'), { width: size, height: size });
   const context = canvas.getContext('2d') as CanvasRenderingContext2D;
-  for (const x of [-size, 0, size]) {
-    context.moveTo(x - size, 2 * size);
-    context.lineTo(x + 2 * size, -size);
+  context.fillStyle = colors.uncovered;
+  // Whole pixels, because antialiasing would tint the area's colour between the stripes.
+  for (let y = 0; y < size; y++) {
+    for (let x = 0; x < size; x++) {
+      if ((x + y) % size < size / 2) context.fillRect(x, y, 1, 1);
+    }
   }
-  context.lineWidth = size / 3;
-  context.strokeStyle = colors.uncovered;
-  context.stroke();
   map.addImage(HATCH_IMAGE, context.getImageData(0, 0, size, size), { pixelRatio });
 }
 

@@ -7,6 +7,9 @@ import { enlargeText } from './largeText';
 /** Longer than the fade and slide animations, during which contrast and positions are wrong. */
 const ANIMATION_MS = 500;
 
+/** The only rules whose result depends on the colour scheme. */
+const COLOR_RULES = ['color-contrast', 'link-in-text-block'];
+
 test.describe.configure({ mode: 'parallel', timeout: 600_000 });
 
 /** Runs `findProblems` on every screen, and returns its results prefixed with the screen's name. */
@@ -51,17 +54,23 @@ function findOverflowingText(page: Page) {
   });
 }
 
+test('axe finds no serious violation on any light screen', async ({ page }) => {
+  const violations = await auditScreens(page, () => findSeriousViolations(createScreenAudit(page)));
+
+  expect(violations).toEqual([]);
+});
+
+test('axe finds no colour violation on any dark screen', async ({ page }) => {
+  await page.emulateMedia({ colorScheme: 'dark' });
+
+  const violations = await auditScreens(page, () =>
+    findSeriousViolations(createScreenAudit(page).withRules(COLOR_RULES)),
+  );
+
+  expect(violations).toEqual([]);
+});
+
 for (const colorScheme of ['light', 'dark'] as const) {
-  test(`axe finds no serious violation on any ${colorScheme} screen`, async ({ page }) => {
-    await page.emulateMedia({ colorScheme });
-
-    const violations = await auditScreens(page, () =>
-      findSeriousViolations(createScreenAudit(page)),
-    );
-
-    expect(violations).toEqual([]);
-  });
-
   test(`axe finds no serious violation in the ${colorScheme} map page`, async ({ page }) => {
     await page.emulateMedia({ colorScheme });
     await openMap(page, '/?tablet');
