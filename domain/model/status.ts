@@ -36,11 +36,6 @@ export const STATUS_PROFILES: Record<Status, StatusProfile> = {
   other:        { label: 'Other status',       precedence: 5, isOperating: false, isCommissioned: false, isClosed: false },
 };
 
-/** Sorts statuses by precedence, `operating` first. */
-export function compareStatuses(a: Status, b: Status): number {
-  return STATUS_PROFILES[a].precedence - STATUS_PROFILES[b].precedence;
-}
-
 /** Whether a unit or plant with `status` has been commissioned and has not closed. */
 export function canRetire(status: Status): boolean {
   const { isCommissioned, isClosed } = STATUS_PROFILES[status];

@@ -1,7 +1,6 @@
 import { useMemo, type ReactElement } from 'react';
-import { co2, formatNumber, power } from '../../../domain/format/format';
 import { FUEL_PROFILES } from '../../../domain/model/fuels';
-import { selectHoldings, sumHoldings, type HoldingTotals } from '../../../domain/owners/holdings';
+import { selectHoldings } from '../../../domain/owners/holdings';
 import { createHoldingsTable } from '../../../domain/owners/holdingsTable';
 import { SUBSETS } from '../../../domain/owners/subsets';
 import { findArea, WORLD } from '../../../domain/query/area';
@@ -9,13 +8,14 @@ import { useCurrentYear } from '../../services/clock';
 import { useDataset } from '../../services/dataset/useDataset';
 import type { ScreenProps } from '../shared/navigation/routes';
 import { useGoTo } from '../shared/navigation/useGoTo';
+import { BatteryCoverageNote } from '../shared/plant/BatteryCoverageNote';
 import { ListHeading } from '../shared/rankings/ListIntro';
 import { HeaderExport } from '../shared/share/HeaderExport';
 import { Chip, Chips } from '../shared/ui/Chip';
 import { EmptyState } from '../shared/ui/EmptyState';
-import { Figures, type Figure } from '../shared/ui/Figures';
 import { ListScreen } from '../shared/ui/Screen';
 import { HoldingRow } from './HoldingRow';
+import { HoldingsFigures } from './HoldingsFigures';
 
 /** The plants behind one total of a company, each by the company's share. */
 export function HoldingsScreen({ route }: ScreenProps<'Holdings'>): ReactElement {
@@ -48,7 +48,8 @@ export function HoldingsScreen({ route }: ScreenProps<'Holdings'>): ReactElement
         renderItem={({ item }) => <HoldingRow dataset={selection.dataset} holding={item} />}
         ListHeaderComponent={
           <ListHeading title={name} caption={`${criteria} · by equity share`}>
-            <Figures figures={listFigures(sumHoldings(dataset, selection.holdings))} />
+            <HoldingsFigures subject={`${name} · ${criteria}`} holdings={selection.holdings} />
+            {fuel === 'storage' && <BatteryCoverageNote />}
             <Chips>
               <Chip
                 role="button"
@@ -77,12 +78,4 @@ export function HoldingsScreen({ route }: ScreenProps<'Holdings'>): ReactElement
       />
     </>
   );
-}
-
-function listFigures({ plantCount, capacityMw, annualCo2T }: HoldingTotals): Figure[] {
-  return [
-    { label: 'Capacity', ...power(capacityMw) },
-    ...(annualCo2T > 0 ? [{ label: 'CO₂ a year', ...co2(annualCo2T) }] : []),
-    { label: plantCount === 1 ? 'Plant' : 'Plants', value: formatNumber(plantCount) },
-  ];
 }
