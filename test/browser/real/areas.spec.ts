@@ -49,6 +49,6 @@ test('which battery is largest, and among which countries?', async ({ page }) =>
 
   await expect(page.getByRole('button', { name: /^1 / })).toHaveText(/Menifee Power Bank.*680 MW$/);
   await expect(
-    page.getByText(/only for: United States, Puerto Rico, United Kingdom/),
+    page.getByText(/cover only: United States, Puerto Rico, United Kingdom/),
   ).toBeVisible();
 });

@@ -41,14 +41,16 @@ function groupOperatingUnits(units: Row[]): Row[][] {
   return Object.values(sites);
 }
 
-/** Largest first. */
-export async function readCoalPlants(...countries: string[]) {
-  return groupOperatingUnits(await readTrackerUnits('coal'))
+/** Each plant with only its units that started by `maxStartYear`, largest first. */
+export async function readCoalPlants(countries: string[], maxStartYear: number) {
+  const coalUnits = await readTrackerUnits('coal');
+  const isOld = (unit: Row) => (Number(unit['Start year']) || Infinity) <= maxStartYear;
+  return groupOperatingUnits(coalUnits.filter(isOld))
     .filter(([unit]) => countries.includes(unit['Country/area']))
     .map((units) => ({
       name: units[0]['Plant / Project name'],
       mw: sum(units.map(getCapacityMw)),
-      year: Math.min(...units.map((unit) => Number(unit['Start year']) || Infinity)),
+      year: Math.min(...units.map((unit) => Number(unit['Start year']))),
     }))
     .sort((a, b) => b.mw - a.mw);
 }
