@@ -7,9 +7,10 @@ const ROWS_PER_STEP = 2000;
 const PREFIX_LENGTH = 3;
 
 interface NameIndex {
-  /** Every row in name order, once `steps` is done. */
+  /** Every row in name order, once `isComplete`. */
   sortedRows: Uint32Array;
   steps: Generator<void>;
+  isComplete: boolean;
 }
 
 /** Keyed by the column, which a dataset shares with its projections. */
@@ -19,7 +20,7 @@ function getNameIndex({ names, count }: Dataset): NameIndex {
   let index = indexes.get(names);
   if (!index) {
     const sortedRows = new Uint32Array(count);
-    index = { sortedRows, steps: fillSortedRows(names, sortedRows) };
+    index = { sortedRows, steps: fillSortedRows(names, sortedRows), isComplete: false };
     indexes.set(names, index);
   }
   return index;
@@ -27,7 +28,14 @@ function getNameIndex({ names, count }: Dataset): NameIndex {
 
 /** Runs one short step of the work that `sortByName` needs. Returns false once none is left. */
 export function advanceNameIndex(dataset: Dataset): boolean {
-  return !getNameIndex(dataset).steps.next().done;
+  const index = getNameIndex(dataset);
+  index.isComplete = index.steps.next().done === true;
+  return !index.isComplete;
+}
+
+/** Whether `sortByName` can sort `rowCount` rows without first running the remaining steps. */
+export function isNameSortReady(dataset: Dataset, rowCount: number): boolean {
+  return rowCount <= ROWS_PER_STEP || getNameIndex(dataset).isComplete;
 }
 
 /** Sorts distinct `rows` by name, ignoring case and accents. */

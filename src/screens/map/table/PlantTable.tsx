@@ -1,7 +1,9 @@
 import { useMemo, type ReactElement } from 'react';
+import { ActivityIndicator } from 'react-native';
 import { sortRows } from '../../../../domain/query/sort';
 import { useCurrentYear } from '../../../services/clock';
 import { useSession } from '../../../services/session';
+import { useAppTheme } from '../../../theme';
 import { EmptyState } from '../../shared/ui/EmptyState';
 import { ListScreen } from '../../shared/ui/Screen';
 import { useScrollReset } from '../../shared/ui/useScrollReset';
@@ -13,16 +15,17 @@ import { useNameIndexing } from './useNameIndexing';
 
 /** The filter's plants as a sortable table with totals. */
 export function PlantTable(): ReactElement {
+  const { colors } = useAppTheme();
   const currentYear = useCurrentYear();
   const year = useSession((session) => session.map.filter.year) ?? currentYear;
   const sort = useSession((session) => session.map.sort);
   const changeMap = useSession((session) => session.changeMap);
   const resetFilter = useSession((session) => session.resetFilter);
-  useNameIndexing();
   const { dataset, rows: filtered } = useSelection();
+  const isSortReady = useNameIndexing(sort, filtered.length);
   const rows = useMemo(
-    () => sortRows(dataset, filtered, sort, year),
-    [dataset, filtered, sort, year],
+    () => (isSortReady ? sortRows(dataset, filtered, sort, year) : []),
+    [isSortReady, dataset, filtered, sort, year],
   );
 
   const listRef = useScrollReset<number>(rows);
@@ -30,20 +33,29 @@ export function PlantTable(): ReactElement {
   return (
     <>
       <TableHead sort={sort} onSort={(next) => changeMap({ sort: next })} />
-      <ListScreen
-        ref={listRef}
-        testID="plant-table"
-        data={rows}
-        renderItem={({ item }) => <TableRow plant={dataset.plantAt(item)} year={year} />}
-        ListEmptyComponent={
-          <EmptyState
-            icon="filter-off-outline"
-            title="No plants match these filters"
-            text="Remove one of them, or start again."
-            action={{ label: 'Reset filters', onPress: resetFilter }}
-          />
-        }
-      />
+      {isSortReady ? (
+        <ListScreen
+          ref={listRef}
+          testID="plant-table"
+          data={rows}
+          renderItem={({ item }) => <TableRow plant={dataset.plantAt(item)} year={year} />}
+          ListEmptyComponent={
+            <EmptyState
+              icon="filter-off-outline"
+              title="No plants match these filters"
+              text="Remove one of them, or start again."
+              action={{ label: 'Reset filters', onPress: resetFilter }}
+            />
+          }
+        />
+      ) : (
+        <ActivityIndicator
+          accessible
+          accessibilityLabel="Sorting by name"
+          color={colors.primary}
+          style={{ flex: 1 }}
+        />
+      )}
       <TableFooter rows={rows} />
     </>
   );
