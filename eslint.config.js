@@ -46,5 +46,18 @@ module.exports = defineConfig([
       ],
     },
   },
+  {
+    files: ['test/browser/**/*.spec.ts'],
+    rules: {
+      'no-restricted-properties': [
+        'error',
+        {
+          object: 'page',
+          property: 'getByTestId',
+          message: 'It also matches covered screens, before the top one has mounted. Use getOnTop.',
+        },
+      ],
+    },
+  },
   layout,
 ]);

@@ -29,6 +29,11 @@ export const test = base.extend<{ cleanConsole: void; expectedInConsole: RegExp 
 
 export { expect };
 
+/** Finds `testId` on the top screen or sheet. Covered screens stay mounted and have the same ids. */
+export function getOnTop(page: Page, testId: string | RegExp) {
+  return page.locator(':not([inert] *)').and(page.getByTestId(testId));
+}
+
 export async function openTab(page: Page, name: string) {
   await page.getByRole('tab', { name, exact: true }).click();
 }
@@ -54,12 +59,12 @@ export async function routeDataset(page: Page, plants: Plant[]) {
 /** Searches the map for `query` and selects the first plant. */
 export async function selectPlant(page: Page, query: string) {
   await page.getByRole('searchbox').fill(query);
-  await page.getByTestId('search-results').getByTestId('plant-row').first().click();
+  await getOnTop(page, 'search-results').getByTestId('plant-row').first().click();
 }
 
 export async function openPlantProfile(page: Page, query: string) {
   await selectPlant(page, query);
-  await page.getByTestId('preview-card').click();
+  await getOnTop(page, 'preview-card').click();
 }
 
 /** Presses the button `name` and returns the content of the file that it downloads. */
@@ -73,7 +78,7 @@ export async function addPlants(page: Page, ...queries: string[]) {
   await press(page, 'Add plants');
   for (const query of queries) {
     await page.getByRole('searchbox', { name: 'Search plants by name' }).fill(query);
-    await page.getByTestId('plant-choice').filter({ hasText: query }).first().click();
+    await getOnTop(page, 'plant-choice').filter({ hasText: query }).first().click();
   }
   await press(page, 'Done');
 }

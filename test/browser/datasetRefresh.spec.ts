@@ -3,7 +3,16 @@ import { watchDataset } from '../../server/dataset/served';
 import { datasetRoutes } from '../../server/routes/dataset';
 import { writeSmallSources } from '../fixtures/sourceFiles';
 import { createWindRow } from '../fixtures/sourceRows';
-import { addPlants, createList, expect, forwardRequests, openApp, openTab, test } from './app';
+import {
+  addPlants,
+  createList,
+  expect,
+  forwardRequests,
+  getOnTop,
+  openApp,
+  openTab,
+  test,
+} from './app';
 
 const EIGHT_DAYS_MS = 8 * 24 * 60 * 60 * 1000;
 
@@ -22,7 +31,7 @@ test('a new workbook reaches a saved list through a running server and the weekl
   await openApp(page);
   await createList(page, 'Wind');
   await addPlants(page, 'Fairwind', 'Dropped');
-  await expect(page.getByTestId('figure:Total capacity')).toContainText('200 MW');
+  await expect(getOnTop(page, 'figure:Total capacity')).toContainText('200 MW');
 
   // The new release drops one farm, and gives the other a new id and capacity.
   await sources.writeSource('gem', [
@@ -33,8 +42,8 @@ test('a new workbook reaches a saved list through a running server and the weekl
   await page.clock.setSystemTime(Date.now() + EIGHT_DAYS_MS);
   await openApp(page);
   await openTab(page, 'Saved');
-  await page.getByTestId('saved-list').click();
+  await getOnTop(page, 'saved-list').click();
 
-  await expect(page.getByTestId('plant-row')).toContainText(/Fairwind.*350 MW/);
-  await expect(page.getByTestId('missing-plant')).toContainText(/Dropped.*no longer in dataset/);
+  await expect(getOnTop(page, 'plant-row')).toContainText(/Fairwind.*350 MW/);
+  await expect(getOnTop(page, 'missing-plant')).toContainText(/Dropped.*no longer in dataset/);
 });

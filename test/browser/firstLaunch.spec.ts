@@ -1,5 +1,5 @@
 import { formatNumber } from '../../domain/format/format';
-import { expect, openApp, openTab, press, test } from './app';
+import { expect, getOnTop, openApp, openTab, press, test } from './app';
 
 const SERVER = /\/(dataset\/|grid\b)/;
 
@@ -18,8 +18,8 @@ test('check 1: a fresh install shows progress, then markers, and Stats counts th
 
   const { plantCount, version } = await (await metaReply).json();
   await openTab(page, 'Stats');
-  await expect(page.getByTestId('fact:Plants listed')).toContainText(formatNumber(plantCount));
-  await expect(page.getByTestId('fact:Version')).toContainText(version);
+  await expect(getOnTop(page, 'fact:Plants listed')).toContainText(formatNumber(plantCount));
+  await expect(getOnTop(page, 'fact:Version')).toContainText(version);
   await expect(page.getByText(/^Sample data/)).toBeVisible();
 });
 
@@ -33,7 +33,7 @@ test.describe('without the server', () => {
 
     await page.unroute(SERVER);
     await press(page, 'Retry');
-    await expect(page.getByTestId('map-summary')).toBeVisible();
+    await expect(getOnTop(page, 'map-summary')).toBeVisible();
   });
 
   test('the app works from its stored dataset', async ({ page }) => {
@@ -44,6 +44,6 @@ test.describe('without the server', () => {
     await expect(page.frameLocator('iframe').getByRole('button').first()).toBeAttached();
     await openTab(page, 'Leaderboards');
     await press(page, /Three Gorges/);
-    await expect(page.getByTestId('figure:Capacity')).toContainText('22,500 MW');
+    await expect(getOnTop(page, 'figure:Capacity')).toContainText('22,500 MW');
   });
 });

@@ -1,4 +1,4 @@
-import { expect, openApp, openTab, press, test } from './app';
+import { expect, getOnTop, openApp, openTab, press, test } from './app';
 
 test.beforeEach(async ({ page }) => {
   await openApp(page);
@@ -18,7 +18,7 @@ test('a drag down on its header closes a sheet', async ({ page }) => {
 });
 
 test('a double tap on Back leaves one screen', async ({ page }) => {
-  await page.getByTestId('plant-row').first().click();
+  await getOnTop(page, 'plant-row').first().click();
   await press(page, 'Calculator');
 
   await page.getByRole('button', { name: 'Back', exact: true }).dblclick();

@@ -1,5 +1,5 @@
 import type { Page } from '@playwright/test';
-import { expect, openApp, openTab, press, test } from './app';
+import { expect, getOnTop, openApp, openTab, press, test } from './app';
 
 test.use({ expectedInConsole: /ERR_INTERNET_DISCONNECTED/ });
 
@@ -14,8 +14,8 @@ test('check 8: offline after one fetch, the last chart shows with its time and a
 }) => {
   await openApp(page);
   await openGrid(page, 'Poland');
-  const readout = page.getByTestId('chart-readout').first();
-  const coal = page.getByTestId('area:coal');
+  const readout = getOnTop(page, 'chart-readout').first();
+  const coal = getOnTop(page, 'area:coal');
   await expect(readout).toHaveText(/^\d+ \w+, \d\d:00–\d\d:00[\d,]+ MW$/);
   await expect(page.getByText('Simulated', { exact: true }).last()).toBeVisible();
   await expect(page.getByText(/Stale/)).toHaveCount(0);
@@ -25,20 +25,20 @@ test('check 8: offline after one fetch, the last chart shows with its time and a
   await page.route(/\/(grid|dataset)(\/\w+)*$/, (route) => route.abort('internetdisconnected'));
   await openApp(page);
   await openGrid(page, 'Poland');
-  await expect(page.getByTestId('grid-headline')).toContainText('Stale: refresh failed');
+  await expect(getOnTop(page, 'grid-headline')).toContainText('Stale: refresh failed');
   await expect(readout).toHaveText(hour!);
   await expect(coal).toBeVisible();
   await expect(coal).toHaveAttribute('d', shape!);
 
   await page.unrouteAll();
   await press(page, 'Refresh');
-  await expect(page.getByTestId('grid-headline')).not.toContainText('Stale');
+  await expect(getOnTop(page, 'grid-headline')).not.toContainText('Stale');
 });
 
 test('check 9: offline with no snapshot, live data is unavailable', async ({ page, context }) => {
   await openApp(page);
   await openTab(page, 'Live Grid');
-  await expect(page.getByTestId('grid-row').first()).toBeVisible();
+  await expect(getOnTop(page, 'grid-row').first()).toBeVisible();
 
   await context.setOffline(true);
   await openGrid(page, 'France');
@@ -46,7 +46,7 @@ test('check 9: offline with no snapshot, live data is unavailable', async ({ pag
 
   await context.setOffline(false);
   await press(page, 'Retry');
-  await expect(page.getByTestId('area:nuclear')).toBeVisible();
+  await expect(getOnTop(page, 'area:nuclear')).toBeVisible();
 });
 
 test('a zone’s screen loads from the zone’s own address', async ({ page }) => {
@@ -56,5 +56,5 @@ test('a zone’s screen loads from the zone’s own address', async ({ page }) =
   await openGrid(page, 'California');
 
   expect((await response).status()).toBe(200);
-  await expect(page.getByTestId('grid-headline')).toContainText('Los Angeles time');
+  await expect(getOnTop(page, 'grid-headline')).toContainText('Los Angeles time');
 });

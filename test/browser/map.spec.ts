@@ -4,7 +4,7 @@ import { sumOf } from '../../domain/util/sum';
 import { fuelColors } from '../../src/theme/fuels';
 import { mapColors } from '../../src/theme/mapColors';
 import { aPlant } from '../fixtures/plants';
-import { expect, openApp, press, routeDataset, selectPlant, test } from './app';
+import { expect, getOnTop, openApp, press, routeDataset, selectPlant, test } from './app';
 import { countPixels } from './pixels';
 
 const getMarkers = (page: Page, name?: string | RegExp) =>
@@ -60,12 +60,12 @@ test('check 3: a marker opens a card, and the card opens the Plant Profile', asy
   await expect(getMarkers(page, /^Belchatow/)).toHaveAttribute('aria-current', 'false');
 
   await tapMarker(page, /^Belchatow/);
-  await page.getByTestId('preview-card').click();
+  await getOnTop(page, 'preview-card').click();
 
-  await expect(page.getByTestId('figure:Capacity')).toContainText('5,030 MW');
-  await expect(page.getByTestId(/^fact:Owner/)).toContainText('PGE');
-  await expect(page.getByTestId('fact:Commissioned')).toContainText('1983');
-  await expect(page.getByTestId('fact:Coordinates')).toContainText('51.2664° N, 19.3306° E');
+  await expect(getOnTop(page, 'figure:Capacity')).toContainText('5,030 MW');
+  await expect(getOnTop(page, /^fact:Owner/)).toContainText('PGE');
+  await expect(getOnTop(page, 'fact:Commissioned')).toContainText('1983');
+  await expect(getOnTop(page, 'fact:Coordinates')).toContainText('51.2664° N, 19.3306° E');
 });
 
 for (const colorScheme of ['light', 'dark'] as const) {
@@ -116,7 +116,7 @@ test('a tap on plants that share one point opens a list', async ({ page }) => {
 
   await tapMarker(page, 'Group of 2 plants');
 
-  await expect(page.getByTestId('plants-here').getByTestId('plant-row')).toHaveCount(2);
+  await expect(getOnTop(page, 'plants-here').getByTestId('plant-row')).toHaveCount(2);
 });
 
 test('a view across 180° draws the plants on both sides', async ({ page }) => {
@@ -166,7 +166,7 @@ test('markup in a plant name is shown as text', async ({ page }) => {
   await openApp(page);
 
   await tapMarker(page, name);
-  await page.getByTestId('preview-card').click();
+  await getOnTop(page, 'preview-card').click();
 
   await expect(page.getByRole('heading', { name })).toBeVisible();
   for (const frame of page.frames()) await expect(frame.locator('img[onerror]')).toHaveCount(0);
@@ -185,13 +185,13 @@ test('without WebGL, a notice replaces the map and the table still works', async
   await press(page, 'Add filter: Hydro');
   await press(page, 'Table');
 
-  await expect(page.getByTestId('table-row').first()).toContainText('Three Gorges');
+  await expect(getOnTop(page, 'table-row').first()).toContainText('Three Gorges');
 });
 
 test('the table returns to its first row when its order changes', async ({ page }) => {
   await openApp(page);
   await press(page, 'Table');
-  const table = page.getByTestId('plant-table');
+  const table = getOnTop(page, 'plant-table');
   await table.hover();
   await page.mouse.wheel(0, 5000);
   await expect(table.getByText(/^Three Gorges/)).not.toBeInViewport();

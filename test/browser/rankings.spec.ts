@@ -1,10 +1,10 @@
 import type { Page } from '@playwright/test';
-import { expect, openApp, openTab, press, test } from './app';
+import { expect, getOnTop, openApp, openTab, press, test } from './app';
 
 /** The text of every plant row, top to bottom. The list draws only the rows that are in view. */
 async function readAllRows(page: Page, count: number) {
   await page.setViewportSize({ width: 390, height: 1400 + 130 * count });
-  const rows = page.getByTestId('plant-row');
+  const rows = getOnTop(page, 'plant-row');
   await expect(rows).toHaveCount(count);
   return rows.evaluateAll((elements: HTMLElement[]) =>
     elements
@@ -22,7 +22,7 @@ test('check 10: each plant retiring within a 5-year horizon is within 5 years of
   await press(page, 'Retiring Soon');
   await page.getByRole('radio', { name: '5 years' }).click();
 
-  const count = parseInt(await page.getByTestId('figure:Plants').innerText(), 10);
+  const count = parseInt(await getOnTop(page, 'figure:Plants').innerText(), 10);
   expect(count).toBeGreaterThan(10);
   const years = (await readAllRows(page, count)).map((text) =>
     Number(/est\. (\d{4})/.exec(text)![1]),
@@ -46,7 +46,7 @@ test.describe('on a touch screen', () => {
   test.use({ hasTouch: true });
 
   const getChart = (page: Page) => page.getByRole('slider', { name: /by commission year/ });
-  const getReadout = (page: Page) => page.getByTestId('chart-readout').last();
+  const getReadout = (page: Page) => getOnTop(page, 'chart-readout').last();
 
   /** Drags one finger by `deltaX` and `deltaY`, starting 200 points from the chart's left edge. */
   async function dragOnChart(page: Page, deltaX: number, deltaY: number) {

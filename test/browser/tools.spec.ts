@@ -6,6 +6,7 @@ import {
   createList,
   downloadFile,
   expect,
+  getOnTop,
   openApp,
   openPlantProfile,
   openTab,
@@ -37,14 +38,14 @@ test('check 4: 1,000 MW at factors 0.5 and 1.0 gives 4,380,000 t and 952,174 car
   await getField(page, 'Capacity factor').fill('0.5');
   await getField(page, 'Emission factor').fill('1.0');
 
-  await expect(page.getByTestId('annual')).toContainText('4,380,000 t');
-  await expect(page.getByTestId('cars')).toContainText('952,174 cars');
+  await expect(getOnTop(page, 'annual')).toContainText('4,380,000 t');
+  await expect(getOnTop(page, 'cars')).toContainText('952,174 cars');
 });
 
 test('check 5: a plant with no commission year shows "Lifetime unavailable"', async ({ page }) => {
   await openCalculator(page, 'Eesti');
 
-  await expect(page.getByTestId('lifetime')).toContainText('Lifetime unavailable');
+  await expect(getOnTop(page, 'lifetime')).toContainText('Lifetime unavailable');
 });
 
 test('check 6: adding a fifth plant to Compare shows "Remove a plant first"', async ({ page }) => {
@@ -64,7 +65,7 @@ test('check 7: Saved is empty again after a list is created, filled, renamed and
   await createList(page, 'Coal EU');
   await addPlants(page, 'Belchatow', 'Pocerady');
   await press(page, 'Back');
-  await expect(page.getByTestId('saved-list')).toContainText('Coal EU2 plants · 6,030 MW');
+  await expect(getOnTop(page, 'saved-list')).toContainText('Coal EU2 plants · 6,030 MW');
 
   await press(page, 'Rename or delete Coal EU');
   await press(page, 'Rename');
@@ -96,9 +97,9 @@ test('a saved calculation opens after a reload', async ({ page }) => {
 
   await openApp(page);
   await openTab(page, 'Saved');
-  await page.getByTestId('saved-calculation').click();
+  await getOnTop(page, 'saved-calculation').click();
 
-  await expect(page.getByTestId('annual')).toContainText('2,190,000 t');
+  await expect(getOnTop(page, 'annual')).toContainText('2,190,000 t');
 });
 
 test('a double tap on a remove button in Compare removes one column', async ({ page }) => {
@@ -106,16 +107,16 @@ test('a double tap on a remove button in Compare removes one column', async ({ p
 
   await page.getByRole('button', { name: /^Remove Belchatow/ }).dblclick({ delay: 50 });
 
-  await expect(page.getByTestId('compare-column')).toHaveText([/Eraring/, /Itaipu/, /Kusile/]);
+  await expect(getOnTop(page, 'compare-column')).toHaveText([/Eraring/, /Itaipu/, /Kusile/]);
 });
 
 test('the headings of Compare stay in view at the end of the table', async ({ page }) => {
   await page.setViewportSize({ width: 320, height: 480 });
   await comparePlants(page, 'Belchatow', 'Eraring');
 
-  await page.getByTestId('compared:Lifetime CO₂').first().scrollIntoViewIfNeeded();
+  await getOnTop(page, 'compared:Lifetime CO₂').first().scrollIntoViewIfNeeded();
 
-  await expect(page.getByTestId('compare-column').first()).toBeInViewport({ ratio: 1 });
+  await expect(getOnTop(page, 'compare-column').first()).toBeInViewport({ ratio: 1 });
 });
 
 test('the shared image of a plant has a title band in the colour of its fuel', async ({ page }) => {

@@ -1,5 +1,5 @@
 import type { Locator, Page } from '@playwright/test';
-import { expect, openApp, openTab, press, test } from '../app';
+import { expect, getOnTop, openApp, openTab, press, test } from '../app';
 
 /** Operating GW in the rows that name Texas: GEM's workbook, and EIA's for batteries. */
 const TEXAS_GW_BY_FUEL = {
@@ -32,7 +32,7 @@ test('what is in Texas?', async ({ page }) => {
   await expect(page.getByRole('heading', { name: 'Texas' })).toBeVisible();
 
   for (const [fuel, expectedGw] of Object.entries(TEXAS_GW_BY_FUEL)) {
-    const shownGw = await readFirstNumber(page.getByTestId(`fuel:${fuel}`).last());
+    const shownGw = await readFirstNumber(getOnTop(page, `fuel:${fuel}`));
     // The build also assigns a region by position, to rows that name none.
     expect(Math.abs(shownGw / expectedGw - 1), fuel).toBeLessThan(0.02);
   }

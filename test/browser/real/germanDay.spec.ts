@@ -1,7 +1,7 @@
 import Fastify from 'fastify';
 import { gridRoutes } from '../../../server/routes/grid';
 import { GERMAN_DAY, openRecordedGrid } from '../../data/grid/recordedGrid';
-import { expect, forwardRequests, openApp, openTab, press, test } from '../app';
+import { expect, forwardRequests, getOnTop, openApp, openTab, press, test } from '../app';
 
 test('a recorded German day goes from its feed, through the poller, to the screen', async ({
   page,
@@ -18,18 +18,18 @@ test('a recorded German day goes from its feed, through the poller, to the scree
   await page.getByRole('radio', { name: 'Cleanest' }).click();
   await press(page, /^178 g\/kWh 1\. Germany 77% renewable Wind/);
 
-  await expect(page.getByTestId('grid-headline')).toHaveText(
+  await expect(getOnTop(page, 'grid-headline')).toHaveText(
     /^30 Mar, 23:00–00:00Berlin time \(UTC\+2\).*178 g\/kWh.*77%/,
   );
-  await expect(page.getByTestId('output:wind')).toContainText('32,974 MW');
-  await expect(page.getByTestId('output:coal')).toContainText('6,927 MW');
-  await expect(page.getByTestId('fact:Generation')).toContainText('Energy-Charts');
+  await expect(getOnTop(page, 'output:wind')).toContainText('32,974 MW');
+  await expect(getOnTop(page, 'output:coal')).toContainText('6,927 MW');
+  await expect(getOnTop(page, 'fact:Generation')).toContainText('Energy-Charts');
   await expect(page.getByText(/Stale:|Simulated/)).toHaveCount(0);
 
   // The clocks went forward, so the day has 23 hours and the chart's first is blank.
   await expect(page.getByText('No complete data for 1 hour')).toBeVisible();
-  const wind = (await page.getByTestId('area:wind').boundingBox())!;
-  const readout = page.getByTestId('chart-readout');
+  const wind = (await getOnTop(page, 'area:wind').boundingBox())!;
+  const readout = getOnTop(page, 'chart-readout');
   await page.mouse.click(wind.x, wind.y);
   await expect(readout).toHaveText(/^30 Mar, 00:00–01:00 \(UTC\+1\)[\d,]+ MW$/);
   await page.mouse.click(wind.x - wind.width / 22, wind.y);

@@ -1,7 +1,7 @@
 import type { Page } from '@playwright/test';
 import { sumOf } from '../../../domain/util/sum';
 import { readCsv } from '../../readCsv';
-import { downloadFile, expect, openApp, openTab, press, test } from '../app';
+import { downloadFile, expect, getOnTop, openApp, openTab, press, test } from '../app';
 
 async function openTool(page: Page, name: string) {
   await openApp(page);
@@ -60,7 +60,7 @@ for (const { country, fuel, years } of HISTORIES) {
 
     for (const { year, mw, text } of years) {
       await tapYear(page, year);
-      await expect(page.getByTestId('chart-readout').last()).toHaveText(`${year}${text}`);
+      await expect(getOnTop(page, 'chart-readout')).toHaveText(`${year}${text}`);
       expect(Math.round(Number(rows[year - 2000].capacityMw))).toBe(mw);
     }
   });
@@ -71,14 +71,14 @@ test('how much coal closed in 2025?', async ({ page }) => {
   await chooseOption(page, /^Fuel:/, 'Coal');
 
   await tapYear(page, 2025);
-  await page.getByTestId('fact:Closed in 2025').click();
+  await getOnTop(page, 'fact:Closed in 2025').click();
 
-  await expect(page.getByTestId('plants-total')).toHaveText('67 plants · 24,797 MW');
+  await expect(getOnTop(page, 'plants-total')).toHaveText('67 plants · 24,797 MW');
 });
 
 test('how much coal is being built?', async ({ page }) => {
   await openTool(page, 'Being built');
-  await expect(page.getByTestId('part-row').filter({ hasText: 'Coal' })).toContainText('260.3 GW');
+  await expect(getOnTop(page, 'part-row').filter({ hasText: 'Coal' })).toContainText('260.3 GW');
 
   await chooseOption(page, /^Fuel:/, 'Coal');
   await page.getByRole('radio', { name: 'By country' }).click();
@@ -89,7 +89,7 @@ test('how much coal is being built?', async ({ page }) => {
     ['Indonesia', 5270],
   ]);
 
-  await page.getByTestId('part-row').filter({ hasText: 'Indonesia' }).click();
-  await expect(page.getByTestId('table-totals')).toContainText('5,270 MW');
+  await getOnTop(page, 'part-row').filter({ hasText: 'Indonesia' }).click();
+  await expect(getOnTop(page, 'table-totals')).toContainText('5,270 MW');
   expect(sumOf(await exportRows(page), ({ capacityMw }) => Number(capacityMw))).toBe(5270);
 });

@@ -1,7 +1,7 @@
 import type { Locator, Page } from '@playwright/test';
 import { formatCo2, formatPower } from '../../../domain/format/format';
 import { readCsv } from '../../readCsv';
-import { downloadFile, expect, openApp, openPlantProfile, press, test } from '../app';
+import { downloadFile, expect, getOnTop, openApp, openPlantProfile, press, test } from '../app';
 import { readCoalPlants, readCompanyPlants, readReportedCo2T, sum } from './expectedValues';
 
 const WEST_COUNTY_EIA_ID = 56407;
@@ -43,8 +43,8 @@ test('which large old coal plants do Poland and Germany have, and what do they e
   );
 
   const exportedCo2T = sum(rows.map((row) => Number(row.annualCo2T)));
-  await expect(page.getByTestId('table-totals')).toContainText(formatTotalPower(expectedPlants));
-  await expect(page.getByTestId('table-totals')).toContainText(formatCo2(exportedCo2T));
+  await expect(getOnTop(page, 'table-totals')).toContainText(formatTotalPower(expectedPlants));
+  await expect(getOnTop(page, 'table-totals')).toContainText(formatCo2(exportedCo2T));
 });
 
 test('what does the largest coal plant in Poland emit?', async ({ page }) => {
@@ -53,27 +53,27 @@ test('what does the largest coal plant in Poland emit?', async ({ page }) => {
   const rows = await exportCsv(page);
   expect(rows[0]).toMatchObject({ name: 'Belchatow power station', co2Basis: 'reported' });
   expect(Number(rows[0].annualCo2T)).toBeCloseTo(25_103_854, 0);
-  await expect(page.getByTestId('table-row').first()).toContainText(/25\.1 Mt.*Reported 2025/);
+  await expect(getOnTop(page, 'table-row').first()).toContainText(/25\.1 Mt.*Reported 2025/);
 });
 
 test('what does NTPC own, and where?', async ({ page }) => {
   const fleet = await readCompanyPlants('NTPC Ltd');
   await page.getByRole('searchbox').fill('ntpc');
-  await page.getByTestId('owner-result').first().click();
+  await getOnTop(page, 'owner-result').first().click();
 
-  const [shownGw] = await readNumbers(page.getByTestId('figure:Operating capacity'));
-  const [plantCount] = await readNumbers(page.getByTestId('subset:operating'));
+  const [shownGw] = await readNumbers(getOnTop(page, 'figure:Operating capacity'));
+  const [plantCount] = await readNumbers(getOnTop(page, 'subset:operating'));
   // The tracker names no parent for the dams and farms of NTPC's subsidiaries.
   const namedGw = sum(fleet.map((plant) => plant.ownMw)) / 1000;
   expect(shownGw).toBeGreaterThan(namedGw);
   expect(shownGw).toBeLessThan(namedGw * 1.15);
-  await expect(page.getByTestId('owner-country')).toContainText(['India', 'Bangladesh1 plant']);
+  await expect(getOnTop(page, 'owner-country')).toContainText(['India', 'Bangladesh1 plant']);
 
   const operating = (await exportCsv(page)).filter(({ status }) => status === 'operating');
   expect(sum(operating.map((row) => +row.shareCapacityMw)) / 1000).toBeCloseTo(shownGw, 1);
 
   await press(page, 'Show on map');
-  await expect(page.getByTestId('map-summary')).toContainText(`${plantCount} plants`);
+  await expect(getOnTop(page, 'map-summary')).toContainText(`${plantCount} plants`);
 });
 
 test('what did a US plant really emit?', async ({ page }) => {
@@ -90,8 +90,8 @@ test('what did a US plant really emit?', async ({ page }) => {
 test('how far can the figure for a plant elsewhere be trusted?', async ({ page }) => {
   await openPlantProfile(page, 'Vindhyachal power');
 
-  await expect(page.getByTestId('fact:Annual CO₂')).toContainText('33,408,000 tModelled 2025');
-  const likelyRange = page.getByTestId('fact:Likely range');
+  await expect(getOnTop(page, 'fact:Annual CO₂')).toContainText('33,408,000 tModelled 2025');
+  const likelyRange = getOnTop(page, 'fact:Likely range');
   await expect(likelyRange).toContainText('plants that report');
   const [lowMt, highMt] = await readNumbers(likelyRange);
   expect(lowMt).toBeLessThan(33.4);

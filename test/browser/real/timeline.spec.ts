@@ -1,7 +1,7 @@
 import type { Page } from '@playwright/test';
 import { sumOf } from '../../../domain/util/sum';
 import { readCsv } from '../../readCsv';
-import { downloadFile, expect, openApp, press, test } from '../app';
+import { downloadFile, expect, getOnTop, openApp, press, test } from '../app';
 
 const THUMB_SIZE = 20;
 
@@ -22,7 +22,7 @@ async function slideToYear(page: Page, year: number) {
   const { width, height } = await slider.boundingBox();
   const x = THUMB_SIZE / 2 + ((width - THUMB_SIZE) * (year - 2000)) / 50;
   await slider.click({ position: { x, y: height / 2 } });
-  await expect(page.getByTestId('year-heading')).toContainText(String(year));
+  await expect(getOnTop(page, 'year-heading')).toContainText(String(year));
 }
 
 async function sumExportedMw(page: Page) {
@@ -48,7 +48,7 @@ for (const { country, fuel, mwByYear, exitYear } of HISTORIES) {
       expect(Math.round(await sumExportedMw(page))).toBe(expectedMw);
     }
     await slideToYear(page, exitYear);
-    await expect(page.getByTestId('table-totals')).toHaveText(/^0Plants0 MW/);
+    await expect(getOnTop(page, 'table-totals')).toHaveText(/^0Plants0 MW/);
   });
 }
 
