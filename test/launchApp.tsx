@@ -16,7 +16,7 @@ export function startApp(services: Services) {
 
 /** Starts the app on its default view, not the last one, and waits for its tabs. */
 export async function launchApp(services: Services) {
-  await services.records.removeItem('session/view');
+  await services.localRecords.removeItem('session/view');
   const app = startApp(services);
   await screen.findByLabelText('Stats');
   await act(async () => {});

@@ -24,6 +24,7 @@ const services: Services = {
   api: createHttpApi(process.env.EXPO_PUBLIC_PREVIEW_API_URL ?? location.origin, files),
   files,
   records: AsyncStorage,
+  localRecords: AsyncStorage,
   sharing: downloadSharing,
   MapView: createIframeMap(mapPageHtml),
   logger: createLogger(files, now),

@@ -1,24 +1,21 @@
-import type { AsyncStorageStatic } from '@react-native-async-storage/async-storage';
 import { createContext, useContext } from 'react';
 import { oncePer } from '../../domain/util/memo';
 import type { Api } from './api/Api';
 import type { DocumentPicker } from './documents/DocumentPicker';
 import type { FileStore } from './files/FileStore';
+import type { RecordStore } from './files/RecordStore';
 import type { Logger } from './log/logger';
 import type { MapView } from './map/MapView';
 import type { Sharing } from './sharing/Sharing';
-
-/** Small texts by key. Each write lands whole or not at all. */
-export type RecordStore = Pick<
-  AsyncStorageStatic,
-  'getAllKeys' | 'getItem' | 'setItem' | 'removeItem'
->;
 
 /** All that the app needs from the world outside it. An entry point builds these and hands them in. */
 export interface Services {
   api: Api;
   files: FileStore;
+  /** Part of the device's backups. Each write is atomic. */
   records: RecordStore;
+  /** Excluded from the device's backups. A crash can truncate the value that is being written. */
+  localRecords: RecordStore;
   sharing: Sharing;
   logger: Logger;
   MapView: MapView;

@@ -3,6 +3,7 @@ import { setStringAsync } from 'expo-clipboard';
 import { Linking } from 'react-native';
 import { createHttpApi } from './api/httpApi';
 import { pickPhoneDocument } from './documents/phoneDocuments';
+import { createFileRecords } from './files/fileRecords';
 import { createPhoneFiles } from './files/phoneFiles';
 import { createLogger } from './log/logger';
 import { createWebViewMap } from './map/WebViewMap';
@@ -16,6 +17,7 @@ export function createPhoneServices(apiUrl: string, mapPageHtml: string): Servic
     api: createHttpApi(apiUrl, files),
     files,
     records: AsyncStorage,
+    localRecords: createFileRecords(files),
     sharing: phoneSharing,
     MapView: createWebViewMap(mapPageHtml),
     logger: createLogger(files, now),

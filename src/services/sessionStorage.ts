@@ -43,12 +43,12 @@ function checkRecordLength(text: string): string {
   throw new Error(`The record has ${text.length} characters; the limit is ${MAX_RECORD_LENGTH}`);
 }
 
-function createSessionStorage({ records, logger }: Services): SessionStorage {
+function createSessionStorage({ localRecords, logger }: Services): SessionStorage {
   let isViewDiscarded = false;
 
   async function readRecord(key: string): Promise<Record<string, unknown>> {
     try {
-      const text = await records.getItem(key);
+      const text = await localRecords.getItem(key);
       return text === null ? {} : recordSchema.parse(JSON.parse(checkRecordLength(text)));
     } catch (error) {
       logger.logError(`Reading ${key}`, error);
@@ -58,14 +58,17 @@ function createSessionStorage({ records, logger }: Services): SessionStorage {
 
   async function writeRecord(key: string, content: object): Promise<void> {
     try {
-      await records.setItem(key, checkRecordLength(JSON.stringify({ format: FORMAT, ...content })));
+      await localRecords.setItem(
+        key,
+        checkRecordLength(JSON.stringify({ format: FORMAT, ...content })),
+      );
     } catch (error) {
       logger.logError(`Writing ${key}`, error);
     }
   }
 
   function removeView(): Promise<void> {
-    return records
+    return localRecords
       .removeItem(VIEW_KEY)
       .catch((error: unknown) => logger.logError(`Removing ${VIEW_KEY}`, error));
   }

@@ -47,6 +47,7 @@ export function setUpPhone(plants: Plant[]) {
     /** By path. A request for any other path loses its connection. */
     routes,
     gzippedPlants,
+    listBackedUpKeys: () => AsyncStorage.getAllKeys(),
     startApp: () => startApp(createServices()),
     launchApp: () => launchApp(createServices()),
   };

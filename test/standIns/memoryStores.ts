@@ -1,6 +1,6 @@
 import { md5Of } from '../../server/dataset/pack';
 import type { FileStore } from '../../src/services/files/FileStore';
-import type { RecordStore } from '../../src/services/Services';
+import type { RecordStore } from '../../src/services/files/RecordStore';
 
 /** Make a method fail with `jest.spyOn`. */
 export function memoryRecords(entries: Record<string, string> = {}) {

@@ -18,6 +18,7 @@ export function standInServices(plants: Plant[], content: Partial<DatasetContent
     api: new StandInApi(files, createDatasetContent(plants, content)),
     files,
     records: memoryRecords(),
+    localRecords: memoryRecords(),
     sharing: createMockSharing(),
     MapView: ListMapView,
     logger: createLogger(memoryFiles(), now),

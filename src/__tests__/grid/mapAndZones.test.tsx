@@ -93,7 +93,7 @@ describe('a pin', () => {
 
   test('can be removed', async () => {
     const services = createServicesWithGrids(USA);
-    await services.records.setItem('pinnedGrid/USA', '2027-06-01T00:00:00.000Z');
+    await services.localRecords.setItem('pinnedGrid/USA', '2027-06-01T00:00:00.000Z');
     await openLiveGrid(services, 'United States');
 
     await press('Unpin this grid');
@@ -105,7 +105,7 @@ describe('a pin', () => {
   test('that cannot be stored is reported and not shown', async () => {
     const services = createServicesWithGrids(USA);
     await openLiveGrid(services, 'United States');
-    jest.spyOn(services.records, 'setItem').mockRejectedValue(new Error('Disk full'));
+    jest.spyOn(services.localRecords, 'setItem').mockRejectedValue(new Error('Disk full'));
 
     await press('Pin this grid');
 

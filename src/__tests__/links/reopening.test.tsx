@@ -11,16 +11,16 @@ beforeEach(() => {
 afterEach(() => jest.useRealTimers());
 
 function storeView(view: object) {
-  services.records.texts.set('session/view', JSON.stringify({ format: 1, ...view }));
+  services.localRecords.texts.set('session/view', JSON.stringify({ format: 1, ...view }));
 }
 
 function readView() {
-  return JSON.parse(services.records.texts.get('session/view') ?? 'null');
+  return JSON.parse(services.localRecords.texts.get('session/view') ?? 'null');
 }
 
 /** A killed process runs no cleanup, so whatever unmounting writes is dropped. */
 async function killAndRelaunch() {
-  const { texts } = services.records;
+  const { texts } = services.localRecords;
   const textsAtKill = new Map(texts);
   screen.unmount();
   texts.clear();
@@ -65,7 +65,7 @@ test('invalid parts of the stored view do not reset the others', async () => {
 
 test('a view that ends the process at launch is restored only once', async () => {
   storeView({ screens: ['sources'] });
-  jest.spyOn(services.records, 'setItem').mockResolvedValue();
+  jest.spyOn(services.localRecords, 'setItem').mockResolvedValue();
   await launchWithUrl(services);
   expect(readView()).toBeNull();
 });

@@ -10,12 +10,12 @@ export interface GridPins {
   setPinned(gridId: string, isPinned: boolean): Promise<boolean>;
 }
 
-const usePinStore = perApp(({ records, logger, now }) => {
+const usePinStore = perApp(({ localRecords, logger, now }) => {
   const store = createStore<GridPins>(() => ({ pinnedIds: [], setPinned }));
 
   async function loadPins(): Promise<void> {
     try {
-      const keys = (await records.getAllKeys()).filter((key) => key.startsWith(KEY_PREFIX));
+      const keys = (await localRecords.getAllKeys()).filter((key) => key.startsWith(KEY_PREFIX));
       store.setState({ pinnedIds: keys.map((key) => key.slice(KEY_PREFIX.length)) });
     } catch (error) {
       logger.logError('Reading pinned grids', error);
@@ -25,7 +25,9 @@ const usePinStore = perApp(({ records, logger, now }) => {
   async function setPinned(gridId: string, isPinned: boolean): Promise<boolean> {
     const key = KEY_PREFIX + gridId;
     try {
-      await (isPinned ? records.setItem(key, now().toISOString()) : records.removeItem(key));
+      await (isPinned
+        ? localRecords.setItem(key, now().toISOString())
+        : localRecords.removeItem(key));
     } catch (error) {
       logger.logError(`Writing ${key}`, error);
       return false;

@@ -18,6 +18,6 @@ export const PRIVACY_POLICY = [
   },
   {
     title: 'Backups and deleting',
-    text: 'If your device makes backups, they include your saved items, pinned grids and last screen. A deleted item can be recovered for 30 days, unless you delete it for good. Uninstalling removes everything from the device.',
+    text: 'If your device makes backups, they include your saved items, but not your searches, pinned grids or last screen. A deleted item can be recovered for 30 days, unless you delete it for good. Uninstalling removes everything from the device.',
   },
 ];
