@@ -1,12 +1,8 @@
 import type { Basis } from '../citation/basis';
+import { describeServiceYears } from '../citation/serviceYearsMethod';
 import { describeTotalCapacity, describeTotalCo2 } from '../citation/totalBasis';
 import { formatNumber } from '../format/format';
-import {
-  CONSTRUCTION_LEAD_YEARS,
-  getReleaseYear,
-  OVERDUE_EXTENSION_YEARS,
-  PLANNED_LEAD_YEARS,
-} from '../timeline/serviceYears';
+import { getReleaseYear } from '../timeline/serviceYears';
 import type { Assumptions, Fleet } from './fleet';
 
 const LABEL = 'Outlook';
@@ -25,22 +21,6 @@ export function formatLifeChange(lifeChangeYears: number): string {
 export function formatAssumptions({ lifeChangeYears, includesPlanned }: Assumptions): string {
   const life = formatAssumedLife(lifeChangeYears).toLowerCase();
   return `${life}, ${includesPlanned ? 'with' : 'without'} planned units`;
-}
-
-/** When undated units are assumed to start, such as "2029, or 2032 if planned". */
-export function formatAssumedStart({ dataset, includesPlanned }: Fleet): string {
-  const releaseYear = getReleaseYear(dataset);
-  const plannedText = includesPlanned ? `, or ${releaseYear + PLANNED_LEAD_YEARS} if planned` : '';
-  return `${releaseYear + CONSTRUCTION_LEAD_YEARS}${plannedText}`;
-}
-
-function describeServiceYears(fleet: Fleet): string {
-  return [
-    'A unit closes in its announced year, or else at the end of its assumed life.',
-    `One that is already past that year runs ${OVERDUE_EXTENSION_YEARS} more years.`,
-    `An unbuilt unit with no date starts in ${formatAssumedStart(fleet)}.`,
-    'This is what existing plans imply, not a forecast.',
-  ].join(' ');
 }
 
 // Finding the sources takes a pass over the fleet, so it waits until a user opens the basis.

@@ -34,6 +34,18 @@ test('the copied citation has the figure and the dataset version', async () => {
   );
 });
 
+test('the map’s total has a citation', async () => {
+  const services = standInServices([aPlant()]);
+  await launchApp(services);
+
+  await press('1,000 MW operating');
+  await press('Copy citation');
+
+  expect(services.copyText.mock.calls[0][0]).toMatch(
+    /^All operating plants\. Capacity: 1,000 MW \(Listed plants\)\. .*Test Publisher/,
+  );
+});
+
 test('a citation that cannot be copied shows an error', async () => {
   const { copyText } = await openReportedPlant();
   copyText.mockRejectedValue(new Error('The clipboard is unavailable'));

@@ -26,6 +26,14 @@ test('a list of operating plants has the same total on the map', async () => {
   expect(screen.getByTestId('map-summary')).toHaveTextContent('1 plant700 MW operating');
 });
 
+test('a list with a retired plant has its total on the map as the operating part', async () => {
+  await createList('Watch');
+  await addPlants('Partly Retired', 'Deccan Coal');
+  expect(screen.getByTestId('figure:Total capacity')).toHaveTextContent(/^700 MW/);
+  await press('Show on map');
+  expect(screen.getByTestId('map-summary')).toHaveTextContent('2 plants2,000 MW, 700 MW operating');
+});
+
 describe('Back after "Show on map"', () => {
   beforeEach(async () => {
     await press('Add filter: Gas');

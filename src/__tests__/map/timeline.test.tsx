@@ -45,6 +45,30 @@ test('a future year is marked as an outlook, and has the plants that open by the
   expect(getMarkerNames()).toEqual(['New Reactor', 'Undated Dam']);
 });
 
+test('the method of a past year’s total names what the year omits', async () => {
+  await slideToYear(2010);
+  await press('400 MW operating');
+  expect(screen.getByTestId('basis-sheet')).toHaveTextContent(
+    /^400 MWEnd of 2010.*Omits 70 MW undated, and oil and gas closed before 2020\./,
+  );
+});
+
+test('the method of a future year’s total gives the outlook’s assumptions', async () => {
+  await slideToYear(2030);
+  await press('Table');
+  await press('1,070 MW');
+  expect(screen.getByTestId('basis-sheet')).toHaveTextContent(
+    /Outlook for 2030.*runs 5 more years.*not a forecast/,
+  );
+});
+
+test('the CO₂ total of another year is cited as being at today’s rates', async () => {
+  await slideToYear(2010);
+  await press('CO₂', 'radio');
+  await press(/CO₂ a year/);
+  expect(screen.getByRole('heading', { name: 'Annual CO₂ at today’s rates' })).toBeOnTheScreen();
+});
+
 test('one tap returns to today', async () => {
   await slideToYear(2010);
   await press('Today');

@@ -1,7 +1,7 @@
 import { memo, type ReactElement } from 'react';
+import { formatAssumedStart } from '../../../domain/citation/serviceYearsMethod';
 import { FUELS } from '../../../domain/model/fuels';
 import { getOutlook } from '../../../domain/outlook/outlook';
-import { formatAssumedStart } from '../../../domain/outlook/outlookBasis';
 import { getUndatedPlants } from '../../../domain/outlook/undatedPlants';
 import { sumAmounts } from '../../../domain/query/plantAmounts';
 import { FIRST_OIL_AND_GAS_CLOSURE_YEAR } from '../../../domain/query/undated';
