@@ -1,4 +1,3 @@
-import { getAllRows } from '../dataset/allRows';
 import type { Dataset } from '../dataset/dataset';
 import { CONTINENTS } from '../model/continents';
 import { FUELS } from '../model/fuels';
@@ -8,6 +7,7 @@ import { oncePer } from '../util/memo';
 import type { Range } from '../util/range';
 import { applySideFractions, computeSideFractions } from './borderShares';
 import { DEFAULT_FILTER, type Area, type Filter } from './filter';
+import { findRowsByKind } from './kindIndex';
 
 /** The result of a filter. The map, the table, totals and exports all read this. */
 export interface Selection {
@@ -65,12 +65,12 @@ function findCandidateRows(
   filter: Filter,
   isCountryAllowed: boolean[],
 ): number[] {
-  // Hermes grows a long array slowly but copies one fast, so the rows are copied and then filtered.
-  const rows = filter.scope
-    ? findRows(dataset, filter.scope.plantIds)
-    : getAllRows(dataset).concat();
   const isKindAllowed = getAllowedKinds(dataset, filter, isCountryAllowed);
-  if (isKindAllowed.includes(false)) filterByColumn(rows, dataset.plants.kind, isKindAllowed);
+  const rows = filter.scope
+    ? findRows(dataset, filter.scope.plantIds).filter(
+        (row) => isKindAllowed[dataset.plants.kind[row]],
+      )
+    : findRowsByKind(dataset, isKindAllowed);
   if (filter.regionIds.length > 0) {
     const regionIds = dataset.regions.map(({ id }) => id);
     filterByColumn(rows, dataset.plants.region, getAllowed(regionIds, filter.regionIds));

@@ -2,12 +2,14 @@ import { useEffect } from 'react';
 import { getUnitTable } from '../../../domain/dataset/unitTable';
 import { getEmissionFactorLookup } from '../../../domain/emissions/rates';
 import { getStakeTable, getUnitOwnerships } from '../../../domain/owners/stakeTable';
+import { getKindsByBlock } from '../../../domain/query/kindIndex';
 import { getCountries } from '../../../domain/rankings/countries';
 import { getServiceYears } from '../../../domain/timeline/serviceYears';
 import { useDataset } from '../../services/dataset/useDataset';
 
 /** In dependency order, so that each call builds one cache. */
 const CACHED_GETTERS = [
+  getKindsByBlock,
   getUnitTable,
   getServiceYears,
   getEmissionFactorLookup,
