@@ -2,6 +2,18 @@ const { defineConfig, globalIgnores } = require('eslint/config');
 const expo = require('eslint-config-expo/flat');
 const layout = require('./eslint.layout');
 
+const APP_FILES = ['src/App.tsx', 'src/{screens,services,theme}/**'];
+
+const UNCHECKED_INDEX_IN_CALLBACK = {
+  selector: ':function :function MemberExpression[optional=false][object.property.type=Literal]',
+  message: 'React Compiler reads `items[0].key` during render, even if the callback never runs.',
+};
+
+const TRANSITION_IMPORT = {
+  selector: 'ImportSpecifier[imported.name=/^(useDeferredValue|(use|start)Transition)$/]',
+  message: 'FlashList mutates its state during render, so an interrupted render breaks it.',
+};
+
 module.exports = defineConfig([
   globalIgnores(['**/dist', '**/.expo', '.cache', '.data', 'map-page/html.js', 'test-results']),
   expo,
@@ -20,8 +32,9 @@ module.exports = defineConfig([
     },
   },
   {
-    files: ['src/**'],
+    files: APP_FILES,
     rules: {
+      'no-restricted-syntax': ['error', UNCHECKED_INDEX_IN_CALLBACK],
       '@typescript-eslint/no-restricted-imports': [
         'error',
         {
@@ -33,18 +46,13 @@ module.exports = defineConfig([
     },
   },
   {
-    files: ['src/**'],
+    files: APP_FILES,
     // The transitions in these files render no mounted list.
-    ignores: ['**/{BelowFold.tsx,DeferredMount.tsx,PlantMap.tsx,useHeaderActions.ts}'],
-    rules: {
-      'no-restricted-syntax': [
-        'error',
-        {
-          selector: 'ImportSpecifier[imported.name=/^(useDeferredValue|(use|start)Transition)$/]',
-          message: 'FlashList mutates its state during render, so an interrupted render breaks it.',
-        },
-      ],
-    },
+    ignores: [
+      '**/{BelowFold,DeferredMount,OutlookScreen,PlantMap,RetirementSummary}.tsx',
+      '**/useHeaderActions.ts',
+    ],
+    rules: { 'no-restricted-syntax': ['error', UNCHECKED_INDEX_IN_CALLBACK, TRANSITION_IMPORT] },
   },
   {
     files: ['test/browser/**/*.spec.ts'],

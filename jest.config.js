@@ -21,9 +21,10 @@ const LAZY_IMPORTS = { patterns: ['.'] };
 
 /** SWC replaces the presets' Babel, which is several times slower on a cold cache. */
 function createTransformOptions(inlinedEnv = {}) {
-  function createTransform(parser, lazy) {
+  function createTransform(parser, { lazy = LAZY_IMPORTS, reactCompiler = false } = {}) {
     const transform = {
       react: { runtime: 'automatic' },
+      reactCompiler,
       useDefineForClassFields: false,
       optimizer: { simplify: false, globals: { envs: inlinedEnv } },
     };
@@ -33,12 +34,14 @@ function createTransformOptions(inlinedEnv = {}) {
 
   return {
     transform: {
-      '/node_modules/@?react-native/.*\\.js$': createTransform(FLOW_PARSER, LAZY_IMPORTS),
-      '^(?!.*/node_modules/).*/(test|__tests__)/.*\\.tsx?$': createTransform(
-        TYPESCRIPT_PARSER,
-        false,
-      ),
-      '\\.(m?js|tsx?)$': createTransform(TYPESCRIPT_PARSER, LAZY_IMPORTS),
+      '/node_modules/@?react-native/.*\\.js$': createTransform(FLOW_PARSER),
+      '^(?!.*/node_modules/).*/(test|__tests__)/.*\\.tsx?$': createTransform(TYPESCRIPT_PARSER, {
+        lazy: false,
+      }),
+      '^(?!.*/node_modules/).*/src/.*\\.tsx?$': createTransform(TYPESCRIPT_PARSER, {
+        reactCompiler: true,
+      }),
+      '\\.(m?js|tsx?)$': createTransform(TYPESCRIPT_PARSER),
     },
     transformIgnorePatterns: [`/node_modules/(?!${UNCOMPILED_PACKAGES.join('|')})`],
   };

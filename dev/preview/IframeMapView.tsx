@@ -4,8 +4,6 @@ import { usePageBridge } from '../../src/services/map/usePageBridge';
 
 /** The preview's map: the phone's page in an iframe, since react-native-webview has no web version. */
 export function createIframeMap(html: string): MapView {
-  // With `srcDoc`, each new frame would copy the page's megabytes on the app's thread.
-  const pageUrl = URL.createObjectURL(new Blob([html], { type: 'text/html;charset=utf-8' }));
   return function IframeMapView(props) {
     const frame = useRef<HTMLIFrameElement>(null);
     const receive = usePageBridge(props, (message) =>
@@ -26,7 +24,9 @@ export function createIframeMap(html: string): MapView {
         ref={frame}
         title={props.label}
         inert={props.still}
-        src={pageUrl}
+        srcDoc={html}
+        // Chromium runs a sandboxed frame in its own process, as a phone does a WebView.
+        sandbox="allow-scripts"
         // A frame whose colour scheme differs from its page's is opaque until the map is drawn.
         style={{ flex: 1, width: '100%', minHeight: 0, border: 0, colorScheme: 'light' }}
       />

@@ -23,7 +23,11 @@ function MapAddressUpdater(): null {
 
 export const navigatorOverrides: NavigatorOverrides = {
   containerProps: { documentTitle: { enabled: false } },
-  // In a browser, a long list that loses its height under another screen renders every row.
-  screenOptions: { detachPreviousScreen: false, freezeOnBlur: false, cardStyle: { flex: 1 } },
+  // In a browser, a detached list loses its height and renders every row. `contentVisibility` also
+  // stops a covered screen's layout and painting, but keeps its size.
+  getScreenOptions(isFocused) {
+    const cardStyle = { flex: 1, contentVisibility: isFocused ? 'visible' : 'hidden' };
+    return { detachPreviousScreen: false, freezeOnBlur: false, cardStyle };
+  },
   children: <MapAddressUpdater />,
 };

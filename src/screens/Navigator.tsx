@@ -1,6 +1,8 @@
 import { NavigationContainer, useNavigationContainerRef } from '@react-navigation/native';
 import { createStackNavigator, type StackNavigationOptions } from '@react-navigation/stack';
 import { useRef, type ComponentProps, type ReactElement, type ReactNode } from 'react';
+import { findArea, type AreaId } from '../../domain/query/area';
+import { useDataset } from '../services/dataset/useDataset';
 import { navigationThemeOf, useAppTheme } from '../theme';
 import { AreaScreen } from './area/AreaScreen';
 import { BackupScreen } from './backup/BackupScreen';
@@ -9,7 +11,7 @@ import { CalculatorScreen } from './calculator/CalculatorScreen';
 import { CompareScreen } from './compare/CompareScreen';
 import { CompareAreasScreen } from './compareAreas/CompareAreasScreen';
 import { CountryScreen } from './country/CountryScreen';
-import { CountryGridScreen } from './countryGrid/CountryGridScreen';
+import { CountryGridScreen, getGridTitle } from './countryGrid/CountryGridScreen';
 import { HoldingsScreen } from './holdings/HoldingsScreen';
 import { ImportListScreen } from './importList/ImportListScreen';
 import { BadLinkScreen } from './links/BadLinkScreen';
@@ -29,9 +31,8 @@ import { useMarkTransition } from './shared/navigation/DoubleTapGuard';
 import { Header } from './shared/navigation/Header';
 import { ignoreRepeatedPush } from './shared/navigation/ignoreRepeatedPush';
 import type { Routes } from './shared/navigation/routes';
-import { renderInBoundary } from './shared/navigation/ScreenBoundary';
+import { renderDeferred, renderInBoundary } from './shared/navigation/ScreenBoundary';
 import { isDeepInStack } from './shared/navigation/StackDepth';
-import { DeferredMount } from './shared/ui/DeferredMount';
 import { SourcesScreen } from './sources/SourcesScreen';
 import { Tabs } from './Tabs';
 import { TransitionScreen } from './transition/TransitionScreen';
@@ -58,15 +59,10 @@ const screenOptions: StackNavigationOptions = {
 // Freezing hides a screen with `display: 'none'`, which on iOS would destroy the map's WebView.
 const tabsOptions: StackNavigationOptions = { headerShown: false, freezeOnBlur: false };
 
-/** Lets a new screen's header appear before the screen computes its figures. */
-function renderDeferred({ children }: { children: ReactNode }): ReactElement {
-  return renderInBoundary({ children: <DeferredMount>{children}</DeferredMount> });
-}
-
 /** What an entry point can add to the navigator. */
 export interface NavigatorOverrides {
   containerProps?: Partial<Omit<ComponentProps<typeof NavigationContainer>, 'linking' | 'ref'>>;
-  screenOptions?: StackNavigationOptions;
+  getScreenOptions?(isFocused: boolean): StackNavigationOptions;
   /** Rendered inside the navigation container. */
   children?: ReactNode;
 }
@@ -78,12 +74,17 @@ interface NavigatorProps {
 }
 
 export function Navigator({ launch, overrides }: NavigatorProps): ReactElement {
+  const dataset = useDataset();
   const containerRef = useNavigationContainerRef<Routes>();
   const routeKeyRef = useRef<string>(undefined);
   const markTransition = useMarkTransition();
   const restoredState = useRestoredState(launch);
   const linking = useLinking(containerRef, launch.linkPath);
   useSessionWriter(containerRef);
+
+  function getAreaOptions(areaId: AreaId): StackNavigationOptions {
+    return { title: findArea(dataset, areaId)?.name };
+  }
 
   function handleStateChange(): void {
     const routeKey = containerRef.getCurrentRoute()?.key;
@@ -107,21 +108,35 @@ export function Navigator({ launch, overrides }: NavigatorProps): ReactElement {
           ...screenOptions,
           // A frozen screen could not unmount its content.
           freezeOnBlur: !isDeepInStack(navigation.getState(), route.key),
-          ...overrides?.screenOptions,
+          ...overrides?.getScreenOptions?.(navigation.isFocused()),
         })}
       >
-        {/* Not deferred: the tabs are the first screen, and the others set their own titles. */}
-        <Stack.Group screenLayout={renderInBoundary}>
-          <Stack.Screen name="Tabs" component={Tabs} options={tabsOptions} />
-          <Stack.Screen name="Country" component={CountryScreen} />
-          <Stack.Screen name="Region" component={RegionScreen} />
-          <Stack.Screen name="Area" component={AreaScreen} />
-          <Stack.Screen
-            name="CountryGrid"
-            component={CountryGridScreen}
-            options={{ title: 'Country Grid' }}
-          />
-        </Stack.Group>
+        <Stack.Screen
+          name="Tabs"
+          component={Tabs}
+          options={tabsOptions}
+          layout={renderInBoundary}
+        />
+        <Stack.Screen
+          name="Country"
+          component={CountryScreen}
+          options={({ route }) => getAreaOptions(`country:${route.params.countryCode}`)}
+        />
+        <Stack.Screen
+          name="Region"
+          component={RegionScreen}
+          options={({ route }) => getAreaOptions(`region:${route.params.regionId}`)}
+        />
+        <Stack.Screen
+          name="Area"
+          component={AreaScreen}
+          options={({ route }) => getAreaOptions(route.params.areaId)}
+        />
+        <Stack.Screen
+          name="CountryGrid"
+          component={CountryGridScreen}
+          options={({ route }) => ({ title: getGridTitle(route.params) })}
+        />
         <Stack.Screen name="Plant" component={PlantScreen} options={{ title: 'Plant Profile' }} />
         <Stack.Screen
           name="CompareAreas"

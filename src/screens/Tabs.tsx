@@ -15,7 +15,7 @@ import { MapScreen } from './map/MapScreen';
 import { SavedScreen } from './saved/SavedScreen';
 import { Header } from './shared/navigation/Header';
 import type { TabRoutes } from './shared/navigation/routes';
-import { renderInBoundary } from './shared/navigation/ScreenBoundary';
+import { renderDeferred, renderInBoundary } from './shared/navigation/ScreenBoundary';
 import { Icon } from './shared/ui/Icon';
 import { StatsScreen } from './stats/StatsScreen';
 
@@ -45,7 +45,7 @@ export function Tabs(): ReactElement {
   const { bottom } = useSafeAreaInsets();
   return (
     <Tab.Navigator
-      screenLayout={renderInBoundary}
+      screenLayout={renderDeferred}
       tabBar={(props) => (
         <>
           <CompareTray />
@@ -80,6 +80,8 @@ export function Tabs(): ReactElement {
       <Tab.Screen
         name="Map"
         component={MapTab}
+        // Not deferred, because a launch waits for its map.
+        layout={renderInBoundary}
         options={{ ...tab('Map', 'map-outline', 'map'), headerShown: false }}
       />
       <Tab.Screen

@@ -1,6 +1,7 @@
 // Libraries with native code, replaced by the test doubles that they ship or document.
 import 'react-native-gesture-handler/jestSetup';
 import { runInThisContext } from 'node:vm';
+import { notifyManager } from '@tanstack/react-query';
 import { act, configure } from '@testing-library/react-native';
 import { NativeModules } from 'react-native';
 
@@ -20,6 +21,9 @@ globalThis.requestAnimationFrame = (callback) =>
 NativeModules.NativeAnimatedModule.startAnimatingNode = (_id, _tag, _config, onEnd) => {
   setTimeout(() => act(() => void onEnd({ finished: true })), 16);
 };
+
+// TanStack Query notifies components from a timer.
+notifyManager.setNotifyFunction((notify) => act(notify));
 
 jest.mock('@react-navigation/stack', () => ({
   ...jest.requireActual('@react-navigation/stack'),
@@ -64,12 +68,13 @@ jest.mock('@shopify/flash-list/dist/recyclerview/utils/measureLayout', () => {
 const { warn } = console;
 console.warn = (...parts) => String(parts[0]).startsWith('InteractionManager') || warn(...parts);
 
-// The tab navigator sets its own state from a timer, which no test can wrap in act().
+// These navigation components set their own state from a timer, which no test can wrap in act().
+const TIMER_COMPONENTS = ['BottomTabView', 'DelayedFreeze'];
 const { error } = console;
 console.error = (message, ...values) => {
-  const isTabTimer =
-    String(message).includes('not wrapped in act') && values[0] === 'BottomTabView';
-  if (!isTabTimer) error(message, ...values);
+  const isTimerWarning =
+    String(message).includes('not wrapped in act') && TIMER_COMPONENTS.includes(values[0]);
+  if (!isTimerWarning) error(message, ...values);
 };
 
 // Expo's fetch is native code. Node's own lets a test reach a loopback server.

@@ -108,6 +108,12 @@ describe('Being built', () => {
     expectText('plant-row', /Newbuild.*240 MW/);
   });
 
+  test('says so when nothing is listed', async () => {
+    await openScreen('Stats', 'Being built', 'Fuel: All fuels', 'Nuclear');
+
+    expect(screen.getByText('Nothing under construction is listed')).toBeOnTheScreen();
+  });
+
   test('exports its rows', async () => {
     const services = await openScreen('Stats', 'Being built');
 

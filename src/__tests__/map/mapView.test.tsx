@@ -1,5 +1,3 @@
-import { Blob as NodeBlob, resolveObjectURL } from 'node:buffer';
-import { URL as NodeURL } from 'node:url';
 import { act, render, screen } from '@testing-library/react-native';
 import { createIframeMap } from '../../../dev/preview/IframeMapView';
 import { decodeScene } from '../../../map-page/protocol';
@@ -41,9 +39,6 @@ window.removeEventListener = browser.removeEventListener.bind(browser);
 const postToBrowser = (data, source) =>
   browser.dispatchEvent(Object.assign(new Event('message'), { data, source }));
 
-// Expo's object URLs need a native module, and Node's do not.
-Object.assign(globalThis, { Blob: NodeBlob, URL: NodeURL });
-
 const phone = {
   name: 'phone',
   MapView: createWebViewMap(HTML),
@@ -53,7 +48,7 @@ const phone = {
 const preview = {
   name: 'preview',
   MapView: createIframeMap(HTML),
-  getHtml: () => resolveObjectURL(screen.UNSAFE_getByType('iframe').props.src).text(),
+  getHtml: () => screen.UNSAFE_getByType('iframe').props.srcDoc,
   deliverMessage: (data) => postToBrowser(data, frameWindow),
 };
 
@@ -102,12 +97,12 @@ describe.each([phone, preview])('the $name’s MapView', (host) => {
     ]);
   });
 
-  test('passes a hostile name as data, and never writes it into the page', async () => {
+  test('passes a hostile name as data, and never writes it into the page', () => {
     const { updateProps, emitPageEvent } = renderMapView(host);
     emitPageEvent('listening');
     updateProps({ markers: [plant], selection: plant });
     expect(getReceivedScenes()[1]).toEqual({ markers: [plant], selection: plant });
-    expect(await host.getHtml()).toBe(HTML);
+    expect(host.getHtml()).toBe(HTML);
   });
 
   test('forwards each of the page’s events', () => {

@@ -21,6 +21,12 @@ describe('a board of plants', () => {
     expectTexts('plant-row', /Rhine.*1990/, /Breeze.*2018/);
   });
 
+  test('says so when no plant qualifies', async () => {
+    await openScreen('Leaderboards', 'Fuel: All fuels', 'Nuclear');
+
+    expect(screen.getByText('No plant to rank')).toBeOnTheScreen();
+  });
+
   test('names the basis of each plant’s CO₂', async () => {
     await openScreen('Leaderboards', 'Polluting plants');
 

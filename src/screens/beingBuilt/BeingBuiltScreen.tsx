@@ -54,6 +54,7 @@ function BeingBuiltList({ area, params, onChange }: BeingBuiltListProps): ReactE
   const { dataset: projection, rows } = selectPlants(dataset, filter);
   const totals = useMemo(() => computeTotals(projection, rows), [projection, rows]);
   const parts = useMemo(() => splitCapacity(dataset, filter, groupBy), [dataset, filter, groupBy]);
+  const largestMw = parts[0]?.capacityMw;
   const basis = describeTotalCapacity(dataset, rows);
   const format = powerFormatFor(totals.capacityMw);
   const statusLabel = STATUS_PROFILES[status].label;
@@ -99,7 +100,7 @@ function BeingBuiltList({ area, params, onChange }: BeingBuiltListProps): ReactE
           : { rank: index + 1 })}
         onPress={() => openPlants(part)}
       >
-        <ProportionBar fraction={part.capacityMw / parts[0].capacityMw} color={color} />
+        <ProportionBar fraction={part.capacityMw / largestMw} color={color} />
       </ListRow>
     );
   }

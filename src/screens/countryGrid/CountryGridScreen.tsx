@@ -6,8 +6,9 @@ import { listZones } from '../../../domain/grid/zones';
 import { useGridList, useGridSnapshot } from '../../services/grid/useGrid';
 import { LiveProblemBar, NoLiveData } from '../shared/grid/LiveStatus';
 import { useLiveControls } from '../shared/grid/useLiveControls';
-import type { ScreenProps } from '../shared/navigation/routes';
+import type { CountryGridParams, ScreenProps } from '../shared/navigation/routes';
 import { BelowFold } from '../shared/ui/BelowFold';
+import { DeferredMount } from '../shared/ui/DeferredMount';
 import { Screen } from '../shared/ui/Screen';
 import { BestHoursSection } from './BestHoursSection';
 import { GridSource } from './GridSource';
@@ -16,6 +17,11 @@ import { HistorySection } from './HistorySection';
 import { OutputByFuel } from './OutputByFuel';
 import { PinButton } from './PinButton';
 import { ZoneList } from './ZoneList';
+
+export function getGridTitle({ countryCode, zoneId }: CountryGridParams): string {
+  const gridId = zoneId ?? countryCode;
+  return isGridId(gridId) ? getGridName(describeGrid(gridId)) : 'Country Grid';
+}
 
 /** The live grid of a country or of one of its zones. */
 export function CountryGridScreen({ navigation, route }: ScreenProps<'CountryGrid'>): ReactElement {
@@ -37,11 +43,10 @@ export function CountryGridScreen({ navigation, route }: ScreenProps<'CountryGri
   const clock = useMemo(() => snapshot && createGridClock(snapshot), [snapshot]);
 
   // A newer server can cover grids that this version of the app does not list.
-  const grid = isGridId(gridId) ? describeGrid(gridId) : snapshot;
-  const title = grid && getGridName(grid);
+  const unlistedName = snapshot && !isGridId(gridId) ? getGridName(snapshot) : null;
   useLayoutEffect(() => {
-    if (title) navigation.setOptions({ title });
-  }, [navigation, title]);
+    if (unlistedName !== null) navigation.setOptions({ title: unlistedName });
+  }, [navigation, unlistedName]);
 
   // Zones have feeds of their own, so they are listed even if the country's has failed.
   const zoneList = hasZones && <ZoneList countryCode={countryCode} live={liveList} />;
@@ -49,7 +54,7 @@ export function CountryGridScreen({ navigation, route }: ScreenProps<'CountryGri
     <>
       <Screen testID="country-grid" refreshControl={refreshControl}>
         {snapshot && clock ? (
-          <>
+          <DeferredMount>
             <Headline
               snapshot={snapshot}
               clock={clock}
@@ -68,7 +73,7 @@ export function CountryGridScreen({ navigation, route }: ScreenProps<'CountryGri
               <OutputByFuel snapshot={snapshot} clock={clock} />
               <GridSource snapshot={snapshot} clock={clock} />
             </BelowFold>
-          </>
+          </DeferredMount>
         ) : (
           <>
             <NoLiveData live={live} />

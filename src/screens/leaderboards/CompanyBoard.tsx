@@ -59,6 +59,7 @@ export function CompanyBoard({ params, setParams }: BoardProps): ReactElement {
     () => rankGroups(dataset, filter, measure, BOARD_SIZE),
     [dataset, filter, measure],
   );
+  const largestAmount = groups[0]?.[measure];
 
   /** The company's page leads with its world totals. Any other figure opens its own plants. */
   function openGroup(name: string): void {
@@ -117,7 +118,7 @@ export function CompanyBoard({ params, setParams }: BoardProps): ReactElement {
             onPress={() => openGroup(group.name)}
             {...formatGroup(group)}
           >
-            <ProportionBar fraction={group[measure] / groups[0][measure]} />
+            <ProportionBar fraction={group[measure] / largestAmount} />
           </ListRow>
         )}
       />

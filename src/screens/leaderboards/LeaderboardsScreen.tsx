@@ -1,9 +1,10 @@
 import type { BottomTabScreenProps } from '@react-navigation/bottom-tabs';
-import { Fragment, type ReactElement } from 'react';
+import type { ReactElement } from 'react';
 import { BOARD_SIZE } from '../../../domain/rankings/leaderboards';
 import type { BoardId, TabRoutes } from '../shared/navigation/routes';
 import { CountryRanking } from '../shared/rankings/CountryRanking';
 import { ListIntro } from '../shared/rankings/ListIntro';
+import { DeferredMount } from '../shared/ui/DeferredMount';
 import { Segments } from '../shared/ui/Segments';
 import type { BoardProps } from './BoardProps';
 import { CompanyBoard } from './CompanyBoard';
@@ -57,7 +58,7 @@ export function LeaderboardsScreen({
         />
       </ListIntro>
       {/* The key starts each board at its top. */}
-      <Fragment key={board}>{BOARDS[board].render({ params, setParams })}</Fragment>
+      <DeferredMount key={board}>{BOARDS[board].render({ params, setParams })}</DeferredMount>
     </>
   );
 }

@@ -58,6 +58,7 @@ export function PlantBoard(props: BoardProps & { boardId: PlantBoardId }): React
     };
   }, [dataset, area, fuel, technology, boardId, measurePlant, currentYear]);
 
+  const largestAmount = entries[0]?.amount;
   const coverage = fuel === 'storage' ? describeBatteryCoverage(dataset) : null;
   const exportTitle = [title, fuel && formatFuelChoice(params), area !== WORLD && area.name]
     .filter(Boolean)
@@ -109,7 +110,7 @@ export function PlantBoard(props: BoardProps & { boardId: PlantBoardId }): React
         }
         renderItem={({ item: { plant, amount, ...figure }, index }) => (
           <PlantRow plant={plant} title={getShortName(plant)} rank={index + 1} {...figure}>
-            <ProportionBar fraction={amount / entries[0].amount} color={colors.fuel[plant.fuel]} />
+            <ProportionBar fraction={amount / largestAmount} color={colors.fuel[plant.fuel]} />
           </PlantRow>
         )}
       />

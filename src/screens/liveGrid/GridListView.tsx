@@ -10,7 +10,6 @@ import {
 } from '../../../domain/grid/list';
 import type { GridList } from '../../../domain/grid/wire';
 import { useNowMs } from '../../services/clock';
-import { useGridPins } from '../../services/grid/useGridPins';
 import { space } from '../../theme';
 import { GridRow } from '../shared/grid/GridRow';
 import { useOpenGrid } from '../shared/grid/useOpenGrid';
@@ -39,6 +38,7 @@ const HEADINGS: Record<GridSection, { title: string; caption?: string }> = {
 
 interface GridListViewProps {
   list: GridList;
+  pinnedIds: readonly string[];
   query: string;
   order: GridOrder;
   lastRefreshFailed: boolean;
@@ -47,10 +47,9 @@ interface GridListViewProps {
 }
 
 export function GridListView(props: GridListViewProps): ReactElement {
-  const { list, query, order, lastRefreshFailed, refreshControl, onOrderChange } = props;
+  const { list, pinnedIds, query, order, lastRefreshFailed, refreshControl, onOrderChange } = props;
   const hasQuery = query.trim() !== '';
   const nowMs = useNowMs();
-  const { pinnedIds } = useGridPins();
   const openGrid = useOpenGrid();
   const listRef = useScrollReset<GridListRow>(query);
   const rows = useMemo(

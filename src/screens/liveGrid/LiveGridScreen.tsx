@@ -4,12 +4,14 @@ import { useMemo, useState, type ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { searchGrids } from '../../../domain/grid/search';
 import { useGridList } from '../../services/grid/useGrid';
+import { useGridPins } from '../../services/grid/useGridPins';
 import { column, space } from '../../theme';
 import { LiveProblemBar, NoLiveData } from '../shared/grid/LiveStatus';
 import { useLiveControls } from '../shared/grid/useLiveControls';
 import { useOpenGrid } from '../shared/grid/useOpenGrid';
 import type { TabRoutes } from '../shared/navigation/routes';
 import { Button } from '../shared/ui/Button';
+import { DeferredMount } from '../shared/ui/DeferredMount';
 import { Screen } from '../shared/ui/Screen';
 import { SearchField } from '../shared/ui/SearchField';
 import { Segments } from '../shared/ui/Segments';
@@ -25,6 +27,8 @@ export function LiveGridScreen({ navigation, route }: LiveGridScreenProps): Reac
   const isMap = mode === 'map';
   const live = useGridList(useIsFocused());
   const list = live.response;
+  // Read while the list loads, so that its rows do not move once the pins arrive.
+  const { pinnedIds } = useGridPins();
   const [query, setQuery] = useState('');
   const hasQuery = query.trim() !== '';
   const openGrid = useOpenGrid();
@@ -82,11 +86,14 @@ export function LiveGridScreen({ navigation, route }: LiveGridScreenProps): Reac
         </Button>
       </View>
       {isMap ? (
-        <GridMap list={list} live={live} measure={measure} />
+        <DeferredMount>
+          <GridMap list={list} live={live} measure={measure} />
+        </DeferredMount>
       ) : (
         <>
           <GridListView
             list={list}
+            pinnedIds={pinnedIds}
             query={query}
             order={order}
             lastRefreshFailed={live.lastRefreshFailed}

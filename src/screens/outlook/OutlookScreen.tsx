@@ -1,4 +1,4 @@
-import { useState, type ComponentType, type ReactElement } from 'react';
+import { useDeferredValue, useState, type ComponentType, type ReactElement } from 'react';
 import { createOutlookTable } from '../../../domain/outlook/outlookTable';
 import { LAST_YEAR } from '../../../domain/timeline/serviceYears';
 import { useCurrentYear } from '../../services/clock';
@@ -38,7 +38,8 @@ export function OutlookScreen({ navigation, route }: ScreenProps<'Outlook'>): Re
   const list = useSavedItem('list', params.listId);
   const [year, setYear] = useState(Math.min(useCurrentYear(), LAST_YEAR));
   const view = params.view ?? 'capacity';
-  const CurrentView = VIEWS[view];
+  // The previous view stays until the next is ready, so the page keeps its scroll offset.
+  const CurrentView = VIEWS[useDeferredValue(view)];
 
   if (params.listId !== undefined && !list) return <ItemGone kind="list" />;
   if (!scope) return <UnknownArea onShowWorld={() => navigation.setParams({ areaId: 'world' })} />;

@@ -12,6 +12,7 @@ export function Subsidiaries({ portfolio }: { portfolio: Portfolio }): ReactElem
   const { subsidiaries, totals } = portfolio;
   const goTo = useGoTo();
   const formatPart = powerFormatFor(totals.operating.capacityMw);
+  const largestMw = subsidiaries[0]?.capacityMw;
   return (
     <TopRowsSection
       title="Subsidiaries"
@@ -27,7 +28,7 @@ export function Subsidiaries({ portfolio }: { portfolio: Portfolio }): ReactElem
           value={formatPart(subsidiary.capacityMw)}
           onPress={() => goTo.owner(subsidiary.name)}
         >
-          <ProportionBar fraction={subsidiary.capacityMw / subsidiaries[0].capacityMw} />
+          <ProportionBar fraction={subsidiary.capacityMw / largestMw} />
         </ListRow>
       )}
     >

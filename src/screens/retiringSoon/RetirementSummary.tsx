@@ -1,4 +1,4 @@
-import { memo, type ReactElement } from 'react';
+import { useDeferredValue, type ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { describeTotalCapacity } from '../../../domain/citation/totalBasis';
 import { formatNumber, power } from '../../../domain/format/format';
@@ -28,13 +28,12 @@ interface RetirementSummaryProps {
 }
 
 /** The list's total, and its MW by the year in which each unit is due. */
-export const RetirementSummary = memo(function RetirementSummary({
-  query: { basis, fuels, countryCodes },
-  retirements,
-  currentYear,
-}: RetirementSummaryProps): ReactElement {
+export function RetirementSummary(props: RetirementSummaryProps): ReactElement {
+  // The list's rows render in the tap's task, so the chart renders after it.
+  const { query, retirements, currentYear } = useDeferredValue(props);
+  const dataset = useDeferredValue(useDataset());
+  const { basis, fuels, countryCodes } = query;
   const { colors } = useAppTheme();
-  const dataset = useDataset();
   const { firstYear, lastYear, units, plantCount, retiringMw } = retirements;
   const { title, basisLabel, method } = BASIS_WORDING[basis];
   const subject = describeFilter(dataset, { ...DEFAULT_FILTER, fuels, countryCodes });
@@ -88,6 +87,6 @@ export const RetirementSummary = memo(function RetirementSummary({
       )}
     </View>
   );
-});
+}
 
 const styles = StyleSheet.create({ summary: { gap: space.md } });

@@ -63,6 +63,7 @@ export function CoalPhaseOut(): ReactElement {
   const listRef = useScrollReset<CountryCoal>(query);
   const phaseOut = getCoalPhaseOut(dataset, currentYear);
   const ranking = useMemo(() => rankCoalCountries(phaseOut, sort), [phaseOut, sort]);
+  const largestMw = ranking[0]?.fleet[sort];
   const format = powerFormatFor(phaseOut.world.operatingMw);
   const caption = CAPTIONS[sort](currentYear + COAL_HORIZON_YEARS);
 
@@ -141,7 +142,7 @@ export function CoalPhaseOut(): ReactElement {
             coal={coal}
             rank={ranking.indexOf(coal) + 1}
             sort={sort}
-            largestMw={ranking[0].fleet[sort]}
+            largestMw={largestMw}
             format={format}
             isOpen={openCodes.includes(coal.country.code)}
             onToggle={() => setOpenCodes(toggled(openCodes, coal.country.code))}

@@ -4,6 +4,7 @@ import type { ScreenProps, TransitionView } from '../shared/navigation/routes';
 import { CountryRanking } from '../shared/rankings/CountryRanking';
 import { ListIntro } from '../shared/rankings/ListIntro';
 import { TrendChart } from '../shared/rankings/TrendChart';
+import { DeferredMount } from '../shared/ui/DeferredMount';
 import { Note } from '../shared/ui/Note';
 import { Screen } from '../shared/ui/Screen';
 import { Segments } from '../shared/ui/Segments';
@@ -32,12 +33,17 @@ export function TransitionScreen({
           onChange={(value) => navigation.setParams({ view: value })}
         />
       </ListIntro>
-      {view === 'ranking' && (
-        <ScoreRanking mode={params.mode} onModeChange={(mode) => navigation.setParams({ mode })} />
-      )}
-      {view === 'pace' && <CountryRanking rankingId="pace" />}
-      {view === 'coal' && <CoalPhaseOut />}
-      {view === 'renewables' && <WorldRenewables />}
+      <DeferredMount key={view}>
+        {view === 'ranking' && (
+          <ScoreRanking
+            mode={params.mode}
+            onModeChange={(mode) => navigation.setParams({ mode })}
+          />
+        )}
+        {view === 'pace' && <CountryRanking rankingId="pace" />}
+        {view === 'coal' && <CoalPhaseOut />}
+        {view === 'renewables' && <WorldRenewables />}
+      </DeferredMount>
     </>
   );
 }

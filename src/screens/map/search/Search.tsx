@@ -59,7 +59,7 @@ export function Search(props: SearchProps): ReactElement {
           </Floating>
           {open ? <Button onPress={close}>Cancel</Button> : props.beside}
         </View>
-        {!open && props.below}
+        <View style={open ? styles.hidden : styles.below}>{props.below}</View>
       </View>
       {open && (
         <SearchResults ref={results} query={query.trim()} onChoosePlant={props.onChoosePlant} />
@@ -73,6 +73,9 @@ const useStyles = makeStyles(({ colors }) => ({
   page: { bottom: 0, backgroundColor: colors.background, pointerEvents: 'auto' },
   controls: { ...column, gap: space.xs, pointerEvents: 'box-none' },
   row: { flexDirection: 'row', alignItems: 'center', gap: space.sm, paddingHorizontal: space.md },
+  below: { pointerEvents: 'box-none' },
+  // Hidden rather than unmounted, so that opening a result does not mount the chips again.
+  hidden: { display: 'none' },
   pill: { flex: 1 },
   flat: { borderColor: colors.primary, boxShadow: 'none' },
   field: { backgroundColor: 'transparent' },

@@ -1,5 +1,5 @@
 import { useNavigation } from '@react-navigation/native';
-import { useLayoutEffect, type ComponentType, type ReactElement } from 'react';
+import { type ComponentType, type ReactElement } from 'react';
 import { findArea, type AreaId, type NamedArea } from '../../../../domain/query/area';
 import { useDataset } from '../../../services/dataset/useDataset';
 import { EmptyState } from '../ui/EmptyState';
@@ -14,13 +14,10 @@ interface AreaPageProps {
   Sections: ComponentType<AreaProps>;
 }
 
-/** A page titled with the area's name, or an empty state if the dataset does not have the area. */
+/** An area's page, or an empty state if the dataset does not have the area. */
 export function AreaPage({ areaId, Sections }: AreaPageProps): ReactElement {
   const navigation = useNavigation();
   const area = findArea(useDataset(), areaId);
-  useLayoutEffect(() => {
-    if (area) navigation.setOptions({ title: area.name });
-  }, [navigation, area]);
 
   if (!area) {
     return (

@@ -3,6 +3,7 @@ import { ErrorBoundary, type FallbackProps } from 'react-error-boundary';
 import { messageOf } from '../../../../domain/util/errors';
 import { useServices } from '../../../services/Services';
 import { useSessionStorage } from '../../../services/sessionStorage';
+import { DeferredMount } from '../ui/DeferredMount';
 import { EmptyState } from '../ui/EmptyState';
 import { StackDepth } from './StackDepth';
 
@@ -31,6 +32,11 @@ export function renderInBoundary({ children }: { children: ReactNode }): ReactEl
       <StackDepth>{children}</StackDepth>
     </ScreenBoundary>
   );
+}
+
+/** Lets a new screen's header appear before the screen computes its figures. */
+export function renderDeferred({ children }: { children: ReactNode }): ReactElement {
+  return renderInBoundary({ children: <DeferredMount>{children}</DeferredMount> });
 }
 
 function BrokenScreen({ error, resetErrorBoundary }: FallbackProps): ReactElement {

@@ -8,6 +8,7 @@ import { useMapPalette } from '../../../services/map/useMapPalette';
 import { useMapPhase } from '../../../services/map/useMapPhase';
 import { useServices } from '../../../services/Services';
 import { makeStyles } from '../../../theme';
+import { DeferredMount } from '../ui/DeferredMount';
 import { Muted } from '../ui/Muted';
 
 type EmbeddedMapProps = Pick<
@@ -27,7 +28,11 @@ export function EmbeddedMap(props: EmbeddedMapProps): ReactElement {
   const [lastCameras] = useState(() => new WeakMap<CameraTarget, Camera>());
   return (
     <View style={styles.frame}>
-      {isFocused && <MapPage {...props} lastCameras={lastCameras} />}
+      {isFocused && (
+        <DeferredMount>
+          <MapPage {...props} lastCameras={lastCameras} />
+        </DeferredMount>
+      )}
     </View>
   );
 }

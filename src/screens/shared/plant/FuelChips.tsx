@@ -1,4 +1,4 @@
-import { useMemo, type ComponentProps, type ReactElement } from 'react';
+import type { ComponentProps, ReactElement } from 'react';
 import { FUEL_PROFILES, FUELS, type Fuel } from '../../../../domain/model/fuels';
 import { toggled } from '../../../../domain/util/toggled';
 import { Chip, Chips } from '../ui/Chip';
@@ -7,9 +7,13 @@ import { FuelIcon } from './FuelIcon';
 type FuelChipProps = { fuel: Fuel } & Omit<ComponentProps<typeof Chip>, 'label' | 'leading'>;
 
 export function FuelChip({ fuel, ...props }: FuelChipProps): ReactElement {
-  // A new element would make the memoized chip render again.
-  const icon = useMemo(() => <FuelIcon fuel={fuel} size={22} />, [fuel]);
-  return <Chip {...props} label={FUEL_PROFILES[fuel].label} leading={icon} />;
+  return (
+    <Chip
+      {...props}
+      label={FUEL_PROFILES[fuel].label}
+      leading={<FuelIcon fuel={fuel} size={22} />}
+    />
+  );
 }
 
 interface FuelChipsProps {

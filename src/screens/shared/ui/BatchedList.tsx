@@ -3,7 +3,7 @@ import { useEffect, useMemo, useState, type ReactElement, type RefAttributes } f
 import { DeferredMount } from './DeferredMount';
 import { ListCell } from './ListCell';
 
-const ROWS_PER_BATCH = 5;
+const ROWS_PER_BATCH = 3;
 /** About as many rows as stay mounted on a phone, so later rows add little to a render. */
 const MAX_BATCHED_ROWS = 15;
 /** FlashList keeps a layout for each item, so it gets more than these only as scrolling nears them. */

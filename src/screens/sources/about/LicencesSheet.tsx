@@ -1,6 +1,6 @@
-import { FlashList } from '@shopify/flash-list';
 import { useState, type ReactElement } from 'react';
 import { Sheet } from '../../shared/navigation/Sheet';
+import { BatchedList } from '../../shared/ui/BatchedList';
 import { ListRow } from '../../shared/ui/ListRow';
 import { Text } from '../../shared/ui/Text';
 import { DocumentSheet } from './DocumentSheet';
@@ -11,7 +11,7 @@ export function LicencesSheet({ onClose }: { onClose(): void }): ReactElement {
   return (
     <>
       <Sheet title="Open-source licences" tall onClose={onClose}>
-        <FlashList
+        <BatchedList
           data={loadLicences()}
           keyExtractor={({ name }) => name}
           renderItem={({ item }) => (
