@@ -38,7 +38,10 @@ export async function openTab(page: Page, name: string) {
   await page.getByRole('tab', { name, exact: true }).click();
 }
 
-/** Loads the app without its stored view, and waits until it has its dataset. */
+/**
+ * Loads a tab without the stored view, and waits for the dataset. Drawing the map in software takes
+ * most of a test's time, so pass another tab's `address` if the test needs no map.
+ */
 export async function openApp(page: Page, address = '/') {
   await page.addInitScript(() => window === top && localStorage.removeItem('session/view'));
   await page.goto(address);
@@ -73,18 +76,20 @@ export async function downloadFile(page: Page, name: string) {
   return readFile(await download.path());
 }
 
+/** Searches the open plant picker for `query` and presses the first match. */
+export async function pickPlant(page: Page, query: string) {
+  await page.getByRole('searchbox', { name: 'Search plants by name' }).fill(query);
+  await getOnTop(page, 'plant-choice').filter({ hasText: query }).first().click();
+}
+
 /** Adds the first match of each query to the open list or comparison. */
 export async function addPlants(page: Page, ...queries: string[]) {
   await press(page, 'Add plants');
-  for (const query of queries) {
-    await page.getByRole('searchbox', { name: 'Search plants by name' }).fill(query);
-    await getOnTop(page, 'plant-choice').filter({ hasText: query }).first().click();
-  }
+  for (const query of queries) await pickPlant(page, query);
   await press(page, 'Done');
 }
 
 export async function createList(page: Page, listName: string) {
-  await openTab(page, 'Saved');
   await press(page, 'New list');
   await page.getByLabel('Name', { exact: true }).fill(listName);
   await press(page, 'Create list');

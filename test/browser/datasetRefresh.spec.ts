@@ -3,16 +3,7 @@ import { watchDataset } from '../../server/dataset/served';
 import { datasetRoutes } from '../../server/routes/dataset';
 import { writeSmallSources } from '../fixtures/sourceFiles';
 import { createWindRow } from '../fixtures/sourceRows';
-import {
-  addPlants,
-  createList,
-  expect,
-  forwardRequests,
-  getOnTop,
-  openApp,
-  openTab,
-  test,
-} from './app';
+import { addPlants, createList, expect, forwardRequests, getOnTop, openApp, test } from './app';
 
 const EIGHT_DAYS_MS = 8 * 24 * 60 * 60 * 1000;
 
@@ -28,7 +19,7 @@ test('a new workbook reaches a saved list through a running server and the weekl
   server.register(datasetRoutes, { dataset });
   await forwardRequests(page, /\/dataset\//, await server.listen({ host: '127.0.0.1', port: 0 }));
   page.on('close', () => Promise.all([dataset.close(), server.close()]));
-  await openApp(page);
+  await openApp(page, '/saved');
   await createList(page, 'Wind');
   await addPlants(page, 'Fairwind', 'Dropped');
   await expect(getOnTop(page, 'figure:Total capacity')).toContainText('200 MW');
@@ -40,8 +31,7 @@ test('a new workbook reaches a saved list through a running server and the weekl
   const { meta } = await sources.build();
   await expect.poll(() => dataset.current().meta.version).toBe(meta.version);
   await page.clock.setSystemTime(Date.now() + EIGHT_DAYS_MS);
-  await openApp(page);
-  await openTab(page, 'Saved');
+  await openApp(page, '/saved');
   await getOnTop(page, 'saved-list').click();
 
   await expect(getOnTop(page, 'plant-row')).toContainText(/Fairwind.*350 MW/);

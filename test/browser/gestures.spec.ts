@@ -1,8 +1,7 @@
-import { expect, getOnTop, openApp, openTab, press, test } from './app';
+import { expect, getOnTop, openApp, press, test } from './app';
 
 test.beforeEach(async ({ page }) => {
-  await openApp(page);
-  await openTab(page, 'Leaderboards');
+  await openApp(page, '/leaderboards');
 });
 
 test('a drag down on its header closes a sheet', async ({ page }) => {

@@ -1,10 +1,9 @@
 import type { Page } from '@playwright/test';
-import { expect, getOnTop, openApp, openTab, press, test } from './app';
+import { expect, getOnTop, openApp, press, test } from './app';
 
 test.use({ expectedInConsole: /ERR_INTERNET_DISCONNECTED/ });
 
 async function openGrid(page: Page, country: string) {
-  await openTab(page, 'Live Grid');
   await page.getByRole('searchbox', { name: 'Search countries and zones' }).fill(country);
   await press(page, new RegExp(country));
 }
@@ -12,7 +11,7 @@ async function openGrid(page: Page, country: string) {
 test('check 8: offline after one fetch, the last chart shows with its time and a stale label', async ({
   page,
 }) => {
-  await openApp(page);
+  await openApp(page, '/grid');
   await openGrid(page, 'Poland');
   const readout = getOnTop(page, 'chart-readout').first();
   const coal = getOnTop(page, 'area:coal');
@@ -22,8 +21,10 @@ test('check 8: offline after one fetch, the last chart shows with its time and a
   const [hour, shape] = [await readout.textContent(), await coal.getAttribute('d')];
 
   // The page itself must still load, as an installed app would.
-  await page.route(/\/(grid|dataset)(\/\w+)*$/, (route) => route.abort('internetdisconnected'));
-  await openApp(page);
+  await page.route(/\/(grid|dataset)(\/\w+)*$/, (route) =>
+    route.request().isNavigationRequest() ? route.continue() : route.abort('internetdisconnected'),
+  );
+  await openApp(page, '/grid');
   await openGrid(page, 'Poland');
   await expect(getOnTop(page, 'grid-headline')).toContainText('Stale: refresh failed');
   await expect(readout).toHaveText(hour!);
@@ -36,8 +37,7 @@ test('check 8: offline after one fetch, the last chart shows with its time and a
 });
 
 test('check 9: offline with no snapshot, live data is unavailable', async ({ page, context }) => {
-  await openApp(page);
-  await openTab(page, 'Live Grid');
+  await openApp(page, '/grid');
   await expect(getOnTop(page, 'grid-row').first()).toBeVisible();
 
   await context.setOffline(true);
@@ -50,7 +50,7 @@ test('check 9: offline with no snapshot, live data is unavailable', async ({ pag
 });
 
 test('a zone’s screen loads from the zone’s own address', async ({ page }) => {
-  await openApp(page);
+  await openApp(page, '/grid');
   const response = page.waitForResponse(/\/grid\/USA\/CAL$/);
 
   await openGrid(page, 'California');

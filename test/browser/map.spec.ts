@@ -72,12 +72,12 @@ for (const colorScheme of ['light', 'dark'] as const) {
   test(`the ${colorScheme} basemap draws both land and sea`, async ({ page }) => {
     await page.emulateMedia({ colorScheme });
     await openApp(page);
-    await getMarkers(page).first().waitFor();
 
-    const image = await captureMap(page);
-
-    expect(countPixels(image, mapColors[colorScheme].land)).toBeGreaterThan(20_000);
-    expect(countPixels(image, mapColors[colorScheme].water)).toBeGreaterThan(20_000);
+    await expect(async () => {
+      const image = await captureMap(page);
+      expect(countPixels(image, mapColors[colorScheme].land)).toBeGreaterThan(20_000);
+      expect(countPixels(image, mapColors[colorScheme].water)).toBeGreaterThan(20_000);
+    }).toPass();
   });
 }
 

@@ -1,5 +1,5 @@
 import type { Page } from '@playwright/test';
-import { expect, getOnTop, openApp, openTab, press, test } from './app';
+import { expect, getOnTop, openApp, press, test } from './app';
 
 /** The text of every plant row, top to bottom. The list draws only the rows that are in view. */
 async function readAllRows(page: Page, count: number) {
@@ -17,8 +17,7 @@ test('check 10: each plant retiring within a 5-year horizon is within 5 years of
   page,
 }) => {
   await page.clock.setSystemTime('2030-06-15T12:00:00Z');
-  await openApp(page);
-  await openTab(page, 'Stats');
+  await openApp(page, '/stats');
   await press(page, 'Retiring Soon');
   await page.getByRole('radio', { name: '5 years' }).click();
 
@@ -31,8 +30,7 @@ test('check 10: each plant retiring within a 5-year horizon is within 5 years of
 });
 
 test('check 11: Largest has 50 rows by capacity, descending', async ({ page }) => {
-  await openApp(page);
-  await openTab(page, 'Leaderboards');
+  await openApp(page, '/leaderboards');
   await page.getByRole('radio', { name: 'Largest' }).click();
 
   const sizesMw = (await readAllRows(page, 50)).map((text) =>
@@ -62,8 +60,7 @@ test.describe('on a touch screen', () => {
   }
 
   test.beforeEach(async ({ page }) => {
-    await openApp(page);
-    await openTab(page, 'Stats');
+    await openApp(page, '/stats');
     await press(page, 'Transition');
     await page.getByRole('radio', { name: 'Renewables' }).click();
   });

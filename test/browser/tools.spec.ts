@@ -10,6 +10,7 @@ import {
   openApp,
   openPlantProfile,
   openTab,
+  pickPlant,
   press,
   test,
 } from './app';
@@ -18,17 +19,17 @@ import { countPixels } from './pixels';
 const getField = (page: Page, name: string) => page.getByRole('textbox', { name });
 
 async function openCalculator(page: Page, query: string) {
-  await openPlantProfile(page, query);
+  await openApp(page, '/stats');
   await press(page, 'Calculator');
+  await press(page, 'Choose a plant');
+  await pickPlant(page, query);
 }
 
 async function comparePlants(page: Page, ...queries: string[]) {
-  await openTab(page, 'Stats');
+  await openApp(page, '/stats');
   await press(page, 'Compare');
   await addPlants(page, ...queries);
 }
-
-test.beforeEach(({ page }) => openApp(page));
 
 test('check 4: 1,000 MW at factors 0.5 and 1.0 gives 4,380,000 t and 952,174 cars', async ({
   page,
@@ -62,6 +63,7 @@ test('check 6: adding a fifth plant to Compare shows "Remove a plant first"', as
 test('check 7: Saved is empty again after a list is created, filled, renamed and deleted', async ({
   page,
 }) => {
+  await openApp(page, '/saved');
   await createList(page, 'Coal EU');
   await addPlants(page, 'Belchatow', 'Pocerady');
   await press(page, 'Back');
@@ -95,8 +97,7 @@ test('a saved calculation opens after a reload', async ({ page }) => {
   await press(page, 'Save calculation');
   await expect(page.getByText(/^Saved “/)).toBeVisible();
 
-  await openApp(page);
-  await openTab(page, 'Saved');
+  await openApp(page, '/saved');
   await getOnTop(page, 'saved-calculation').click();
 
   await expect(getOnTop(page, 'annual')).toContainText('2,190,000 t');
@@ -120,6 +121,7 @@ test('the headings of Compare stay in view at the end of the table', async ({ pa
 });
 
 test('the shared image of a plant has a title band in the colour of its fuel', async ({ page }) => {
+  await openApp(page);
   await openPlantProfile(page, 'Itaipu');
   await press(page, 'Share');
 

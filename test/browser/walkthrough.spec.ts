@@ -1,39 +1,51 @@
-import { AxeBuilder } from '@axe-core/playwright';
-import type { Page } from '@playwright/test';
-import { createWalkthrough, openMap, runStep } from '../../dev/walkthrough';
-import { expect, test } from './app';
+import type { Frame, Page } from '@playwright/test';
+import axe from 'axe-core';
+import {
+  createWalkthrough,
+  openMap,
+  runStep,
+  WALKTHROUGH_PARTS,
+  type WalkthroughPart,
+} from '../../dev/walkthrough';
+import { expect, openApp, test } from './app';
 import { enlargeText } from './largeText';
 
 /** Longer than the fade and slide animations, during which contrast and positions are wrong. */
 const ANIMATION_MS = 500;
 
+/** `region` is the slowest rule, and its violations are never serious. */
+const ALL_RULES: axe.RunOptions = { rules: { region: { enabled: false } } };
+
 /** The only rules whose result depends on the colour scheme. */
-const COLOR_RULES = ['color-contrast', 'link-in-text-block'];
+const COLOR_RULES: axe.RunOptions = { runOnly: ['color-contrast', 'link-in-text-block'] };
 
 test.describe.configure({ mode: 'parallel', timeout: 600_000 });
 
-/** Runs `findProblems` on every screen, and returns its results prefixed with the screen's name. */
-async function auditScreens(page: Page, findProblems: (page: Page) => Promise<string[]>) {
-  await openMap(page, '/?tablet');
-  const problems = await findProblems(page);
-  for (const step of createWalkthrough(page)) {
+/** Runs `findProblems` on each screen of `part`, and prefixes its results with the screen's name. */
+async function auditScreens(
+  page: Page,
+  part: WalkthroughPart,
+  findProblems: () => Promise<string[]>,
+) {
+  if (part === 'Map') await openMap(page, '/');
+  else await openApp(page, '/saved');
+  const problems = await findProblems();
+  for (const step of createWalkthrough(page, [part])) {
     await runStep(step);
     if (!step.name) continue;
     await page.waitForTimeout(ANIMATION_MS);
-    problems.push(...(await findProblems(page)).map((problem) => `${step.name}: ${problem}`));
+    problems.push(...(await findProblems()).map((problem) => `${step.name}: ${problem}`));
   }
   return problems;
 }
 
-/** Legacy mode opens no extra tab per run, but cannot enter the map's frame, which has its own test. */
-function createScreenAudit(page: Page) {
-  return new AxeBuilder({ page })
-    .setLegacyMode()
-    .options({ iframes: false, resultTypes: ['violations'] });
-}
-
-async function findSeriousViolations(audit: AxeBuilder) {
-  const { violations } = await audit.analyze();
+/** Audits one document, without the frames inside it. */
+async function findSeriousViolations(target: Page | Frame, rules: axe.RunOptions) {
+  if (!(await target.evaluate(() => 'axe' in window))) await target.evaluate(axe.source);
+  const violations: axe.Result[] = await target.evaluate(
+    async (options) => (await window.axe.run(options)).violations,
+    { ...rules, iframes: false, resultTypes: ['violations'] },
+  );
   return violations
     .filter(({ impact }) => impact === 'serious' || impact === 'critical')
     .map(({ id, nodes }) => `${id} at ${nodes[0].html}`);
@@ -54,34 +66,35 @@ function findOverflowingText(page: Page) {
   });
 }
 
-test('axe finds no serious violation on any light screen', async ({ page }) => {
-  const violations = await auditScreens(page, () => findSeriousViolations(createScreenAudit(page)));
+for (const part of WALKTHROUGH_PARTS) {
+  test.describe(`from the ${part} tab`, () => {
+    test('axe finds no serious violation on any light screen', async ({ page }) => {
+      const findViolations = () => findSeriousViolations(page, ALL_RULES);
 
-  expect(violations).toEqual([]);
-});
+      expect(await auditScreens(page, part, findViolations)).toEqual([]);
+    });
 
-test('axe finds no colour violation on any dark screen', async ({ page }) => {
-  await page.emulateMedia({ colorScheme: 'dark' });
+    test('axe finds no colour violation on any dark screen', async ({ page }) => {
+      await page.emulateMedia({ colorScheme: 'dark' });
+      const findViolations = () => findSeriousViolations(page, COLOR_RULES);
 
-  const violations = await auditScreens(page, () =>
-    findSeriousViolations(createScreenAudit(page).withRules(COLOR_RULES)),
-  );
+      expect(await auditScreens(page, part, findViolations)).toEqual([]);
+    });
 
-  expect(violations).toEqual([]);
-});
+    test('no text overflows a 320-point screen at 1.5 times the text size', async ({ page }) => {
+      await page.setViewportSize({ width: 320, height: 568 });
+      await enlargeText(page, 1.5);
+
+      expect(await auditScreens(page, part, () => findOverflowingText(page))).toEqual([]);
+    });
+  });
+}
 
 for (const colorScheme of ['light', 'dark'] as const) {
   test(`axe finds no serious violation in the ${colorScheme} map page`, async ({ page }) => {
     await page.emulateMedia({ colorScheme });
-    await openMap(page, '/?tablet');
+    await openMap(page, '/');
 
-    expect(await findSeriousViolations(new AxeBuilder({ page }))).toEqual([]);
+    expect(await findSeriousViolations(page.frames()[1], ALL_RULES)).toEqual([]);
   });
 }
-
-test('no text overflows a 320-point screen at 1.5 times the text size', async ({ page }) => {
-  await page.setViewportSize({ width: 320, height: 568 });
-  await enlargeText(page, 1.5);
-
-  expect(await auditScreens(page, findOverflowingText)).toEqual([]);
-});

@@ -1,5 +1,5 @@
 import type { Locator, Page } from '@playwright/test';
-import { expect, getOnTop, openApp, openTab, press, test } from '../app';
+import { expect, getOnTop, openApp, press, test } from '../app';
 
 /** Operating GW in the rows that name Texas: GEM's workbook, and EIA's for batteries. */
 const TEXAS_GW_BY_FUEL = {
@@ -21,8 +21,7 @@ async function narrowLargestPlants(page: Page, technology: string) {
 }
 
 test.beforeEach(async ({ page }) => {
-  await openApp(page);
-  await openTab(page, 'Leaderboards');
+  await openApp(page, '/leaderboards');
 });
 
 test('what is in Texas?', async ({ page }) => {

@@ -1,7 +1,7 @@
 import Fastify from 'fastify';
 import { gridRoutes } from '../../../server/routes/grid';
 import { GERMAN_DAY, openRecordedGrid } from '../../data/grid/recordedGrid';
-import { expect, forwardRequests, getOnTop, openApp, openTab, press, test } from '../app';
+import { expect, forwardRequests, getOnTop, openApp, press, test } from '../app';
 
 test('a recorded German day goes from its feed, through the poller, to the screen', async ({
   page,
@@ -13,8 +13,7 @@ test('a recorded German day goes from its feed, through the poller, to the scree
   await forwardRequests(page, /\/grid(\/\w+)?$/, origin);
   await page.clock.install({ time: GERMAN_DAY.now });
 
-  await openApp(page);
-  await openTab(page, 'Live Grid');
+  await openApp(page, '/grid');
   await page.getByRole('radio', { name: 'Cleanest' }).click();
   await press(page, /^178 g\/kWh 1\. Germany 77% renewable Wind/);
 

@@ -1,11 +1,10 @@
 import type { Page } from '@playwright/test';
 import { sumOf } from '../../../domain/util/sum';
 import { readCsv } from '../../readCsv';
-import { downloadFile, expect, getOnTop, openApp, openTab, press, test } from '../app';
+import { downloadFile, expect, getOnTop, openApp, press, test } from '../app';
 
 async function openTool(page: Page, name: string) {
-  await openApp(page);
-  await openTab(page, 'Stats');
+  await openApp(page, '/stats');
   await press(page, name);
 }
 
