@@ -95,9 +95,10 @@ export async function createList(page: Page, listName: string) {
   await press(page, 'Create list');
 }
 
-/** Forwards the requests whose URL matches `urlPattern` to the server at `origin`. */
+/** Forwards the API requests whose URL matches `urlPattern` to the server at `origin`. */
 export async function forwardRequests(page: Page, urlPattern: RegExp, origin: string) {
   await page.route(urlPattern, async (route) => {
+    if (route.request().isNavigationRequest()) return route.continue();
     const { pathname, search } = new URL(route.request().url());
     await route.fulfill({ response: await route.fetch({ url: origin + pathname + search }) });
   });
