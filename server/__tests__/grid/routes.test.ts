@@ -63,6 +63,14 @@ it.each(['NIC', 'nic', 'Nic'])('serves /grid/%s', async (code) => {
   });
 });
 
+it('gives an hour the same MW in the week as in the day', async () => {
+  const rows = GeneracionTipo.map((row) => ({ ...row, valor: 96.4 }));
+  const { grid, get } = await serve(cndcNicaragua, { GeneracionTipo: rows });
+  await pollOnce(grid);
+  const { points, week } = await get('/grid/NIC');
+  expect([points.at(-1).mw, week.mwByFuel.wind.at(-1)]).toEqual([96.4, 96.4]);
+});
+
 it('lists every covered country, with a headline once it has data', async () => {
   const { grid, get } = await serve();
   const withData = async () =>
@@ -154,7 +162,7 @@ describe('a zone', () => {
     expect(zones).toHaveLength(31);
     expect(zones.find(({ zone }) => zone === 'QC')?.day).toEqual({
       firstHour: '2025-05-31T12:00:00Z',
-      carbonIntensityGPerKwh: [...Array(23).fill(null), 58],
+      carbonIntensityGPerKwh: [...Array(23).fill(null), 57.5],
       renewablePct: [...Array(23).fill(null), 90],
     });
   });

@@ -1,9 +1,9 @@
 import { GRID_FUELS } from '../../../domain/grid/fuels';
 import { HOUR_MS, HOURS_PER_DAY, HOURS_PER_WEEK, toInstant } from '../../../domain/grid/time';
 import type { GridWeek, HourlyFigures } from '../../../domain/grid/wire';
-import type { HourWithFigures } from './figures';
+import { roundFigure, type HourWithFigures } from './figures';
 
-/** The week that ends with the last of `hours`, as columns of whole numbers. */
+/** The week that ends with the last of `hours`, as columns rounded like the day's points. */
 export function encodeWeek(hours: readonly HourWithFigures[]): GridWeek {
   const firstMs = hours[hours.length - 1].startMs - (HOURS_PER_WEEK - 1) * HOUR_MS;
   const hoursByStart = new Map(hours.map((hour) => [hour.startMs, hour]));
@@ -15,7 +15,7 @@ export function encodeWeek(hours: readonly HourWithFigures[]): GridWeek {
   ): (number | null)[] =>
     slots.map((hour) => {
       const value = hour && getValue(hour);
-      return value === undefined ? null : Math.round(value);
+      return value === undefined ? null : roundFigure(value);
     });
   const fuels = GRID_FUELS.filter((fuel) => hours.some(({ mix }) => mix[fuel]));
   return {
