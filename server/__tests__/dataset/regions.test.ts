@@ -56,3 +56,14 @@ test.each([
 ])('the region of a site %s', (_, overrides, expectedName) => {
   expect(findRegion({ ...SITE, ...overrides })?.name).toBe(expectedName);
 });
+
+test('a region whose coordinates are text is refused', async () => {
+  const geometry = { type: 'Polygon', coordinates: [[['10', '48']]] };
+  const sources = await createSmallSources({
+    regions: [{ ...createRegionFeature('DE-BY', 'Bayern', 48, 10), geometry }],
+  });
+
+  await expect(loadSources(sources, () => {}, sources.manifest)).rejects.toThrow(
+    'at features.0.geometry.coordinates.0: expected positions of numbers',
+  );
+});

@@ -1,4 +1,4 @@
-import type { MultiPolygon, Polygon } from 'geojson';
+import type { Position } from 'geojson';
 import { z } from 'zod';
 import { countryCodeOf } from '../geo/countries';
 import { REGION_NAMES } from '../geo/regionNames';
@@ -18,10 +18,16 @@ const propertiesSchema = z.object({
   geonunit: nameSchema,
 });
 
-const geometrySchema = z.object({
-  type: z.enum(['Polygon', 'MultiPolygon']),
-  coordinates: z.array(z.unknown()),
-});
+/** Checked in place, because an array schema would copy over a million positions. */
+const ringSchema = z.custom<Position[]>(
+  (ring) => Array.isArray(ring) && ring.flat().every(Number.isFinite),
+  'expected positions of numbers',
+);
+
+const geometrySchema = z.discriminatedUnion('type', [
+  z.object({ type: z.literal('Polygon'), coordinates: z.array(ringSchema) }),
+  z.object({ type: z.literal('MultiPolygon'), coordinates: z.array(z.array(ringSchema)) }),
+]);
 
 const collectionSchema = z.object({
   features: z.array(z.object({ properties: propertiesSchema, geometry: geometrySchema })),
@@ -50,7 +56,7 @@ export async function readRegionAreas(
   const { features } = await file.readJson(collectionSchema);
   const areas = features.flatMap(({ properties, geometry }) => {
     const names = readNames(properties);
-    return names ? { ...names, geometry: geometry as Polygon | MultiPolygon } : [];
+    return names ? { ...names, geometry } : [];
   });
   return { areas, totals: { areas: features.length } };
 }
