@@ -1,3 +1,5 @@
+import { once } from 'node:events';
+import type { ServerResponse } from 'node:http';
 import type { FastifyInstance } from 'fastify';
 
 /**
@@ -5,19 +7,18 @@ import type { FastifyInstance } from 'fastify';
  * once its response is queued, and would close it with most of a download unsent.
  */
 export function drainResponsesOnClose(app: FastifyInstance): void {
-  const pendingResponses = new Set<Promise<void>>();
+  const openResponses = new Set<ServerResponse>();
+  // One listener serves every response, so a request allocates no promise or closure.
+  function removeResponse(this: ServerResponse): void {
+    openResponses.delete(this);
+  }
 
-  app.addHook('onRequest', (_request, response, done) => {
-    const completion = new Promise<void>((resolve) => {
-      response.raw.once('close', () => {
-        pendingResponses.delete(completion);
-        resolve();
-      });
-    });
-    pendingResponses.add(completion);
+  app.addHook('onRequest', (_request, { raw }, done) => {
+    openResponses.add(raw);
+    raw.on('close', removeResponse);
     done();
   });
   app.addHook('preClose', async () => {
-    await Promise.all(pendingResponses);
+    await Promise.allSettled([...openResponses].map((response) => once(response, 'close')));
   });
 }
