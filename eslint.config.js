@@ -15,7 +15,7 @@ const TRANSITION_IMPORT = {
 };
 
 module.exports = defineConfig([
-  globalIgnores(['**/dist', '**/.expo', '.cache', '.data', 'map-page/html.js', 'test-results']),
+  globalIgnores(['**/dist', '**/.expo', '.data', 'map-page/html.js', 'test-results']),
   expo,
   {
     rules: {

@@ -47,13 +47,9 @@ function createTransformOptions(inlinedEnv = {}) {
   };
 }
 
-/** The benchmark extracts an earlier release there. */
-const modulePathIgnorePatterns = ['<rootDir>/.cache/'];
-
 function createAppProject({ displayName, platform, otherPlatform }) {
   return {
     ...createTransformOptions({ EXPO_OS: JSON.stringify(platform) }),
-    modulePathIgnorePatterns,
     displayName,
     preset: `jest-expo/${platform}`,
     testMatch: ['<rootDir>/src/**/*.test.ts?(x)'],
@@ -70,7 +66,6 @@ function createAppProject({ displayName, platform, otherPlatform }) {
 
 const nodeOptions = {
   ...createTransformOptions(),
-  modulePathIgnorePatterns,
   testEnvironment: 'node',
   sandboxInjectedGlobals: ['Math'],
   setupFiles: ['<rootDir>/test/setup/seed.ts'],

@@ -59,6 +59,7 @@ export function createWalkthrough(
       createStep('map-filtered', findButton('Close')),
       createStep('search-empty', searchField),
       { ...createStep('search-set', searchField, findRow('set-result')), text: 'coal poland' },
+      { target: findButton('Clear search') },
       { ...createStep('search', searchField, findRow('plant-row')), text: 'belchatow power' },
       createStep('map-plant', findRow('plant-row'), findRow('preview-card')),
       createStep('plant', findRow('preview-card'), find('heading', 'Facts')),
