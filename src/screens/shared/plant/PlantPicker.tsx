@@ -62,7 +62,8 @@ function PlantSearch({ rowFor }: Pick<PlantPickerProps, 'rowFor'>): ReactElement
   }
 
   const chooseFirstResult = useSubmitWhenIndexed(index, query, () => {
-    if (response?.results[0]) choosePlant(dataset.plantAt(response.results[0].row));
+    const firstResult = response?.results[0];
+    if (firstResult) choosePlant(dataset.plantAt(firstResult.row));
   });
 
   return (

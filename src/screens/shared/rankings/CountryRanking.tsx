@@ -57,6 +57,11 @@ export function CountryRanking(props: CountryRankingProps): ReactElement {
     );
   }
 
+  function openFirstMatch(): void {
+    const [firstMatch] = matches;
+    if (query && firstMatch) goTo.country(firstMatch.code);
+  }
+
   const getRanking = (): Ranking => ({
     caption,
     sources: describeBasis(dataset, WORLD).sources,
@@ -103,7 +108,7 @@ export function CountryRanking(props: CountryRankingProps): ReactElement {
                   placeholder="Find a country"
                   value={query}
                   onChangeText={setQuery}
-                  onSubmitEditing={() => query && matches[0] && goTo.country(matches[0].code)}
+                  onSubmitEditing={openFirstMatch}
                 />
               )}
             </ListHeading>
