@@ -42,6 +42,8 @@ export interface AreaShade {
 
 /** All that the page shows. The app sends the whole once, then the parts that change. */
 export interface Scene {
+  /** The app's pixels per point, which a page in another process may not share. Read only once. */
+  pixelRatio: number;
   palette: MapPalette;
   insets: Insets;
   markers: readonly Marker[];

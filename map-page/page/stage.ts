@@ -38,12 +38,13 @@ function polyfillWorker(): void {
   setWorkerUrl(URL.createObjectURL(new Blob([source], { type: 'text/javascript' })));
 }
 
-function createMap({ palette }: Scene): Map {
+function createMap({ palette, pixelRatio }: Scene): Map {
   polyfillWorker();
   serveTiles();
   const map = new Map({
     container: 'map',
     style: createStyle(palette, false),
+    pixelRatio,
     minZoom: MIN_ZOOM,
     maxZoom: MAX_ZOOM,
     transformConstrain: constrainCamera,

@@ -81,6 +81,16 @@ for (const colorScheme of ['light', 'dark'] as const) {
   });
 }
 
+test.describe('at two pixels per point', () => {
+  test.use({ deviceScaleFactor: 2 });
+
+  test('the map draws at the screen’s resolution', async ({ page }) => {
+    await openApp(page);
+
+    await expect(page.frameLocator('iframe').locator('canvas')).toHaveAttribute('width', '780');
+  });
+});
+
 test('the map page makes no network request', async ({ page }) => {
   const requestedUrls: string[] = [];
   page.on('request', (request) => {

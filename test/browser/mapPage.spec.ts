@@ -33,7 +33,15 @@ async function openMapPage(page: Page, target) {
   await page.goto('/map-page');
   const palette = { ...mapColors.light, fuels: fuelColors.light };
   const insets = { top: 0, bottom: 0 };
-  await sendScene(page, { palette, insets, markers: [], selection: null, areas: AREAS, target });
+  await sendScene(page, {
+    pixelRatio: 1,
+    palette,
+    insets,
+    markers: [],
+    selection: null,
+    areas: AREAS,
+    target,
+  });
   await expect.poll(() => getEvents(page)).toContainEqual({ type: 'ready' });
 }
 

@@ -1,4 +1,5 @@
 import { useEffect, useEffectEvent, useRef } from 'react';
+import { PixelRatio } from 'react-native';
 import type { Camera } from '../../../domain/map/markers';
 import { encodeScene, type Insets, type PageEvent, type Scene } from '../../../map-page/protocol';
 import type { MapViewProps } from './MapView';
@@ -17,7 +18,8 @@ export function usePageBridge(
   post: (message: string) => void,
 ): (message: string) => void {
   const { palette, insets = NO_INSETS, markers, selection, areas = null, target } = props;
-  const scene: Scene = { palette, insets, markers, selection, areas, target };
+  const pixelRatio = PixelRatio.get();
+  const scene: Scene = { pixelRatio, palette, insets, markers, selection, areas, target };
   const sent = useRef<Scene | null>(null);
   /** Where the user has taken the map since its last target. */
   const camera = useRef<Camera | null>(null);
