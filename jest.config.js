@@ -73,7 +73,8 @@ const nodeOptions = {
 
 module.exports = {
   maxWorkers: '100%',
-  testTimeout: 60_000,
+  // With a cold cache, a worker's first test also compiles the app and its libraries.
+  testTimeout: 180_000,
   projects: [
     createAppProject({ displayName: 'app', platform: 'ios', otherPlatform: 'android' }),
     createAppProject({ displayName: 'android', platform: 'android', otherPlatform: 'ios' }),

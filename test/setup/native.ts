@@ -5,7 +5,7 @@ import { notifyManager } from '@tanstack/react-query';
 import { act, configure } from '@testing-library/react-native';
 import { NativeModules } from 'react-native';
 
-configure({ asyncUtilTimeout: 10_000 });
+configure({ asyncUtilTimeout: 30_000 });
 
 // React's development build captures a stack trace per element, and Jest sets this limit to 100.
 Error.stackTraceLimit = 10;
