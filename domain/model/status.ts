@@ -12,6 +12,7 @@ export type Status = (typeof STATUSES)[number];
 
 // Values of a status column in an open dataset, which index `STATUSES`.
 export const OPERATING = STATUSES.indexOf('operating');
+export const PLANNED = STATUSES.indexOf('planned');
 export const MOTHBALLED = STATUSES.indexOf('mothballed');
 export const RETIRED = STATUSES.indexOf('retired');
 

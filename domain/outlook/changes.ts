@@ -1,11 +1,11 @@
 import { NO_YEAR } from '../dataset/format';
 import { getUnitTable } from '../dataset/unitTable';
-import { MOTHBALLED, OPERATING, RETIRED } from '../model/status';
+import { MOTHBALLED, OPERATING, PLANNED, RETIRED } from '../model/status';
 import { addPlantAmount, type PlantAmount } from '../query/plantAmounts';
 import { FIRST_YEAR, LAST_YEAR } from '../timeline/serviceYears';
 import { oncePer } from '../util/memo';
 import type { Fleet } from './fleet';
-import { forEachSpan, PLANNED } from './spans';
+import { forEachSpan } from './spans';
 import { createGrid, type FuelYearGrid } from './years';
 
 export const CHANGE_KINDS = ['added', 'closed'] as const;

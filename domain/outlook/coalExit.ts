@@ -1,10 +1,11 @@
 import { getUnitTable } from '../dataset/unitTable';
 import { FUELS } from '../model/fuels';
+import { PLANNED } from '../model/status';
 import { addPlantAmount, type PlantAmount } from '../query/plantAmounts';
 import { getReleaseYear } from '../timeline/serviceYears';
 import { oncePer } from '../util/memo';
 import type { Fleet } from './fleet';
-import { forEachSpan, PLANNED } from './spans';
+import { forEachSpan } from './spans';
 
 const COAL = FUELS.indexOf('coal');
 

@@ -1,13 +1,13 @@
 import { getUnitTable } from '../dataset/unitTable';
 import { getCo2TPerMw } from '../emissions/rates';
 import { FUELS } from '../model/fuels';
-import { STATUSES, type Status } from '../model/status';
+import { PLANNED, STATUSES, type Status } from '../model/status';
 import { addPlantAmount, type PlantAmount } from '../query/plantAmounts';
 import { FIRST_YEAR, getReleaseYear, LAST_YEAR } from '../timeline/serviceYears';
 import { oncePer } from '../util/memo';
 import { sumOf } from '../util/sum';
 import type { Fleet } from './fleet';
-import { forEachSpan, PLANNED } from './spans';
+import { forEachSpan } from './spans';
 import { createGrid, type FuelYearGrid } from './years';
 
 /** The statuses of the units that have years of service ahead. */

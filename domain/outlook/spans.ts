@@ -1,10 +1,8 @@
 import { getUnitTable } from '../dataset/unitTable';
-import { STATUSES } from '../model/status';
+import { PLANNED } from '../model/status';
 import { isOpenRange } from '../util/range';
 import { removeFloatNoise, sumOf } from '../util/sum';
 import type { Fleet } from './fleet';
-
-export const PLANNED = STATUSES.indexOf('planned');
 
 /** The unit counts at the end of each year from `fromYear` to `untilYear - 1`, which can be none. */
 type SpanVisitor = (unitIndex: number, fromYear: number, untilYear: number) => void;

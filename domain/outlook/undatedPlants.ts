@@ -1,11 +1,11 @@
 import { NO_YEAR } from '../dataset/format';
 import { getUnitTable } from '../dataset/unitTable';
-import { STATUS_PROFILES, STATUSES } from '../model/status';
+import { PLANNED, STATUS_PROFILES, STATUSES } from '../model/status';
 import { addPlantAmount, type PlantAmount } from '../query/plantAmounts';
 import { NEVER } from '../timeline/serviceYears';
 import { oncePer } from '../util/memo';
 import type { Fleet } from './fleet';
-import { forEachSpan, PLANNED } from './spans';
+import { forEachSpan } from './spans';
 
 const IS_COMMISSIONED = STATUSES.map((status) => STATUS_PROFILES[status].isCommissioned);
 

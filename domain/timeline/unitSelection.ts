@@ -1,7 +1,7 @@
 import type { Dataset } from '../dataset/dataset';
 import { NO_YEAR } from '../dataset/format';
 import { getUnitTable } from '../dataset/unitTable';
-import { MOTHBALLED, OPERATING, RETIRED, STATUSES, type Status } from '../model/status';
+import { MOTHBALLED, OPERATING, PLANNED, RETIRED, STATUSES, type Status } from '../model/status';
 import { isOpenRange, type Range } from '../util/range';
 import { getReleaseYear, getServiceYears } from './serviceYears';
 
@@ -21,8 +21,6 @@ export interface UnitCriteria {
 
 /** Stands in for the status index of a unit that is not selected. */
 export const EXCLUDED = 255;
-
-const PLANNED = STATUSES.indexOf('planned');
 
 /** Takes an index of the dataset's `UnitTable`, and returns the unit's status index or `EXCLUDED`. */
 export type UnitSelector = (unitIndex: number) => number;
