@@ -1,29 +1,21 @@
 import type { ReactElement } from 'react';
-import { ActivityIndicator, StyleSheet } from 'react-native';
+import { StyleSheet } from 'react-native';
 import { MAX_IMPORT_BYTES, readImportEntries } from '../../../domain/saved/import/readEntries';
 import { useDocument } from '../../services/documents/useDocument';
-import { useAppTheme } from '../../theme';
 import { EmptyState } from '../shared/ui/EmptyState';
 import { Note } from '../shared/ui/Note';
 import { Screen } from '../shared/ui/Screen';
+import { Spinner } from '../shared/ui/Spinner';
 import { ImportReview } from './ImportReview';
 
 export function ImportListScreen(): ReactElement {
-  const { colors } = useAppTheme();
   const { document, errorMessage, isReading, chooseDocument } = useDocument(
     readImportEntries,
     MAX_IMPORT_BYTES,
   );
 
   if (isReading) {
-    return (
-      <ActivityIndicator
-        accessible
-        accessibilityLabel="Reading the file"
-        color={colors.primary}
-        style={styles.fill}
-      />
-    );
+    return <Spinner label="Reading the file" style={styles.fill} />;
   }
   if (document) {
     return (

@@ -1,11 +1,10 @@
 import { useMemo, type ReactElement } from 'react';
-import { ActivityIndicator } from 'react-native';
 import { sortRows } from '../../../../domain/query/sort';
 import { useCurrentYear } from '../../../services/clock';
 import { useSession } from '../../../services/session';
-import { useAppTheme } from '../../../theme';
 import { EmptyState } from '../../shared/ui/EmptyState';
 import { ListScreen } from '../../shared/ui/Screen';
+import { Spinner } from '../../shared/ui/Spinner';
 import { useScrollReset } from '../../shared/ui/useScrollReset';
 import { useSelection } from '../useFiltered';
 import { TableFooter } from './TableFooter';
@@ -15,7 +14,6 @@ import { useNameIndexing } from './useNameIndexing';
 
 /** The filter's plants as a sortable table with totals. */
 export function PlantTable(): ReactElement {
-  const { colors } = useAppTheme();
   const currentYear = useCurrentYear();
   const year = useSession((session) => session.map.filter.year) ?? currentYear;
   const sort = useSession((session) => session.map.sort);
@@ -49,12 +47,7 @@ export function PlantTable(): ReactElement {
           }
         />
       ) : (
-        <ActivityIndicator
-          accessible
-          accessibilityLabel="Sorting by name"
-          color={colors.primary}
-          style={{ flex: 1 }}
-        />
+        <Spinner label="Sorting by name" style={{ flex: 1 }} />
       )}
       <TableFooter rows={rows} />
     </>

@@ -1,13 +1,14 @@
 import { BottomTabBarHeightContext } from '@react-navigation/bottom-tabs';
 import { useContext, type ReactElement } from 'react';
-import { ActivityIndicator, StyleSheet, View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import type { ApiFailure } from '../../../services/api/Api';
 import type { Live } from '../../../services/grid/useGrid';
-import { column, space, useAppTheme } from '../../../theme';
+import { column, space } from '../../../theme';
 import { EmptyState } from '../ui/EmptyState';
 import { Muted } from '../ui/Muted';
 import { Note } from '../ui/Note';
+import { Spinner } from '../ui/Spinner';
 import { useAnnouncement } from '../ui/useAnnouncement';
 
 const CAUSES: Record<ApiFailure, string> = {
@@ -23,16 +24,10 @@ const CAUSES: Record<ApiFailure, string> = {
 
 /** Stands in for live figures while the device has none. */
 export function NoLiveData({ live }: { live: Live<unknown> }): ReactElement {
-  const { colors } = useAppTheme();
   if (live.isLoading) {
     return (
       <View style={styles.loading}>
-        <ActivityIndicator
-          size="large"
-          color={colors.primary}
-          accessible
-          accessibilityLabel="Loading live data"
-        />
+        <Spinner size="large" label="Loading live data" />
         <Muted variant="bodyMedium" aria-hidden>
           Loading live data
         </Muted>

@@ -1,6 +1,6 @@
 import { useIsFocused } from '@react-navigation/native';
 import { useMemo, useState, type ReactElement } from 'react';
-import { ActivityIndicator, View } from 'react-native';
+import { View } from 'react-native';
 import type { Camera, Marker } from '../../../../domain/map/markers';
 import type { CameraTarget } from '../../../../map-page/protocol';
 import type { MapViewProps } from '../../../services/map/MapView';
@@ -10,6 +10,7 @@ import { useServices } from '../../../services/Services';
 import { makeStyles } from '../../../theme';
 import { DeferredMount } from '../ui/DeferredMount';
 import { Muted } from '../ui/Muted';
+import { Spinner } from '../ui/Spinner';
 
 type EmbeddedMapProps = Pick<
   MapViewProps,
@@ -69,14 +70,7 @@ function MapPage({ target, lastCameras, ...props }: MapPageProps): ReactElement 
 export function MapSpinner(): ReactElement {
   const styles = useStyles();
   const { selection: color } = useMapPalette();
-  return (
-    <ActivityIndicator
-      accessible
-      accessibilityLabel="Drawing the map"
-      color={color}
-      style={styles.spinner}
-    />
-  );
+  return <Spinner label="Drawing the map" color={color} style={styles.spinner} />;
 }
 
 const useStyles = makeStyles(({ colors }) => ({

@@ -1,9 +1,9 @@
 import type { ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
-import { ActivityIndicator } from 'react-native-paper';
 import { useSaved, useSavedActions } from '../../../services/saved/useSaved';
 import { EmptyState } from '../ui/EmptyState';
 import { Screen } from '../ui/Screen';
+import { Spinner } from '../ui/Spinner';
 
 /** Renders `children` once the saved items have been read. */
 export function SavedGate({ children }: { children: ReactNode }): ReactNode {
@@ -12,9 +12,7 @@ export function SavedGate({ children }: { children: ReactNode }): ReactNode {
 
   if (status === 'open') return children;
   if (status === 'opening') {
-    return (
-      <ActivityIndicator accessible accessibilityLabel="Opening saved items" style={styles.fill} />
-    );
+    return <Spinner label="Opening saved items" style={styles.fill} />;
   }
   return (
     <Screen>
